@@ -1,0 +1,79 @@
+import { MAX_EPOCHS, MAX_MOVEMENT, STAGES_PATTERN } from '@smart-mattress/domain';
+import { z } from 'zod';
+
+import { commandAction } from './commands';
+import { awayRange, deviceState } from './devices';
+import * as field from './primitives';
+import { plannedSchedule, scheduleEvent } from './schedules';
+
+const MAX_REPORTED_ITEMS = 50;
+export const MAX_EVENTS_PER_SYNC = 500;
+
+export const heldPlan = z.object({
+  version: field.plainText(200),
+  timeZone: field.timeZone,
+  away: awayRange.nullable().default(null),
+  schedules: z.array(plannedSchedule).max(MAX_REPORTED_ITEMS),
+});
+export type HeldPlan = z.infer<typeof heldPlan>;
+
+export const plan = heldPlan.extend({
+  /** Null while the mattress has no owner. */
+  linkId: field.id.nullable(),
+  utcOffsets: field.utcOffsets,
+  holidays: z.array(field.localDate),
+});
+export type Plan = z.infer<typeof plan>;
+
+export const refusedItem = z.object({
+  id: field.id,
+  revision: field.revision,
+  reason: field.plainText(200),
+});
+export type RefusedItem = z.infer<typeof refusedItem>;
+
+export const commandAck = z.object({
+  id: field.id,
+  status: z.enum(['received', 'acked', 'failed']),
+});
+export type CommandAck = z.infer<typeof commandAck>;
+
+export const syncQuery = z.object({ wait: field.waitSeconds });
+
+export const syncRequest = z.object({
+  firmware: field.plainText(40),
+  seq: z.int().min(0).optional(),
+  state: deviceState,
+  held: heldPlan.nullable(),
+  refused: z.array(refusedItem).max(MAX_REPORTED_ITEMS).default([]),
+  acks: z.array(commandAck).max(MAX_REPORTED_ITEMS).default([]),
+  events: z.array(scheduleEvent).max(MAX_EVENTS_PER_SYNC).default([]),
+});
+export type SyncRequest = z.infer<typeof syncRequest>;
+
+export const deliveredCommand = commandAction.and(
+  z.object({ id: field.id, expiresAt: field.instant }),
+);
+export type DeliveredCommand = z.infer<typeof deliveredCommand>;
+
+export const syncAnswer = z.object({
+  serverTime: field.instant,
+  pairingCode: z.string().nullable(),
+  commands: z.array(deliveredCommand),
+  plan: plan.nullable(),
+});
+export type SyncAnswer = z.infer<typeof syncAnswer>;
+
+export const recordingUpload = z
+  .object({
+    inBedAt: field.instant,
+    stages: z.string().max(MAX_EPOCHS).regex(STAGES_PATTERN, 'must be one or more of a, l, d, -'),
+    movement: z.array(z.int().min(0).max(MAX_MOVEMENT)).max(MAX_EPOCHS),
+    /** Made up by the simulator, not slept by anyone. The report says so. */
+    simulated: z.boolean().default(false),
+  })
+  .refine(({ stages, movement }) => stages.length === movement.length, {
+    path: ['movement'],
+    message: 'must have one value for each stage',
+  });
+export type RecordingUpload = z.input<typeof recordingUpload>;

@@ -1,0 +1,62 @@
+import { daysBetween, MOTION_PROGRAMS, PAIRING_CODE_PATTERN } from '@smart-mattress/domain';
+import { z } from 'zod';
+
+import * as field from './primitives';
+
+const MAX_AWAY_DAYS = 366;
+
+export const awayRange = z.object({ from: field.localDate, to: field.localDate });
+
+export const motionProgram = z.enum(MOTION_PROGRAMS);
+
+/** What the mattress is doing, as its controller reports it. */
+export const deviceState = z.object({
+  motionProgram,
+  intensity: field.intensity,
+  heaterOn: z.boolean(),
+  heaterLevel: field.level,
+  ringing: z.boolean().default(false),
+  snoozedUntil: field.instant.nullable().default(null),
+  motionEndsAt: field.instant.nullable().default(null),
+  heatEndsAt: field.instant.nullable().default(null),
+});
+export type DeviceState = z.infer<typeof deviceState>;
+
+export const device = deviceState.extend({
+  id: field.id,
+  serial: z.string(),
+  ownerId: field.id,
+  /** New with each link, also when the same member links the same mattress again. */
+  linkId: field.id,
+  linkedAt: field.instant,
+  name: z.string(),
+  online: z.boolean(),
+  lastSeenAt: field.instant.nullable(),
+  firmware: z.string(),
+  timeZone: z.string(),
+  utcOffsets: field.utcOffsets,
+  holidays: z.array(field.localDate),
+  away: awayRange.nullable(),
+});
+export type Device = z.infer<typeof device>;
+
+export const claimRequest = z.object({
+  serial: field.serial,
+  pairingCode: field.typedCode(PAIRING_CODE_PATTERN, 'must be 6 digits'),
+  timeZone: field.timeZone.default('Asia/Tokyo'),
+});
+export type ClaimRequest = z.input<typeof claimRequest>;
+
+export const devicePatch = z.object({
+  name: field.name.optional(),
+  timeZone: field.timeZone.optional(),
+  away: awayRange
+    .refine(({ from, to }) => from < to, '`to` must be after `from`')
+    .refine(
+      ({ from, to }) => daysBetween(from, to) <= MAX_AWAY_DAYS,
+      `must be at most ${MAX_AWAY_DAYS} days`,
+    )
+    .nullable()
+    .optional(),
+});
+export type DevicePatch = z.input<typeof devicePatch>;

@@ -1,0 +1,6 @@
+export * from './cycles';
+export * from './device';
+export * from './input';
+export * from './schedule';
+export * from './sleep';
+export * from './time';

@@ -1,0 +1,5 @@
+export * from './findRefusal';
+export * from './occurrences';
+export * from './once';
+export * from './schedule';
+export * from './syncStateOf';

@@ -1,0 +1,5 @@
+export * from './joinRecordings';
+export * from './night';
+export * from './recording';
+export * from './score';
+export * from './totalsOf';

@@ -1,0 +1,24 @@
+import { DAY_MS } from './units';
+
+/** A calendar date, `YYYY-MM-DD`. Such strings sort in date order. */
+export type LocalDate = string;
+
+/** Milliseconds since 1970 UTC. */
+export type Instant = number;
+
+export function toIso(instant: Instant): string {
+  return new Date(instant).toISOString();
+}
+
+export function addDays(date: LocalDate, days: number): LocalDate {
+  return toIso(Date.parse(date) + days * DAY_MS).slice(0, 10);
+}
+
+export function daysBetween(from: LocalDate, to: LocalDate): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** 0 is Sunday. */
+export function weekdayOf(date: LocalDate): number {
+  return new Date(date).getUTCDay();
+}

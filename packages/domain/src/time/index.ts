@@ -1,0 +1,4 @@
+export * from './dates';
+export * from './timeOfDay';
+export * from './units';
+export * from './wallTime';
