@@ -1,0 +1,3 @@
+export const checkIn = {
+  title: 'Morning check-in',
+} as const;

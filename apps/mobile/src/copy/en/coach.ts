@@ -1,0 +1,3 @@
+export const coach = {
+  title: 'Coach comments',
+} as const;

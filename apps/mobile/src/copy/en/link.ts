@@ -1,0 +1,3 @@
+export const link = {
+  title: 'Link your mattress',
+} as const;

@@ -1,0 +1,3 @@
+export const report = {
+  title: 'Sleep report',
+} as const;

@@ -1,0 +1,3 @@
+export const savings = {
+  title: 'Sleep savings',
+} as const;

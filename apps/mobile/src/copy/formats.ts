@@ -1,0 +1,109 @@
+import type { Locale } from '@smart-mattress/contract';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  daysBetween,
+  weekdayOf,
+  type LocalDate,
+} from '@smart-mattress/domain';
+
+import { notation as english } from './en/notation';
+import { notation as japanese } from './ja/notation';
+import type { IDateParts, INotation } from './notation';
+
+export interface IFormat {
+  /** 7 h 48 min, 7時間48分. Rounds to the minute. */
+  duration: (minutes: number) => string;
+  /** 2,846, or 28.7 with one decimal. */
+  number: (value: number, decimals?: number) => string;
+  /** T, Thu or Thursday; 0 is Sunday. */
+  weekday: (day: number, width?: keyof INotation['weekdays']) => string;
+  /** Every day, Weekdays, Weekends, Once (for none), or Mon, Wed, Fri. */
+  weekdays: (days: readonly number[]) => string;
+  /** 5 Jan, 1月5日 */
+  dateShort: (date: LocalDate) => string;
+  /** Tue 5 Jan, 1月5日（火） */
+  dateWithWeekday: (date: LocalDate) => string;
+  /** 5 January 2027, 2027年1月5日 */
+  dateLong: (date: LocalDate) => string;
+  /** 4–10 Jan, or 28 Dec – 3 Jan. */
+  dateSpan: (from: LocalDate, to: LocalDate) => string;
+  /** The evening and the morning of a night: 5–6 Jan. */
+  night: (nightOf: LocalDate) => string;
+  /** January 2027, from a date or `YYYY-MM`. */
+  month: (date: string) => string;
+  /** Jan, from a date or `YYYY-MM`. */
+  monthShort: (date: string) => string;
+  /** yesterday, today, tomorrow, a weekday in the six days ahead, or else the date. */
+  relativeDay: (date: LocalDate, today: LocalDate) => string;
+}
+
+const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+
+function partsOf(date: string): IDateParts {
+  const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
+  return { year, month, day };
+}
+
+function formatNumber(value: number, decimals = 0): string {
+  return value
+    .toFixed(decimals)
+    .replace(/^-?\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
+function createFormat(notation: INotation): IFormat {
+  const namedSets: Record<string, string> = {
+    '': notation.once,
+    '1234560': notation.everyDay,
+    '12345': notation.workdays,
+    '60': notation.weekends,
+  };
+
+  const format: IFormat = {
+    number: formatNumber,
+    duration(minutes) {
+      const total = Math.round(minutes);
+      const [hours, rest] = [Math.floor(total / 60), total % 60];
+      if (hours === 0) return notation.minutes(rest);
+      if (rest === 0) return notation.hours(hours);
+      return notation.hours(hours) + notation.unitGap + notation.minutes(rest);
+    },
+    weekday: (day, width = 'short') => notation.weekdays[width][day] ?? '',
+    weekdays(days) {
+      const ordered = MONDAY_FIRST.filter((day) => days.includes(day));
+      const width = ordered.length === 1 ? 'long' : 'short';
+      return (
+        namedSets[ordered.join('')] ??
+        ordered.map((day) => format.weekday(day, width)).join(notation.listGap)
+      );
+    },
+    dateShort: (date) => notation.dateShort(partsOf(date)),
+    dateWithWeekday: (date) =>
+      notation.dateWithWeekday(partsOf(date), format.weekday(weekdayOf(date))),
+    dateLong: (date) => notation.dateLong(partsOf(date)),
+    dateSpan(from, to) {
+      if (from === to) return format.dateShort(from);
+      if (from.slice(0, 7) === to.slice(0, 7)) {
+        return notation.spanInMonth(partsOf(from), partsOf(to));
+      }
+      return format.dateShort(from) + notation.spanGap + format.dateShort(to);
+    },
+    night: (nightOf) => format.dateSpan(nightOf, addDays(nightOf, 1)),
+    month: (date) => notation.month(partsOf(date)),
+    monthShort: (date) => notation.monthShort(partsOf(date)),
+    relativeDay(date, today) {
+      const ahead = daysBetween(today, date);
+      const named = [notation.yesterday, notation.today, notation.tomorrow][ahead + 1];
+      if (named) return named;
+      if (ahead > 0 && ahead < DAYS_PER_WEEK) return format.weekday(weekdayOf(date), 'long');
+      return format.dateWithWeekday(date);
+    },
+  };
+  return format;
+}
+
+/** For code outside components; these use `useFormat`. */
+export const FORMATS: Record<Locale, IFormat> = {
+  en: createFormat(english),
+  ja: createFormat(japanese),
+};

@@ -1,0 +1,39 @@
+import type { Locale } from '@smart-mattress/contract';
+import { getLocales } from 'expo-localization';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from './en';
+import { ja } from './ja';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+/** The first of the phone's preferred languages that the app speaks. */
+export function phoneLocale(): Locale {
+  const codes = getLocales().map(({ languageCode }) => languageCode);
+  return codes.find((code) => code === 'ja' || code === 'en') ?? 'en';
+}
+
+export const i18n = createInstance();
+
+// In a browser, screen readers and the choice of kanji forms follow the document's language.
+i18n.on('languageChanged', (language) => {
+  if (typeof document !== 'undefined') document.documentElement.lang = language;
+});
+
+void i18n.use(initReactI18next).init({
+  resources: { en: { translation: en }, ja: { translation: ja } },
+  lng: phoneLocale(),
+  fallbackLng: 'en',
+  initAsync: false,
+  // React draws strings as text, never as markup.
+  interpolation: { escapeValue: false },
+});
+
+export function setLanguage(locale: Locale): void {
+  if (locale !== i18n.language) void i18n.changeLanguage(locale);
+}

@@ -1,0 +1,29 @@
+import { auth } from './auth';
+import { checkIn } from './checkIn';
+import { coach } from './coach';
+import { common } from './common';
+import { control } from './control';
+import { errors } from './errors';
+import { home } from './home';
+import { link } from './link';
+import { notifications } from './notifications';
+import { report } from './report';
+import { savings } from './savings';
+import { schedules } from './schedules';
+import { settings } from './settings';
+
+export const ja = {
+  auth,
+  checkIn,
+  coach,
+  common,
+  control,
+  errors,
+  home,
+  link,
+  notifications,
+  report,
+  savings,
+  schedules,
+  settings,
+};

@@ -1,0 +1,6 @@
+export * from './metrics';
+export { TONES, type Palette, type Tone } from './palette';
+export { themedStyles } from './themedStyles';
+export { TYPE, type TextVariant } from './typeScale';
+export { useAppFonts } from './useAppFonts';
+export { useIsDark, usePalette } from './usePalette';
