@@ -14,6 +14,8 @@ export const common = {
   hidePassword: 'Hide the password',
   decrease: '{{label}}: lower',
   increase: '{{label}}: higher',
+  hour: 'Hour',
+  minute: 'Minute',
   labelled: '{{label}}: {{value}}',
   score: 'Sleep score {{score}} out of 100',
   noScore: 'No sleep score',

@@ -17,6 +17,8 @@ export const common: Translated<typeof english> = {
   hidePassword: 'パスワードを隠す',
   decrease: '{{label}}を下げる',
   increase: '{{label}}を上げる',
+  hour: '時',
+  minute: '分',
   labelled: '{{label}}：{{value}}',
   score: '睡眠スコア {{score}}点（100点満点）',
   noScore: '睡眠スコアなし',

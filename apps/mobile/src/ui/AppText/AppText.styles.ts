@@ -1,0 +1,5 @@
+import { StyleSheet } from 'react-native';
+
+import { TYPE } from '@/theme';
+
+export const styles = StyleSheet.create({ ...TYPE, centered: { textAlign: 'center' } });

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { TONES, usePalette, type TextVariant, type Tone } from '@/theme';
+
+import { styles } from './AppText.styles';
+
+interface IAppTextProps extends TextProps {
+  variant?: TextVariant;
+  tone?: Tone;
+  /** Makes it a heading of this level for screen readers. */
+  heading?: 1 | 2 | 3;
+  centered?: boolean;
+}
+
+/** Text that is large already grows less with the phone's text size, so that it still fits. */
+const MAX_GROWTH: Partial<Record<TextVariant, number>> = { display: 1.4, headline: 1.7 };
+
+export function AppText({
+  variant = 'body',
+  tone = 'ink',
+  heading,
+  centered,
+  style,
+  ...text
+}: IAppTextProps): ReactElement {
+  const color = usePalette()[TONES[tone]];
+  return (
+    <Text
+      {...(heading && { role: 'heading', 'aria-level': heading })}
+      maxFontSizeMultiplier={MAX_GROWTH[variant]}
+      lineBreakStrategyIOS="standard"
+      style={[styles[variant], centered && styles.centered, { color }, style]}
+      {...text}
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '@/copy';
+import { SPACE } from '@/theme';
+
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { useStyles } from './BottomSheet.styles';
+
+interface IBottomSheetProps {
+  visible: boolean;
+  title: string;
+  /** The close button, a tap outside, Android's back button and the escape gesture all call it. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function BottomSheet({
+  visible,
+  title,
+  onClose,
+  children,
+}: IBottomSheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { t } = useTranslation();
+  return (
+    <Modal
+      visible={visible}
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }]}
+      >
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
+        <View onAccessibilityEscape={onClose} style={styles.sheet}>
+          <View style={styles.header}>
+            <AppText variant="figure" heading={2} style={styles.title}>
+              {title}
+            </AppText>
+            <IconButton icon="x" label={t('common.close')} tone="soft" onPress={onClose} />
+          </View>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.xl }]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

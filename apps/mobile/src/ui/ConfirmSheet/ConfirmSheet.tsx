@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from '@/copy';
+
+import { AppText } from '../AppText';
+import { BottomSheet } from '../BottomSheet';
+import { Button } from '../Button';
+
+interface IConfirmSheetProps {
+  visible: boolean;
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** For what cannot be undone. */
+  danger?: boolean;
+  busy?: boolean;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+export function ConfirmSheet({
+  visible,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  danger,
+  busy,
+  onConfirm,
+  onCancel,
+}: IConfirmSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet visible={visible} title={title} onClose={onCancel}>
+      <AppText>{message}</AppText>
+      <Button
+        label={confirmLabel}
+        variant={danger ? 'danger' : 'primary'}
+        busy={busy}
+        onPress={onConfirm}
+      />
+      <Button label={cancelLabel ?? t('common.cancel')} variant="outline" onPress={onCancel} />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useFormat, useTranslation } from '@/copy';
+
+import { AppText } from '../../AppText';
+import { Icon } from '../../Icon';
+import { Tappable, type ITappableProps } from '../../Tappable';
+import type { IDateFieldProps } from '../DateField.typings';
+import { useStyles } from './DateFace.styles';
+
+interface IDateFaceProps extends Omit<ITappableProps, 'children' | 'style'> {
+  field: IDateFieldProps;
+}
+
+/** What a date field looks like while its calendar is closed. */
+export function DateFace({ field, ...tappable }: IDateFaceProps): ReactElement {
+  const styles = useStyles();
+  const format = useFormat();
+  const { t } = useTranslation();
+  const { label, value, text = format.dateWithWeekday(value), variant = 'field' } = field;
+  const isField = variant === 'field';
+  return (
+    <Tappable
+      aria-label={t('common.labelled', { label, value: text })}
+      style={styles.face}
+      {...tappable}
+    >
+      {isField && (
+        <AppText variant="captionStrong" tone="soft">
+          {label}
+        </AppText>
+      )}
+      <View style={[styles.row, isField && styles.box]}>
+        <AppText tone={isField ? 'ink' : 'soft'} style={styles.text}>
+          {text}
+        </AppText>
+        <Icon name={isField ? 'calendar' : 'chevron-down'} size={18} tone="soft" />
+      </View>
+    </Tappable>
+  );
+}

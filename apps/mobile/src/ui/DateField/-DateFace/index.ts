@@ -1,0 +1,1 @@
+export { DateFace } from './DateFace';

@@ -1,0 +1,38 @@
+import { useRef, type CSSProperties, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { DateFace } from './-DateFace';
+import type { IDateFieldProps } from './DateField.typings';
+
+const UNSEEN: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  width: '100%',
+  height: '100%',
+  boxSizing: 'border-box',
+  opacity: 0,
+  pointerEvents: 'none',
+};
+
+/** The browser's own calendar, opened from an unseen input that lies over the field. */
+export function DateField(props: IDateFieldProps): ReactElement {
+  const { value, min, max, onChange } = props;
+  const input = useRef<HTMLInputElement>(null);
+  return (
+    <View>
+      <DateFace field={props} onPress={() => input.current?.showPicker()} />
+      <input
+        ref={input}
+        type="date"
+        aria-hidden
+        tabIndex={-1}
+        required
+        value={value}
+        min={min}
+        max={max}
+        onChange={({ target }) => target.validity.valid && onChange(target.value)}
+        style={UNSEEN}
+      />
+    </View>
+  );
+}

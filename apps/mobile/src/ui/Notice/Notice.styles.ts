@@ -1,0 +1,17 @@
+import { CORNER, SPACE, themedStyles } from '@/theme';
+
+export const useStyles = themedStyles((palette) => ({
+  notice: {
+    flexDirection: 'row',
+    gap: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    borderRadius: CORNER.card,
+  },
+  info: { backgroundColor: palette.accentWash },
+  caution: { backgroundColor: palette.cautionWash },
+  problem: { backgroundColor: palette.problemWash },
+  words: { flex: 1, gap: SPACE.xxs },
+  action: { alignSelf: 'flex-start', justifyContent: 'center', marginBottom: -SPACE.md },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,97 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { RefreshControl, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACE, usePalette } from '@/theme';
+
+import { KeyboardAwareScrollView, KeyboardStickyView } from '../Keyboard';
+import { useStyles } from './Page.styles';
+import { usePageContentStyle } from './usePageContentStyle';
+
+interface IPageProps {
+  children: ReactNode;
+  /** Pinned under the content and above the keyboard: the screen's main action. */
+  footer?: ReactNode;
+  /** Turns on pull to refresh; the spinner shows until the promise settles. */
+  onRefresh?: () => Promise<unknown>;
+  /** For a screen with no header above it, which must clear the status bar itself. */
+  headerless?: boolean;
+  /** Centres short content vertically. */
+  centered?: boolean;
+  /** False when the child is a list that scrolls itself; give that `usePageContentStyle()`. */
+  scroll?: boolean;
+  testID?: string;
+}
+
+/** Keeps a focused field's error, and a footer, in view above the keyboard. */
+const KEYBOARD_CLEARANCE = 128;
+
+export function Page({
+  children,
+  footer,
+  onRefresh,
+  headerless = false,
+  centered = false,
+  scroll = true,
+  testID,
+}: IPageProps): ReactElement {
+  const styles = useStyles();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const content = usePageContentStyle();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refresh(): void {
+    const stop = (): void => setIsRefreshing(false);
+    setIsRefreshing(true);
+    onRefresh?.().then(stop, stop);
+  }
+
+  return (
+    <View
+      role="main"
+      testID={testID}
+      style={[styles.page, headerless && { paddingTop: insets.top }]}
+    >
+      {scroll ? (
+        <KeyboardAwareScrollView
+          bottomOffset={KEYBOARD_CLEARANCE}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrolled}
+          refreshControl={
+            onRefresh && (
+              <RefreshControl
+                refreshing={isRefreshing}
+                onRefresh={refresh}
+                tintColor={palette.accent}
+                colors={[palette.accent]}
+                progressBackgroundColor={palette.card}
+              />
+            )
+          }
+        >
+          <View
+            style={[
+              content,
+              styles.column,
+              headerless && styles.headerless,
+              centered && styles.centered,
+            ]}
+          >
+            {children}
+          </View>
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={styles.list}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[content, styles.footer, { paddingBottom: insets.bottom + SPACE.md }]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { styles } from './StatTile.styles';
+
+interface IStatTileProps {
+  label: string;
+  value: string;
+  /** A line under the value. */
+  note?: string;
+  onPress?: () => void;
+}
+
+/** Beyond this text size a value no longer fits half of a small phone. */
+const TWO_COLUMN_FONT_SCALE = 1.3;
+
+export function StatTile({ label, value, note, onPress }: IStatTileProps): ReactElement {
+  const isWide = useWindowDimensions().fontScale > TWO_COLUMN_FONT_SCALE;
+  return (
+    <Card accessible onPress={onPress} style={[styles.tile, isWide && styles.wide]}>
+      <AppText variant="caption" tone="soft">
+        {label}
+      </AppText>
+      <AppText variant="figure">{value}</AppText>
+      {note !== undefined && (
+        <AppText variant="caption" tone="soft">
+          {note}
+        </AppText>
+      )}
+    </Card>
+  );
+}
+
+/** Lays tiles out two to a row, or one with large text. */
+export function StatGrid({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.grid}>{children}</View>;
+}

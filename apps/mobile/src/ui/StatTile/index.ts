@@ -1,0 +1,1 @@
+export { StatGrid, StatTile } from './StatTile';

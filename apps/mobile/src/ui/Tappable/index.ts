@@ -1,0 +1,1 @@
+export { Tappable, type ITappableProps } from './Tappable';

@@ -1,0 +1,28 @@
+import { COLUMN_WIDTH, CORNER, SPACE, themedStyles } from '@/theme';
+
+export const useStyles = themedStyles((palette) => ({
+  host: {
+    position: 'absolute',
+    left: SPACE.gutter,
+    right: SPACE.gutter,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  // Never a light slab in the dark: the wash stands out from page and card in both schemes.
+  toast: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACE.lg,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: CORNER.card,
+    borderWidth: 1,
+    borderColor: palette.accent,
+    backgroundColor: palette.accentWash,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: SPACE.md },
+  action: { justifyContent: 'center' },
+}));

@@ -1,0 +1,53 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FADE_MS } from '@/theme';
+
+import { AppText } from '../AppText';
+import { Tappable } from '../Tappable';
+import { useStyles } from './ToastHost.styles';
+import { hideToast, useToastStore } from './toastStore';
+
+const SHOWN_MS = 5000;
+const SHOWN_WITH_ACTION_MS = 8000;
+/** Clears a page's pinned footer. */
+const LIFT = 88;
+const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: FADE_MS };
+
+/** Mounted once, at the root, after the screens. */
+export function ToastHost(): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  function act(): void {
+    hideToast();
+    toast?.action?.onPress();
+  }
+
+  return (
+    <View role="status" style={[styles.host, { bottom: insets.bottom + LIFT }]}>
+      {toast && (
+        <Animated.View style={[styles.toast, FADE_IN]}>
+          <AppText style={styles.message}>{toast.message}</AppText>
+          {toast.action && (
+            <Tappable onPress={act} style={styles.action}>
+              <AppText variant="bodyStrong" tone="accent">
+                {toast.action.label}
+              </AppText>
+            </Tappable>
+          )}
+        </Animated.View>
+      )}
+    </View>
+  );
+}
