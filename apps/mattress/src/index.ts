@@ -1,0 +1,15 @@
+export type { Behaviour } from './controller/behaviour';
+export * from './controller/Controller';
+export type { Memory, MemoryStore } from './controller/memory';
+export * from './nights/generateNight';
+export * from './nights/placeNight';
+export * from './nights/readNightFile';
+export * from './runner/backoff';
+export * from './runner/Runner';
+export * from './runner/transport';
+export * from './runner/uploadRecordings';
+export * from './storage/folder';
+export * from './storage/jsonFile';
+export * from './storage/lockFolder';
+export * from './storage/recordings';
+export * from './storage/volatile';

@@ -1,0 +1,34 @@
+import { mkdirSync, readdirSync, readFileSync, renameSync } from 'node:fs';
+import { basename, join } from 'node:path';
+
+import { memorySchema, type MemoryStore } from '../controller/memory';
+import { readJsonFile, writeJsonFile } from './jsonFile';
+import { keyOfRecording, SHELVES, type RecordingStore, type Shelf } from './recordings';
+
+export function folderMemory(folder: string): MemoryStore {
+  const path = join(folder, 'memory.json');
+  return {
+    load: () => readJsonFile(path, memorySchema),
+    save: (memory) => writeJsonFile(path, memory),
+  };
+}
+
+/** One file a recording, so another process can add one while the controller runs. */
+export function folderRecordings(folder: string): RecordingStore {
+  const pathOf = (shelf: Shelf, key: string): string => join(folder, shelf, `${key}.json`);
+  for (const shelf of SHELVES) mkdirSync(join(folder, shelf), { recursive: true });
+  return {
+    add(recording) {
+      const key = keyOfRecording(recording);
+      writeJsonFile(pathOf('unsent', key), recording);
+      return key;
+    },
+    list: (shelf) =>
+      readdirSync(join(folder, shelf))
+        .filter((name) => name.endsWith('.json'))
+        .map((name) => basename(name, '.json'))
+        .sort(),
+    readUnsent: (key) => readFileSync(pathOf('unsent', key), 'utf8'),
+    move: (key, to) => renameSync(pathOf('unsent', key), pathOf(to, key)),
+  };
+}

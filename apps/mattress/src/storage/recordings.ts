@@ -1,0 +1,36 @@
+import { createHash } from 'node:crypto';
+
+import type { RecordingUpload } from '@smart-mattress/contract';
+import { outOfBedAt, type Instant } from '@smart-mattress/domain';
+
+export const SHELVES = ['unsent', 'sent', 'refused'] as const;
+export type Shelf = (typeof SHELVES)[number];
+
+/** A recording moves from `unsent` to one of the other shelves, and is never discarded. */
+export interface RecordingStore {
+  /** Durable when it returns. Gives the recording's key. */
+  add(recording: RecordingUpload): string;
+  /** Oldest first. */
+  list(shelf: Shelf): string[];
+  readUnsent(key: string): string;
+  move(key: string, to: Shelf): void;
+}
+
+export interface Span {
+  from: Instant;
+  to: Instant;
+}
+
+/** Holds the span, so that free nights can be found without reading any recording. */
+export function keyOfRecording(recording: RecordingUpload): string {
+  const inBedAt = Date.parse(recording.inBedAt);
+  const digest = createHash('sha256').update(JSON.stringify(recording)).digest('hex');
+  return [inBedAt, outOfBedAt({ ...recording, inBedAt }), digest.slice(0, 12)].join('_');
+}
+
+export function recordedSpans(store: RecordingStore): Span[] {
+  return [...store.list('unsent'), ...store.list('sent')].map((key) => {
+    const [from, to] = key.split('_');
+    return { from: Number(from), to: Number(to) };
+  });
+}
