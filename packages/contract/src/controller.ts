@@ -77,3 +77,7 @@ export const recordingUpload = z
     message: 'must have one value for each stage',
   });
 export type RecordingUpload = z.input<typeof recordingUpload>;
+
+/** Whatever the outcome, the controller may drop its copy. `ownerless`: made between two links. */
+export const recordingReceipt = z.object({ outcome: z.enum(['stored', 'known', 'ownerless']) });
+export type RecordingReceipt = z.infer<typeof recordingReceipt>;

@@ -10,6 +10,7 @@ export const ERROR_STATUS = {
   not_found: 404,
   no_mattress: 404,
   already_linked: 409,
+  already_registered: 409,
   has_mattress: 409,
   not_linked: 409,
   command_in_flight: 409,

@@ -57,6 +57,7 @@ export const pageQuery = z.object({
   cursor: cursor.optional(),
   limit: z.coerce.number().int().min(1).max(1000).default(100),
 });
+export type PageQuery = z.infer<typeof pageQuery>;
 
 export const MAX_WAIT_SECONDS = 25;
 /** How long the server may hold the answer while it has no news. */

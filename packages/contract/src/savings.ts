@@ -9,6 +9,8 @@ export const pointsEntry = z.object({
   nightOf: localDate,
   score: z.int(),
   points: z.int(),
+  /** The night has a shorter session, such as a nap, that would have been scored on its own. */
+  replacedShorter: z.boolean(),
   createdAt: instant,
 });
 export type PointsEntry = z.infer<typeof pointsEntry>;

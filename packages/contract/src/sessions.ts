@@ -55,5 +55,7 @@ export const sessionChanges = z.object({
   nights: z.array(z.object({ nightOf: localDate, sessions: z.array(sessionSummary) })),
   cursor,
   more: z.boolean(),
+  /** This page starts the history over, so whatever the caller held before it is void. */
+  fromStart: z.boolean(),
 });
 export type SessionChanges = z.infer<typeof sessionChanges>;

@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+
+import * as argon2 from '@node-rs/argon2';
+import type {
+  Account,
+  AccountPatch,
+  LoginAnswer,
+  LoginRequest,
+  MemberRequest,
+} from '@smart-mattress/contract';
+import { MAX_NAME_LENGTH, toIso } from '@smart-mattress/domain';
+
+import { attempt, refuseIfSpent, signInLimits } from '../attempts/service';
+import { todayIn } from '../calendar/calendar';
+import { announce } from '../changes/announce';
+import { insertVersions } from '../changes/queries';
+import type { Context } from '../context';
+import type { AccountRow, Db } from '../db/schema';
+import { latestZoneOf } from '../devices/history';
+import { ApiError } from '../http/ApiError';
+import {
+  findAccountByEmail,
+  insertAccount,
+  lockAccount,
+  readAccountWithGoal,
+  setGoalFrom,
+  updateAccount,
+} from './queries';
+import { deleteTokens, issueToken } from './tokens';
+
+export function requireMembership({
+  membershipActive,
+}: Pick<AccountRow, 'membershipActive'>): void {
+  if (!membershipActive) throw new ApiError('membership_required', 'An active plan is needed');
+}
+
+export async function getAccount(db: Db, id: string): Promise<Account> {
+  const { email, displayName, membershipActive, locale, monthlyGoal, createdAt } =
+    await readAccountWithGoal(db, id);
+  return {
+    id,
+    email,
+    displayName,
+    membershipActive: Boolean(membershipActive),
+    locale,
+    monthlyGoal,
+    createdAt: toIso(createdAt),
+  };
+}
+
+async function isPasswordOf(account: AccountRow | undefined, password: string): Promise<boolean> {
+  if (account?.passwordHash) return argon2.verify(account.passwordHash, password);
+  // The same work, so that timing does not tell which emails are members.
+  await argon2.hash(password);
+  return false;
+}
+
+export async function signIn(
+  context: Context,
+  { email, password }: LoginRequest,
+  address: string,
+): Promise<LoginAnswer> {
+  const limits = signInLimits(email, address);
+  await refuseIfSpent(context, limits);
+  const account = await findAccountByEmail(context.db, email);
+  const isRight = await isPasswordOf(account, password);
+  const answer = await attempt(context, limits, async (trx) => {
+    if (!account || !isRight) return null;
+    // The password may have been replaced while it was being checked.
+    if ((await lockAccount(trx, account.id)).passwordHash !== account.passwordHash) return null;
+    return {
+      token: await issueToken(trx, account.id, context.now()),
+      account: await getAccount(trx, account.id),
+    };
+  });
+  if (!answer) throw new ApiError('wrong_credentials', 'The email or password is wrong');
+  return answer;
+}
+
+export function signOut({ write }: Context, tokenHash: string): Promise<void> {
+  return write((trx) => deleteTokens(trx, 'hash', tokenHash));
+}
+
+export function changeAccount(
+  { write, now }: Context,
+  id: string,
+  { locale, monthlyGoal }: AccountPatch,
+): Promise<Account> {
+  return write(async (trx) => {
+    await lockAccount(trx, id);
+    await updateAccount(trx, id, { locale });
+    if (monthlyGoal !== undefined) {
+      const month = todayIn(await latestZoneOf(trx, id), now()).slice(0, 7);
+      await setGoalFrom(trx, id, month, monthlyGoal);
+    }
+    await announce(trx, id, monthlyGoal === undefined ? ['account'] : ['account', 'savings']);
+    return getAccount(trx, id);
+  });
+}
+
+export async function saveMember(
+  { write, now }: Context,
+  email: string,
+  { password, displayName, membershipActive, locale }: MemberRequest,
+): Promise<Account> {
+  const passwordHash = password === undefined ? undefined : await argon2.hash(password);
+  return write(async (trx) => {
+    const isNew = await insertAccount(trx, {
+      id: randomUUID(),
+      email,
+      passwordHash: null,
+      displayName: email.split('@')[0]!.slice(0, MAX_NAME_LENGTH),
+      membershipActive: 1,
+      locale: 'ja',
+      createdAt: now(),
+      balance: 0,
+      nightSeq: 0,
+    });
+    const { id } = (await findAccountByEmail(trx, email))!;
+    if (isNew) await insertVersions(trx, id);
+    await updateAccount(trx, id, {
+      passwordHash,
+      displayName,
+      locale,
+      membershipActive: membershipActive === undefined ? undefined : Number(membershipActive),
+    });
+    if (passwordHash) await deleteTokens(trx, 'accountId', id);
+    await announce(trx, id, ['account']);
+    return getAccount(trx, id);
+  });
+}

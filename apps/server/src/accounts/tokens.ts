@@ -1,0 +1,53 @@
+import { DAY_MS, type Instant } from '@smart-mattress/domain';
+
+import type { Context } from '../context';
+import type { AccountRow, Trx } from '../db/schema';
+import { hashSecret, newSecret } from '../hashing';
+
+const UNUSED_LIFETIME_MS = 90 * DAY_MS;
+
+export async function issueToken(trx: Trx, accountId: string, now: Instant): Promise<string> {
+  const token = newSecret();
+  await trx
+    .insertInto('tokens')
+    .values({ hash: hashSecret(token), accountId, lastUsedAt: now })
+    .execute();
+  return token;
+}
+
+export async function findTokenHolder(
+  { db, write, now, isOutage }: Context,
+  hash: string,
+): Promise<Pick<AccountRow, 'id' | 'membershipActive'> | undefined> {
+  const holder = await db
+    .selectFrom('tokens')
+    .innerJoin('accounts', 'accounts.id', 'tokens.accountId')
+    .select(['id', 'membershipActive', 'lastUsedAt'])
+    .where('hash', '=', hash)
+    .executeTakeFirst();
+  if (!holder || now() - holder.lastUsedAt >= UNUSED_LIFETIME_MS) return undefined;
+  // Use is noted once a day, so that reads stay reads; and a full disk must not stop them.
+  if (now() - holder.lastUsedAt >= DAY_MS) {
+    await write((trx) =>
+      trx.updateTable('tokens').set({ lastUsedAt: now() }).where('hash', '=', hash).execute(),
+    ).catch((error: Error) => {
+      if (!isOutage(error)) throw error;
+    });
+  }
+  return holder;
+}
+
+export async function deleteTokens(
+  trx: Trx,
+  by: 'hash' | 'accountId',
+  value: string,
+): Promise<void> {
+  await trx.deleteFrom('tokens').where(by, '=', value).execute();
+}
+
+export async function deleteExpiredTokens(trx: Trx, now: Instant): Promise<void> {
+  await trx
+    .deleteFrom('tokens')
+    .where('lastUsedAt', '<=', now - UNUSED_LIFETIME_MS)
+    .execute();
+}

@@ -1,0 +1,124 @@
+import type { SecureContextOptions } from 'node:tls';
+
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import { SECOND_MS } from '@smart-mattress/domain';
+import fastify, { LogController, type FastifyError } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import { sql } from 'kysely';
+import type { Logger } from 'pino';
+
+import { accountRoutes } from './accounts/routes';
+import { changeRoutes } from './changes/routes';
+import { commandRoutes } from './commands/routes';
+import type { Context } from './context';
+import { controllerRoutes } from './controller/routes';
+import { deviceRoutes } from './devices/routes';
+import { guardRoutes, type AccessOptions } from './http/access';
+import { NO_CONTENT, type Api } from './http/api';
+import { ApiError } from './http/ApiError';
+import { MAX_BODY_KB, sendError } from './http/errors';
+import { describeRoutes } from './http/openapi';
+import { servePreview } from './http/preview';
+import { savingsRoutes } from './savings/routes';
+import { scheduleRoutes } from './schedules/routes';
+import { sleepRoutes } from './sleep/routes';
+
+export interface AppOptions extends AccessOptions {
+  /** The app's web export, to serve at /app/. */
+  previewDir?: string;
+  /** A PEM certificate chain and key, to speak HTTPS directly. */
+  tls?: Pick<SecureContextOptions, 'cert' | 'key'>;
+  /** Addresses or CIDR ranges, comma-separated, whose X-Forwarded-For is believed. */
+  trustedProxies?: string;
+  /** Nothing is logged without one. */
+  logger?: Logger;
+}
+
+const FEATURES = [
+  accountRoutes,
+  deviceRoutes,
+  commandRoutes,
+  scheduleRoutes,
+  controllerRoutes,
+  sleepRoutes,
+  savingsRoutes,
+  changeRoutes,
+];
+
+/** Smaller answers take longer to compress than to send. */
+const COMPRESS_FROM_BYTES = 8192;
+
+function speakJson(app: Api): void {
+  app.setValidatorCompiler(validatorCompiler);
+  // Answers are typed by their schemas. Checking them again at run time would double their cost.
+  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  // Many clients label every request as JSON, also one with no body.
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  );
+}
+
+export async function buildApp(context: Context, options: AppOptions): Promise<Api> {
+  const app = fastify({
+    https: options.tls ?? null,
+    trustProxy: options.trustedProxies,
+    loggerInstance: options.logger,
+    // Fastify's own lines hold the URL, and so emails and dates of nights.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_KB * 1024,
+    requestTimeout: 30 * SECOND_MS,
+    return503OnClosing: false,
+    routerOptions: { maxParamLength: 1024 },
+    frameworkErrors: (error, _, reply) => sendError(error, reply, context),
+  }) as unknown as Api;
+
+  speakJson(app);
+  app.setErrorHandler<FastifyError>((error, _, reply) => sendError(error, reply, context));
+  app.setNotFoundHandler(() => {
+    throw new ApiError('not_found', 'No such route');
+  });
+  app.addHook('preClose', async () => context.wakeups.close());
+  app.addHook('onSend', (request, reply, payload, done) => {
+    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    // Otherwise the shutdown would wait for the answered polls' connections to time out.
+    if (context.wakeups.isClosing) reply.header('connection', 'close');
+    request.log.debug(
+      { method: request.method, route: request.routeOptions.url, status: reply.statusCode },
+      'answered',
+    );
+    done(null, payload);
+  });
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+    },
+  });
+  await app.register(compress, {
+    threshold: COMPRESS_FROM_BYTES,
+    encodings: ['br', 'gzip'],
+    globalDecompression: false,
+  });
+  await guardRoutes(app, context, options);
+  await describeRoutes(app);
+
+  app.get(
+    '/health',
+    {
+      config: { access: 'public' },
+      schema: { summary: 'Whether the server reaches its database', response: NO_CONTENT },
+    },
+    async (_, reply) => {
+      await sql`select 1`.execute(context.db);
+      return reply.code(204).send();
+    },
+  );
+  for (const addRoutes of FEATURES) addRoutes(app, context);
+  if (options.previewDir) await servePreview(app, options.previewDir);
+  return app;
+}

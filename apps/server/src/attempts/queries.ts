@@ -1,0 +1,48 @@
+import type { Instant } from '@smart-mattress/domain';
+import { sql } from 'kysely';
+
+import type { Db, Schema, Trx } from '../db/schema';
+
+export type Failures = Schema['failedAttempts'];
+
+export function listFailures(db: Db, keys: string[], now: Instant): Promise<Failures[]> {
+  return db
+    .selectFrom('failedAttempts')
+    .selectAll()
+    .where('key', 'in', keys)
+    .where('expiresAt', '>', now)
+    .execute();
+}
+
+/** The window opens with the first failure. The row stays locked until the transaction ends. */
+export function addFailure(
+  trx: Trx,
+  key: string,
+  now: Instant,
+  windowMs: number,
+): Promise<Failures> {
+  const isRunning = sql`"failedAttempts"."expiresAt" > ${now} and "failedAttempts".count > 0`;
+  return trx
+    .insertInto('failedAttempts')
+    .values({ key, count: 1, expiresAt: now + windowMs })
+    .onConflict((conflict) =>
+      conflict.column('key').doUpdateSet({
+        count: sql`case when ${isRunning} then "failedAttempts".count + 1 else 1 end`,
+        expiresAt: sql`case when ${isRunning} then "failedAttempts"."expiresAt" else excluded."expiresAt" end`,
+      }),
+    )
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function takeBackFailure(trx: Trx, keys: string[]): Promise<void> {
+  await trx
+    .updateTable('failedAttempts')
+    .set((eb) => ({ count: eb('count', '-', 1) }))
+    .where('key', 'in', keys)
+    .execute();
+}
+
+export async function deleteOldFailures(trx: Trx, now: Instant): Promise<void> {
+  await trx.deleteFrom('failedAttempts').where('expiresAt', '<=', now).execute();
+}

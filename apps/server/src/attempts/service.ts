@@ -1,0 +1,79 @@
+import { HOUR_MS, MINUTE_MS, type Instant } from '@smart-mattress/domain';
+
+import type { Context } from '../context';
+import type { Trx } from '../db/schema';
+import { digestOf } from '../hashing';
+import { ApiError } from '../http/ApiError';
+import { addFailure, listFailures, takeBackFailure, type Failures } from './queries';
+
+export interface Limit {
+  key: string;
+  max: number;
+  windowMs: number;
+}
+
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+
+function limit(max: number, windowMs: number, ...subject: string[]): Limit {
+  return { key: digestOf(...subject), max, windowMs };
+}
+
+/** A stranger at one address runs out long before the account does, so cannot lock it. */
+export function signInLimits(email: string, address: string): Limit[] {
+  return [
+    limit(10, QUARTER_HOUR_MS, 'sign-in', email, address),
+    limit(50, QUARTER_HOUR_MS, 'sign-in to', email),
+    limit(100, QUARTER_HOUR_MS, 'sign-in from', address),
+  ];
+}
+
+export function pairingLimits(accountId: string, serial: string, address: string): Limit[] {
+  return [
+    limit(10, QUARTER_HOUR_MS, 'pairing by', accountId),
+    limit(20, HOUR_MS, 'pairing with', serial),
+    limit(100, QUARTER_HOUR_MS, 'pairing from', address),
+  ];
+}
+
+function tooMany({ expiresAt }: Failures, now: Instant): ApiError {
+  const retryAfterMs = expiresAt - now;
+  const message = `Too many failed attempts. Try again in ${Math.ceil(retryAfterMs / MINUTE_MS)} min`;
+  return new ApiError('too_many_attempts', message, { retryAfterMs });
+}
+
+/** A cheap look before costly work. `attempt` has the last word. */
+export async function refuseIfSpent({ db, now }: Context, limits: Limit[]): Promise<void> {
+  const failures = await listFailures(
+    db,
+    limits.map(({ key }) => key),
+    now(),
+  );
+  const spent = failures.find(({ key, count }) =>
+    limits.some((one) => one.key === key && count >= one.max),
+  );
+  if (spent) throw tooMany(spent, now());
+}
+
+/**
+ * Runs a guess, which gives null when it is wrong. The failure is counted first and taken back on
+ * success, so that guesses made at once, through any number of processes, cannot outrun a limit.
+ */
+export function attempt<T>(
+  { write, now }: Context,
+  limits: Limit[],
+  guess: (trx: Trx) => Promise<T | null>,
+): Promise<T | null> {
+  return write(async (trx) => {
+    for (const { key, max, windowMs } of limits) {
+      const failures = await addFailure(trx, key, now(), windowMs);
+      if (failures.count > max) throw tooMany(failures, now());
+    }
+    const result = await guess(trx);
+    if (result !== null)
+      await takeBackFailure(
+        trx,
+        limits.map(({ key }) => key),
+      );
+    return result;
+  });
+}

@@ -1,0 +1,30 @@
+import { Command } from 'commander';
+
+import { databaseOption, parsePort } from './options';
+
+const SETTINGS_HELP = `
+Settings, from the environment:
+  ADMIN_TOKEN                  the back office's token; its routes are off without one
+  RATE_LIMIT_PER_MINUTE        requests for each member, controller or back office (1200)
+  TLS_CERT_FILE, TLS_KEY_FILE  PEM files, to speak HTTPS directly
+  TRUSTED_PROXIES              addresses or CIDR ranges whose X-Forwarded-For is believed
+  LOG_LEVEL                    debug, info, warn, error or silent (info)`;
+
+export function serveCommand(): Command {
+  return new Command('serve')
+    .description('run the server alone')
+    .option('--port <number>', 'the port to listen on; 0 takes any free one', parsePort, 8080)
+    .option('--host <address>', 'the address to listen on', '127.0.0.1')
+    .addOption(databaseOption('a SQLite file, :memory: or a postgres:// URL'))
+    .addHelpText('after', SETTINGS_HELP)
+    .action(async (options: { port: number; host: string; database: string }) => {
+      // Loaded here, so that --help and the other commands start without the server's libraries.
+      const [{ startServer }, { readSettings }] = await Promise.all([
+        import('../index'),
+        import('./settings'),
+      ]);
+      const server = await startServer({ ...readSettings(process.env), ...options });
+      for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());
+      console.log(`Listening on ${server.url}`);
+    });
+}

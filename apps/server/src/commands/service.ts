@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+
+import type {
+  Command,
+  CommandAck,
+  CommandAction,
+  DeliveredCommand,
+} from '@smart-mattress/contract';
+import { COMMAND_LIFETIME_MS, DAY_MS, isOnline, toIso, type Instant } from '@smart-mattress/domain';
+
+import type { Context } from '../context';
+import type { CommandRow, Db, Trx } from '../db/schema';
+import { wakeOnCommit } from '../db/store';
+import type { Patience } from '../db/wakeups';
+import { requireLinked, type LinkedMattress } from '../devices/mattress';
+import { findMattress, lockMattress } from '../devices/queries';
+import { ApiError } from '../http/ApiError';
+import {
+  deleteCommandsBefore,
+  findCommand,
+  insertCommand,
+  listInFlight,
+  updateCommand,
+} from './queries';
+
+function toDelivered({ id, kind, payload, expiresAt }: CommandRow): DeliveredCommand {
+  return { id, kind, payload: JSON.parse(payload), expiresAt: toIso(expiresAt) };
+}
+
+function statusOf({ progress, expiresAt }: CommandRow, now: Instant): Command['status'] {
+  if (progress === 'acked' || progress === 'failed') return progress;
+  return now < expiresAt ? 'pending' : 'timeout';
+}
+
+function toCommand(row: CommandRow, deviceId: string, now: Instant): Command {
+  return {
+    ...toDelivered(row),
+    deviceId,
+    status: statusOf(row, now),
+    sentAt: toIso(row.sentAt),
+    ackedAt: row.ackedAt === null ? null : toIso(row.ackedAt),
+  };
+}
+
+export function sendCommand(
+  context: Context,
+  ownerId: string,
+  { kind, payload, expiresAt }: CommandAction & { expiresAt?: string },
+): Promise<Command> {
+  return context.write(async (trx) => {
+    const {
+      id: mattressId,
+      linkId,
+      lastSeenAt,
+    } = requireLinked(await lockMattress(trx, 'ownerId', ownerId));
+    const now = context.now();
+    if (!isOnline(lastSeenAt, now))
+      throw new ApiError('mattress_offline', 'The mattress is offline');
+    const inFlight = await listInFlight(trx, linkId, now);
+    if (inFlight.some((other) => other.kind === kind)) {
+      throw new ApiError(
+        'command_in_flight',
+        'The mattress has not answered the last such command',
+      );
+    }
+    const row: CommandRow = {
+      id: randomUUID(),
+      linkId,
+      ordinal: (inFlight.at(-1)?.ordinal ?? 0) + 1,
+      kind,
+      payload: JSON.stringify(payload),
+      progress: 'sent',
+      sentAt: now,
+      // The phone only estimates our clock, so a later time is cut short rather than refused.
+      expiresAt: Math.min(expiresAt ? Date.parse(expiresAt) : Infinity, now + COMMAND_LIFETIME_MS),
+      ackedAt: null,
+    };
+    const motion = inFlight.find((other) => other.kind === 'setMotion');
+    if (motion && kind === 'stop' && row.expiresAt > now) {
+      await updateCommand(trx, motion, { progress: 'failed' });
+      wakeOnCommit(trx, ownerId);
+    }
+    await deleteCommandsBefore(trx, linkId, now - DAY_MS);
+    await insertCommand(trx, row);
+    wakeOnCommit(trx, mattressId);
+    return toCommand(row, mattressId, now);
+  });
+}
+
+export async function waitForCommand(
+  { db, wakeups, now }: Context,
+  ownerId: string,
+  id: string,
+  patience: Patience,
+): Promise<Command> {
+  const mattress = requireLinked(await findMattress(db, 'ownerId', ownerId));
+  return wakeups.waitForNews(ownerId, patience, async () => {
+    const row = await findCommand(db, mattress.linkId, id);
+    if (!row) throw new ApiError('not_found', 'No such command');
+    const answer = toCommand(row, mattress.id, now());
+    return { answer, isNews: answer.status !== 'pending', staleInMs: row.expiresAt - now() };
+  });
+}
+
+export async function listUndelivered(
+  db: Db,
+  linkId: string,
+  now: Instant,
+): Promise<DeliveredCommand[]> {
+  return (await listInFlight(db, linkId, now))
+    .filter(({ progress }) => progress === 'sent')
+    .map(toDelivered);
+}
+
+/** An outcome is final: an ack that comes after the timeout, or after another, changes nothing. */
+export async function storeAcks(
+  trx: Trx,
+  { linkId, ownerId }: LinkedMattress,
+  acks: CommandAck[],
+  now: Instant,
+): Promise<void> {
+  if (acks.length === 0) return;
+  for (const command of await listInFlight(trx, linkId, now)) {
+    const own = acks.filter(({ id }) => id === command.id);
+    const ack = own.find(({ status }) => status !== 'received') ?? own[0];
+    if (!ack) continue;
+    await updateCommand(trx, command, {
+      progress: ack.status,
+      ackedAt: ack.status === 'acked' ? now : null,
+    });
+    wakeOnCommit(trx, ownerId);
+  }
+}

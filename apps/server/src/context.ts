@@ -1,0 +1,9 @@
+import type { Instant } from '@smart-mattress/domain';
+
+import type { Store } from './db/store';
+
+/** What every service is given. */
+export interface Context extends Store {
+  /** The only clock that rules read. Long polls wait on real timers. */
+  now(): Instant;
+}

@@ -1,0 +1,40 @@
+import type { HeldPlan, Plan } from '@smart-mattress/contract';
+import type { Instant } from '@smart-mattress/domain';
+
+import { calendarAt, DEFAULT_TIME_ZONE } from '../calendar/calendar';
+import type { Db, MattressRow } from '../db/schema';
+import { awayOf, isLinked } from '../devices/mattress';
+import { digestOf } from '../hashing';
+import { listSchedules } from '../schedules/queries';
+
+/** The version is a digest of the content, so it is right even after a restore from backup. */
+export async function planOf(db: Db, mattress: MattressRow, now: Instant): Promise<Plan> {
+  const { linkId } = mattress;
+  const timeZone = mattress.timeZone ?? DEFAULT_TIME_ZONE;
+  const saved = isLinked(mattress) ? await listSchedules(db, mattress.ownerId) : [];
+  const content = {
+    linkId,
+    timeZone,
+    away: awayOf(mattress),
+    schedules: saved.map(
+      ({ id, revision, type, time, days, level, enabled, onceOn, skipDates, skipHolidays }) => ({
+        id,
+        revision,
+        type,
+        time,
+        days,
+        level,
+        enabled,
+        onceOn,
+        skipDates,
+        skipHolidays,
+      }),
+    ),
+    ...calendarAt(timeZone, now),
+  };
+  return { version: `${linkId ?? 'unlinked'}:${digestOf(content)}`, ...content };
+}
+
+export function isPlanOfLink(held: HeldPlan | null, linkId: string | null): held is HeldPlan {
+  return held !== null && linkId !== null && held.version.startsWith(`${linkId}:`);
+}

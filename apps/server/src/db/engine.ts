@@ -1,0 +1,15 @@
+import type { Db, Trx } from './schema';
+
+/** All that differs between SQLite and PostgreSQL. */
+export interface Engine {
+  db: Db;
+  /** Resolves once the work is durable. */
+  transact<T>(work: (trx: Trx) => Promise<T>): Promise<T>;
+  /** Keeps other processes from migrating until the transaction ends. */
+  lockSchema(trx: Trx): Promise<void>;
+  /** Wakes the waiters in other processes, if the transaction commits. */
+  broadcast(trx: Trx, keys: string[]): Promise<void>;
+  /** Whether the error is the database's trouble, which may pass, and not a fault of ours. */
+  isOutage(error: Error & { code?: string }): boolean;
+  close(): Promise<void>;
+}

@@ -1,0 +1,8 @@
+import type { Kysely } from 'kysely';
+
+import { createCoreTables } from './createCoreTables';
+
+/** Applied in this order. A released migration is never edited or renamed: add another. */
+export const MIGRATIONS: Record<string, (db: Kysely<unknown>) => Promise<void>> = {
+  core: createCoreTables,
+};

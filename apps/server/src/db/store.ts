@@ -1,0 +1,63 @@
+import type { Engine } from './engine';
+import { migrate } from './migrate';
+import type { Db, Trx } from './schema';
+import { Wakeups } from './wakeups';
+
+export interface Store extends Pick<Engine, 'isOutage' | 'close'> {
+  /** For reads outside a transaction. Inside `write` it would hang on SQLite: use the `trx`. */
+  db: Db;
+  wakeups: Wakeups;
+  /**
+   * One durable transaction, undone if `work` throws. Await nothing but queries in it.
+   * Take locks in this order: failed attempts, mattress, account, then `announce`.
+   */
+  write<T>(work: (trx: Trx) => Promise<T>): Promise<T>;
+}
+
+const keysToWake = new WeakMap<Trx, Set<string>>();
+
+/** Wakes the long polls on an account or mattress id, in every process, once `trx` commits. */
+export function wakeOnCommit(trx: Trx, key: string): void {
+  keysToWake.get(trx)!.add(key);
+}
+
+export function isPostgresUrl(database: string): boolean {
+  return /^postgres(ql)?:\/\//.test(database);
+}
+
+async function openEngine(database: string, wakeups: Wakeups): Promise<Engine> {
+  if (isPostgresUrl(database)) return (await import('./postgres')).openPostgres(database, wakeups);
+  if (database.includes('://')) throw new Error('give a file, :memory: or a postgres:// URL');
+  return (await import('./sqlite')).openSqlite(database);
+}
+
+/** Opens a SQLite file, `:memory:` or a PostgreSQL URL, and brings its schema up to date. */
+export async function openStore(database: string): Promise<Store> {
+  const wakeups = new Wakeups();
+  let opened: Engine | undefined;
+  try {
+    opened = await openEngine(database, wakeups);
+    await migrate(opened);
+  } catch (error) {
+    await opened?.close();
+    // A URL may hold a password, so only a file is named.
+    const name = database.includes('://') ? 'the database' : database;
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(`Cannot open ${name}: ${message || code}`, { cause: error });
+  }
+  const engine = opened;
+
+  async function write<T>(work: (trx: Trx) => Promise<T>): Promise<T> {
+    const keys = new Set<string>();
+    const result = await engine.transact(async (trx) => {
+      keysToWake.set(trx, keys);
+      const value = await work(trx);
+      if (keys.size > 0) await engine.broadcast(trx, [...keys]);
+      return value;
+    });
+    keys.forEach((key) => wakeups.wake(key));
+    return result;
+  }
+
+  return { db: engine.db, wakeups, write, isOutage: engine.isOutage, close: engine.close };
+}

@@ -1,0 +1,89 @@
+/** How long a caller will wait, and how to hear that it has hung up. */
+export interface Patience {
+  ms: number;
+  onHangUp(listener: () => void): void;
+}
+
+export interface Look<T> {
+  answer: T;
+  isNews: boolean;
+  /** When the answer will change with nothing written, so with no wake-up. */
+  staleInMs?: number;
+}
+
+interface Waiter {
+  wake(): void;
+  dismiss(): void;
+}
+
+/** Far more phones than a member has. Beyond it the oldest poll is answered early. */
+const MAX_WAITERS_PER_KEY = 16;
+/** Keeps a clock that stands still from turning a wait into a spin. */
+const MIN_NAP_MS = 20;
+
+/** The long polls of this process, by the id of the account or mattress that they wait on. */
+export class Wakeups {
+  readonly #waiters = new Map<string, Set<Waiter>>();
+  #isClosing = false;
+
+  get isClosing(): boolean {
+    return this.#isClosing;
+  }
+
+  wake(key: string): void {
+    this.#waiters.get(key)?.forEach((waiter) => waiter.wake());
+  }
+
+  wakeAll(): void {
+    for (const key of this.#waiters.keys()) this.wake(key);
+  }
+
+  /** Answers every open poll, and holds no later one. */
+  close(): void {
+    this.#isClosing = true;
+    this.wakeAll();
+  }
+
+  /** Looks again at each wake-up of `key`, until there is news or the caller's patience ends. */
+  async waitForNews<T>(key: string, patience: Patience, look: () => Promise<Look<T>>): Promise<T> {
+    if (patience.ms === 0) return (await look()).answer;
+    let isOver = false;
+    let wake = (): void => {};
+    const waiter: Waiter = {
+      wake: () => wake(),
+      dismiss: () => {
+        isOver = true;
+        wake();
+      },
+    };
+    const deadline = setTimeout(waiter.dismiss, patience.ms);
+    patience.onHangUp(waiter.dismiss);
+    const leave = this.#join(key, waiter);
+    try {
+      for (;;) {
+        // Armed before looking, so that a write during the look is not missed.
+        const woken = new Promise<void>((resolve) => (wake = resolve));
+        const isLast = isOver || this.#isClosing;
+        const { answer, isNews, staleInMs } = await look();
+        if (isNews || isLast) return answer;
+        const nap =
+          staleInMs === undefined ? undefined : setTimeout(wake, Math.max(staleInMs, MIN_NAP_MS));
+        await woken;
+        clearTimeout(nap);
+      }
+    } finally {
+      clearTimeout(deadline);
+      leave();
+    }
+  }
+
+  #join(key: string, waiter: Waiter): () => void {
+    const waiters = this.#waiters.get(key) ?? new Set();
+    this.#waiters.set(key, waiters.add(waiter));
+    [...waiters].slice(0, -MAX_WAITERS_PER_KEY).forEach((oldest) => oldest.dismiss());
+    return () => {
+      waiters.delete(waiter);
+      if (waiters.size === 0) this.#waiters.delete(key);
+    };
+  }
+}

@@ -1,0 +1,50 @@
+import { randomInt } from 'node:crypto';
+
+import type { HeldPlan, RefusedItem } from '@smart-mattress/contract';
+import type { AwayRange } from '@smart-mattress/domain';
+
+import type { LinkColumns, MattressRow } from '../db/schema';
+import { ApiError } from '../http/ApiError';
+
+export type LinkedMattress = MattressRow & LinkColumns;
+
+/** What the controller last said of the current link's plan. */
+export interface PlanReport {
+  held: HeldPlan | null;
+  refused: RefusedItem[];
+}
+
+export const EMPTY_REPORT = JSON.stringify({ held: null, refused: [] } satisfies PlanReport);
+
+export function isLinked(mattress: MattressRow): mattress is LinkedMattress {
+  return mattress.linkId !== null;
+}
+
+/** With `linkId`, the mattress must still be on that link. */
+export function requireLinked(mattress: MattressRow | undefined, linkId?: string): LinkedMattress {
+  if (mattress && isLinked(mattress) && (linkId ?? mattress.linkId) === mattress.linkId)
+    return mattress;
+  throw new ApiError('no_mattress', 'The mattress is not linked to this account');
+}
+
+export function awayOf({ awayFrom, awayTo }: MattressRow): AwayRange | null {
+  return awayFrom && awayTo ? { from: awayFrom, to: awayTo } : null;
+}
+
+/** The columns of a mattress with no owner, with a fresh pairing code. */
+export function ownerlessColumns(): Pick<
+  MattressRow,
+  keyof LinkColumns | 'awayFrom' | 'awayTo' | 'report' | 'pairingCode'
+> {
+  return {
+    ownerId: null,
+    linkId: null,
+    linkedAt: null,
+    name: null,
+    timeZone: null,
+    awayFrom: null,
+    awayTo: null,
+    report: EMPTY_REPORT,
+    pairingCode: String(randomInt(1_000_000)).padStart(6, '0'),
+  };
+}

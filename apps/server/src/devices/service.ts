@@ -1,0 +1,57 @@
+import type { Device, DevicePatch, DeviceState } from '@smart-mattress/contract';
+import { isOnline, isSameAway, toIso, type Instant } from '@smart-mattress/domain';
+
+import { calendarAt, todayIn } from '../calendar/calendar';
+import { checkZone } from '../calendar/zones';
+import { announce } from '../changes/announce';
+import type { Context } from '../context';
+import { wakeOnCommit } from '../db/store';
+import { noteAway, noteZoneChange } from './history';
+import { awayOf, requireLinked, type LinkedMattress } from './mattress';
+import { findMattress, lockMattress, updateMattress } from './queries';
+
+export function toDevice(mattress: LinkedMattress, now: Instant): Device {
+  const { id, serial, ownerId, linkId, name, firmware, timeZone, lastSeenAt } = mattress;
+  return {
+    id,
+    serial,
+    ownerId,
+    linkId,
+    linkedAt: toIso(mattress.linkedAt),
+    name,
+    online: isOnline(lastSeenAt, now),
+    lastSeenAt: lastSeenAt === null ? null : toIso(lastSeenAt),
+    firmware,
+    ...(JSON.parse(mattress.state) as DeviceState),
+    timeZone,
+    ...calendarAt(timeZone, now),
+    away: awayOf(mattress),
+  };
+}
+
+export async function getDevice({ db, now }: Context, ownerId: string): Promise<Device> {
+  return toDevice(requireLinked(await findMattress(db, 'ownerId', ownerId)), now());
+}
+
+export function changeDevice(
+  { write, now }: Context,
+  ownerId: string,
+  patch: DevicePatch,
+): Promise<Device> {
+  return write(async (trx) => {
+    const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId));
+    const { name = mattress.name, away = awayOf(mattress) } = patch;
+    const timeZone = checkZone(patch.timeZone ?? mattress.timeZone, 'timeZone');
+    const changes = { name, timeZone, awayFrom: away?.from ?? null, awayTo: away?.to ?? null };
+    await updateMattress(trx, mattress.id, changes);
+
+    const isNewZone = timeZone !== mattress.timeZone;
+    const isNewAway = !isSameAway(away, awayOf(mattress));
+    if (isNewZone) await noteZoneChange(trx, mattress.linkId, now(), timeZone);
+    if (isNewAway) await noteAway(trx, ownerId, away, todayIn(timeZone, now()));
+    const isNewPlan = isNewZone || isNewAway;
+    if (isNewPlan) wakeOnCommit(trx, mattress.id);
+    await announce(trx, ownerId, isNewPlan ? ['device', 'schedules', 'savings'] : ['device']);
+    return toDevice({ ...mattress, ...changes }, now());
+  });
+}

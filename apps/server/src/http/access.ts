@@ -1,0 +1,98 @@
+import rateLimit from '@fastify/rate-limit';
+import { MINUTE_MS } from '@smart-mattress/domain';
+import type { FastifyRequest } from 'fastify';
+
+import { requireMembership } from '../accounts/service';
+import { findTokenHolder } from '../accounts/tokens';
+import { addressOf } from '../attempts/addressOf';
+import type { Context } from '../context';
+import { findMattressId } from '../devices/queries';
+import { hashSecret } from '../hashing';
+import type { Api } from './api';
+import { ApiError } from './ApiError';
+
+/** Who may call a route. `signedIn` lets a lapsed member in; `member` does not. */
+export type Access = 'public' | 'signedIn' | 'member' | 'controller' | 'backOffice';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    /** The account's id on a phone's route, and the mattress's on a controller's. */
+    callerId: string;
+  }
+}
+
+export interface AccessOptions {
+  /** The back office's token. Its routes are off without one. */
+  adminToken?: string;
+  /** For each member, controller or back-office address, in each process. */
+  rateLimitPerMinute?: number;
+}
+
+const DEFAULT_RATE_LIMIT = 1200;
+const TRACKED_CALLERS = 50_000;
+
+export function tokenHashOf(request: FastifyRequest): string {
+  return hashSecret(/^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
+}
+
+function unauthenticated(): ApiError {
+  return new ApiError('unauthenticated', 'The token is missing, wrong or expired');
+}
+
+/** Checks each route's `config.access` before its body is read. A route without one stops the start. */
+export async function guardRoutes(
+  app: Api,
+  context: Context,
+  { adminToken, rateLimitPerMinute = DEFAULT_RATE_LIMIT }: AccessOptions,
+): Promise<void> {
+  app.decorateRequest('callerId', '');
+  await app.register(rateLimit, {
+    global: false,
+    max: rateLimitPerMinute,
+    timeWindow: MINUTE_MS,
+    cache: TRACKED_CALLERS,
+    keyGenerator: (request) => request.callerId,
+  });
+  const countRequest = app.createRateLimit();
+
+  async function admit(request: FastifyRequest, callerId: string | undefined): Promise<void> {
+    if (!callerId) throw unauthenticated();
+    request.callerId = callerId;
+    const count = await countRequest(request);
+    if (!count.isAllowed && count.isExceeded) {
+      throw new ApiError('too_many_attempts', `Over ${count.max} requests in a minute`, {
+        retryAfterMs: count.ttl,
+      });
+    }
+  }
+
+  const guards: Record<Access, (request: FastifyRequest) => Promise<void>> = {
+    async public() {},
+    async signedIn(request) {
+      await admit(request, (await findTokenHolder(context, tokenHashOf(request)))?.id);
+    },
+    async member(request) {
+      const holder = await findTokenHolder(context, tokenHashOf(request));
+      await admit(request, holder?.id);
+      requireMembership(holder!);
+    },
+    async controller(request) {
+      await admit(request, await findMattressId(context.db, tokenHashOf(request)));
+    },
+    async backOffice(request) {
+      if (!adminToken) throw new ApiError('not_found', 'The back office is off: set ADMIN_TOKEN');
+      // Counted first, so that the limit also slows guessing.
+      await admit(request, addressOf(request.ip));
+      if (tokenHashOf(request) !== hashSecret(adminToken)) throw unauthenticated();
+    },
+  };
+
+  app.addHook('onRoute', (route) => {
+    const access = route.config?.access;
+    if (!access) throw new Error(`${route.method} ${route.url} does not say who may call it`);
+    route.onRequest = [guards[access], route.onRequest ?? []].flat();
+  });
+}

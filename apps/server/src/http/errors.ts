@@ -1,0 +1,43 @@
+import { ERROR_STATUS, type ErrorBody } from '@smart-mattress/contract';
+import { SECOND_MS } from '@smart-mattress/domain';
+import type { FastifyError, FastifyReply } from 'fastify';
+
+import type { Store } from '../db/store';
+import { ApiError, invalidField } from './ApiError';
+
+export const MAX_BODY_KB = 256;
+
+function toApiError(error: FastifyError, store: Store): ApiError {
+  if (error instanceof ApiError) return error;
+  const issue = error.validation?.[0];
+  if (issue) {
+    const field = issue.instancePath.slice(1).replaceAll('/', '.');
+    return invalidField(
+      field || (error.validationContext ?? 'request'),
+      issue.message ?? 'invalid',
+    );
+  }
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) return new ApiError('too_large', `The body is over ${MAX_BODY_KB} KB`);
+  if (statusCode === 415) return invalidField('Content-Type', 'must be application/json');
+  if (statusCode < 500) return new ApiError('invalid_request', error.message);
+  if (store.isOutage(error)) {
+    return new ApiError('unavailable', 'The database is unavailable. Try again shortly', {
+      retryAfterMs: SECOND_MS,
+    });
+  }
+  return new ApiError('internal', 'The server failed to handle the request');
+}
+
+export function sendError(error: FastifyError, reply: FastifyReply, store: Store): void {
+  const { code, message, details } = toApiError(error, store);
+  const status = ERROR_STATUS[code];
+  if (status >= 500) {
+    // Not the whole error: PostgreSQL's carry the values of the failing row.
+    const route = reply.request.routeOptions.url;
+    reply.log.error({ route, code: error.code, stack: error.stack }, 'request failed');
+  }
+  if (details.retryAfterMs)
+    reply.header('retry-after', Math.ceil(details.retryAfterMs / SECOND_MS));
+  reply.code(status).send({ code, message, otherId: details.otherId } satisfies ErrorBody);
+}

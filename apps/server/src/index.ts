@@ -1,0 +1,52 @@
+import { HOUR_MS, type Instant } from '@smart-mattress/domain';
+
+import { deleteExpiredTokens } from './accounts/tokens';
+import { buildApp, type AppOptions } from './app';
+import { deleteOldFailures } from './attempts/queries';
+import type { Context } from './context';
+import { openStore } from './db/store';
+import type { Api } from './http/api';
+
+export interface ServerOptions extends AppOptions {
+  /** A SQLite file, `:memory:`, or a `postgres://` URL. */
+  database: string;
+  /** Any free port by default. */
+  port?: number;
+  /** Loopback by default. */
+  host?: string;
+  /** The only clock that rules read. */
+  now?: () => Instant;
+}
+
+export interface RunningServer {
+  url: string;
+  app: Api;
+  /** Answers the open long polls, finishes other requests, then closes the database. */
+  close(): Promise<void>;
+}
+
+function tidyHourly(app: Api, { write, now }: Context): void {
+  const timer = setInterval(() => {
+    write((trx) => deleteExpiredTokens(trx, now()))
+      .then(() => write((trx) => deleteOldFailures(trx, now())))
+      .catch((error: Error) => app.log.warn({ stack: error.stack }, 'tidying failed'));
+  }, HOUR_MS).unref();
+  app.addHook('onClose', async () => clearInterval(timer));
+}
+
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { database, port = 0, host = '127.0.0.1', now = Date.now } = options;
+  const context: Context = { ...(await openStore(database)), now };
+  let app: Api | undefined;
+  let closing: Promise<void> | undefined;
+  const close = (): Promise<void> =>
+    (closing ??= Promise.resolve(app?.close()).then(context.close));
+  try {
+    app = await buildApp(context, options);
+    tidyHourly(app, context);
+    return { url: await app.listen({ port, host, backlog: 4096 }), app, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

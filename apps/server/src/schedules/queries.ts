@@ -1,0 +1,99 @@
+import type { PlannedSchedule } from '@smart-mattress/contract';
+import type { Instant, ScheduleFields } from '@smart-mattress/domain';
+
+import type { Db, LinkColumns, Trx } from '../db/schema';
+
+export interface SavedSchedule extends PlannedSchedule {
+  updatedAt: Instant;
+}
+
+type Link = Pick<LinkColumns, 'ownerId' | 'linkId'>;
+
+function compare(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
+/** Alarms first, each type by time. Sorted here, since databases collate differently. */
+export async function listSchedules(db: Db, ownerId: string): Promise<SavedSchedule[]> {
+  const rows = await db
+    .selectFrom('schedules')
+    .select(['id', 'type', 'fields', 'revision', 'updatedAt'])
+    .where('ownerId', '=', ownerId)
+    .execute();
+  return rows
+    .map(({ id, type, fields, revision, updatedAt }) => ({
+      id,
+      type,
+      ...(JSON.parse(fields) as Omit<ScheduleFields, 'type'>),
+      revision,
+      updatedAt,
+    }))
+    .sort((a, b) => compare(a.type, b.type) || compare(a.time, b.time) || compare(a.id, b.id));
+}
+
+export async function upsertSchedule(
+  trx: Trx,
+  ownerId: string,
+  { id, type, revision, updatedAt, ...fields }: SavedSchedule,
+): Promise<void> {
+  const columns = { type, fields: JSON.stringify(fields), revision, updatedAt };
+  await trx
+    .insertInto('schedules')
+    .values({ ownerId, id, ...columns })
+    .onConflict((conflict) => conflict.columns(['ownerId', 'id']).doUpdateSet(columns))
+    .execute();
+}
+
+export async function isDeleted(db: Db, ownerId: string, id: string): Promise<boolean> {
+  const row = await db
+    .selectFrom('deletedSchedules')
+    .select('id')
+    .where('ownerId', '=', ownerId)
+    .where('id', '=', id)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+/** Deletes the schedule and keeps its id from ever being used again. False if there was none. */
+export async function retireSchedule(
+  trx: Trx,
+  { ownerId, linkId }: Link,
+  id: string,
+): Promise<boolean> {
+  const deleted = await trx
+    .deleteFrom('schedules')
+    .where('ownerId', '=', ownerId)
+    .where('id', '=', id)
+    .returning('type')
+    .executeTakeFirst();
+  await trx
+    .deleteFrom('scheduleEdits')
+    .where('ownerId', '=', ownerId)
+    .where('scheduleId', '=', id)
+    .execute();
+  await trx
+    .insertInto('deletedSchedules')
+    .values({ ownerId, id, linkId, type: deleted?.type ?? null })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  return deleted !== undefined;
+}
+
+export async function retireAllSchedules(trx: Trx, link: Link): Promise<void> {
+  for (const { id } of await listSchedules(trx, link.ownerId)) await retireSchedule(trx, link, id);
+}
+
+/** False when this edit has been applied before. */
+export async function noteEdit(
+  trx: Trx,
+  ownerId: string,
+  scheduleId: string,
+  editId: string,
+): Promise<boolean> {
+  const { numInsertedOrUpdatedRows } = await trx
+    .insertInto('scheduleEdits')
+    .values({ ownerId, scheduleId, editId })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  return Boolean(numInsertedOrUpdatedRows);
+}

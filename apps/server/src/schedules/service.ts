@@ -1,0 +1,207 @@
+import { randomUUID } from 'node:crypto';
+
+import type {
+  Schedule,
+  scheduleCreate,
+  ScheduleList,
+  scheduleUpdate,
+  upcomingAnswer,
+} from '@smart-mattress/contract';
+import {
+  DAY_MS,
+  findRefusal,
+  HEATER_RUN_MIN,
+  isActive,
+  listOccurrences,
+  MAX_SCHEDULES_PER_TYPE,
+  nextDateWithTime,
+  syncStateOf,
+  toIso,
+} from '@smart-mattress/domain';
+import type { Instant, ScheduleFields, ScheduleRefusal } from '@smart-mattress/domain';
+import type { z } from 'zod';
+
+import { calendarAt, calendarBetween } from '../calendar/calendar';
+import { announce } from '../changes/announce';
+import type { Context } from '../context';
+import type { Trx } from '../db/schema';
+import { wakeOnCommit } from '../db/store';
+import { awayOf, requireLinked, type LinkedMattress, type PlanReport } from '../devices/mattress';
+import { findMattress, lockMattress } from '../devices/queries';
+import { ApiError, invalidField } from '../http/ApiError';
+import {
+  isDeleted,
+  listSchedules,
+  noteEdit,
+  retireSchedule,
+  upsertSchedule,
+  type SavedSchedule,
+} from './queries';
+
+const MAX_UPCOMING_DAYS = 400;
+const TYPE_NAMES = { alarm: 'alarm', heater: 'heater timer' };
+
+function toSchedule(
+  saved: SavedSchedule,
+  mattress: LinkedMattress,
+  now: Instant,
+  report: PlanReport = JSON.parse(mattress.report),
+): Schedule {
+  const { id: deviceId, timeZone } = mattress;
+  const refusal = report.refused.find(
+    ({ id, revision }) => id === saved.id && revision === saved.revision,
+  );
+  return {
+    ...saved,
+    enabled: isActive(saved, calendarAt(timeZone, now).utcOffsets, now),
+    deviceId,
+    syncState: syncStateOf(saved, { timeZone, away: awayOf(mattress) }, report),
+    syncError: refusal?.reason ?? null,
+    updatedAt: toIso(saved.updatedAt),
+  };
+}
+
+function toError(refusal: ScheduleRefusal, { type }: ScheduleFields): ApiError {
+  if (refusal.code === 'schedule_limit') {
+    return new ApiError(
+      refusal.code,
+      `The limit is ${MAX_SCHEDULES_PER_TYPE} ${TYPE_NAMES[type]}s`,
+    );
+  }
+  const { code, other } = refusal;
+  const reason =
+    code === 'schedule_duplicate'
+      ? 'they share a time and a day'
+      : `an alarm would ring during the ${HEATER_RUN_MIN} minutes of heat`;
+  return new ApiError(
+    code,
+    `This clashes with the ${other.time} ${TYPE_NAMES[other.type]}: ${reason}`,
+    { otherId: other.id },
+  );
+}
+
+async function publish(trx: Trx, mattress: LinkedMattress): Promise<void> {
+  await announce(trx, mattress.ownerId, ['schedules']);
+  wakeOnCommit(trx, mattress.id);
+}
+
+/** The caller holds the mattress's lock, so `all` cannot change under the check. */
+async function save(
+  trx: Trx,
+  mattress: LinkedMattress,
+  all: SavedSchedule[],
+  draft: SavedSchedule,
+): Promise<Schedule> {
+  const now = draft.updatedAt;
+  const { utcOffsets } = calendarAt(mattress.timeZone, now);
+  const onceOn =
+    draft.days.length > 0 ? null : (draft.onceOn ?? nextDateWithTime(draft.time, utcOffsets, now));
+  const saved = { ...draft, onceOn };
+  const refusal = findRefusal(saved, all, utcOffsets, now);
+  if (refusal) throw toError(refusal, saved);
+  await upsertSchedule(trx, mattress.ownerId, saved);
+  await publish(trx, mattress);
+  return toSchedule(saved, mattress, now);
+}
+
+async function refuseIfDeleted(trx: Trx, ownerId: string, id: string): Promise<void> {
+  if (await isDeleted(trx, ownerId, id)) throw new ApiError('deleted', 'This schedule was deleted');
+}
+
+export async function getSchedules(context: Context, ownerId: string): Promise<ScheduleList> {
+  const mattress = requireLinked(await findMattress(context.db, 'ownerId', ownerId));
+  const all = await listSchedules(context.db, ownerId);
+  const now = context.now();
+  const report: PlanReport = JSON.parse(mattress.report);
+  const { held } = report;
+  return {
+    schedules: all.map((saved) => toSchedule(saved, mattress, now, report)),
+    held: held?.schedules ?? [],
+    heldSettings: held && {
+      timeZone: held.timeZone,
+      utcOffsets: calendarAt(held.timeZone, now).utcOffsets,
+      away: held.away,
+    },
+  };
+}
+
+export function createSchedule(
+  { write, now }: Context,
+  ownerId: string,
+  { id = randomUUID(), linkId, ...fields }: z.output<typeof scheduleCreate>,
+): Promise<{ saved: Schedule; isNew: boolean }> {
+  return write(async (trx) => {
+    const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId), linkId);
+    const all = await listSchedules(trx, ownerId);
+    const stored = all.find((other) => other.id === id);
+    if (stored) return { saved: toSchedule(stored, mattress, now()), isNew: false };
+    await refuseIfDeleted(trx, ownerId, id);
+    const draft = { id, ...fields, revision: 1, updatedAt: now() };
+    return { saved: await save(trx, mattress, all, draft), isNew: true };
+  });
+}
+
+export function updateSchedule(
+  { write, now }: Context,
+  ownerId: string,
+  id: string,
+  { linkId, revision, editId, ...fields }: z.output<typeof scheduleUpdate>,
+): Promise<Schedule> {
+  return write(async (trx) => {
+    const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId), linkId);
+    const all = await listSchedules(trx, ownerId);
+    const stored = all.find((other) => other.id === id);
+    if (!stored) {
+      await refuseIfDeleted(trx, ownerId, id);
+      throw new ApiError('not_found', 'No such schedule');
+    }
+    if (editId && !(await noteEdit(trx, ownerId, id, editId)))
+      return toSchedule(stored, mattress, now());
+    if (revision !== undefined && revision !== stored.revision) {
+      throw new ApiError('stale_edit', 'This schedule was changed elsewhere');
+    }
+    return save(trx, mattress, all, {
+      id,
+      ...fields,
+      revision: stored.revision + 1,
+      updatedAt: now(),
+    });
+  });
+}
+
+export function deleteSchedule({ write }: Context, ownerId: string, id: string): Promise<void> {
+  return write(async (trx) => {
+    const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId));
+    if (await retireSchedule(trx, mattress, id)) await publish(trx, mattress);
+  });
+}
+
+export async function getUpcoming(
+  { db }: Context,
+  ownerId: string,
+  from: Instant,
+  to: Instant,
+): Promise<z.output<typeof upcomingAnswer>> {
+  if (to < from || to - from > MAX_UPCOMING_DAYS * DAY_MS) {
+    throw invalidField('to', `must be 0 to ${MAX_UPCOMING_DAYS} days after \`from\``);
+  }
+  const mattress = requireLinked(await findMattress(db, 'ownerId', ownerId));
+  // Wider than asked, since local dates run up to a day either side of UTC's.
+  const calendar = calendarBetween(mattress.timeZone, from - 2 * DAY_MS, to + 2 * DAY_MS);
+  const all = listOccurrences(
+    await listSchedules(db, ownerId),
+    { ...calendar, away: awayOf(mattress) },
+    from,
+    to,
+  );
+  return {
+    occurrences: all
+      .filter(({ skip }) => skip === null)
+      .map(({ scheduleId, type, at, startsAt }) => ({
+        scheduleId,
+        type,
+        at: toIso(at),
+        startsAt: toIso(startsAt),
+      })),
+  };
+}

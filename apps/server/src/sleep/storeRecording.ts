@@ -1,0 +1,82 @@
+import type { RecordingReceipt, RecordingUpload } from '@smart-mattress/contract';
+import { DAY_MS, MINUTE_MS, outOfBedAt, supersedes } from '@smart-mattress/domain';
+import type { Instant, Recording } from '@smart-mattress/domain';
+
+import { lockAccount } from '../accounts/queries';
+import type { Context } from '../context';
+import type { MattressRow, Trx } from '../db/schema';
+import { linkAt, listLinks, zoneAt } from '../devices/history';
+import { lockMattress, updateMattress } from '../devices/queries';
+import { ApiError, invalidField } from '../http/ApiError';
+import { deriveSessions, toRecording } from './deriveSessions';
+import { countRecordings, listRecordings, upsertRecording } from './queries';
+import { settleNights } from './settleNights';
+
+const CLOCK_SLACK_MIN = 5;
+const MAX_RECORDINGS_PER_DAY = 200;
+/** What one mattress may store: decades of nights at once, and far more each day than it makes. */
+const ALLOWANCE = { atFirst: 10_000, perDay: 20 };
+
+async function spendAllowance(
+  trx: Trx,
+  mattress: MattressRow,
+  ownerId: string,
+  inBedAt: Instant,
+  now: Instant,
+): Promise<void> {
+  const days = Math.max(0, Math.floor((now - mattress.registeredAt) / DAY_MS));
+  if (mattress.recordingCount >= ALLOWANCE.atFirst + days * ALLOWANCE.perDay) {
+    throw new ApiError(
+      'too_many_attempts',
+      'This mattress has stored all the recordings that it may for now',
+      { retryAfterMs: DAY_MS },
+    );
+  }
+  const dayStart = Math.floor(inBedAt / DAY_MS) * DAY_MS;
+  if (
+    (await countRecordings(trx, ownerId, dayStart, dayStart + DAY_MS - 1)) >= MAX_RECORDINGS_PER_DAY
+  ) {
+    throw invalidField('inBedAt', `${MAX_RECORDINGS_PER_DAY} recordings already start on that day`);
+  }
+  await updateMattress(trx, mattress.id, { recordingCount: mattress.recordingCount + 1 });
+}
+
+/** Stores the recording and all that follows from it, in one transaction. */
+export async function storeRecording(
+  { write, now }: Context,
+  mattressId: string,
+  { stages, movement, simulated, ...upload }: Required<RecordingUpload>,
+): Promise<RecordingReceipt> {
+  const inBedAt = Date.parse(upload.inBedAt);
+  const recording: Recording = { inBedAt, stages, movement };
+  if (outOfBedAt(recording) > now() + CLOCK_SLACK_MIN * MINUTE_MS) {
+    throw invalidField(
+      'inBedAt',
+      `the recording ends over ${CLOCK_SLACK_MIN} minutes in the future`,
+    );
+  }
+  return write(async (trx) => {
+    const mattress = (await lockMattress(trx, 'id', mattressId))!;
+    const links = await listLinks(trx, mattressId);
+    if (links.length === 0) throw new ApiError('not_linked', 'This mattress has never been linked');
+    const link = linkAt(links, inBedAt);
+    if (!link) return { outcome: 'ownerless' };
+
+    const { ownerId } = link;
+    const account = await lockAccount(trx, ownerId);
+    const [rival] = await listRecordings(trx, ownerId, inBedAt, inBedAt);
+    if (rival && !supersedes(recording, toRecording(rival))) return { outcome: 'known' };
+    if (!rival) await spendAllowance(trx, mattress, ownerId, inBedAt, now());
+    await upsertRecording(trx, {
+      ownerId,
+      inBedAt,
+      mattressId,
+      timeZone: await zoneAt(trx, link, inBedAt),
+      simulated: Number(simulated),
+      stages,
+      movement: Buffer.from(movement),
+    });
+    await settleNights(trx, account, await deriveSessions(trx, ownerId, inBedAt), now());
+    return { outcome: 'stored' };
+  });
+}
