@@ -1,7 +1,7 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
-// expo-sqlite's web build loads SQLite as WebAssembly.
-config.resolver.assetExts.push('wasm');
+// The web build loads SQLite as WebAssembly, and its font compressed.
+config.resolver.assetExts.push('wasm', 'woff2');
 
 module.exports = config;

@@ -1,19 +1,25 @@
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
-const BOLD = { fontWeight: '700' } as const;
+/** Shipped in one weight, for headings and figures. Running text is in the system's font. */
+export const HEADING_FAMILY = 'Noto Sans JP';
+
+const HEADING = {
+  fontFamily: Platform.select({ web: `"${HEADING_FAMILY}", sans-serif`, default: HEADING_FAMILY }),
+  fontWeight: '700',
+} as const;
 
 export const TYPE = {
   /** The one number that a screen is about. */
-  display: { ...BOLD, fontSize: 48, lineHeight: 58 },
+  display: { ...HEADING, fontSize: 48, lineHeight: 58 },
   /** The sentence that opens a screen; also an alarm's time. */
-  headline: { ...BOLD, fontSize: 28, lineHeight: 36 },
+  headline: { ...HEADING, fontSize: 28, lineHeight: 36 },
   /** The value of a tile or a row. */
-  figure: { ...BOLD, fontSize: 21, lineHeight: 28 },
-  title: { ...BOLD, fontSize: 17, lineHeight: 24 },
+  figure: { ...HEADING, fontSize: 21, lineHeight: 28 },
+  title: { ...HEADING, fontSize: 17, lineHeight: 24 },
   body: { fontSize: 16, lineHeight: 24 },
-  bodyStrong: { ...BOLD, fontSize: 16, lineHeight: 24 },
+  bodyStrong: { fontWeight: '700', fontSize: 16, lineHeight: 24 },
   caption: { fontSize: 14, lineHeight: 20 },
-  captionStrong: { ...BOLD, fontSize: 14, lineHeight: 20 },
+  captionStrong: { fontWeight: '700', fontSize: 14, lineHeight: 20 },
   /** Chart axes only. */
   axis: { fontSize: 12, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;

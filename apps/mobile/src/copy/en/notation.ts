@@ -15,8 +15,9 @@ export const notation: INotation = {
     short: WEEKDAYS.map((name) => name.slice(0, 3)),
     long: WEEKDAYS,
   },
-  hours: (count) => `${count} h`,
-  minutes: (count) => `${count} min`,
+  // A no-break space keeps each number with its unit.
+  hours: (count) => `${count}\u00a0h`,
+  minutes: (count) => `${count}\u00a0min`,
   unitGap: ' ',
   listGap: ', ',
   monthShort,

@@ -13,7 +13,13 @@ export function BrandMark({ size = 64 }: { size?: number }): ReactElement {
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="0 0 100 100">
         <Path d={mark.moon} fill={accent} />
-        <Path d={mark.waves} fill="none" stroke={accent} strokeWidth={9} strokeLinecap="round" />
+        <Path
+          d={mark.wave}
+          fill="none"
+          stroke={accent}
+          strokeWidth={mark.waveWidth}
+          strokeLinecap="round"
+        />
       </Svg>
     </View>
   );

@@ -4,5 +4,5 @@ import { SPACE } from '@/theme';
 
 export const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  chip: { flexGrow: 1 },
+  chip: { flexGrow: 1, paddingHorizontal: SPACE.xs },
 });

@@ -13,5 +13,5 @@ export const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
   },
   names: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
-  value: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
 });

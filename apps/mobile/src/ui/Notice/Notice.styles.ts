@@ -8,10 +8,10 @@ export const useStyles = themedStyles((palette) => ({
     paddingVertical: SPACE.md,
     borderRadius: CORNER.card,
   },
-  info: { backgroundColor: palette.accentWash },
+  info: { borderWidth: 1, borderColor: palette.hairline, backgroundColor: palette.card },
   caution: { backgroundColor: palette.cautionWash },
   problem: { backgroundColor: palette.problemWash },
   words: { flex: 1, gap: SPACE.xxs },
-  action: { alignSelf: 'flex-start', justifyContent: 'center', marginBottom: -SPACE.md },
+  action: { alignSelf: 'flex-start', justifyContent: 'center', marginBottom: -SPACE.sm },
   actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -1,12 +1,17 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { LogBox, View } from 'react-native';
 import { CircularProgressBase } from 'react-native-circular-progress-indicator';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
 import { useTranslation } from '@/copy';
 import { FADE_MS, usePalette } from '@/theme';
 
 import { AppText } from '../AppText';
 import { styles } from './ScoreRing.styles';
+
+// On every render the ring's library makes a call that Reanimated 4 warns of, though it still works.
+if (__DEV__) LogBox.ignoreLogs(['createAnimatedPropAdapter']);
+else configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 interface IScoreRingProps {
   /** 0 to 100, or null for a night that was not scored. */
@@ -15,7 +20,10 @@ interface IScoreRingProps {
   size?: number;
 }
 
-export function ScoreRing({ score, size = 92 }: IScoreRingProps): ReactElement {
+export const ScoreRing = memo(function ScoreRing({
+  score,
+  size = 92,
+}: IScoreRingProps): ReactElement {
   const palette = usePalette();
   const { t } = useTranslation();
   const value = score ?? 0;
@@ -50,4 +58,4 @@ export function ScoreRing({ score, size = 92 }: IScoreRingProps): ReactElement {
       </View>
     </View>
   );
-}
+});

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 
+import { spaceKeyProps } from './spaceKeyProps';
 import { styles } from './Tappable.styles';
 
 export interface ITappableProps extends Omit<PressableProps, 'style'> {
@@ -19,6 +20,7 @@ export function Tappable({ style, disabled, ...pressable }: ITappableProps): Rea
         disabled && styles.disabled,
         style,
       ]}
+      {...(!disabled && spaceKeyProps(pressable.role))}
       {...pressable}
     />
   );

@@ -1,0 +1,53 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html {
+        background: #f8f4ec;
+        --accent: #9c4a2c;
+      }
+      @media (prefers-color-scheme: dark) {
+        html {
+          background: #1b1917;
+          --accent: #e3a084;
+        }
+      }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        /* The shipped font is bold already. */
+        font-synthesis: none;
+        line-break: strict;
+        word-break: auto-phrase;
+      }
+      #root {
+        display: flex;
+      }
+      :focus-visible {
+        outline: 2px solid var(--accent);
+        outline-offset: -2px;
+      }
+      [role='button']:focus-visible {
+        outline-offset: 2px;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript
+      >This app needs JavaScript. <span lang="ja">JavaScriptを有効にしてください。</span></noscript
+    >
+    <div id="root"></div>
+  </body>
+</html>
