@@ -2,6 +2,7 @@
 import { fileURLToPath } from 'node:url';
 
 import { chromium } from '@playwright/test';
+import which from 'which';
 
 import { DARK, LIGHT } from '../apps/mobile/src/theme/palette';
 import mark from '../apps/mobile/src/ui/BrandMark/mark.json';
@@ -36,7 +37,7 @@ function toSvg({ pixels, scale, color, ground = 'none', corner = 0 }: Drawing): 
 }
 
 const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
+  executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
 });
 const page = await browser.newPage();
 for (const [name, drawing] of Object.entries(ICONS)) {
