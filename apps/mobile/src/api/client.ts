@@ -1,0 +1,81 @@
+import type { ErrorBody } from '@smart-mattress/contract';
+import { SECOND_MS } from '@smart-mattress/domain';
+import { create, isAxiosError, isCancel } from 'axios';
+
+import { ApiError } from './ApiError';
+
+const TIMEOUT_MS = 15 * SECOND_MS;
+const SLOW_MS = 4 * SECOND_MS;
+
+export interface CallOptions {
+  body?: unknown;
+  query?: Record<string, string | number | undefined>;
+  /** Seconds for which the server may hold the answer. */
+  wait?: number;
+  signal?: AbortSignal;
+}
+
+/** Resolves to the answer's body, and rejects with an `ApiError` unless it was aborted. */
+export type Client = <T>(
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE',
+  path: string,
+  options?: CallOptions,
+) => Promise<T>;
+
+export type CallOutcome = 'answered' | 'slow' | 'unanswered';
+
+interface ClientOptions {
+  baseUrl: string;
+  token?: string;
+  /** Once it aborts, no call starts and no answer is handed on. */
+  lifetime?: AbortSignal;
+  onOutcome?: (outcome: CallOutcome) => void;
+  onError?: (error: ApiError) => void;
+}
+
+function toApiError(error: unknown): ApiError {
+  const response = isAxiosError<ErrorBody | undefined>(error) ? error.response : undefined;
+  // A proxy or a Wi-Fi portal also sends 4xx pages; only our own refusals have a code.
+  return new ApiError(response?.status ?? 0, response?.data?.code ? response.data : undefined);
+}
+
+export function createClient(options: ClientOptions): Client {
+  const { baseUrl, token, lifetime, onOutcome, onError } = options;
+  const http = create({
+    baseURL: baseUrl,
+    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    responseType: 'json',
+    // Otherwise a portal's HTML page with status 200 would pass for an answer.
+    transitional: { silentJSONParsing: false },
+  });
+
+  return async (method, url, { body, query, wait = 0, signal } = {}) => {
+    const call = new AbortController();
+    const abort = (): void => call.abort();
+    const signals = [lifetime, signal];
+    for (const each of signals) each?.addEventListener('abort', abort);
+    if (signals.some((each) => each?.aborted)) abort();
+    const slowTimer = setTimeout(() => onOutcome?.('slow'), SLOW_MS + wait * SECOND_MS);
+    try {
+      const { data } = await http.request({
+        method,
+        url,
+        data: body,
+        params: { ...query, wait: wait || undefined },
+        timeout: TIMEOUT_MS + wait * SECOND_MS,
+        signal: call.signal,
+      });
+      onOutcome?.('answered');
+      return data;
+    } catch (cause) {
+      if (isCancel(cause)) throw cause;
+      const error = toApiError(cause);
+      onOutcome?.(error.code === 'network' || error.status >= 500 ? 'unanswered' : 'answered');
+      onError?.(error);
+      throw error;
+    } finally {
+      clearTimeout(slowTimer);
+      for (const each of signals) each?.removeEventListener('abort', abort);
+    }
+  };
+}

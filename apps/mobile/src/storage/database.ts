@@ -1,0 +1,50 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+
+export type Connection = Pick<SQLiteDatabase, 'getAllAsync' | 'runAsync' | 'execAsync'>;
+
+export interface Database {
+  read<T>(work: (connection: Connection) => Promise<T>): Promise<T>;
+  /** Runs `work` in a transaction, after every write asked for before it. */
+  write(work: (connection: Connection) => Promise<unknown>): Promise<void>;
+  close(): Promise<void>;
+}
+
+export class NewerDatabaseError extends Error {}
+
+/** `migrations[n]` takes the file from format n to n + 1, kept in SQLite's `user_version`. */
+async function migrate(sqlite: SQLiteDatabase, migrations: readonly string[]): Promise<void> {
+  const row = await sqlite.getFirstAsync<{ user_version: number }>('PRAGMA user_version');
+  const version = row?.user_version ?? 0;
+  if (version > migrations.length) {
+    throw new NewerDatabaseError(`Format ${version} was written by a newer release`);
+  }
+  if (version === migrations.length) return;
+  await sqlite.withTransactionAsync(() =>
+    sqlite.execAsync(
+      [...migrations.slice(version), `PRAGMA user_version = ${migrations.length}`].join(';'),
+    ),
+  );
+}
+
+export async function openDatabase(name: string, migrations: readonly string[]): Promise<Database> {
+  const sqlite = await openDatabaseAsync(name);
+  try {
+    await migrate(sqlite, migrations);
+  } catch (error) {
+    await sqlite.closeAsync();
+    throw error;
+  }
+  // Transactions share one connection, and the exclusive kind does not exist on web.
+  let lastWrite: Promise<unknown> = Promise.resolve();
+  return {
+    read: (work) => work(sqlite),
+    write(work) {
+      const done = lastWrite.then(() =>
+        sqlite.withTransactionAsync(async () => void (await work(sqlite))),
+      );
+      lastWrite = done.catch(() => undefined);
+      return done;
+    },
+    close: () => lastWrite.then(() => sqlite.closeAsync()),
+  };
+}

@@ -1,0 +1,12 @@
+import { openDatabase, type Database } from './database';
+
+const MIGRATIONS = [
+  `CREATE TABLE queues (
+     account_id TEXT NOT NULL, name TEXT NOT NULL, items TEXT NOT NULL,
+     PRIMARY KEY (account_id, name))`,
+];
+
+/** A file of its own: it holds the only copy of unsent edits, so it outlives a damaged cache. */
+export function openOutboxDatabase(): Promise<Database> {
+  return openDatabase('outbox.db', MIGRATIONS);
+}

@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Locale } from '@smart-mattress/contract';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+interface Preferences {
+  /** Null follows the phone. */
+  language: Locale | null;
+  /** How far the server's clock is ahead of the phone's, in milliseconds. */
+  clockSkew: number;
+}
+
+/** What this phone remembers whoever is signed in. */
+export const usePreferences = create<Preferences>()(
+  persist((): Preferences => ({ language: null, clockSkew: 0 }), {
+    name: 'preferences',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);

@@ -1,0 +1,99 @@
+import type { LoginRequest } from '@smart-mattress/contract';
+import { create } from 'zustand';
+
+import { logIn, logOut } from '@/api/account';
+import { createClient } from '@/api/client';
+import { getDevice } from '@/api/device';
+import { serverUrl } from '@/api/serverUrl';
+import { openCacheDatabase, wipeCache } from '@/storage/cacheDatabase';
+import {
+  forgetCredentials,
+  readCredentials,
+  saveCredentials,
+  type Credentials,
+} from '@/storage/credentials';
+import { NewerDatabaseError } from '@/storage/database';
+import { wipeOutbox } from '@/storage/outbox';
+import { openOutboxDatabase } from '@/storage/outboxDatabase';
+import { storageProblem, type StorageProblem } from '@/storage/storageProblem';
+
+import { openMember, type Member, type Phone } from './member';
+import { usePreferences } from './preferences';
+import { ACCOUNT_KEY, DEVICE_KEY } from './queryKeys';
+import { refresh } from './refresh';
+
+export type StartProblem = StorageProblem | 'serverAddress' | 'newerData';
+
+interface Session {
+  /** Null until storage is open. */
+  phone: Phone | null;
+  problem: StartProblem | null;
+  member: Member | null;
+  /** The server ended the last sign-in, so Sign-in says why it is back. */
+  hasExpired: boolean;
+}
+
+export const useSession = create<Session>(() => ({
+  phone: null,
+  problem: null,
+  member: null,
+  hasExpired: false,
+}));
+
+/** Closing the member aborts its other calls, so several 401s end the session once. */
+function expire(): void {
+  useSession.getState().member?.close();
+  useSession.setState({ member: null, hasExpired: true });
+  void forgetCredentials();
+}
+
+function refillCache(): void {
+  const { member } = useSession.getState();
+  if (member) void refresh(member.queries, []);
+}
+
+/** Opens storage and resumes the saved sign-in. It never waits for the network. */
+export async function startSession(): Promise<void> {
+  const baseUrl = serverUrl();
+  try {
+    const [credentials] = await Promise.all([
+      readCredentials(),
+      usePreferences.persist.rehydrate(),
+    ]);
+    if (baseUrl === null) return useSession.setState({ problem: 'serverAddress' });
+    const outbox = await openOutboxDatabase();
+    const phone = { baseUrl, outbox, cache: await openCacheDatabase(refillCache) };
+    const member = credentials && (await openMember(phone, credentials, expire));
+    useSession.setState({ phone, member, problem: null });
+  } catch (error) {
+    const problem = error instanceof NewerDatabaseError ? 'newerData' : storageProblem();
+    useSession.setState({ problem });
+  }
+}
+
+export async function signIn(request: LoginRequest): Promise<void> {
+  const phone = useSession.getState().phone!;
+  const { token, account } = await logIn(createClient({ baseUrl: phone.baseUrl }), request);
+  const device = await getDevice(createClient({ baseUrl: phone.baseUrl, token }));
+  const credentials: Credentials = { accountId: account.id, token };
+  await wipeCache(phone.cache, account.id);
+  await saveCredentials(credentials);
+  const member = await openMember(phone, credentials, expire);
+  member.queries.setQueryData(ACCOUNT_KEY, account);
+  member.queries.setQueryData(DEVICE_KEY, device);
+  useSession.setState({ member, hasExpired: false });
+}
+
+export async function signOut(): Promise<void> {
+  const { phone, member } = useSession.getState();
+  if (!phone || !member) return;
+  const credentials = await readCredentials();
+  member.close();
+  await forgetCredentials();
+  useSession.setState({ member: null, hasExpired: false });
+  // Offline, the token is forgotten here and later expires on the server.
+  logOut(createClient({ baseUrl: phone.baseUrl, token: credentials?.token })).catch(
+    () => undefined,
+  );
+  await Promise.all([wipeCache(phone.cache, null), wipeOutbox(phone.outbox, member.accountId)]);
+}
