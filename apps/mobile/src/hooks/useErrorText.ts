@@ -1,12 +1,14 @@
-import { useTranslation } from 'react-i18next';
-
 import { ApiError } from '@/api/ApiError';
+import { useTranslation } from '@/copy';
+
+/** Words that a screen has for a code, where it knows the cause better. */
+type OwnWords = Partial<Record<ApiError['code'], string>>;
 
 /** What to tell the sleeper about a failure, in their language where the code is known. */
-export function useErrorText(): (error: unknown) => string {
+export function useErrorText(): (error: unknown, own?: OwnWords) => string {
   const { t } = useTranslation();
-  return (error) =>
+  return (error, own) =>
     error instanceof ApiError
-      ? t(`errors.${error.code}`, { defaultValue: error.message })
+      ? (own?.[error.code] ?? t(`errors.${error.code}`, { defaultValue: error.message }))
       : t('errors.internal');
 }

@@ -44,7 +44,7 @@ async function pullChanges(member: Member, signal: AbortSignal): Promise<void> {
   const { client, nights, queries } = member;
   const changed: LocalDate[] = [];
   let cursor = await nights.readCursor();
-  for (let more = true; more; ) {
+  for (let more = true; more;) {
     const page = await getSessionChanges(client, cursor, signal);
     if (page.nights.length > 0) {
       await nights.applyChanges(page);

@@ -15,3 +15,12 @@ export function normalizeCode(typed: string): string {
 export function normalizeEmail(typed: string): string {
   return typed.normalize('NFKC').trim().toLowerCase();
 }
+
+/** Zone names have underscores where people type spaces. Letter case is left to the server. */
+export function normalizeTimeZone(typed: string): string {
+  return typed
+    .normalize('NFKC')
+    .trim()
+    .replace(/\s*\/\s*/g, '/')
+    .replace(/\s+/g, '_');
+}

@@ -1,3 +1,28 @@
 export const auth = {
   title: 'Sign in',
+  welcome: 'Sign in with your membership account.',
+  email: 'Email',
+  password: 'Password',
+  emailInvalid: 'Please enter your email, such as name@example.com.',
+  passwordMissing: 'Please enter your password.',
+  expired: 'Please sign in again. Any unsent changes are kept and will be sent then.',
+  joinNote: 'The app is for members of the mattress plan. You can join on the maker’s website.',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutAnyway: 'Sign out anyway',
+  signOutUnsent_one:
+    '{{count}} schedule change has not been sent yet and will be lost. The mattress will go on without it.',
+  signOutUnsent_other:
+    '{{count}} schedule changes have not been sent yet and will be lost. The mattress will go on without them.',
+  membership: {
+    title: 'Membership required',
+    message:
+      'The app needs an active plan. You can join or renew on the maker’s website, then check again here.',
+    recheck: 'Recheck',
+    stillInactive: 'The plan for {{email}} isn’t active yet.',
+    savedReports: 'Read saved reports',
+    alarmsRunning:
+      'Your mattress still runs the alarms and heater timers that it holds. Unlinking it stops them.',
+    stopAlarms: 'Unlink and stop alarms',
+  },
 } as const;

@@ -11,6 +11,7 @@ import { report } from './report';
 import { savings } from './savings';
 import { schedules } from './schedules';
 import { settings } from './settings';
+import { shell } from './shell';
 
 export const en = {
   auth,
@@ -26,4 +27,5 @@ export const en = {
   savings,
   schedules,
   settings,
+  shell,
 };

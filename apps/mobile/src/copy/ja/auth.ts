@@ -3,4 +3,30 @@ import type { Translated } from '../translated';
 
 export const auth: Translated<typeof english> = {
   title: 'ログイン',
+  welcome: '会員アカウントでログインしてください。',
+  email: 'メールアドレス',
+  password: 'パスワード',
+  emailInvalid: 'メールアドレスを入力してください（例：name@example.com）。',
+  passwordMissing: 'パスワードを入力してください。',
+  expired: 'もう一度ログインしてください。未送信の変更は、ログイン後に送信します。',
+  joinNote:
+    'このアプリは会員プランにご加入の方専用です。ご加入はメーカーのウェブサイトで承っています。',
+  signOut: 'ログアウト',
+  signOutTitle: 'ログアウトしますか',
+  signOutAnyway: '変更を破棄してログアウト',
+  signOutUnsent_one:
+    '未送信の予約の変更が{{count}}件あります。ログアウトすると失われ、マットレスには反映されません。',
+  signOutUnsent_other:
+    '未送信の予約の変更が{{count}}件あります。ログアウトすると失われ、マットレスには反映されません。',
+  membership: {
+    title: '会員プランが必要です',
+    message:
+      'アプリのご利用には、有効な会員プランが必要です。メーカーのウェブサイトでご加入・更新のうえ、再確認してください。',
+    recheck: '再確認する',
+    stillInactive: '{{email}} の会員プランは、まだ有効になっていません。',
+    savedReports: '保存済みのレポートを見る',
+    alarmsRunning:
+      'マットレスに設定済みのアラームとヒーターは、引き続き動作します。連携を解除すると止まります。',
+    stopAlarms: '連携を解除してアラームを止める',
+  },
 };

@@ -1,0 +1,1 @@
+export { MainDrawer as default } from '@/features/shell/ui/MainDrawer';

@@ -1,0 +1,32 @@
+import { useState, type ReactElement } from 'react';
+
+import { useTranslation } from '@/copy';
+import { useQueue } from '@/hooks/useQueue';
+import { signOut } from '@/store/session';
+import { Button } from '@/ui/Button';
+import { ConfirmSheet } from '@/ui/ConfirmSheet';
+
+/** Asks first only when signing out would lose something. */
+export function SignOutButton(): ReactElement {
+  const { t } = useTranslation();
+  const unsent = useQueue('scheduleEdits').length;
+  const [isAsking, setIsAsking] = useState(false);
+  return (
+    <>
+      <Button
+        label={t('auth.signOut')}
+        variant="quiet"
+        onPress={() => (unsent > 0 ? setIsAsking(true) : void signOut())}
+      />
+      <ConfirmSheet
+        visible={isAsking && unsent > 0}
+        title={t('auth.signOutTitle')}
+        message={t('auth.signOutUnsent', { count: unsent })}
+        confirmLabel={t('auth.signOutAnyway')}
+        danger
+        onConfirm={() => void signOut()}
+        onCancel={() => setIsAsking(false)}
+      />
+    </>
+  );
+}

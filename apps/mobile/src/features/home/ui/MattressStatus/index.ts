@@ -1,0 +1,1 @@
+export { MattressStatus } from './MattressStatus';

@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTranslation } from '@/copy';
+import { useMattress } from '@/hooks/useMattress';
+import { useRefreshAll } from '@/hooks/useRefreshAll';
+import { Button } from '@/ui/Button';
+import { Page } from '@/ui/Page';
+
+import { MattressStatus } from '../MattressStatus';
+import { styles } from './TodayScreen.styles';
+
+const SHORTCUTS = ['control', 'report', 'schedules'] as const;
+
+export function TodayScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Page onRefresh={useRefreshAll()}>
+      <MattressStatus device={useMattress()} />
+      <View style={styles.shortcuts}>
+        {SHORTCUTS.map((route) => (
+          <Button
+            key={route}
+            label={t(`home.${route}`)}
+            variant="outline"
+            onPress={() => router.navigate(`/${route}`)}
+            style={styles.shortcut}
+          />
+        ))}
+      </View>
+    </Page>
+  );
+}

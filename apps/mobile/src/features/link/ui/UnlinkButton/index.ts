@@ -1,0 +1,1 @@
+export { UnlinkButton } from './UnlinkButton';

@@ -1,0 +1,1 @@
+export { MattressDetailsEditor, type EditedDetail } from './MattressDetailsEditor';

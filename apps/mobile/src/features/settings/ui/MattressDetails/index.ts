@@ -1,0 +1,1 @@
+export { MattressDetails } from './MattressDetails';

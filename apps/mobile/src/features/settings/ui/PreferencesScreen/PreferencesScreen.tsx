@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from '@/copy';
+import { SignOutButton } from '@/features/auth/ui/SignOutButton';
+import { UnlinkButton } from '@/features/link/ui/UnlinkButton';
+import { useAccount } from '@/hooks/useAccount';
+import { useMattress } from '@/hooks/useMattress';
+import { Card } from '@/ui/Card';
+import { ListRow } from '@/ui/ListRow';
+import { Page } from '@/ui/Page';
+import { SectionHeader } from '@/ui/SectionHeader';
+
+import { LanguageChoice } from '../LanguageChoice';
+import { MattressDetails } from '../MattressDetails';
+
+export function PreferencesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const device = useMattress();
+  const account = useAccount().data;
+  return (
+    <Page>
+      <SectionHeader title={t('settings.language')} />
+      <LanguageChoice />
+      <SectionHeader title={t('settings.mattress')} />
+      <MattressDetails device={device} />
+      <UnlinkButton device={device} label={t('link.unlink')} />
+      <SectionHeader title={t('settings.account')} />
+      {account && (
+        <Card rows>
+          <ListRow title={account.displayName} detail={account.email} />
+        </Card>
+      )}
+      <SignOutButton />
+    </Page>
+  );
+}

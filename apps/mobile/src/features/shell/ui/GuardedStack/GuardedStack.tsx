@@ -1,0 +1,34 @@
+import { Stack } from 'expo-router';
+import { use, type ReactElement } from 'react';
+
+import { AccessContext } from '@/store/access';
+
+const SCREEN_OPTIONS = { headerShown: false } as const;
+
+/** A route whose guard is shut does not exist, for a deep link either: the first open one shows. */
+export function GuardedStack(): ReactElement {
+  const access = use(AccessContext);
+  return (
+    <Stack screenOptions={SCREEN_OPTIONS}>
+      <Stack.Protected guard={access === 'linked'}>
+        <Stack.Screen name="(drawer)" />
+        <Stack.Screen name="schedule" />
+      </Stack.Protected>
+      <Stack.Protected guard={access === 'signedOut'}>
+        <Stack.Screen name="sign-in" />
+      </Stack.Protected>
+      <Stack.Protected guard={access === 'unknown'}>
+        <Stack.Screen name="waiting" />
+      </Stack.Protected>
+      <Stack.Protected guard={access === 'lapsed'}>
+        <Stack.Screen name="membership" />
+      </Stack.Protected>
+      <Stack.Protected guard={access === 'unlinked'}>
+        <Stack.Screen name="link" />
+      </Stack.Protected>
+      <Stack.Protected guard={access === 'lapsed' || access === 'unlinked'}>
+        <Stack.Screen name="past-reports" />
+      </Stack.Protected>
+    </Stack>
+  );
+}

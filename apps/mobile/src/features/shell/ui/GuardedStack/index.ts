@@ -1,0 +1,1 @@
+export { GuardedStack } from './GuardedStack';

@@ -1,0 +1,58 @@
+import {
+  DrawerContentScrollView,
+  useDrawerStatus,
+  type DrawerContentComponentProps,
+} from 'expo-router/drawer';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTranslation } from '@/copy';
+import { useAccount } from '@/hooks/useAccount';
+import { AppText } from '@/ui/AppText';
+import { BrandMark } from '@/ui/BrandMark';
+import { Icon } from '@/ui/Icon';
+import { Tappable } from '@/ui/Tappable';
+
+import { DESTINATIONS } from '../../../lib/destinations';
+import { useStyles } from './MainDrawerMenu.styles';
+
+export function MainDrawerMenu({ state, navigation }: DrawerContentComponentProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const account = useAccount().data;
+  const isOpen = useDrawerStatus() === 'open';
+  const current = state.routes[state.index]?.name;
+
+  return (
+    <DrawerContentScrollView aria-hidden={!isOpen}>
+      <View role="navigation" style={styles.menu}>
+        <View style={styles.member}>
+          <BrandMark size={44} />
+          <AppText variant="title">{account?.displayName}</AppText>
+          <AppText variant="caption" tone="soft">
+            {account?.email}
+          </AppText>
+        </View>
+        {DESTINATIONS.map(({ route, area, icon }) => {
+          const isCurrent = route === current;
+          const tone = isCurrent ? 'accent' : 'ink';
+          return (
+            <Tappable
+              key={route}
+              role="link"
+              aria-current={isCurrent ? 'page' : undefined}
+              tabIndex={isOpen ? 0 : -1}
+              onPress={() => (isCurrent ? navigation.closeDrawer() : navigation.navigate(route))}
+              style={[styles.item, isCurrent && styles.current]}
+            >
+              <Icon name={icon} tone={tone} />
+              <AppText variant={isCurrent ? 'bodyStrong' : 'body'} tone={tone} style={styles.label}>
+                {t(`${area}.title`)}
+              </AppText>
+            </Tappable>
+          );
+        })}
+      </View>
+    </DrawerContentScrollView>
+  );
+}

@@ -1,0 +1,38 @@
+import { Drawer, type DrawerHeaderProps } from 'expo-router/drawer';
+import type { ReactElement } from 'react';
+
+import { useTranslation } from '@/copy';
+import { usePalette } from '@/theme';
+
+import { DESTINATIONS } from '../../lib/destinations';
+import { TopBar } from '../TopBar';
+import { MainDrawerMenu } from './-Menu';
+import { styles } from './MainDrawer.styles';
+
+function header({ navigation, options }: DrawerHeaderProps): ReactElement {
+  return <TopBar title={options.title ?? ''} kind="menu" onPress={navigation.openDrawer} />;
+}
+
+export function MainDrawer(): ReactElement {
+  const { t } = useTranslation();
+  const { scrim } = usePalette();
+  return (
+    <Drawer
+      backBehavior="history"
+      drawerContent={(props) => <MainDrawerMenu {...props} />}
+      screenOptions={{
+        header,
+        drawerType: 'front',
+        drawerStyle: styles.drawer,
+        overlayColor: scrim,
+        overlayAccessibilityLabel: t('shell.closeMenu'),
+        // Narrower than the gutter, so that it never takes a swipe from a row or a graph.
+        swipeEdgeWidth: 18,
+      }}
+    >
+      {DESTINATIONS.map(({ route, area }) => (
+        <Drawer.Screen key={route} name={route} options={{ title: t(`${area}.title`) }} />
+      ))}
+    </Drawer>
+  );
+}

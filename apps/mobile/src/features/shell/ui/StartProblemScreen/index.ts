@@ -1,0 +1,1 @@
+export { StartProblemScreen } from './StartProblemScreen';

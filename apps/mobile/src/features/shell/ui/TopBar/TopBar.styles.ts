@@ -1,0 +1,16 @@
+import { COLUMN_WIDTH, SPACE, themedStyles } from '@/theme';
+
+export const useStyles = themedStyles((palette) => ({
+  bar: { backgroundColor: palette.page },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingVertical: SPACE.xs,
+    paddingLeft: SPACE.sm,
+    paddingRight: SPACE.gutter,
+  },
+  title: { flexShrink: 1 },
+  banner: { marginHorizontal: SPACE.gutter, marginBottom: SPACE.sm },
+}));

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTranslation } from '@/copy';
+import { useQueue } from '@/hooks/useQueue';
+import { useReachability } from '@/hooks/useReachability';
+import { AppText } from '@/ui/AppText';
+import { IconButton } from '@/ui/IconButton';
+import { Notice } from '@/ui/Notice';
+
+import { useStyles } from './TopBar.styles';
+
+const BUTTONS = {
+  menu: { icon: 'menu', label: 'common.openMenu' },
+  back: { icon: 'arrow-left', label: 'common.back' },
+} as const;
+
+interface ITopBarProps {
+  title: string;
+  kind: keyof typeof BUTTONS;
+  onPress: () => void;
+}
+
+/** The title of a signed-in screen, and under it the banner that says when data may be stale. */
+export function TopBar({ title, kind, onPress }: ITopBarProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const reachability = useReachability();
+  const unsent = useQueue('scheduleEdits').length;
+
+  return (
+    <View role="banner" style={[styles.bar, { paddingTop: top }]}>
+      <View style={styles.column}>
+        <View style={styles.row}>
+          <IconButton icon={BUTTONS[kind].icon} label={t(BUTTONS[kind].label)} onPress={onPress} />
+          <AppText variant="title" heading={1} style={styles.title}>
+            {title}
+          </AppText>
+        </View>
+        {reachability !== 'online' && (
+          <Notice
+            tone="caution"
+            icon="wifi-off"
+            title={t(`shell.${reachability}`)}
+            message={t(unsent > 0 ? 'shell.editsQueued' : 'shell.showingSaved')}
+            style={styles.banner}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

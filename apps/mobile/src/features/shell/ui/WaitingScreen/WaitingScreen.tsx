@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from '@/copy';
+import { SignOutButton } from '@/features/auth/ui/SignOutButton';
+import { useReachability } from '@/hooks/useReachability';
+import { EmptyState } from '@/ui/EmptyState';
+import { Page } from '@/ui/Page';
+import { Skeleton } from '@/ui/Skeleton';
+
+/** Signed in with an empty cache. It gives way by itself once the server answers. */
+export function WaitingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const reachability = useReachability();
+  return (
+    <Page headerless centered>
+      {reachability === 'online' ? (
+        <Skeleton height={160} />
+      ) : (
+        <>
+          <EmptyState
+            icon="wifi-off"
+            title={t(`shell.${reachability}`)}
+            message={t('shell.waiting')}
+          />
+          <SignOutButton />
+        </>
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,4 @@
+/** What goes on while an active member has a mattress, whatever the screen. */
+export function LinkedWork(): null {
+  return null;
+}
