@@ -38,8 +38,10 @@ export function createNightCache(database: Database, accountId: string): NightCa
       (await select('SELECT cursor AS value FROM night_cursors WHERE account_id = ?'))[0],
 
     // json_each stores a page in one statement; on web each statement is a trip to a worker.
-    applyChanges: ({ nights, cursor }) =>
+    applyChanges: ({ nights, cursor, fromStart }) =>
       database.write(async (connection) => {
+        if (fromStart)
+          await connection.runAsync('DELETE FROM nights WHERE account_id = ?', accountId);
         await connection.runAsync(
           `INSERT OR REPLACE INTO nights
            SELECT ?, value ->> 'nightOf', value -> 'sessions' FROM json_each(?)`,

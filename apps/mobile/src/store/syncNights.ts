@@ -46,7 +46,7 @@ async function pullChanges(member: Member, signal: AbortSignal): Promise<void> {
   let cursor = await nights.readCursor();
   for (let more = true; more;) {
     const page = await getSessionChanges(client, cursor, signal);
-    if (page.nights.length > 0) {
+    if (page.cursor !== cursor) {
       await nights.applyChanges(page);
       void refresh(queries, CACHED_NIGHTS_KEY);
     }

@@ -12,6 +12,7 @@ export const errors = {
   no_mattress: 'No mattress is linked to your account yet.',
   already_linked: 'This mattress is already linked to another account.',
   has_mattress: 'Your account already has a mattress. You can unlink it in Settings.',
+  already_registered: 'This mattress is already registered.',
   not_linked: 'This mattress isn’t linked to an account yet.',
   command_in_flight: 'The mattress is still working on your last change. One moment, please.',
   mattress_offline: 'The mattress is offline. Please check its power and Wi-Fi.',

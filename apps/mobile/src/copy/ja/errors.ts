@@ -14,6 +14,7 @@ export const errors: Translated<typeof english> = {
   no_mattress: 'マットレスがまだ登録されていません。',
   already_linked: 'このマットレスは、すでに別のアカウントに登録されています。',
   has_mattress: 'すでにマットレスが登録されています。登録の解除は「設定」から行えます。',
+  already_registered: 'このマットレスは登録済みです。',
   not_linked: 'このマットレスは、まだアカウントに登録されていません。',
   command_in_flight: '前の操作を反映しています。少しお待ちください。',
   mattress_offline: 'マットレスがオフラインです。電源とWi-Fiをご確認ください。',

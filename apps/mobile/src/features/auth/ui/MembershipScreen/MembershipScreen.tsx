@@ -31,8 +31,8 @@ export function MembershipScreen(): ReactElement {
       </AppText>
       <AppText tone="soft">{t('auth.membership.message')}</AppText>
       {recheck.error && <Notice tone="problem" message={errorText(recheck.error)} />}
-      {recheck.isSuccess && (
-        <Notice message={t('auth.membership.stillInactive', { email: account.data?.email })} />
+      {recheck.isSuccess && account.data && (
+        <Notice message={t('auth.membership.stillInactive', { email: account.data.email })} />
       )}
       <Button
         label={t('auth.membership.recheck')}
