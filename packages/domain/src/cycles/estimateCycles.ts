@@ -1,15 +1,10 @@
-import { EPOCHS_PER_MINUTE, firstSleepEpoch, totalsOf } from '../sleep';
+import { cycleEstimator, type CycleBounds } from './cycleEstimator';
+import { FITTED_MODEL } from './fittedModel';
 
-/** `[start, end)` in epochs from getting into bed. */
-export type CycleBounds = [number, number];
-
-const TYPICAL_CYCLE_MIN = 90;
-
+/**
+ * Sleep cycles, back to back from the first sleep to the last; none under 15 minutes of sleep.
+ * They are an estimate, since a cycle ends with REM and the stages do not show it: docs/cycles.md.
+ */
 export function estimateCycles(stages: string): CycleBounds[] {
-  const start = firstSleepEpoch(stages);
-  const end = Math.max(stages.lastIndexOf('l'), stages.lastIndexOf('d')) + 1;
-  if (end - start < 15 * EPOCHS_PER_MINUTE) return [];
-  const count = Math.max(1, Math.round(totalsOf(stages).asleepMin / TYPICAL_CYCLE_MIN));
-  const edge = (index: number): number => start + Math.round(((end - start) * index) / count);
-  return Array.from({ length: count }, (_, index) => [edge(index), edge(index + 1)]);
+  return cycleEstimator(FITTED_MODEL)(stages);
 }

@@ -1,1 +1,2 @@
+export type { CycleBounds } from './cycleEstimator';
 export * from './estimateCycles';
