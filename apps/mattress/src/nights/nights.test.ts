@@ -61,12 +61,12 @@ it('a placed night is valid, over and closed, and never shares a night or joins 
       (now, utcOffsets, lengths) => {
         const store = volatileRecordings();
         const placed = lengths.map((length) => {
-          const nightFor = (date: string) => ({
-            ...generateNight(now, date),
+          const night = {
+            ...generateNight(now, '2027-01-09'),
             ...(length && { stages: 'l'.repeat(length), movement: Array(length).fill(0) }),
-          });
+          };
           const diary = { now, utcOffsets, recorded: recordedSpans(store) };
-          const recording = recordingUpload.parse(placeOnFreeNight(nightFor, diary));
+          const recording = recordingUpload.parse(placeOnFreeNight(night, diary));
           store.add(recording);
           return { ...recording, inBedAt: Date.parse(recording.inBedAt) };
         });

@@ -37,12 +37,9 @@ export function placeOn(night: Night, date: LocalDate, diary: Diary): RecordingU
 }
 
 /** On last night if that is free, otherwise on the latest free night, so it always adds points. */
-export function placeOnFreeNight(
-  nightFor: (date: LocalDate) => Night,
-  diary: Diary,
-): RecordingUpload {
+export function placeOnFreeNight(night: Night, diary: Diary): RecordingUpload {
   for (let date = lastNightAt(diary.now, diary.utcOffsets, null); ; date = addDays(date, -1)) {
-    const recording = placeOn(nightFor(date), date, diary);
+    const recording = placeOn(night, date, diary);
     if (recording) return recording;
   }
 }

@@ -1,0 +1,1 @@
+export { buildWeb as default } from '../../scripts/lib/buildWeb.js';

@@ -1,0 +1,35 @@
+// Everything under scripts/lib runs before the first install, so it uses Node's own modules only.
+import { spawnSync } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
+export const MOBILE_DIR = join(ROOT, 'apps', 'mobile');
+export const PREVIEW_DIR = join(ROOT, 'dist', 'preview');
+
+/** Runs a Node script with its output shown. If it fails, so does this process. */
+export function runNode(args, { cwd = ROOT, env } = {}) {
+  const { status, error } = spawnSync(process.execPath, args, {
+    cwd,
+    env: { ...process.env, ...env },
+    stdio: 'inherit',
+  });
+  if (error) throw error;
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+/** Through npm's own script, since its launcher is a batch file on Windows. */
+export function runNpm(args, options) {
+  const npm = process.env.npm_execpath;
+  if (!npm) throw new Error('Run this through npm, as in `npm start`.');
+  runNode([npm, ...args], options);
+}
+
+export function runExpo(args, env) {
+  const expo = createRequire(join(MOBILE_DIR, 'package.json')).resolve('expo/package.json');
+  runNode([join(dirname(expo), 'bin', 'cli'), ...args], {
+    cwd: MOBILE_DIR,
+    env: { EXPO_NO_TELEMETRY: '1', ...env },
+  });
+}

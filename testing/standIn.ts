@@ -1,0 +1,189 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Locale, MemberRequest, RecordingUpload } from '@smart-mattress/contract';
+import { ONLINE_WINDOW_MS, SECOND_MS, toIso } from '@smart-mattress/domain';
+import { Nightbook } from '@smart-mattress/mattress';
+import { startServer } from '@smart-mattress/server';
+
+import { parseInstant, sharedClock } from './sharedClock';
+import { standInMattress, type StandInMattress } from './standInMattress';
+
+/** A Monday, and a public holiday in Japan. */
+export const DEFAULT_NOW = '2027-01-11T09:00:00+09:00';
+const PASSWORD = 'a long night of sleep';
+
+export interface StandInOptions {
+  now?: string;
+  previewDir?: string;
+}
+
+interface NewMember extends Omit<MemberRequest, 'password'> {
+  email?: string;
+}
+
+/**
+ * The real server on an in-memory database, with real simulators, on one running clock.
+ * Every method is async, takes and gives JSON, and needs no `this`, so it can be called over IPC.
+ */
+export async function startStandIn({ now = DEFAULT_NOW, previewDir }: StandInOptions = {}) {
+  const clock = sharedClock(parseInstant(now));
+  const adminToken = randomUUID();
+  const server = await startServer({
+    database: ':memory:',
+    port: 0,
+    adminToken,
+    now: clock.now,
+    previewDir,
+  });
+  const mattresses = new Map<string, StandInMattress>();
+  let serials = 0;
+  let members = 0;
+
+  function find(serial: string) {
+    const mattress = mattresses.get(serial);
+    if (!mattress) throw new Error(`The stand-in has no mattress ${serial}`);
+    return mattress;
+  }
+
+  async function call(token: string | null, method: string, path: string, body?: unknown) {
+    const hasBody = body !== undefined && body !== null;
+    const response = await fetch(server.url + path, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(hasBody && { 'content-type': 'application/json' }),
+      },
+      body: hasBody ? JSON.stringify(body) : undefined,
+    });
+    const text = await response.text();
+    const isJson = response.headers.get('content-type')?.includes('json');
+    return { status: response.status, body: (isJson ? JSON.parse(text) : text || null) as any };
+  }
+
+  async function succeed(...request: Parameters<typeof call>) {
+    const { status, body } = await call(...request);
+    if (status >= 300) throw new Error(`${request[1]} ${request[2]}: ${status} ${body?.message}`);
+    return body;
+  }
+
+  async function updateMember(email: string, patch: MemberRequest) {
+    await succeed(adminToken, 'PUT', `/admin/members/${encodeURIComponent(email)}`, patch);
+  }
+
+  /** Signed in, with no mattress. Active and in English unless told otherwise. */
+  async function addMember({ email = `member${++members}@example.com`, ...rest }: NewMember = {}) {
+    await updateMember(email, {
+      password: PASSWORD,
+      displayName: rest.displayName ?? 'Sample member',
+      membershipActive: rest.membershipActive ?? true,
+      locale: rest.locale ?? 'en',
+    });
+    const { token } = await succeed(null, 'POST', '/auth/login', { email, password: PASSWORD });
+    return { email, password: PASSWORD, token: token as string };
+  }
+
+  /** Online and unlinked. */
+  async function addMattress() {
+    const serial = `SM${String(++serials).padStart(10, '0')}`;
+    const { secret } = await succeed(adminToken, 'POST', '/admin/mattresses', { serial });
+    const mattress = standInMattress(server.url, secret, clock);
+    mattresses.set(serial, mattress);
+    mattress.runner.setOnline(true);
+    await mattress.runner.settle();
+    return { serial, pairingCode: mattress.controller.memory.pairingCode! };
+  }
+
+  async function moveClock(to: () => number, powerCut = false) {
+    // No call may be under way across the jump, or its answer would set a mattress's clock back.
+    const online = [...mattresses.values()].map(({ runner }) => runner).filter((r) => r.isOnline);
+    await Promise.all(online.map((runner) => runner.settle().then(() => runner.setOnline(false))));
+    const instant = to();
+    if (!powerCut) for (const mattress of mattresses.values()) mattress.runUpTo(instant);
+    clock.set(instant);
+    for (const runner of online) runner.setOnline(true);
+    await Promise.all([...mattresses.values()].map(({ runner }) => runner.settle()));
+  }
+
+  return {
+    url: server.url,
+    call,
+    addMember,
+    updateMember,
+    addMattress,
+
+    now: async () => toIso(clock.now()),
+
+    /**
+     * Mattresses live through the time between, ringing and warming as planned. With `powerCut`
+     * they were off until then, and report what they missed. Online ones have synced on return.
+     */
+    async setNow(iso: string, options?: { powerCut?: boolean }) {
+      const instant = parseInstant(iso);
+      await moveClock(() => instant, options?.powerCut);
+    },
+
+    /** A member with a linked, online mattress that holds its first plan. */
+    async addSleeper({ timeZone, locale }: { timeZone?: string; locale?: Locale } = {}) {
+      const [member, mattress] = await Promise.all([addMember({ locale }), addMattress()]);
+      await succeed(member.token, 'POST', '/devices/claim', { ...mattress, timeZone });
+      await find(mattress.serial).runner.settle();
+      return { ...member, serial: mattress.serial };
+    },
+
+    /**
+     * Back online, it has synced on return. Offline, it still counts as online for 45 s, unless
+     * `noticed` moves the clock past that.
+     */
+    async setOnline(serial: string, isOnline: boolean, options?: { noticed?: boolean }) {
+      const { runner } = find(serial);
+      if (isOnline) runner.setOnline(true);
+      await runner.settle();
+      runner.setOnline(isOnline);
+      if (!isOnline && options?.noticed) {
+        await moveClock(() => clock.now() + ONLINE_WINDOW_MS + SECOND_MS);
+      }
+    },
+
+    async setAck(serial: string, delayMs: number | 'never') {
+      find(serial).controller.behaviour.ack = delayMs;
+    },
+
+    /** Refuses new revisions with `reason`: all, or those set for `time`. Null accepts again. */
+    async refuse(serial: string, reason: string | null, time?: string) {
+      const { controller, runner } = find(serial);
+      await runner.settle();
+      controller.behaviour.refuse = (item) => (!time || item.time === time ? reason : null);
+    },
+
+    /** On the server on return, or kept until the mattress is online and linked. */
+    async upload(serial: string, recording: RecordingUpload) {
+      const mattress = find(serial);
+      await mattress.deliver([mattress.recordings.add(recording)]);
+    },
+
+    /** Made-up nights on the latest `count` free dates up to last night. Gives them newest first. */
+    async addNights(serial: string, count: number, seed?: number) {
+      const mattress = find(serial);
+      const book = new Nightbook(mattress.recordings, mattress.controller.memory, clock.now());
+      const nights = book.makeUp(count, seed ?? 1);
+      await mattress.deliver(nights.map(({ key }) => key));
+      return nights.map(({ nightOf }) => nightOf);
+    },
+
+    /** What it holds and has done. An online mattress syncs first, so there is no need to poll. */
+    async mattress(serial: string) {
+      const { controller, runner, recordings, log } = find(serial);
+      await runner.settle();
+      const { plan, pairingCode, refused } = controller.memory;
+      const unsentNights = recordings.list('unsent').length;
+      return { plan, refused, state: controller.state, pairingCode, log: [...log], unsentNights };
+    },
+
+    async close() {
+      await Promise.all([...mattresses.values()].map(({ runner }) => runner.stop()));
+      await server.close();
+    },
+  };
+}
+
+export type StandIn = Awaited<ReturnType<typeof startStandIn>>;
