@@ -1,3 +1,4 @@
+export * from './checkIn';
 export * from './cycles';
 export * from './device';
 export * from './input';
