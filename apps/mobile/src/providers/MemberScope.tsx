@@ -18,7 +18,11 @@ const SIGNED_OUT_QUERIES = new QueryClient({
 /** Unlike `useQuery`, this follows a change of client, which comes with each sign-in. */
 function useQueryData<T>(queries: QueryClient, key: QueryKey): T | undefined {
   return useSyncExternalStore(
-    useCallback((onChange) => queries.getQueryCache().subscribe(onChange), [queries]),
+    useCallback(
+      (onChange) =>
+        queries.getQueryCache().subscribe(({ type }) => type === 'updated' && onChange()),
+      [queries],
+    ),
     () => queries.getQueryData<T>(key),
   );
 }

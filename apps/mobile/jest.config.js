@@ -1,0 +1,37 @@
+const REAL = [
+  'Date',
+  'nextTick',
+  'performance',
+  'queueMicrotask',
+  'requestAnimationFrame',
+  'cancelAnimationFrame',
+  'requestIdleCallback',
+  'cancelIdleCallback',
+  'setImmediate',
+  'clearImmediate',
+  'setInterval',
+  'clearInterval',
+  'setTimeout',
+  'clearTimeout',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  rootDir: __dirname,
+  roots: ['<rootDir>/src'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^axios$': require.resolve('axios'),
+  },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@shopify|standard-navigation))',
+    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+  ],
+  setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+  // renderRouter turns fake timers on, and these tests talk to a real server in real time.
+  fakeTimers: { doNotFake: REAL },
+});
+
+module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 90_000, maxWorkers: 2 };

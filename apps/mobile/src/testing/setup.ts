@@ -1,0 +1,81 @@
+import { configure } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { appStateChanges, phone } from './native/phone';
+
+jest.mock('expo-sqlite', () => require('./native/sqlite'));
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock('expo-secure-store', () => {
+  const { keychain } = require('./native/phone');
+  return {
+    getItemAsync: async (key: string) => keychain.get(key) ?? null,
+    setItemAsync: async (key: string, value: string) => void keychain.set(key, value),
+  };
+});
+
+// Expo's own web versions of these two native modules run on Node's WebCrypto.
+jest.mock('expo-crypto/build/ExpoCrypto', () => ({
+  __esModule: true,
+  default: { randomUUID: () => require('node:crypto').randomUUID() },
+}));
+jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () =>
+  require('expo-crypto/build/aes/ExpoCryptoAES.web'),
+);
+
+jest.mock('expo-localization', () => {
+  const { phone: settings } = require('./native/phone');
+  return {
+    getLocales: () => [{ languageCode: settings.language }],
+    getCalendars: () => [{ timeZone: settings.timeZone }],
+  };
+});
+
+jest.mock('@react-native-community/netinfo', () => {
+  const { connectionChanges, phone: settings } = require('./native/phone');
+  return {
+    configure: () => undefined,
+    addEventListener(listener: (state: object) => void) {
+      listener({ isConnected: settings.isConnected });
+      return connectionChanges.add(listener);
+    },
+  };
+});
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+
+// expo-router's testing library installs this mock, which lacks a few exports.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  createAnimatedPropAdapter: (adapter: unknown) => adapter,
+  defineAnimation: () => 0,
+  useReducedMotion: () => false,
+}));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
+  const box = (height: number) => () => ({ x: 0, y: 0, width: 390, height });
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(844),
+    measureFirstChildLayout: box(0),
+    measureItemLayout: box(60),
+  };
+});
+
+Object.defineProperty(AppState, 'currentState', { get: () => phone.appState });
+AppState.addEventListener = ((type: string, listener: (state: string) => void) => ({
+  remove: type === 'change' ? appStateChanges.add(listener) : () => undefined,
+})) as any;
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// The server's answers arrive when they arrive, not inside an act() that a test could wrap.
+beforeEach(() => {
+  (globalThis as any).IS_REACT_ACT_ENVIRONMENT = false;
+});
