@@ -8,11 +8,13 @@ interface Preferences {
   language: Locale | null;
   /** How far the server's clock is ahead of the phone's, in milliseconds. */
   clockSkew: number;
+  /** The last date on which each account was offered the check-in. */
+  checkInDates: Record<string, string>;
 }
 
 /** What this phone remembers whoever is signed in. */
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ language: null, clockSkew: 0 }), {
+  persist((): Preferences => ({ language: null, clockSkew: 0, checkInDates: {} }), {
     name: 'preferences',
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,

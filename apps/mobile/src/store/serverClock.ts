@@ -2,6 +2,9 @@ import { SECOND_MS, type Instant } from '@smart-mattress/domain';
 
 import { usePreferences } from './preferences';
 
+/** A difference smaller than this is an answer's travel time, and is left alone. */
+export const CLOCK_TOLERANCE_MS = SECOND_MS / 2;
+
 /** The time by the server, which the mattress keeps too. The phone's own clock may be wrong. */
 export function serverNow(): Instant {
   return Date.now() + usePreferences.getState().clockSkew;
@@ -9,8 +12,7 @@ export function serverNow(): Instant {
 
 export function setServerTime(serverTime: Instant): void {
   const drift = serverTime - serverNow();
-  // Less than this is the answer's travel time, not worth a write.
-  if (Math.abs(drift) > SECOND_MS / 2) {
+  if (Math.abs(drift) > CLOCK_TOLERANCE_MS) {
     usePreferences.setState({ clockSkew: serverTime - Date.now() });
   }
 }

@@ -1,3 +1,28 @@
 export const control = {
   title: 'Control',
+  motion: 'Motion',
+  program: 'Program',
+  programs: { relax: 'Relax', onset: 'Sleep-onset', stretch: 'Stretch' },
+  intensity: 'Intensity',
+  moving: '{{program}} {{intensity}}',
+  still: 'Stopped',
+  stopMotion: 'Stop the motion',
+  heater: 'Heater',
+  level: 'Level',
+  heating: 'On, level {{level}}',
+  off: 'Off',
+  endsAt: 'Ends by itself at {{time}}',
+  waiting: 'Waiting for the mattress',
+  timeout: 'The mattress didn’t respond',
+  failed: 'The mattress couldn’t do that',
+  blocked: {
+    mattressOffline:
+      'The mattress is offline, so it can’t be controlled from here. Please check its power and Wi-Fi.',
+    phoneOffline: 'The controls will be back when this phone is online again.',
+    serverUnreachable: 'The controls will be back when the server can be reached again.',
+  },
+  ringing: 'Your alarm is ringing',
+  snoozed: 'Snoozed until {{time}}',
+  stopAlarm: 'Stop the alarm',
+  snooze: 'Snooze for {{minutes}} min',
 } as const;

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/copy';
+import { RingingCard } from '@/features/control/ui/RingingCard';
 import { useMattress } from '@/hooks/useMattress';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { Button } from '@/ui/Button';
@@ -17,6 +18,7 @@ export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Page onRefresh={useRefreshAll()}>
+      <RingingCard />
       <MattressStatus device={useMattress()} />
       <View style={styles.shortcuts}>
         {SHORTCUTS.map((route) => (

@@ -1,0 +1,34 @@
+import type { Command, CommandAction } from '@smart-mattress/contract';
+import { COMMAND_LIFETIME_MS, SECOND_MS, toIso } from '@smart-mattress/domain';
+
+import { isTransient } from '@/api/ApiError';
+import type { Client } from '@/api/client';
+import { pollCommand, postCommand } from '@/api/commands';
+import { CLOCK_TOLERANCE_MS, serverNow } from '@/store/serverClock';
+
+export type CommandOutcome = Exclude<Command['status'], 'pending'>;
+
+/** Sends the command once and follows it to its end. Rejects when the server does not take it. */
+export async function runCommand(client: Client, action: CommandAction): Promise<CommandOutcome> {
+  const deadline = new AbortController();
+  const timer = setTimeout(() => deadline.abort(), COMMAND_LIFETIME_MS);
+  // Early by what our clock may be out, so that nothing we called timed out can still run.
+  const expiresAt = toIso(serverNow() + COMMAND_LIFETIME_MS - CLOCK_TOLERANCE_MS);
+  try {
+    let command = await postCommand(client, { ...action, expiresAt }, deadline.signal);
+    while (command.status === 'pending') {
+      try {
+        command = await pollCommand(client, command.id, deadline.signal);
+      } catch (error) {
+        if (!isTransient(error)) throw error;
+        await new Promise((resume) => setTimeout(resume, SECOND_MS));
+      }
+    }
+    return command.status;
+  } catch (error) {
+    if (deadline.signal.aborted) return 'timeout';
+    throw error;
+  } finally {
+    clearTimeout(timer);
+  }
+}

@@ -1,0 +1,51 @@
+import type { CommandAction } from '@smart-mattress/contract';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
+
+import { useTranslation } from '@/copy';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useMember } from '@/hooks/useMember';
+import { DEVICE_KEY } from '@/store/queryKeys';
+import { showToast } from '@/ui/Toast';
+
+import { runCommand } from './runCommand';
+
+type Kind = CommandAction['kind'];
+type Payload<K extends Kind> = Extract<CommandAction, { kind: K }>['payload'];
+
+interface CommandSender<K extends Kind> {
+  send: (payload: Payload<K>) => void;
+  /** True on every screen while a command of this kind is in flight. */
+  isPending: boolean;
+  /** What this screen asked for, until the mattress answers. */
+  asked: Payload<K> | undefined;
+}
+
+export function useCommand<K extends Kind>(kind: K): CommandSender<K> {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const { client, queries } = useMember();
+  const mutationKey = ['command', kind];
+  const mutation = useMutation({
+    mutationKey,
+    mutationFn: (payload: Payload<K>) => runCommand(client, { kind, payload } as CommandAction),
+    async onSuccess(outcome) {
+      // The spinner stays until the reported state is here to replace it.
+      if (outcome === 'acked') return queries.refetchQueries({ queryKey: DEVICE_KEY });
+      const wasStopped = kind === 'setMotion' && outcome === 'failed' && isInFlight('stop');
+      if (!wasStopped) showToast({ message: t(`control.${outcome}`) });
+    },
+    onError: (error) => showToast({ message: errorText(error) }),
+  });
+
+  function isInFlight(other: Kind): boolean {
+    return queries.isMutating({ mutationKey: ['command', other] }) > 0;
+  }
+
+  return {
+    send(payload) {
+      if (!isInFlight(kind)) mutation.mutate(payload);
+    },
+    isPending: useIsMutating({ mutationKey }) > 0,
+    asked: mutation.isPending ? mutation.variables : undefined,
+  };
+}

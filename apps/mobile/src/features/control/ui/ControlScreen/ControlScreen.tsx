@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from '@/copy';
+import { useMattress } from '@/hooks/useMattress';
+import { Notice } from '@/ui/Notice';
+import { Page } from '@/ui/Page';
+
+import { useControlBlock } from '../../lib/useControlBlock';
+import { HeaterCard } from '../HeaterCard';
+import { MotionCard } from '../MotionCard';
+import { RingingCard } from '../RingingCard';
+
+export function ControlScreen(): ReactElement {
+  const { t } = useTranslation();
+  const device = useMattress();
+  const block = useControlBlock();
+  return (
+    <Page>
+      {block && <Notice tone="caution" message={t(`control.blocked.${block}`)} />}
+      <RingingCard />
+      <MotionCard state={device} disabled={block !== null} />
+      <HeaterCard state={device} disabled={block !== null} />
+    </Page>
+  );
+}

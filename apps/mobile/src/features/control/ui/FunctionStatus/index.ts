@@ -1,0 +1,1 @@
+export { FunctionStatus } from './FunctionStatus';

@@ -1,0 +1,1 @@
+export { HeaterCard } from './HeaterCard';

@@ -1,0 +1,1 @@
+export { MotionCard } from './MotionCard';
