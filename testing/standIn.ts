@@ -181,6 +181,8 @@ export async function startStandIn({ now = DEFAULT_NOW, previewDir }: StandInOpt
 
     async close() {
       await Promise.all([...mattresses.values()].map(({ runner }) => runner.stop()));
+      // A browser opens spare connections that it never uses, and closing would wait for them.
+      server.app.server.closeAllConnections();
       await server.close();
     },
   };

@@ -7,7 +7,7 @@ export function logIn(client: Client, body: LoginRequest): Promise<LoginAnswer> 
 }
 
 export function logOut(client: Client): Promise<void> {
-  return client('POST', '/auth/logout');
+  return client('POST', '/auth/logout', { body: {} });
 }
 
 export function getAccount(client: Client, signal?: AbortSignal): Promise<Account> {

@@ -13,6 +13,7 @@ import {
   type Credentials,
 } from '@/storage/credentials';
 import { NewerDatabaseError } from '@/storage/database';
+import { createDocumentCache } from '@/storage/documentCache';
 import { wipeOutbox } from '@/storage/outbox';
 import { openOutboxDatabase } from '@/storage/outboxDatabase';
 import { storageProblem, type StorageProblem } from '@/storage/storageProblem';
@@ -77,11 +78,12 @@ export async function signIn(request: LoginRequest): Promise<void> {
   const device = await getDevice(createClient({ baseUrl: phone.baseUrl, token }));
   const credentials: Credentials = { accountId: account.id, token };
   await wipeCache(phone.cache, account.id);
+  // On disk before the credentials, so that a saved sign-in always knows which screen to open.
+  const documents = createDocumentCache(phone.cache, account.id);
+  await documents.save({ key: ACCOUNT_KEY, value: account, savedAt: Date.now() });
+  await documents.save({ key: DEVICE_KEY, value: device, savedAt: Date.now() });
   await saveCredentials(credentials);
-  const member = await openMember(phone, credentials, expire);
-  member.queries.setQueryData(ACCOUNT_KEY, account);
-  member.queries.setQueryData(DEVICE_KEY, device);
-  useSession.setState({ member, hasExpired: false });
+  useSession.setState({ member: await openMember(phone, credentials, expire), hasExpired: false });
 }
 
 export async function signOut(): Promise<void> {

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { useSession } from '@/store/session';
 import { killApp, launchApp, launchSignedIn, openScreen, press, standIn } from '@/testing/app';
 import { phone, setAppState, setConnected, submitSignIn, type, wire } from '@/testing/app';
 import { keychain } from '@/testing/native/phone';
@@ -225,9 +226,10 @@ test('a damaged cache is rebuilt, and the outbox is kept', async () => {
   await waitFor(() => expect(storedNights()).toBe(1));
 });
 
-test('the app makes no request in the background', async () => {
+test('the app follows no change in the background, and catches up on return', async () => {
   const member = await standIn.addSleeper();
   await launchSignedIn(member);
+  await waitFor(() => expect(useSession.getState().member!.queries.isFetching()).toBe(0));
   act(() => setAppState('background'));
   await standIn.upload(member.serial, standardNight());
   await standIn.call(member.token, 'PATCH', '/device', { name: 'Guest room' });
