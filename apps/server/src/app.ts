@@ -17,7 +17,7 @@ import { deviceRoutes } from './devices/routes';
 import { guardRoutes, type AccessOptions } from './http/access';
 import { NO_CONTENT, type Api } from './http/api';
 import { ApiError } from './http/ApiError';
-import { MAX_BODY_KB, sendError } from './http/errors';
+import { MAX_BODY_KB, refuseConnection, sendError } from './http/errors';
 import { describeRoutes } from './http/openapi';
 import { servePreview } from './http/preview';
 import { savingsRoutes } from './savings/routes';
@@ -74,6 +74,7 @@ export async function buildApp(context: Context, options: AppOptions): Promise<A
     requestTimeout: 30 * SECOND_MS,
     return503OnClosing: false,
     routerOptions: { maxParamLength: 1024 },
+    clientErrorHandler: refuseConnection,
     frameworkErrors: (error, _, reply) => sendError(error, reply, context),
   }) as unknown as Api;
 

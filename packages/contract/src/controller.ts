@@ -1,7 +1,7 @@
 import { MAX_EPOCHS, MAX_MOVEMENT, STAGES_PATTERN } from '@smart-mattress/domain';
 import { z } from 'zod';
 
-import { commandAction } from './commands';
+import { commandWith } from './commands';
 import { awayRange, deviceState } from './devices';
 import * as field from './primitives';
 import { plannedSchedule, scheduleEvent } from './schedules';
@@ -51,9 +51,7 @@ export const syncRequest = z.object({
 });
 export type SyncRequest = z.infer<typeof syncRequest>;
 
-export const deliveredCommand = commandAction.and(
-  z.object({ id: field.id, expiresAt: field.instant }),
-);
+export const deliveredCommand = commandWith({ id: field.id, expiresAt: field.instant });
 export type DeliveredCommand = z.infer<typeof deliveredCommand>;
 
 export const syncAnswer = z.object({

@@ -5,9 +5,18 @@ import type { AccountRow, Trx } from '../db/schema';
 import { hashSecret, newSecret } from '../hashing';
 
 const UNUSED_LIFETIME_MS = 90 * DAY_MS;
+const MAX_TOKENS = 100;
 
 export async function issueToken(trx: Trx, accountId: string, now: Instant): Promise<string> {
   const token = newSecret();
+  const idlest = trx
+    .selectFrom('tokens')
+    .select('hash')
+    .where('accountId', '=', accountId)
+    .orderBy('lastUsedAt', 'desc')
+    .limit(MAX_TOKENS)
+    .offset(MAX_TOKENS - 1);
+  await trx.deleteFrom('tokens').where('hash', 'in', idlest).execute();
   await trx
     .insertInto('tokens')
     .values({ hash: hashSecret(token), accountId, lastUsedAt: now })

@@ -1,17 +1,29 @@
+import { existsSync, writeFileSync } from 'node:fs';
+
 import Sqlite from 'better-sqlite3';
 import { CompiledQuery, Kysely, SqliteDialect, SqliteDriver, SqliteQueryCompiler } from 'kysely';
 import type { DatabaseConnection, SqliteDatabase } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 import type { Engine } from './engine';
+import { groupCommits } from './groupCommits';
 import type { Schema } from './schema';
 
 const OUTAGE_CODE = /^SQLITE_(FULL|IOERR|BUSY|LOCKED|CANTOPEN|READONLY|NOMEM)/;
 
-class WriteLockingDriver extends SqliteDriver {
+class FileDriver extends SqliteDriver {
+  constructor(private readonly file: Sqlite.Database) {
+    super({ database: withStatementCache(file) });
+  }
+
   /** A plain BEGIN fails with SQLITE_BUSY when it later turns into a write. */
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  /** On a full disk SQLite has rolled back already, and a second try would hide the cause. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.file.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 
@@ -33,15 +45,18 @@ function withStatementCache(file: Sqlite.Database): SqliteDatabase {
 }
 
 export function openSqlite(path: string): Engine {
+  // It holds sleep data, so a new file is private. SQLite gives its journal the same mode.
+  if (path !== ':memory:' && !existsSync(path)) writeFileSync(path, '', { flag: 'a', mode: 0o600 });
   const file = new Sqlite(path);
   file.pragma('journal_mode = WAL');
   // WAL mode alone does not sync each commit.
   file.pragma('synchronous = FULL');
-  const config = { database: withStatementCache(file) };
-  const stock = new SqliteDialect(config);
+  // Savepoints keep their undo pages in a temporary store.
+  file.pragma('temp_store = MEMORY');
+  const stock = new SqliteDialect({ database: file });
   const db = new Kysely<Schema>({
     dialect: {
-      createDriver: () => new WriteLockingDriver(config),
+      createDriver: () => new FileDriver(file),
       createQueryCompiler: () => new NoRowLockCompiler(),
       createAdapter: () => stock.createAdapter(),
       createIntrospector: (kysely) => stock.createIntrospector(kysely),
@@ -49,7 +64,7 @@ export function openSqlite(path: string): Engine {
   });
   return {
     db,
-    transact: (work) => db.transaction().execute(work),
+    transact: groupCommits(db, file),
     // One process serves a file, and each transaction already locks all of it.
     lockSchema: async () => {},
     broadcast: async () => {},

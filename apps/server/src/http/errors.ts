@@ -1,3 +1,5 @@
+import type { Socket } from 'node:net';
+
 import { ERROR_STATUS, type ErrorBody } from '@smart-mattress/contract';
 import { SECOND_MS } from '@smart-mattress/domain';
 import type { FastifyError, FastifyReply } from 'fastify';
@@ -39,5 +41,26 @@ export function sendError(error: FastifyError, reply: FastifyReply, store: Store
   }
   if (details.retryAfterMs)
     reply.header('retry-after', Math.ceil(details.retryAfterMs / SECOND_MS));
-  reply.code(status).send({ code, message, otherId: details.otherId } satisfies ErrorBody);
+  reply
+    .header('cache-control', 'no-store')
+    .code(status)
+    .send({ code, message, otherId: details.otherId } satisfies ErrorBody);
+}
+
+/** For what never became a request: broken HTTP or oversized headers. */
+export function refuseConnection(error: Error, socket: Socket): void {
+  // A timeout or a reset gets no refusal, so that the caller tries again.
+  if (!socket.writable || !(error as FastifyError).code?.startsWith('HPE_'))
+    return void socket.destroy();
+  const body = JSON.stringify({
+    code: 'invalid_request',
+    message: error.message,
+  } satisfies ErrorBody);
+  const head = [
+    'HTTP/1.1 400 Bad Request',
+    'Connection: close',
+    'Content-Type: application/json',
+    `Content-Length: ${Buffer.byteLength(body)}`,
+  ];
+  socket.end([...head, '', body].join('\r\n'), () => socket.destroy());
 }

@@ -1,6 +1,7 @@
 import swagger from '@fastify/swagger';
 import { errorBody } from '@smart-mattress/contract';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
 import type { Access } from './access';
 import type { Api } from './api';
@@ -38,7 +39,10 @@ export async function describeRoutes(app: Api): Promise<void> {
   });
   app.get(
     '/openapi.json',
-    { config: { access: 'public' }, schema: { summary: 'This document' } },
+    {
+      config: { access: 'public' },
+      schema: { summary: 'This document', response: { 200: z.unknown() } },
+    },
     async () => app.swagger(),
   );
 }

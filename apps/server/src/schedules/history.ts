@@ -7,8 +7,8 @@ import { requireLinked, type LinkedMattress } from '../devices/mattress';
 import { findMattress } from '../devices/queries';
 
 const SHOWN_EVENTS = 100;
-/** Five years at ten a day. Beyond it the oldest go, so that a controller cannot fill the disk. */
-const KEPT_EVENTS = 20_000;
+/** Over a year at ten a day. Beyond it the oldest go, so that a controller cannot fill the disk. */
+const KEPT_EVENTS = 5000;
 const TYPE_OF_KIND = { rang: 'alarm', warmed: 'heater', missed: null } as const;
 
 /** The types of those ids that are, or were, schedules of this link. */

@@ -1,8 +1,10 @@
 import { randomBytes } from 'node:crypto';
 
+import { PostgresAdapter, sql } from 'kysely';
 import pg from 'pg';
 
 import type { Db } from '../db/schema';
+import { openStore } from '../db/store';
 
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
@@ -23,15 +25,34 @@ export async function createTestDatabase(fallback = ':memory:') {
   return { database: url.href, drop: () => runOnPostgres(`drop schema ${schema} cascade`) };
 }
 
-/** Every row of every table, in an order that does not depend on the database. */
-export async function dumpOf(db: Db, tables: string[]) {
+async function listTables(db: Db) {
+  const query =
+    db.getExecutor().adapter instanceof PostgresAdapter
+      ? sql<any>`select tablename as name from pg_tables where schemaname = current_schema()`
+      : sql<any>`select name from sqlite_schema where type = 'table' and name not like 'sqlite%'`;
+  return (await query.execute(db)).rows.map(({ name }) => name);
+}
+
+/** The rows of the given tables, or of all, the same from either kind of database. */
+export async function dumpOf(db: Db, tables?: string[]) {
   const dump: Record<string, string[]> = {};
-  for (const table of tables) {
-    const rows = await db
-      .selectFrom(table as any)
-      .selectAll()
-      .execute();
-    dump[table] = rows.map((row) => JSON.stringify(row)).sort();
+  for (const table of tables ?? (await listTables(db))) {
+    const rows = await db.selectFrom(table).selectAll().execute();
+    dump[table] = rows
+      .map((row) =>
+        Object.values(row)
+          .map((value) =>
+            Buffer.isBuffer(value) ? value.toString('base64') : JSON.stringify(value),
+          )
+          .join(),
+      )
+      .sort();
   }
   return dump;
+}
+
+/** Looks into a database through a connection of its own. */
+export async function inspect<T>(database: string, look: (db: Db) => Promise<T>) {
+  const store = await openStore(database);
+  return look(store.db).finally(store.close);
 }

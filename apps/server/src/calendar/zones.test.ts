@@ -1,0 +1,45 @@
+import { DAY_MS, HOUR_MS, offsetAt } from '@smart-mattress/domain';
+import { expect, it } from 'vitest';
+
+import { checkZone, offsetsBetween } from './zones';
+
+/** Node's own reading of a zone, which shares no code with the search for its changes. */
+function oracleFor(timeZone: string) {
+  const format = new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' });
+  return (instant: number) => {
+    const [, sign = '+', hours = 0, minutes = 0] = /GMT(?:([+-])(\d+):(\d+))?/.exec(
+      format.format(instant),
+    )!;
+    return Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes));
+  };
+}
+
+it.each([
+  'Asia/Tokyo',
+  'America/New_York',
+  'Australia/Lord_Howe',
+  'America/Santiago',
+  'America/Havana',
+  'Africa/Casablanca',
+  'Africa/Cairo',
+  'Asia/Gaza',
+  'Asia/Kathmandu',
+  'Pacific/Chatham',
+  'Antarctica/Troll',
+  'UTC',
+])('finds every clock change of %s', (timeZone) => {
+  const [from, to] = [Date.UTC(2024, 5), Date.UTC(2029, 5)];
+  const offsets = offsetsBetween(timeZone, from, to);
+  const probes = offsets
+    .slice(1)
+    .flatMap((offset) => [Date.parse(offset.from) - 1, Date.parse(offset.from)]);
+  for (let instant = from; instant < to; instant += 3 * DAY_MS + HOUR_MS) probes.push(instant);
+  expect(probes.map((instant) => offsetAt(offsets, instant))).toEqual(
+    probes.map(oracleFor(timeZone)),
+  );
+});
+
+it('takes every zone that a phone can name', () => {
+  const zones = [...Intl.supportedValuesOf('timeZone'), 'Asia/Kolkata', 'Etc/GMT+9', 'GMT'];
+  expect(zones.map((zone) => checkZone(zone, 'timeZone'))).toEqual(zones);
+});

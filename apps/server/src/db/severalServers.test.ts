@@ -1,0 +1,70 @@
+import { sql } from 'kysely';
+import { describe, expect, it, onTestFinished } from 'vitest';
+
+import { callerOf, outcomeOf } from '../testing/client';
+import { createTestDatabase, inspect, POSTGRES_URL } from '../testing/database';
+import { parked } from '../testing/polls';
+import { alarm } from '../testing/samples';
+import { startTestServer } from '../testing/server';
+
+/** Started at once on an empty database, so their migrations race too. They share no memory. */
+async function startServers(count: number) {
+  const { database, drop } = await createTestDatabase();
+  onTestFinished(drop);
+  const servers = await Promise.all(
+    Array.from({ length: count }, () => startTestServer({ database })),
+  );
+  for (const server of servers) onTestFinished(server.close);
+  return servers;
+}
+
+describe.runIf(POSTGRES_URL)('servers on one PostgreSQL', () => {
+  it('wake a mattress, and a phone, that wait on another', async () => {
+    const [one, two] = await startServers(4);
+    const { member, mattress } = await one.addSleeper();
+    const phone = callerOf(two.url, member.token);
+    const pull = await parked(() => mattress.report({}, 25));
+    await phone.ok('POST', '/schedules', alarm('06:30'));
+    expect((await pull.answer).plan.schedules).toHaveLength(1);
+
+    const { cursor } = await phone.read('/changes');
+    const poll = await parked(() => phone.read(`/changes?cursor=${cursor}&wait=25`));
+    await mattress.catchUp();
+    expect((await poll.answer).topics).toEqual(['schedules']);
+  });
+
+  it('catch up on what they missed while not listening, and listen again', async () => {
+    const [one, two] = await startServers(2);
+    const { member, mattress } = await one.addSleeper();
+    const cutListeners = sql`
+      select pg_terminate_backend(pid, 5000) from pg_stat_activity
+      where query like 'listen %' and application_name = current_setting('application_name')`;
+    for (const time of ['06:30', '07:30']) {
+      const pull = await parked(() => mattress.report({}, 25));
+      if (time === '06:30')
+        expect(
+          (await inspect(one.database, (db) => cutListeners.execute(db))).rows.length,
+        ).toBeGreaterThan(1);
+      await callerOf(two.url, member.token).ok('POST', '/schedules', alarm(time));
+      mattress.held = (await pull.answer).plan;
+      expect(mattress.held.schedules.at(-1)).toMatchObject({ time });
+    }
+  });
+
+  it('keep the schedule limit and the attempt limit between them', async () => {
+    const servers = await startServers(3);
+    const { member } = await servers[0].addSleeper();
+    const spread = async (path: string, bodyOf: (index: number) => object) => {
+      const send = (index: number) =>
+        callerOf(servers[index % 3].url, member.token).call('POST', path, bodyOf(index));
+      return (await Promise.all([...Array(12).keys()].map(send))).map(outcomeOf);
+    };
+    const saves = await spread('/schedules', (index) => alarm(`${10 + index}:00`));
+    expect(saves.sort()).toEqual([...Array(5).fill('201'), ...Array(7).fill('422 schedule_limit')]);
+    const guesses = await spread('/auth/login', () => ({ email: member.email, password: 'guess' }));
+    expect(guesses.sort()).toEqual([
+      ...Array(10).fill('401 wrong_credentials'),
+      ...Array(2).fill('429 too_many_attempts'),
+    ]);
+  });
+});
