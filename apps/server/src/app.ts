@@ -16,7 +16,7 @@ import { controllerRoutes } from './controller/routes';
 import { deviceRoutes } from './devices/routes';
 import { guardRoutes, type AccessOptions } from './http/access';
 import { NO_CONTENT, type Api } from './http/api';
-import { ApiError } from './http/ApiError';
+import { ApiError, invalidField } from './http/ApiError';
 import { MAX_BODY_KB, refuseConnection, sendError } from './http/errors';
 import { describeRoutes } from './http/openapi';
 import { servePreview } from './http/preview';
@@ -48,6 +48,7 @@ const FEATURES = [
 
 /** Smaller answers take longer to compress than to send. */
 const COMPRESS_FROM_BYTES = 8192;
+const SHUTDOWN_GRACE_MS = 3 * SECOND_MS;
 
 function speakJson(app: Api): void {
   app.setValidatorCompiler(validatorCompiler);
@@ -55,12 +56,12 @@ function speakJson(app: Api): void {
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
-  // Many clients label every request as JSON, also one with no body.
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
-  );
+  // Many clients give a content type, JSON or a form's, also to a request with no body.
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '') return done(null);
+    if (request.mediaType === 'application/json') return parseJson(request, body, done);
+    done(invalidField('Content-Type', 'must be application/json'));
+  });
 }
 
 export async function buildApp(context: Context, options: AppOptions): Promise<Api> {
@@ -83,7 +84,11 @@ export async function buildApp(context: Context, options: AppOptions): Promise<A
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'No such route');
   });
-  app.addHook('preClose', async () => context.wakeups.close());
+  app.addHook('preClose', async () => {
+    context.wakeups.close();
+    // A connection that never sent a request, such as a browser's spare one, does not count as idle.
+    setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+  });
   app.addHook('onSend', (request, reply, payload, done) => {
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
     // Otherwise the shutdown would wait for the answered polls' connections to time out.

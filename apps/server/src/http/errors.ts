@@ -21,7 +21,6 @@ function toApiError(error: FastifyError, store: Store): ApiError {
   }
   const { statusCode = 500 } = error;
   if (statusCode === 413) return new ApiError('too_large', `The body is over ${MAX_BODY_KB} KB`);
-  if (statusCode === 415) return invalidField('Content-Type', 'must be application/json');
   if (statusCode < 500) return new ApiError('invalid_request', error.message);
   if (store.isOutage(error)) {
     return new ApiError('unavailable', 'The database is unavailable. Try again shortly', {

@@ -1,13 +1,15 @@
+import { once } from 'node:events';
 import { mkdirSync, writeFileSync } from 'node:fs';
+import { connect } from 'node:net';
 
 import { pino } from 'pino';
 import { describe, expect, it } from 'vitest';
 
-import { ADMIN_TOKEN, link, outcomeOf, PASSWORD } from '../testing/client';
+import { ADMIN_TOKEN, callerOf, link, outcomeOf, PASSWORD } from '../testing/client';
 import { dumpOf, inspect } from '../testing/database';
 import { alarm, night } from '../testing/samples';
 import { scratchFolder } from '../testing/scratch';
-import { shareTestServer } from '../testing/server';
+import { shareTestServer, startTestServer } from '../testing/server';
 
 const scratch = scratchFolder();
 const BUNDLE = `entry-${'0a'.repeat(16)}.js`;
@@ -80,6 +82,24 @@ describe('a bad request', () => {
       /^movement: /,
     );
   });
+});
+
+it('takes a request with no body, whatever its content type', async () => {
+  const { token } = await server.addMember();
+  const member = callerOf(server.url, token, {
+    'content-type': 'application/x-www-form-urlencoded',
+  });
+  await member.ok('POST', '/auth/logout');
+  expect(outcomeOf(await member.call('GET', '/account'))).toBe('401 unauthenticated');
+});
+
+it('closes although a connection has never sent a request', async () => {
+  const own = await startTestServer();
+  const accepted = once(own.app.server, 'connection');
+  const socket = connect(Number(new URL(own.url).port), '127.0.0.1').resume();
+  await accepted;
+  await Promise.all([own.close(), once(socket, 'close')]);
+  expect(socket.destroyed).toBe(true);
 });
 
 describe('answers', () => {
