@@ -1,3 +1,4 @@
+export * from './fields';
 export * from './findRefusal';
 export * from './occurrences';
 export * from './once';

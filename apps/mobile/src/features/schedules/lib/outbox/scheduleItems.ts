@@ -1,0 +1,46 @@
+import type { Schedule } from '@smart-mattress/contract';
+import { fieldsOf } from '@smart-mattress/domain';
+import type { IdentifiedSchedule, SyncState } from '@smart-mattress/domain';
+
+import type { EditRefusal, ScheduleEdit } from './edits';
+
+/** `waiting`: not sent yet. `refused`: the server would not take it. The rest are the server's. */
+export type ItemState = SyncState | 'waiting' | 'refused';
+
+/** A schedule as this phone last left it. */
+export interface ScheduleItem extends IdentifiedSchedule {
+  /** The server's revision that these fields build on. */
+  revision: number;
+  state: ItemState;
+  refusal: EditRefusal | null;
+  /** As the server has it. */
+  saved: Schedule | null;
+}
+
+/** The server's list with one link's queued edits laid over it, by time. */
+export function scheduleItems(
+  schedules: readonly Schedule[],
+  edits: readonly ScheduleEdit[],
+  linkId: string,
+): ScheduleItem[] {
+  const items = new Map<string, ScheduleItem>();
+  for (const saved of schedules) {
+    const { id, revision, syncState: state } = saved;
+    items.set(id, { ...fieldsOf(saved), id, revision, state, refusal: null, saved });
+  }
+  for (const edit of edits.filter((each) => each.linkId === linkId)) {
+    const { scheduleId: id, fields, base: revision, refusal } = edit;
+    const saved = schedules.find((schedule) => schedule.id === id) ?? null;
+    const state = refusal ? 'refused' : 'waiting';
+    if (fields) items.set(id, { ...fields, id, revision, state, refusal, saved });
+    else if (!refusal) items.delete(id);
+  }
+  return [...items.values()].sort((a, b) => (a.time + a.id < b.time + b.id ? -1 : 1));
+}
+
+/** What the server will have once the queue is sent: a refused edit changes nothing. */
+export function intendedSchedules(items: readonly ScheduleItem[]): IdentifiedSchedule[] {
+  return items.flatMap((item): IdentifiedSchedule | [] =>
+    item.state === 'refused' ? (item.saved ?? []) : item,
+  );
+}

@@ -1,0 +1,32 @@
+import { toWallTime, addDays } from '../time';
+import type { Instant, UtcOffsets } from '../time';
+import { nextDateWithTime } from './once';
+import type { ScheduleFields } from './schedule';
+
+/** Only what the sleeper sets, with its lists in order. */
+export function fieldsOf(schedule: ScheduleFields): ScheduleFields {
+  const { type, time, level, enabled, onceOn, skipHolidays } = schedule;
+  const days = [...new Set(schedule.days)].sort();
+  const skipDates = [...new Set(schedule.skipDates)].sort();
+  return { type, time, days, level, enabled, onceOn, skipDates, skipHolidays };
+}
+
+export function isSameFields(a: ScheduleFields, b: ScheduleFields): boolean {
+  return JSON.stringify(fieldsOf(a)) === JSON.stringify(fieldsOf(b));
+}
+
+/** The fields as saved at `now`: a one-off without a date gets one, and old skips are let go. */
+export function withDatesFixed(
+  schedule: ScheduleFields,
+  offsets: UtcOffsets,
+  now: Instant,
+): ScheduleFields {
+  const { days, time, onceOn, skipDates } = schedule;
+  // Yesterday stays, since a mattress that still holds an earlier zone may not have left it.
+  const yesterday = addDays(toWallTime(offsets, now).date, -1);
+  return fieldsOf({
+    ...schedule,
+    onceOn: days.length > 0 ? null : (onceOn ?? nextDateWithTime(time, offsets, now)),
+    skipDates: skipDates.filter((date) => date >= yesterday),
+  });
+}
