@@ -1,9 +1,7 @@
-import { daysBetween, MOTION_PROGRAMS, PAIRING_CODE_PATTERN } from '@smart-mattress/domain';
+import { daysBetween, MAX_AWAY_DAYS, MOTION_PROGRAMS, PAIRING_CODE_PATTERN } from '@smart-mattress/domain';
 import { z } from 'zod';
 
 import * as field from './primitives';
-
-const MAX_AWAY_DAYS = 366;
 
 export const awayRange = z.object({ from: field.localDate, to: field.localDate });
 

@@ -1,4 +1,4 @@
-import { toWallTime, addDays } from '../time';
+import { addDays, toWallTime } from '../time';
 import type { Instant, UtcOffsets } from '../time';
 import { nextDateWithTime } from './once';
 import type { ScheduleFields } from './schedule';

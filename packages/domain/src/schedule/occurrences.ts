@@ -18,7 +18,7 @@ export interface Occurrence {
   skip: SkipReason | null;
 }
 
-const AWAY_BOUNDARY = '12:00';
+export const AWAY_BOUNDARY = '12:00';
 /** The week ahead nearly always has the answer; the rest is for long away ranges. */
 const LOOKAHEAD_DAYS = [8, 400];
 
