@@ -1,4 +1,9 @@
-import { daysBetween, MAX_AWAY_DAYS, MOTION_PROGRAMS, PAIRING_CODE_PATTERN } from '@smart-mattress/domain';
+import {
+  daysBetween,
+  MAX_AWAY_DAYS,
+  MOTION_PROGRAMS,
+  PAIRING_CODE_PATTERN,
+} from '@smart-mattress/domain';
 import { z } from 'zod';
 
 import * as field from './primitives';

@@ -1,5 +1,5 @@
 import { addDays, toWallTime } from '../time';
-import type { Instant, UtcOffsets } from '../time';
+import type { Instant, LocalDate, UtcOffsets } from '../time';
 import { nextDateWithTime } from './once';
 import type { ScheduleFields } from './schedule';
 
@@ -29,4 +29,19 @@ export function withDatesFixed(
     onceOn: days.length > 0 ? null : (onceOn ?? nextDateWithTime(time, offsets, now)),
     skipDates: skipDates.filter((date) => date >= yesterday),
   });
+}
+
+/** Set afresh: a one-off lets go of its date and its skips, and so runs at the next such time. */
+export function rearmed<Fields extends ScheduleFields>(schedule: Fields): Fields {
+  if (schedule.days.length > 0) return schedule;
+  return { ...schedule, onceOn: null, skipDates: [], skipHolidays: false };
+}
+
+export function withSkip<Fields extends ScheduleFields>(
+  schedule: Fields,
+  date: LocalDate,
+  isSkipped: boolean,
+): Fields {
+  const others = schedule.skipDates.filter((other) => other !== date);
+  return { ...schedule, skipDates: isSkipped ? [...others, date].sort() : others };
 }

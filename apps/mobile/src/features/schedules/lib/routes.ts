@@ -1,0 +1,11 @@
+import { router } from 'expo-router';
+
+/** With no id, for a new schedule. */
+export function openEditor(id?: string): void {
+  router.navigate({ pathname: '/schedule', params: id === undefined ? {} : { id } });
+}
+
+export function closeEditor(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/schedules');
+}

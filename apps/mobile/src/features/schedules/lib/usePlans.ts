@@ -1,0 +1,45 @@
+import type { Device, ScheduleList } from '@smart-mattress/contract';
+import type { Instant, SchedulePlan } from '@smart-mattress/domain';
+import { useMemo } from 'react';
+
+import { useMattress } from '@/hooks/useMattress';
+import { useNow } from '@/hooks/useNow';
+import { useQueue } from '@/hooks/useQueue';
+
+import { heldPlan } from './heldPlan';
+import type { ScheduleEdit } from './outbox/edits';
+import { intendedSchedules, scheduleItems, type ScheduleItem } from './outbox/scheduleItems';
+import { useScheduleList } from './useScheduleList';
+
+export interface Plans {
+  items: ScheduleItem[];
+  /** What the sleeper has asked for, unsent edits included. */
+  wanted: SchedulePlan;
+  /** What will really happen. */
+  held: SchedulePlan;
+  heldSettings: ScheduleList['heldSettings'];
+  hasUnsentEdits: boolean;
+  mattress: Device;
+  now: Instant;
+}
+
+/** Null until the list has been read once. */
+export function usePlans(): Plans | null {
+  const mattress = useMattress();
+  const list = useScheduleList().data;
+  const edits = useQueue<ScheduleEdit>('scheduleEdits');
+  const now = useNow();
+  return useMemo(() => {
+    if (!list) return null;
+    const items = scheduleItems(list.schedules, edits, mattress.linkId);
+    return {
+      items,
+      wanted: { schedules: intendedSchedules(items), calendar: mattress },
+      held: heldPlan(list, mattress),
+      heldSettings: list.heldSettings,
+      hasUnsentEdits: edits.some(({ refusal }) => refusal === null),
+      mattress,
+      now,
+    };
+  }, [list, edits, mattress, now]);
+}

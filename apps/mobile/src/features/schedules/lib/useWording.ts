@@ -1,0 +1,90 @@
+import {
+  DAY_MS,
+  HEATER_RUN_MIN,
+  isActive,
+  MINUTE_MS,
+  toMinutes,
+  toTimeOfDay,
+  toWallTime,
+} from '@smart-mattress/domain';
+import type {
+  Instant,
+  Occurrence,
+  ScheduleFields,
+  ScheduleRefusal,
+  ScheduleType,
+} from '@smart-mattress/domain';
+
+import { useFormat, useTranslation } from '@/copy';
+
+import type { Plans } from './usePlans';
+
+/** Every day and time is on the mattress's clock. */
+interface Wording {
+  time(at: Instant): string;
+  /** tomorrow */
+  day(at: Instant): string;
+  /** tomorrow at 06:30 */
+  when(at: Instant): string;
+  /** 7 h 20 min; null from a day ahead on. */
+  countdown(at: Instant): string | null;
+  /** 22:00–22:30 */
+  span(run: Occurrence): string;
+  /** 06:30 alarm */
+  name(schedule: ScheduleFields): string;
+  /** Weekdays, or Once, tomorrow. */
+  days(schedule: ScheduleFields): string;
+  level(type: ScheduleType, level: number): string;
+  /** Weekdays · Gentle · Skips holidays */
+  details(schedule: ScheduleFields): string;
+  refusal(refusal: ScheduleRefusal): string;
+  list(parts: readonly (string | false | null)[]): string;
+}
+
+const STRENGTHS = ['gentle', 'medium', 'strong'] as const;
+const CLASH_KEYS = { alarm: 'heatOverAlarm', heater: 'alarmInHeat' } as const;
+
+export function useWording({ mattress: { utcOffsets }, now }: Plans): Wording {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = toWallTime(utcOffsets, now).date;
+
+  const words: Wording = {
+    time: (at) => toWallTime(utcOffsets, at).time,
+    day: (at) => format.relativeDay(toWallTime(utcOffsets, at).date, today),
+    when: (at) => t('schedules.when', { day: words.day(at), time: words.time(at) }),
+    countdown: (at) =>
+      at - now < DAY_MS ? format.duration(Math.ceil((at - now) / MINUTE_MS)) : null,
+    span: (run) => t('schedules.span', { from: words.time(run.startsAt), to: words.time(run.at) }),
+    name: ({ type, time }) => t(`schedules.name.${type}`, { time }),
+    days: (schedule) =>
+      schedule.onceOn !== null && isActive(schedule, utcOffsets, now)
+        ? t('schedules.list.once', { day: format.relativeDay(schedule.onceOn, today) })
+        : format.weekdays(schedule.days),
+    level: (type, level) =>
+      type === 'alarm'
+        ? t(`schedules.levels.${STRENGTHS[level - 1]!}`)
+        : t('schedules.heatLevel', { level }),
+    details(schedule) {
+      const { type, time, level, skipHolidays, skipDates } = schedule;
+      const start = toTimeOfDay(toMinutes(time) - HEATER_RUN_MIN);
+      const clock = today + words.time(now);
+      const dates = skipDates.filter((date) => date + time > clock).map(format.dateShort);
+      return words.list([
+        words.days(schedule),
+        type === 'heater' && t('schedules.list.from', { time: start }),
+        words.level(type, level),
+        skipHolidays && t('schedules.list.skipsHolidays'),
+        dates.length > 0 && t('schedules.list.skips', { dates: dates.join(', ') }),
+      ]);
+    },
+    refusal(refusal) {
+      if (refusal.code === 'schedule_limit') return t('errors.schedule_limit');
+      const { code, other } = refusal;
+      const key = code === 'schedule_duplicate' ? code : CLASH_KEYS[other.type];
+      return t(`schedules.refusal.${key}`, { name: words.name(other), days: words.days(other) });
+    },
+    list: (parts) => parts.filter(Boolean).join(t('schedules.separator')),
+  };
+  return words;
+}

@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '@/theme';
+
+export const styles = StyleSheet.create({
+  dates: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  date: { flexGrow: 1, flexBasis: 160 },
+  effect: { gap: SPACE.xs },
+});

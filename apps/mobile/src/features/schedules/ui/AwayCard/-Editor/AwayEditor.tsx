@@ -1,0 +1,111 @@
+import { addDays, effectOfAway, MAX_AWAY_DAYS, toWallTime } from '@smart-mattress/domain';
+import type { AwayRange, LocalDate, Occurrence } from '@smart-mattress/domain';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useFormat, useTranslation } from '@/copy';
+import { useDevicePatch } from '@/hooks/useDevice';
+import { useErrorText } from '@/hooks/useErrorText';
+import { AppText } from '@/ui/AppText';
+import { BottomSheet } from '@/ui/BottomSheet';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { DateField } from '@/ui/DateField';
+import { Notice } from '@/ui/Notice';
+
+import type { Plans } from '../../../lib/usePlans';
+import { useWording } from '../../../lib/useWording';
+import { styles } from './AwayEditor.styles';
+
+interface IAwayEditorProps {
+  plans: Plans;
+  /** Null when there is none, or it is over. */
+  current: AwayRange | null;
+  onClose: () => void;
+}
+
+export function AwayEditor({ plans, current, onClose }: IAwayEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useWording(plans);
+  const errorText = useErrorText();
+  const patch = useDevicePatch();
+  const today = toWallTime(plans.mattress.utcOffsets, plans.now).date;
+  const [range, setRange] = useState(current ?? { from: today, to: addDays(today, 1) });
+  const { skipped, resumesWith } = effectOfAway(plans.wanted, range, plans.now);
+  const alarms = skipped.filter(({ type }) => type === 'alarm').length;
+  const warmUps = skipped.length - alarms;
+  const earliest = current && current.from < today ? current.from : today;
+  const save = (away: AwayRange | null): void => patch.mutate({ away }, { onSuccess: onClose });
+
+  function leaveOn(from: LocalDate): void {
+    const fits = from < range.to && range.to <= addDays(from, MAX_AWAY_DAYS);
+    setRange({ from, to: fits ? range.to : addDays(from, 1) });
+  }
+
+  function line(key: 'first' | 'last' | 'resumes', run?: Occurrence | null): ReactElement | null {
+    if (!run) return null;
+    const value = `${format.dateWithWeekday(run.date)} ${words.time(run.at)}`;
+    return (
+      <AppText variant="caption">
+        {t('common.labelled', {
+          label: t(`schedules.away.${key}`),
+          value: words.list([value, t(`schedules.week.mark.${run.type}`)]),
+        })}
+      </AppText>
+    );
+  }
+
+  const counts = words.list([
+    alarms > 0 && t('schedules.week.alarms', { count: alarms }),
+    warmUps > 0 && t('schedules.week.warmUps', { count: warmUps }),
+  ]);
+
+  return (
+    <BottomSheet visible title={t('schedules.away.title')} onClose={onClose}>
+      <AppText tone="soft">{t('schedules.away.rule')}</AppText>
+      <View style={styles.dates}>
+        <View style={styles.date}>
+          <DateField
+            label={t('schedules.away.from')}
+            value={range.from}
+            text={format.dateWithWeekday(range.from)}
+            min={earliest}
+            max={addDays(today, MAX_AWAY_DAYS)}
+            onChange={leaveOn}
+          />
+        </View>
+        <View style={styles.date}>
+          <DateField
+            label={t('schedules.away.to')}
+            value={range.to}
+            text={format.dateWithWeekday(range.to)}
+            min={addDays(range.from, 1)}
+            max={addDays(range.from, MAX_AWAY_DAYS)}
+            onChange={(to) => setRange({ ...range, to })}
+          />
+        </View>
+      </View>
+      <Card variant="wash" aria-live="polite" style={styles.effect}>
+        <AppText variant="bodyStrong">
+          {counts
+            ? t('common.labelled', { label: t('schedules.away.skipped'), value: counts })
+            : t('schedules.away.nothing')}
+        </AppText>
+        {line('first', skipped[0])}
+        {skipped.length > 1 && line('last', skipped.at(-1))}
+        {line('resumes', resumesWith)}
+      </Card>
+      {patch.error && <Notice tone="problem" message={errorText(patch.error)} />}
+      <Button label={t('common.save')} busy={patch.isPending} onPress={() => save(range)} />
+      {current && (
+        <Button
+          label={t('schedules.away.clear')}
+          variant="outline"
+          disabled={patch.isPending}
+          onPress={() => save(null)}
+        />
+      )}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,1 @@
+export { AwayEditor } from './AwayEditor';

@@ -1,0 +1,1 @@
+export { EditorDays } from './EditorDays';

@@ -1,0 +1,138 @@
+import { MAX_LEVEL, rearmed, SCHEDULE_TYPES, type ScheduleFields } from '@smart-mattress/domain';
+import { useRef, useState, type ReactElement } from 'react';
+
+import { useTranslation } from '@/copy';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { ChipTabs } from '@/ui/ChipTabs';
+import { ConfirmSheet } from '@/ui/ConfirmSheet';
+import { Divider } from '@/ui/Divider';
+import { EmptyState } from '@/ui/EmptyState';
+import { LevelSlider } from '@/ui/LevelSlider';
+import { ListRow } from '@/ui/ListRow';
+import { Page } from '@/ui/Page';
+import { TimeField } from '@/ui/TimeField';
+import { showToast } from '@/ui/Toast';
+import { Toggle } from '@/ui/Toggle';
+
+import { useLeaveGuard } from '../../../lib/useLeaveGuard';
+import type { Plans } from '../../../lib/usePlans';
+import { useScheduleActions } from '../../../lib/useScheduleActions';
+import { useScheduleForm } from '../../../lib/useScheduleForm';
+import { useWording } from '../../../lib/useWording';
+import { MattressTimeNote } from '../../MattressTimeNote';
+import { EditorDays } from '../-Days';
+import { EditorOutcome } from '../-Outcome';
+import { EditorSkips } from '../-Skips';
+
+interface IEditorFormProps {
+  /** Undefined for a new schedule. */
+  id: string | undefined;
+  plans: Plans;
+}
+
+export function EditorForm({ id, plans }: IEditorFormProps): ReactElement {
+  const { t } = useTranslation();
+  const words = useWording(plans);
+  const actions = useScheduleActions(plans);
+  // Kept as it was opened, so that a change from another phone meanwhile shows as a conflict.
+  const [opened] = useState(() => plans.items.find((item) => item.id === id) ?? null);
+  const { draft, refusal, isChanged, handleSubmit, set } = useScheduleForm(opened, plans);
+  const guard = useLeaveGuard(isChanged);
+  const [isClosing, setIsClosing] = useState(false);
+  const isPressed = useRef(false);
+  const repeats = draft.days.length > 0;
+
+  /** A second tap can come before the next render, and must not add a second schedule. */
+  async function finish(edit: () => Promise<boolean>): Promise<void> {
+    if (isPressed.current) return;
+    isPressed.current = true;
+    setIsClosing(true);
+    if (await edit()) return guard.leave();
+    isPressed.current = false;
+    setIsClosing(false);
+  }
+
+  async function submit(values: ScheduleFields): Promise<void> {
+    if (isPressed.current) return;
+    if (!refusal) return finish(() => actions.save(opened, rearmed(values)));
+    showToast({ message: t('schedules.editor.notSaved', { reason: words.refusal(refusal) }) });
+  }
+
+  function switchRow(name: 'enabled' | 'skipHolidays'): ReactElement {
+    const label = t(`schedules.editor.${name}`);
+    const toggle = (
+      <Toggle label={label} value={draft[name]} onChange={(on) => set({ [name]: on })} />
+    );
+    return <ListRow title={label} trailing={toggle} />;
+  }
+
+  if (id && !opened) {
+    return (
+      <Page centered>
+        <EmptyState icon="clock" title={t('schedules.editor.gone')} />
+      </Page>
+    );
+  }
+
+  return (
+    <Page footer={<Button label={t('common.save')} onPress={() => handleSubmit(submit)()} />}>
+      <ChipTabs
+        kind="choice"
+        label={t('schedules.editor.type')}
+        options={SCHEDULE_TYPES.map((value) => ({ value, label: t(`schedules.type.${value}`) }))}
+        value={draft.type}
+        onChange={(type) => set({ type })}
+      />
+      <TimeField
+        label={t(`schedules.editor.time.${draft.type}`)}
+        value={draft.time}
+        onChange={(time) => set({ time })}
+      />
+      <MattressTimeNote plans={plans} />
+      <EditorDays days={draft.days} onChange={(days) => set({ days })} />
+      <EditorOutcome
+        draft={draft}
+        // Once saved, a new schedule is in the list and would clash with itself.
+        refusal={isClosing ? null : refusal}
+        plans={plans}
+        onPickTime={(time) => set({ time })}
+      />
+      <Card>
+        <LevelSlider
+          label={t(`schedules.editor.level.${draft.type}`)}
+          value={draft.level}
+          max={MAX_LEVEL}
+          describe={(level) => words.level(draft.type, level)}
+          onChange={(level) => set({ level })}
+        />
+      </Card>
+      <Card rows>
+        {switchRow('enabled')}
+        {repeats && <Divider />}
+        {repeats && switchRow('skipHolidays')}
+      </Card>
+      {repeats && (
+        <EditorSkips draft={draft} plans={plans} onChange={(skipDates) => set({ skipDates })} />
+      )}
+      {opened && (
+        <Button
+          label={t('common.delete')}
+          variant="danger"
+          icon="trash-2"
+          onPress={() => finish(() => actions.remove(opened))}
+        />
+      )}
+      <ConfirmSheet
+        visible={guard.isAsking}
+        title={t('schedules.editor.leaveTitle')}
+        message={t('schedules.editor.leaveMessage')}
+        confirmLabel={t('schedules.refusal.discard')}
+        cancelLabel={t('schedules.editor.stay')}
+        danger
+        onConfirm={guard.leave}
+        onCancel={guard.stay}
+      />
+    </Page>
+  );
+}

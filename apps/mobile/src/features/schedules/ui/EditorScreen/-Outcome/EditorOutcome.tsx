@@ -1,0 +1,52 @@
+import { nearestFreeTime, nextOccurrence } from '@smart-mattress/domain';
+import type { IdentifiedSchedule, ScheduleRefusal, TimeOfDay } from '@smart-mattress/domain';
+import type { ReactElement } from 'react';
+
+import { useTranslation } from '@/copy';
+import { AppText } from '@/ui/AppText';
+import { Card } from '@/ui/Card';
+import { Notice } from '@/ui/Notice';
+
+import type { Plans } from '../../../lib/usePlans';
+import { useWording } from '../../../lib/useWording';
+
+interface IEditorOutcomeProps {
+  draft: IdentifiedSchedule;
+  refusal: ScheduleRefusal | null;
+  plans: Plans;
+  onPickTime: (time: TimeOfDay) => void;
+}
+
+/** What saving would do, or why it cannot be done. */
+export function EditorOutcome(props: IEditorOutcomeProps): ReactElement {
+  const { draft, refusal, plans, onPickTime } = props;
+  const { t } = useTranslation();
+  const words = useWording(plans);
+  const { wanted, mattress, now } = plans;
+
+  if (refusal) {
+    const time = nearestFreeTime(draft, wanted.schedules, mattress.utcOffsets, now);
+    const action = time
+      ? { label: t('schedules.refusal.useTime', { time }), onPress: () => onPickTime(time) }
+      : undefined;
+    return <Notice tone="problem" message={words.refusal(refusal)} action={action} />;
+  }
+
+  function preview(): string {
+    const next = nextOccurrence([draft], wanted.calendar, now);
+    if (!next) return t(draft.enabled ? 'schedules.editor.paused' : 'schedules.editor.off');
+    if (next.type === 'heater') {
+      return t('schedules.editor.warms', { span: words.span(next), day: words.day(next.startsAt) });
+    }
+    const [when, duration] = [words.when(next.at), words.countdown(next.at)];
+    return duration
+      ? t('schedules.editor.ringsIn', { when, duration })
+      : t('schedules.editor.rings', { when });
+  }
+
+  return (
+    <Card variant="wash" aria-live="polite">
+      <AppText centered>{preview()}</AppText>
+    </Card>
+  );
+}

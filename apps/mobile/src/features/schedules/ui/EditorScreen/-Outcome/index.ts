@@ -1,0 +1,1 @@
+export { EditorOutcome } from './EditorOutcome';

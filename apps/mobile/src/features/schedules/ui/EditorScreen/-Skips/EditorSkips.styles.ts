@@ -1,0 +1,8 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '@/theme';
+
+export const styles = StyleSheet.create({
+  dates: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  date: { flexGrow: 1, minWidth: '45%' },
+});

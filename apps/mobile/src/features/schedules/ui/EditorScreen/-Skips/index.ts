@@ -1,0 +1,1 @@
+export { EditorSkips } from './EditorSkips';

@@ -1,0 +1,33 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useTranslation } from '@/copy';
+import { TopBar } from '@/features/shell/ui/TopBar';
+import { Page } from '@/ui/Page';
+
+import { closeEditor } from '../../lib/routes';
+import { usePlans } from '../../lib/usePlans';
+import { UnreadList } from '../UnreadList';
+import { EditorForm } from './-Form';
+
+export function EditorScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const plans = usePlans();
+  return (
+    <>
+      <TopBar
+        title={t(id ? 'schedules.editor.editTitle' : 'schedules.editor.addTitle')}
+        kind="back"
+        onPress={closeEditor}
+      />
+      {plans ? (
+        <EditorForm key={id} id={id} plans={plans} />
+      ) : (
+        <Page>
+          <UnreadList height={280} />
+        </Page>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { MismatchNotice } from './MismatchNotice';

@@ -1,0 +1,7 @@
+import { SPACE, themedStyles } from '@/theme';
+
+export const useStyles = themedStyles((palette) => ({
+  card: { borderColor: palette.problem },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, marginTop: SPACE.xs },
+  choice: { flexGrow: 1 },
+}));

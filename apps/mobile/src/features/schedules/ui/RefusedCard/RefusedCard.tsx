@@ -1,0 +1,95 @@
+import type { ScheduleFields } from '@smart-mattress/domain';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTranslation } from '@/copy';
+import { AppText } from '@/ui/AppText';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+
+import { UNSAVED, type EditRefusal } from '../../lib/outbox/edits';
+import type { ScheduleItem } from '../../lib/outbox/scheduleItems';
+import { openEditor } from '../../lib/routes';
+import type { Plans } from '../../lib/usePlans';
+import { useScheduleActions } from '../../lib/useScheduleActions';
+import { useWording } from '../../lib/useWording';
+import { SyncBadge } from '../SyncBadge';
+import { useStyles } from './RefusedCard.styles';
+
+interface IRefusedCardProps {
+  item: ScheduleItem;
+  refusal: EditRefusal;
+  plans: Plans;
+}
+
+/** An edit that the server would not take. It stands in for its row until the sleeper decides. */
+export function RefusedCard({ item, refusal, plans }: IRefusedCardProps): ReactElement {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const words = useWording(plans);
+  const actions = useScheduleActions(plans);
+  const [isDeciding, setIsDeciding] = useState(false);
+  const { code, message, otherId } = refusal;
+  const { saved } = item;
+  const isGone = saved === null && item.revision !== UNSAVED;
+  const isConflict = code === 'stale_edit' && !isGone;
+  const isDeleted = isGone || code === 'deleted';
+
+  function reason(): string {
+    if (isDeleted) return t('schedules.refusal.deletedElsewhere');
+    if (isConflict) return t('schedules.refusal.changedElsewhere');
+    const other = plans.wanted.schedules.find(({ id }) => id === otherId);
+    return other && (code === 'schedule_duplicate' || code === 'heater_overlaps_alarm')
+      ? words.refusal({ code, other })
+      : t(`errors.${code}`, { defaultValue: message });
+  }
+
+  function summary(schedule: ScheduleFields): string {
+    return words.list([words.details(schedule), !schedule.enabled && t('schedules.refusal.off')]);
+  }
+
+  function choice(label: string, decide: (item: ScheduleItem) => unknown): ReactElement {
+    async function onPress(): Promise<void> {
+      setIsDeciding(true);
+      await decide(item);
+      setIsDeciding(false);
+    }
+    return (
+      <Button
+        label={label}
+        variant="outline"
+        disabled={isDeciding}
+        onPress={onPress}
+        style={styles.choice}
+      />
+    );
+  }
+
+  const canFix = !isDeleted && !isConflict;
+  return (
+    <Card role="alert" style={styles.card}>
+      <View>
+        <SyncBadge state="refused" />
+        <AppText variant="figure">{words.name(item)}</AppText>
+        <AppText variant="caption" tone="soft">
+          {summary(item)}
+        </AppText>
+      </View>
+      <AppText tone="problem">{reason()}</AppText>
+      {saved && (
+        <AppText variant="caption">
+          {t('schedules.refusal.stands', {
+            summary: words.list([words.name(saved), summary(saved)]),
+          })}
+        </AppText>
+      )}
+      <View style={styles.choices}>
+        {isDeleted && choice(t('schedules.refusal.addAgain'), actions.addAgain)}
+        {isConflict && choice(t('schedules.refusal.keepMine'), actions.insist)}
+        {canFix && choice(t('schedules.list.edit'), ({ id }) => openEditor(id))}
+        {canFix && choice(t('common.retry'), actions.insist)}
+        {choice(t(`schedules.refusal.${isConflict ? 'keepTheirs' : 'discard'}`), actions.discard)}
+      </View>
+    </Card>
+  );
+}

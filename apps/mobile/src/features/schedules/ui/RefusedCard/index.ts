@@ -1,0 +1,1 @@
+export { RefusedCard } from './RefusedCard';

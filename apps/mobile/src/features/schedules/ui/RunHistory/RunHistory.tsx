@@ -1,0 +1,47 @@
+import { useState, type ReactElement } from 'react';
+
+import { useTranslation } from '@/copy';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { ListRow } from '@/ui/ListRow';
+import { SectionHeader } from '@/ui/SectionHeader';
+
+import type { Plans } from '../../lib/usePlans';
+import { useScheduleHistory } from '../../lib/useScheduleHistory';
+import { useWording } from '../../lib/useWording';
+
+const FIRST_SHOWN = 4;
+const MORE_SHOWN = 16;
+const ICONS = { rang: 'bell', warmed: 'thermometer', missed: 'alert-circle' } as const;
+
+export function RunHistory({ plans }: { plans: Plans }): ReactElement | null {
+  const { t } = useTranslation();
+  const words = useWording(plans);
+  const events = useScheduleHistory();
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  if (events.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={t('schedules.history.title')} />
+      <Card rows>
+        {events.slice(0, shown).map(({ id, kind, type, at }) => (
+          <ListRow
+            key={id}
+            icon={ICONS[kind]}
+            title={t(`schedules.history.${kind === 'missed' ? (`missed.${type}` as const) : kind}`)}
+            detail={kind === 'missed' ? t('schedules.history.missedWhy') : undefined}
+            value={words.when(Date.parse(at))}
+            valueTone={kind === 'missed' ? 'problem' : 'soft'}
+          />
+        ))}
+        {events.length > shown && (
+          <Button
+            label={t('schedules.history.more')}
+            variant="quiet"
+            onPress={() => setShown(shown + MORE_SHOWN)}
+          />
+        )}
+      </Card>
+    </>
+  );
+}

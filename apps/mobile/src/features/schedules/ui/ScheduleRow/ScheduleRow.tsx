@@ -1,0 +1,81 @@
+import { isActive } from '@smart-mattress/domain';
+import { useRef, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTranslation } from '@/copy';
+import { AppText } from '@/ui/AppText';
+import { Card } from '@/ui/Card';
+import { Notice } from '@/ui/Notice';
+import { Tappable } from '@/ui/Tappable';
+import { Toggle } from '@/ui/Toggle';
+
+import type { ScheduleItem } from '../../lib/outbox/scheduleItems';
+import { openEditor } from '../../lib/routes';
+import type { Plans } from '../../lib/usePlans';
+import { useScheduleActions } from '../../lib/useScheduleActions';
+import { useWording } from '../../lib/useWording';
+import { SwipeToDelete } from '../SwipeToDelete';
+import { SyncBadge } from '../SyncBadge';
+import { styles } from './ScheduleRow.styles';
+
+interface IScheduleRowProps {
+  item: ScheduleItem;
+  plans: Plans;
+}
+
+export function ScheduleRow({ item, plans }: IScheduleRowProps): ReactElement {
+  const { t } = useTranslation();
+  const words = useWording(plans);
+  const actions = useScheduleActions(plans);
+  const isSwiping = useRef(false);
+  const { mattress, now } = plans;
+  const isOn = isActive(item, mattress.utcOffsets, now);
+  const name = words.name(item);
+  const details = words.details(item);
+  const wifiNote = item.state === 'pending' && !mattress.online && t('schedules.state.wifiNote');
+
+  return (
+    <SwipeToDelete
+      onDelete={() => actions.remove(item)}
+      onSwiping={(value) => (isSwiping.current = value)}
+    >
+      <Card style={styles.card}>
+        <Tappable
+          aria-label={words.list([name, details, t(`schedules.state.${item.state}`), wifiNote])}
+          accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
+          onAccessibilityAction={() => actions.remove(item)}
+          onPress={() => isSwiping.current || openEditor(item.id)}
+          style={styles.body}
+        >
+          <AppText variant="headline" tone={isOn ? 'ink' : 'soft'}>
+            {item.time}
+          </AppText>
+          <AppText variant="caption" tone="soft">
+            {details}
+          </AppText>
+          <SyncBadge state={item.state} />
+          {wifiNote && (
+            <AppText variant="caption" tone="caution">
+              {wifiNote}
+            </AppText>
+          )}
+        </Tappable>
+        <View style={styles.toggle}>
+          <Toggle
+            label={name}
+            value={isOn}
+            onChange={(enabled) => isSwiping.current || actions.setEnabled(item, enabled)}
+          />
+        </View>
+        {item.state === 'error' && (
+          <Notice
+            tone="problem"
+            message={t('schedules.state.mattressRefused', { reason: item.saved?.syncError ?? '' })}
+            action={{ label: t('common.retry'), onPress: () => actions.insist(item) }}
+            style={styles.problem}
+          />
+        )}
+      </Card>
+    </SwipeToDelete>
+  );
+}

@@ -1,0 +1,1 @@
+export { ScheduleRow } from './ScheduleRow';

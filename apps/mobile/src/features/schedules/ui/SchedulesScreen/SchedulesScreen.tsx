@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { useTranslation } from '@/copy';
+import { useRefreshAll } from '@/hooks/useRefreshAll';
+import { Button } from '@/ui/Button';
+import { Page } from '@/ui/Page';
+
+import { openEditor } from '../../lib/routes';
+import { usePlans } from '../../lib/usePlans';
+import { UnreadList } from '../UnreadList';
+import { SchedulesOverview } from './-Overview';
+
+export function SchedulesScreen(): ReactElement {
+  const { t } = useTranslation();
+  const plans = usePlans();
+  const add = plans && (
+    <Button
+      label={t(plans.items.length > 0 ? 'schedules.add' : 'schedules.addShort')}
+      icon="plus"
+      onPress={() => openEditor()}
+    />
+  );
+  return (
+    <Page onRefresh={useRefreshAll()} footer={add}>
+      {plans ? <SchedulesOverview plans={plans} /> : <UnreadList height={280} />}
+    </Page>
+  );
+}

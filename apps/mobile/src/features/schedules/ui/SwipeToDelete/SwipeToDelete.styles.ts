@@ -1,0 +1,14 @@
+import { CORNER, SPACE, themedStyles } from '@/theme';
+
+/** A row let go beyond this is deleted. */
+export const DELETE_DISTANCE = 96;
+
+export const useStyles = themedStyles((palette) => ({
+  ground: { borderRadius: CORNER.card, backgroundColor: palette.problemWash },
+  action: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    width: DELETE_DISTANCE + SPACE.lg,
+  },
+}));

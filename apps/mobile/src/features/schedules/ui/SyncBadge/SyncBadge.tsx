@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTranslation } from '@/copy';
+import { AppText } from '@/ui/AppText';
+import { Icon } from '@/ui/Icon';
+
+import type { ItemState } from '../../lib/outbox/scheduleItems';
+import { styles } from './SyncBadge.styles';
+
+const LOOKS = {
+  waiting: { icon: 'smartphone', tone: 'caution' },
+  pending: { icon: 'clock', tone: 'caution' },
+  synced: { icon: 'check', tone: 'good' },
+  error: { icon: 'alert-circle', tone: 'problem' },
+  refused: { icon: 'alert-circle', tone: 'problem' },
+} as const;
+
+export function SyncBadge({ state }: { state: ItemState }): ReactElement {
+  const { t } = useTranslation();
+  const { icon, tone } = LOOKS[state];
+  return (
+    <View style={styles.badge}>
+      <Icon name={icon} size={14} tone={tone} />
+      <AppText variant="caption" tone={tone} style={styles.word}>
+        {t(`schedules.state.${state}`)}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { UnreadList } from './UnreadList';

@@ -1,0 +1,103 @@
+import { DAY_MS, DAYS_PER_WEEK, listOccurrences, nextOfType } from '@smart-mattress/domain';
+import type { Occurrence } from '@smart-mattress/domain';
+import { router } from 'expo-router';
+import { Fragment, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTranslation } from '@/copy';
+import { AppText } from '@/ui/AppText';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Divider } from '@/ui/Divider';
+import { ListRow } from '@/ui/ListRow';
+import { Tappable } from '@/ui/Tappable';
+
+import type { ItemState } from '../../../lib/outbox/scheduleItems';
+import { openEditor } from '../../../lib/routes';
+import type { Plans } from '../../../lib/usePlans';
+import { useScheduleActions } from '../../../lib/useScheduleActions';
+import { useWording } from '../../../lib/useWording';
+import { MattressTimeNote } from '../../MattressTimeNote';
+import { SyncBadge } from '../../SyncBadge';
+import { styles } from './UpNextRuns.styles';
+
+export function UpNextRuns({ plans }: { plans: Plans }): ReactElement {
+  const { t } = useTranslation();
+  const words = useWording(plans);
+  const actions = useScheduleActions(plans);
+  const { items, wanted, now } = plans;
+  const alarm = nextOfType(wanted, 'alarm', now);
+  const warmUp = nextOfType(wanted, 'heater', now);
+  const runs = [warmUp, alarm].filter((run) => run !== null).sort((a, b) => a.at - b.at);
+  const stateOf = ({ scheduleId }: Occurrence): ItemState =>
+    items.find(({ id }) => id === scheduleId)!.state;
+  const until = alarm?.at ?? now + DAYS_PER_WEEK * DAY_MS;
+  const skipped = listOccurrences(wanted.schedules, wanted.calendar, now + 1, until).filter(
+    (run) => run.type === 'alarm' && run.skip === 'date' && stateOf(run) !== 'refused',
+  );
+
+  function row(run: Occurrence): ReactElement {
+    const state = stateOf(run);
+    // A refused edit is decided on the list first, since any other edit would replace it.
+    const isRefused = state === 'refused';
+    return (
+      <View style={styles.row}>
+        <Tappable
+          onPress={() => (isRefused ? router.navigate('/schedules') : openEditor(run.scheduleId))}
+          style={styles.run}
+        >
+          <AppText variant="caption" tone="soft">
+            {words.list([t(`schedules.next.${run.type}`), words.day(run.startsAt)])}
+          </AppText>
+          <View style={styles.figures}>
+            <AppText variant="figure">
+              {run.type === 'alarm' ? words.time(run.at) : words.span(run)}
+            </AppText>
+            <SyncBadge state={state} />
+          </View>
+        </Tappable>
+        {run.type === 'alarm' && !isRefused && (
+          <Button
+            label={t('schedules.next.skip')}
+            variant="outline"
+            onPress={() => actions.skip(run)}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <Card rows>
+        {runs.map((run, index) => (
+          <Fragment key={run.type}>
+            {index > 0 && <Divider />}
+            {row(run)}
+          </Fragment>
+        ))}
+        {!alarm && warmUp && <Divider />}
+        {!alarm && (
+          <ListRow
+            icon="bell-off"
+            title={t(items.length > 0 ? 'schedules.headline.none' : 'schedules.empty')}
+            onPress={() => (items.length > 0 ? router.navigate('/schedules') : openEditor())}
+          />
+        )}
+        {skipped.map((run) => (
+          <View key={run.scheduleId + run.date} style={styles.row}>
+            <AppText variant="caption" tone="soft" style={styles.run}>
+              {t('schedules.next.skipping', { when: words.when(run.at) })}
+            </AppText>
+            <Button
+              label={t('schedules.next.unskip')}
+              variant="quiet"
+              onPress={() => actions.unskip(run)}
+            />
+          </View>
+        ))}
+      </Card>
+      {runs.length > 0 && <MattressTimeNote plans={plans} />}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { UpNextRuns } from './UpNextRuns';

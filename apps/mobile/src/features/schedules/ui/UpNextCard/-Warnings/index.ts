@@ -1,0 +1,1 @@
+export { UpNextWarnings } from './UpNextWarnings';

@@ -1,0 +1,1 @@
+export { WeekAhead } from './WeekAhead';
