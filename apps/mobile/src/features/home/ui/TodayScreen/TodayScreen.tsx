@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from '@/copy';
 import { RingingCard } from '@/features/control/ui/RingingCard';
+import { UpNextCard } from '@/features/schedules/ui/UpNextCard';
 import { useMattress } from '@/hooks/useMattress';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { Button } from '@/ui/Button';
@@ -20,6 +21,7 @@ export function TodayScreen(): ReactElement {
     <Page onRefresh={useRefreshAll()}>
       <RingingCard />
       <MattressStatus device={useMattress()} />
+      <UpNextCard />
       <View style={styles.shortcuts}>
         {SHORTCUTS.map((route) => (
           <Button
