@@ -1,5 +1,6 @@
-// Everything under scripts/lib runs before the first install, so it uses Node's own modules only.
+// This file and buildWeb.js load before the first install, so they use Node's own modules only.
 import { spawnSync } from 'node:child_process';
+import { statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -32,4 +33,12 @@ export function runExpo(args, env) {
     cwd: MOBILE_DIR,
     env: { EXPO_NO_TELEMETRY: '1', ...env },
   });
+}
+
+/** npm writes its own copy of the lockfile last, so a missing or older one means work is due. */
+export function installIfNeeded() {
+  const changedAt = (path) => statSync(join(ROOT, path), { throwIfNoEntry: false })?.mtimeMs ?? 0;
+  if (changedAt('node_modules/.package-lock.json') >= changedAt('package-lock.json')) return;
+  console.log('Installing dependencies. This takes a few minutes, once.');
+  runNpm(['ci', '--include=dev', '--no-audit', '--no-fund']);
 }

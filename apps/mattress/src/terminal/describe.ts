@@ -31,7 +31,11 @@ export function describePairing(serial: string, pairingCode: string | null): str
 }
 
 /** Lines for the terminal, with times in the mattress's zone. */
-export function describeActivity(activity: Activity, serial: string, offsets: UtcOffsets): string[] {
+export function describeActivity(
+  activity: Activity,
+  serial: string,
+  offsets: UtcOffsets,
+): string[] {
   const timeOf: ClockFace = (instant) => toWallTime(offsets, instant).time;
   switch (activity.kind) {
     case 'rang':
@@ -49,7 +53,9 @@ export function describeActivity(activity: Activity, serial: string, offsets: Ut
       const items = activity.plan.schedules
         .filter(({ enabled }) => enabled)
         .map(({ type, time }) => `${type} ${time}`);
-      return [`Holding ${items.join(', ') || 'no alarm or heater timer'} (${activity.plan.timeZone})`];
+      return [
+        `Holding ${items.join(', ') || 'no alarm or heater timer'} (${activity.plan.timeZone})`,
+      ];
     }
     case 'state':
       return [describeAlarm, describeHeat, describeMotion].flatMap((describe) => {
@@ -61,6 +67,7 @@ export function describeActivity(activity: Activity, serial: string, offsets: Ut
 
 export function describeNight({ nightOf, recording }: Recorded): string {
   const totals = totalsOf(recording.stages);
-  const score = totals.inBedMin < MIN_SCORED_MIN ? 'too short to score' : `score ${scoreOf(totals)}`;
+  const score =
+    totals.inBedMin < MIN_SCORED_MIN ? 'too short to score' : `score ${scoreOf(totals)}`;
   return `Night of ${nightOf}: ${totals.inBedMin} min in bed, ${totals.asleepMin} asleep, ${score}`;
 }

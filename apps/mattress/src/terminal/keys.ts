@@ -42,7 +42,8 @@ export function listenToKeys(simulator: Simulator, seed: number, quit: () => voi
   };
 
   async function onKey(text: string | undefined, key: Key): Promise<void> {
-    const action = key.ctrl && key.name === 'c' ? quit : actions[text?.normalize('NFKC').toLowerCase() ?? ''];
+    const action =
+      key.ctrl && key.name === 'c' ? quit : actions[text?.normalize('NFKC').toLowerCase() ?? ''];
     try {
       await action?.();
     } catch (error) {

@@ -1,8 +1,11 @@
 import { InvalidArgumentError, Option } from 'commander';
 
-export function parsePort(text: string): number {
-  if (/^\d{1,5}$/.test(text) && Number(text) <= 65_535) return Number(text);
-  throw new InvalidArgumentError('It must be a whole number from 0 to 65535.');
+export function wholeNumber(max: number): (text: string) => number {
+  return (text) => {
+    const digits = text.normalize('NFKC').trim();
+    if (/^\d+$/.test(digits) && Number(digits) <= max) return Number(digits);
+    throw new InvalidArgumentError(`It must be a whole number from 0 to ${max}.`);
+  };
 }
 
 export function databaseOption(description: string): Option {
@@ -14,4 +17,10 @@ export function databaseOption(description: string): Option {
       if (text.trim() === '') throw new InvalidArgumentError('It must not be empty.');
       return text;
     });
+}
+
+export function portOption(): Option {
+  return new Option('--port <number>', 'the port to listen on; 0 takes any free one')
+    .default(8080)
+    .argParser(wholeNumber(65_535));
 }

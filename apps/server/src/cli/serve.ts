@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 
-import { databaseOption, parsePort } from './options';
+import { databaseOption, portOption } from './options';
 
 const SETTINGS_HELP = `
 Settings, from the environment:
@@ -13,7 +13,7 @@ Settings, from the environment:
 export function serveCommand(): Command {
   return new Command('serve')
     .description('run the server alone')
-    .option('--port <number>', 'the port to listen on; 0 takes any free one', parsePort, 8080)
+    .addOption(portOption())
     .option('--host <address>', 'the address to listen on', '127.0.0.1')
     .addOption(databaseOption('a SQLite file, :memory: or a postgres:// URL'))
     .addHelpText('after', SETTINGS_HELP)

@@ -3,8 +3,7 @@ import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { build } from 'esbuild';
-
+import { buildCli } from '../../../../scripts/lib/buildCli.js';
 import { ADMIN_TOKEN } from './client';
 
 const SERVER = join(import.meta.dirname, '../..');
@@ -15,19 +14,7 @@ export async function bundleCli() {
   const parent = join(SERVER, 'node_modules/.cache');
   mkdirSync(parent, { recursive: true });
   const folder = mkdtempSync(join(parent, 'cli-'));
-  await build({
-    entryPoints: [join(SERVER, 'src/cli/main.ts')],
-    outdir: folder,
-    outExtension: { '.js': '.mjs' },
-    bundle: true,
-    splitting: true,
-    platform: 'node',
-    format: 'esm',
-    external: ['better-sqlite3', '@node-rs/argon2', 'pg-native', 'open'],
-    banner: {
-      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
-    },
-  });
+  await buildCli(folder);
   const running = new Set<() => Promise<unknown>>();
 
   function run(args: string[], env: NodeJS.ProcessEnv = {}, nodeArgs: string[] = []) {
@@ -40,7 +27,7 @@ export async function bundleCli() {
     const ended = once(child, 'close').then(([code]) => ({ code, ...output }));
     const stop = (signal: NodeJS.Signals = 'SIGKILL') => (child.kill(signal), ended);
     running.add(stop);
-    return { child, ended, stop };
+    return { child, output, ended, stop };
   }
 
   async function serve(database: string, env: NodeJS.ProcessEnv = {}, nodeArgs: string[] = []) {

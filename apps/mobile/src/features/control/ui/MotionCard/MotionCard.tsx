@@ -57,7 +57,7 @@ export function MotionCard({ state, disabled }: IMotionCardProps): ReactElement 
       <Button
         label={t('control.stopMotion')}
         variant="outline"
-        icon="square"
+        icon="stop-circle"
         disabled={disabled || stop.isPending || (!isMoving && program === 'none')}
         // `stop` would also cancel a snoozed alarm, so it is only for overtaking a pending start.
         onPress={() => (motion.isPending ? stop.send({}) : motion.send({ program: 'none' }))}
