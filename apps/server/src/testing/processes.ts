@@ -22,7 +22,7 @@ export async function bundleCli() {
       env: { PATH: process.env.PATH, ...env },
     });
     const output = { stdout: '', stderr: '' };
-    for (const stream of ['stdout', 'stderr'])
+    for (const stream of ['stdout', 'stderr'] as const)
       child[stream].on('data', (chunk) => (output[stream] += chunk));
     const ended = once(child, 'close').then(([code]) => ({ code, ...output }));
     const stop = (signal: NodeJS.Signals = 'SIGKILL') => (child.kill(signal), ended);
