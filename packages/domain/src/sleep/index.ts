@@ -3,3 +3,4 @@ export * from './night';
 export * from './recording';
 export * from './score';
 export * from './totalsOf';
+export * from './usual';
