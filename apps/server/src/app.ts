@@ -10,6 +10,7 @@ import type { Logger } from 'pino';
 
 import { accountRoutes } from './accounts/routes';
 import { changeRoutes } from './changes/routes';
+import { coachRoutes } from './coach/routes';
 import { commandRoutes } from './commands/routes';
 import type { Context } from './context';
 import { controllerRoutes } from './controller/routes';
@@ -43,6 +44,7 @@ const FEATURES = [
   controllerRoutes,
   sleepRoutes,
   savingsRoutes,
+  coachRoutes,
   changeRoutes,
 ];
 

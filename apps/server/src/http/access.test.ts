@@ -33,6 +33,7 @@ const RULES: Record<string, Access> = {
   'GET /sessions': 'member',
   'GET /sessions/changes': 'member',
   'GET /points': 'member',
+  'POST /checkins': 'member',
   'GET /changes': 'member',
   'POST /controller/sync': 'controller',
   'POST /controller/recordings': 'controller',

@@ -1,8 +1,10 @@
 import type { Kysely } from 'kysely';
 
+import { createCoachTables } from './createCoachTables';
 import { createCoreTables } from './createCoreTables';
 
 /** Applied in this order. A released migration is never edited or renamed: add another. */
 export const MIGRATIONS: Record<string, (db: Kysely<unknown>) => Promise<void>> = {
   core: createCoreTables,
+  coach: createCoachTables,
 };
