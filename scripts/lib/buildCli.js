@@ -20,6 +20,8 @@ export async function buildCli(folder) {
     platform: 'node',
     format: 'esm',
     external: EXTERNAL,
+    // What the bundled CommonJS packages expect to find.
+    define: { __filename: 'import.meta.filename' },
     banner: {
       js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
     },
