@@ -1,10 +1,10 @@
 import type { SecureContextOptions } from 'node:tls';
 
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import { SECOND_MS } from '@smart-mattress/domain';
 import fastify, { LogController, type FastifyError } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
 
@@ -48,9 +48,17 @@ const FEATURES = [
   changeRoutes,
 ];
 
-/** Smaller answers take longer to compress than to send. */
-const COMPRESS_FROM_BYTES = 8192;
+/** Compressing an answer costs more than making it, so only long lists and nights are. */
+const COMPRESS_FROM_BYTES = 32 * 1024;
 const SHUTDOWN_GRACE_MS = 3 * SECOND_MS;
+
+// Built once: @fastify/helmet builds it again for each request.
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  },
+});
 
 function speakJson(app: Api): void {
   app.setValidatorCompiler(validatorCompiler);
@@ -91,22 +99,26 @@ export async function buildApp(context: Context, options: AppOptions): Promise<A
     // A connection that never sent a request, such as a browser's spare one, does not count as idle.
     setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
   });
-  app.addHook('onSend', (request, reply, payload, done) => {
+  app.addHook('onSend', (_, reply, payload, done) => {
     if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
     // Otherwise the shutdown would wait for the answered polls' connections to time out.
     if (context.wakeups.isClosing) reply.header('connection', 'close');
-    request.log.debug(
-      { method: request.method, route: request.routeOptions.url, status: reply.statusCode },
-      'answered',
-    );
     done(null, payload);
   });
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
-    },
-  });
+  if (options.logger?.isLevelEnabled('debug')) {
+    app.addHook(
+      'onResponse',
+      async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
+        log.debug(
+          { method, route: routeOptions.url, status: statusCode, ms: elapsedTime },
+          'answered',
+        );
+      },
+    );
+  }
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(compress, {
     threshold: COMPRESS_FROM_BYTES,
     encodings: ['br', 'gzip'],

@@ -1,6 +1,7 @@
 import { DAY_MS, type Instant } from '@smart-mattress/domain';
 
 import type { Context } from '../context';
+import { prepared } from '../db/prepared';
 import type { AccountRow, Trx } from '../db/schema';
 import { hashSecret, newSecret } from '../hashing';
 
@@ -24,16 +25,19 @@ export async function issueToken(trx: Trx, accountId: string, now: Instant): Pro
   return token;
 }
 
+const selectHolder = prepared((db, hash: string) =>
+  db
+    .selectFrom('tokens')
+    .innerJoin('accounts', 'accounts.id', 'tokens.accountId')
+    .select(['id', 'membershipActive', 'lastUsedAt'])
+    .where('hash', '=', hash),
+);
+
 export async function findTokenHolder(
   { db, write, now, isOutage }: Context,
   hash: string,
 ): Promise<Pick<AccountRow, 'id' | 'membershipActive'> | undefined> {
-  const holder = await db
-    .selectFrom('tokens')
-    .innerJoin('accounts', 'accounts.id', 'tokens.accountId')
-    .select(['id', 'membershipActive', 'lastUsedAt'])
-    .where('hash', '=', hash)
-    .executeTakeFirst();
+  const [holder] = await selectHolder(db, hash);
   if (!holder || now() - holder.lastUsedAt >= UNUSED_LIFETIME_MS) return undefined;
   // Use is noted once a day, so that reads stay reads; and a full disk must not stop them.
   if (now() - holder.lastUsedAt >= DAY_MS) {

@@ -1,5 +1,6 @@
 import type { Instant } from '@smart-mattress/domain';
 
+import { prepared } from '../db/prepared';
 import type { CommandRow, Db, Trx } from '../db/schema';
 
 export function findCommand(db: Db, linkId: string, id: string): Promise<CommandRow | undefined> {
@@ -12,16 +13,15 @@ export function findCommand(db: Db, linkId: string, id: string): Promise<Command
 }
 
 /** Neither answered nor expired, in the order sent. */
-export function listInFlight(db: Db, linkId: string, now: Instant): Promise<CommandRow[]> {
-  return db
+export const listInFlight = prepared((db, linkId: string, now: Instant) =>
+  db
     .selectFrom('commands')
     .selectAll()
     .where('linkId', '=', linkId)
     .where('expiresAt', '>', now)
     .where('progress', 'in', ['sent', 'received'])
-    .orderBy('ordinal')
-    .execute();
-}
+    .orderBy('ordinal'),
+);
 
 export async function insertCommand(trx: Trx, row: CommandRow): Promise<void> {
   await trx.insertInto('commands').values(row).execute();

@@ -5,7 +5,7 @@ import { calendarAt, DEFAULT_TIME_ZONE } from '../calendar/calendar';
 import type { Db, MattressRow } from '../db/schema';
 import { awayOf, isLinked } from '../devices/mattress';
 import { digestOf } from '../hashing';
-import { listSchedules } from '../schedules/queries';
+import { itemsOf, listSchedules } from '../schedules/queries';
 
 /** The version is a digest of the content, so it is right even after a restore from backup. */
 export async function planOf(db: Db, mattress: MattressRow, now: Instant): Promise<Plan> {
@@ -16,20 +16,7 @@ export async function planOf(db: Db, mattress: MattressRow, now: Instant): Promi
     linkId,
     timeZone,
     away: awayOf(mattress),
-    schedules: saved.map(
-      ({ id, revision, type, time, days, level, enabled, onceOn, skipDates, skipHolidays }) => ({
-        id,
-        revision,
-        type,
-        time,
-        days,
-        level,
-        enabled,
-        onceOn,
-        skipDates,
-        skipHolidays,
-      }),
-    ),
+    schedules: itemsOf(saved),
     ...calendarAt(timeZone, now),
   };
   return { version: `${linkId ?? 'unlinked'}:${digestOf(content)}`, ...content };

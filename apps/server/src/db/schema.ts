@@ -71,8 +71,8 @@ export interface ScheduleRow {
   ownerId: string;
   id: string;
   type: ScheduleType;
-  fields: Json;
-  revision: number;
+  /** The schedule as it stands in the plan, with its revision. */
+  item: Json;
   updatedAt: Instant;
 }
 

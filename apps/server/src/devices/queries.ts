@@ -1,36 +1,44 @@
+import { prepared } from '../db/prepared';
 import type { Db, MattressRow, Trx } from '../db/schema';
 
-type UniqueColumn = 'id' | 'serial' | 'ownerId';
+const selectId = prepared((db, secretHash: string) =>
+  db.selectFrom('mattresses').select('id').where('secretHash', '=', secretHash),
+);
 
-export async function findMattressId(db: Db, secretHash: string): Promise<string | undefined> {
-  const row = await db
-    .selectFrom('mattresses')
-    .select('id')
-    .where('secretHash', '=', secretHash)
-    .executeTakeFirst();
-  return row?.id;
+type Select = (db: Db, value: string) => Promise<MattressRow[]>;
+
+function selectsBy(column: 'id' | 'serial' | 'ownerId'): { plain: Select; locking: Select } {
+  return {
+    plain: prepared((db, value: string) =>
+      db.selectFrom('mattresses').selectAll().where(column, '=', value),
+    ),
+    locking: prepared((db, value: string) =>
+      db.selectFrom('mattresses').selectAll().where(column, '=', value).forUpdate(),
+    ),
+  };
 }
 
-export function findMattress(
+const SELECTS = { id: selectsBy('id'), serial: selectsBy('serial'), ownerId: selectsBy('ownerId') };
+
+export async function findMattressId(db: Db, secretHash: string): Promise<string | undefined> {
+  return (await selectId(db, secretHash))[0]?.id;
+}
+
+export async function findMattress(
   db: Db,
-  by: UniqueColumn,
+  by: keyof typeof SELECTS,
   value: string,
 ): Promise<MattressRow | undefined> {
-  return db.selectFrom('mattresses').selectAll().where(by, '=', value).executeTakeFirst();
+  return (await SELECTS[by].plain(db, value))[0];
 }
 
 /** Makes every other change to this mattress, its schedules and its commands wait for `trx`. */
-export function lockMattress(
+export async function lockMattress(
   trx: Trx,
-  by: UniqueColumn,
+  by: keyof typeof SELECTS,
   value: string,
 ): Promise<MattressRow | undefined> {
-  return trx
-    .selectFrom('mattresses')
-    .selectAll()
-    .where(by, '=', value)
-    .forUpdate()
-    .executeTakeFirst();
+  return (await SELECTS[by].locking(trx, value))[0];
 }
 
 /** False when the serial is taken. */

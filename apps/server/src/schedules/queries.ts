@@ -1,10 +1,16 @@
 import type { PlannedSchedule } from '@smart-mattress/contract';
-import type { Instant, ScheduleFields } from '@smart-mattress/domain';
+import type { Instant, ScheduleType } from '@smart-mattress/domain';
 
+import { prepared } from '../db/prepared';
 import type { Db, LinkColumns, Trx } from '../db/schema';
 
-export interface SavedSchedule extends PlannedSchedule {
+export interface SavedSchedule {
+  item: PlannedSchedule;
   updatedAt: Instant;
+}
+
+export function itemsOf(saved: SavedSchedule[]): PlannedSchedule[] {
+  return saved.map(({ item }) => item);
 }
 
 type Link = Pick<LinkColumns, 'ownerId' | 'linkId'>;
@@ -13,35 +19,36 @@ function compare(a: string, b: string): number {
   return Number(a > b) - Number(a < b);
 }
 
-/** Alarms first, each type by time. Sorted here, since databases collate differently. */
+const selectSchedules = prepared((db, ownerId: string) =>
+  db.selectFrom('schedules').select(['item', 'updatedAt']).where('ownerId', '=', ownerId),
+);
+
+/** Alarms first, each type by time. */
 export async function listSchedules(db: Db, ownerId: string): Promise<SavedSchedule[]> {
-  const rows = await db
-    .selectFrom('schedules')
-    .select(['id', 'type', 'fields', 'revision', 'updatedAt'])
-    .where('ownerId', '=', ownerId)
-    .execute();
-  return rows
-    .map(({ id, type, fields, revision, updatedAt }) => ({
-      id,
-      type,
-      ...(JSON.parse(fields) as Omit<ScheduleFields, 'type'>),
-      revision,
-      updatedAt,
-    }))
-    .sort((a, b) => compare(a.type, b.type) || compare(a.time, b.time) || compare(a.id, b.id));
+  return (await selectSchedules(db, ownerId))
+    .map(({ item, updatedAt }): SavedSchedule => ({ item: JSON.parse(item), updatedAt }))
+    .sort(
+      ({ item: a }, { item: b }) =>
+        compare(a.type, b.type) || compare(a.time, b.time) || compare(a.id, b.id),
+    );
 }
+
+const upsert = prepared(
+  (db, ownerId: string, id: string, type: ScheduleType, item: string, updatedAt: Instant) =>
+    db
+      .insertInto('schedules')
+      .values({ ownerId, id, type, item, updatedAt })
+      .onConflict((conflict) =>
+        conflict.columns(['ownerId', 'id']).doUpdateSet({ type, item, updatedAt }),
+      ),
+);
 
 export async function upsertSchedule(
   trx: Trx,
   ownerId: string,
-  { id, type, revision, updatedAt, ...fields }: SavedSchedule,
+  { item, updatedAt }: SavedSchedule,
 ): Promise<void> {
-  const columns = { type, fields: JSON.stringify(fields), revision, updatedAt };
-  await trx
-    .insertInto('schedules')
-    .values({ ownerId, id, ...columns })
-    .onConflict((conflict) => conflict.columns(['ownerId', 'id']).doUpdateSet(columns))
-    .execute();
+  await upsert(trx, ownerId, item.id, item.type, JSON.stringify(item), updatedAt);
 }
 
 export async function isDeleted(db: Db, ownerId: string, id: string): Promise<boolean> {
@@ -80,8 +87,17 @@ export async function retireSchedule(
 }
 
 export async function retireAllSchedules(trx: Trx, link: Link): Promise<void> {
-  for (const { id } of await listSchedules(trx, link.ownerId)) await retireSchedule(trx, link, id);
+  for (const { item } of await listSchedules(trx, link.ownerId))
+    await retireSchedule(trx, link, item.id);
 }
+
+const insertEdit = prepared((db, ownerId: string, scheduleId: string, editId: string) =>
+  db
+    .insertInto('scheduleEdits')
+    .values({ ownerId, scheduleId, editId })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('editId'),
+);
 
 /** False when this edit has been applied before. */
 export async function noteEdit(
@@ -90,10 +106,5 @@ export async function noteEdit(
   scheduleId: string,
   editId: string,
 ): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await trx
-    .insertInto('scheduleEdits')
-    .values({ ownerId, scheduleId, editId })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return Boolean(numInsertedOrUpdatedRows);
+  return (await insertEdit(trx, ownerId, scheduleId, editId)).length > 0;
 }

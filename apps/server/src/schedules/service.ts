@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type {
+  PlannedSchedule,
   Schedule,
   scheduleCreate,
   ScheduleList,
@@ -31,6 +32,7 @@ import { findMattress, lockMattress } from '../devices/queries';
 import { ApiError, invalidField } from '../http/ApiError';
 import {
   isDeleted,
+  itemsOf,
   listSchedules,
   noteEdit,
   retireSchedule,
@@ -42,23 +44,23 @@ const MAX_UPCOMING_DAYS = 400;
 const TYPE_NAMES = { alarm: 'alarm', heater: 'heater timer' };
 
 function toSchedule(
-  saved: SavedSchedule,
+  { item, updatedAt }: SavedSchedule,
   mattress: LinkedMattress,
   now: Instant,
   report: PlanReport = JSON.parse(mattress.report),
 ): Schedule {
   const { id: deviceId, timeZone } = mattress;
   const refusal = report.refused.find(
-    ({ id, revision }) => id === saved.id && revision === saved.revision,
+    ({ id, revision }) => id === item.id && revision === item.revision,
   );
-  return {
-    ...saved,
-    enabled: isActive(saved, calendarAt(timeZone, now).utcOffsets, now),
+  // Not a spread: on Node 20, adding fields after one is the dearest step of a read.
+  return Object.assign({}, item, {
+    enabled: isActive(item, calendarAt(timeZone, now).utcOffsets, now),
     deviceId,
-    syncState: syncStateOf(saved, { timeZone, away: awayOf(mattress) }, report),
+    syncState: syncStateOf(item, { timeZone, away: awayOf(mattress) }, report),
     syncError: refusal?.reason ?? null,
-    updatedAt: toIso(saved.updatedAt),
-  };
+    updatedAt: toIso(updatedAt),
+  });
 }
 
 function toError(refusal: ScheduleRefusal, { type }: ScheduleFields): ApiError {
@@ -90,15 +92,15 @@ async function save(
   trx: Trx,
   mattress: LinkedMattress,
   all: SavedSchedule[],
-  draft: SavedSchedule,
+  draft: PlannedSchedule,
+  now: Instant,
 ): Promise<Schedule> {
-  const now = draft.updatedAt;
   const { utcOffsets } = calendarAt(mattress.timeZone, now);
   const onceOn =
     draft.days.length > 0 ? null : (draft.onceOn ?? nextDateWithTime(draft.time, utcOffsets, now));
-  const saved = { ...draft, onceOn };
-  const refusal = findRefusal(saved, all, utcOffsets, now);
-  if (refusal) throw toError(refusal, saved);
+  const saved = { item: { ...draft, onceOn }, updatedAt: now };
+  const refusal = findRefusal(saved.item, itemsOf(all), utcOffsets, now);
+  if (refusal) throw toError(refusal, draft);
   await upsertSchedule(trx, mattress.ownerId, saved);
   await publish(trx, mattress);
   return toSchedule(saved, mattress, now);
@@ -133,11 +135,11 @@ export function createSchedule(
   return write(async (trx) => {
     const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId), linkId);
     const all = await listSchedules(trx, ownerId);
-    const stored = all.find((other) => other.id === id);
+    const stored = all.find(({ item }) => item.id === id);
     if (stored) return { saved: toSchedule(stored, mattress, now()), isNew: false };
     await refuseIfDeleted(trx, ownerId, id);
-    const draft = { id, ...fields, revision: 1, updatedAt: now() };
-    return { saved: await save(trx, mattress, all, draft), isNew: true };
+    const draft = { id, ...fields, revision: 1 };
+    return { saved: await save(trx, mattress, all, draft, now()), isNew: true };
   });
 }
 
@@ -150,22 +152,27 @@ export function updateSchedule(
   return write(async (trx) => {
     const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId), linkId);
     const all = await listSchedules(trx, ownerId);
-    const stored = all.find((other) => other.id === id);
+    const stored = all.find(({ item }) => item.id === id);
     if (!stored) {
       await refuseIfDeleted(trx, ownerId, id);
       throw new ApiError('not_found', 'No such schedule');
     }
     if (editId && !(await noteEdit(trx, ownerId, id, editId)))
       return toSchedule(stored, mattress, now());
-    if (revision !== undefined && revision !== stored.revision) {
+    if (revision !== undefined && revision !== stored.item.revision) {
       throw new ApiError('stale_edit', 'This schedule was changed elsewhere');
     }
-    return save(trx, mattress, all, {
-      id,
-      ...fields,
-      revision: stored.revision + 1,
-      updatedAt: now(),
-    });
+    return save(
+      trx,
+      mattress,
+      all,
+      {
+        id,
+        ...fields,
+        revision: stored.item.revision + 1,
+      },
+      now(),
+    );
   });
 }
 
@@ -189,7 +196,7 @@ export async function getUpcoming(
   // Wider than asked, since local dates run up to a day either side of UTC's.
   const calendar = calendarBetween(mattress.timeZone, from - 2 * DAY_MS, to + 2 * DAY_MS);
   const all = listOccurrences(
-    await listSchedules(db, ownerId),
+    itemsOf(await listSchedules(db, ownerId)),
     { ...calendar, away: awayOf(mattress) },
     from,
     to,
