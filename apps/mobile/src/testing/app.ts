@@ -5,6 +5,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { relative, resolve } from 'node:path';
 
 import { i18n } from '@/copy';
+import { closeCheckIn } from '@/features/checkIn/lib/openCheckIn';
 import { useNetwork } from '@/store/network';
 import { usePreferences } from '@/store/preferences';
 import { useSession } from '@/store/session';
@@ -56,6 +57,7 @@ export async function killApp() {
   member?.close();
   await Promise.all([phone?.cache.close(), phone?.outbox.close()]);
   useSession.setState(useSession.getInitialState());
+  closeCheckIn();
   useNetwork.setState(useNetwork.getInitialState());
   const saved = await AsyncStorage.getItem('preferences');
   usePreferences.setState(usePreferences.getInitialState());

@@ -1,6 +1,15 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { launchSignedIn, press, setConnected, standIn, wire } from '@/testing/app';
+import { useSession } from '@/store/session';
+import {
+  killApp,
+  launchApp,
+  launchSignedIn,
+  press,
+  setConnected,
+  standIn,
+  wire,
+} from '@/testing/app';
 
 async function openControl() {
   const member = await standIn.addSleeper();
@@ -9,6 +18,7 @@ async function openControl() {
   return member;
 }
 
+const unsentCheckIns = () => useSession.getState().member!.outbox.read('checkIns');
 const heater = () => screen.getByRole('switch', { name: 'Heater' });
 const stateOf = async (serial: string) => (await standIn.mattress(serial)).state;
 
@@ -80,6 +90,53 @@ test('a ringing alarm is snoozed and stopped from Home', async () => {
   await press('Snooze for 9 min');
   await screen.findByText('Snoozed until 09:39');
   await press('Stop the alarm');
-  await waitFor(() => expect(screen.queryByText(/Snoozed/)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(/Snoozed/)).not.toBeOnTheScreen());
   expect(await stateOf(member.serial)).toMatchObject({ ringing: false, snoozedUntil: null });
+});
+
+describe('the morning check-in', () => {
+  const QUESTION = 'How did you feel on waking?';
+
+  async function wakeUp(time: string) {
+    const member = await standIn.addSleeper();
+    const alarm = { type: 'alarm', time: '06:30', days: [2], level: 1, enabled: true };
+    await standIn.call(member.token, 'POST', '/schedules', alarm);
+    await standIn.setNow(`2027-01-12T${time}+09:00`);
+    await launchSignedIn(member);
+  }
+
+  async function relaunch() {
+    await killApp();
+    launchApp();
+    await screen.findByText(/Mattress (online|status)/);
+  }
+
+  test('acceptance check 11: skippable check-in', async () => {
+    await wakeUp('07:00');
+    await screen.findByText(QUESTION);
+    await press('Skip');
+    expect(screen.queryByText(QUESTION)).toBeNull();
+    await relaunch();
+    expect(screen.queryByText(QUESTION)).toBeNull();
+
+    await standIn.setNow('2027-01-13T04:00+09:00');
+    await screen.findByText(QUESTION);
+  });
+
+  test('waits for a ringing alarm, and a rating made offline is sent later', async () => {
+    await wakeUp('06:30:01');
+    await screen.findByText('Your alarm is ringing');
+    expect(screen.queryByText(QUESTION)).toBeNull();
+    await press('Stop the alarm');
+    await screen.findByText(QUESTION);
+
+    wire.cut();
+    await press('4 · Rested');
+    await waitFor(() => expect(unsentCheckIns()).toEqual([{ date: '2027-01-12', rating: 4 }]));
+    await relaunch();
+    wire.mend();
+    wire.calls.length = 0;
+    await waitFor(() => expect(unsentCheckIns()).toEqual([]));
+    expect(wire.calls.filter(({ path }) => path === '/checkins')).toHaveLength(1);
+  });
 });

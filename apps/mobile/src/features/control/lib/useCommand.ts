@@ -27,7 +27,7 @@ export function useCommand<K extends Kind>(kind: K): CommandSender<K> {
   const mutationKey = ['command', kind];
   const mutation = useMutation({
     mutationKey,
-    mutationFn: (payload: Payload<K>) => runCommand(client, { kind, payload } as CommandAction),
+    mutationFn: (action: CommandAction) => runCommand(client, action),
     async onSuccess(outcome) {
       // The spinner stays until the reported state is here to replace it.
       if (outcome === 'acked') return queries.refetchQueries({ queryKey: DEVICE_KEY });
@@ -43,9 +43,9 @@ export function useCommand<K extends Kind>(kind: K): CommandSender<K> {
 
   return {
     send(payload) {
-      if (!isInFlight(kind)) mutation.mutate(payload);
+      if (!isInFlight(kind)) mutation.mutate({ kind, payload } as CommandAction);
     },
     isPending: useIsMutating({ mutationKey }) > 0,
-    asked: mutation.isPending ? mutation.variables : undefined,
+    asked: mutation.isPending ? (mutation.variables.payload as Payload<K>) : undefined,
   };
 }

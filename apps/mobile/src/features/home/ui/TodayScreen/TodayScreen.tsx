@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/copy';
+import { CheckInSheet } from '@/features/checkIn/ui/CheckInSheet';
 import { RingingCard } from '@/features/control/ui/RingingCard';
 import { UpNextCard } from '@/features/schedules/ui/UpNextCard';
 import { useMattress } from '@/hooks/useMattress';
@@ -33,6 +34,7 @@ export function TodayScreen(): ReactElement {
           />
         ))}
       </View>
+      <CheckInSheet />
     </Page>
   );
 }

@@ -1,0 +1,41 @@
+import type { CheckInRequest } from '@smart-mattress/contract';
+import type { ReactElement } from 'react';
+
+import { useTranslation } from '@/copy';
+import { useMember } from '@/hooks/useMember';
+import { BottomSheet } from '@/ui/BottomSheet';
+import { Button } from '@/ui/Button';
+import { showToast } from '@/ui/Toast';
+
+import { closeCheckIn } from '../../lib/openCheckIn';
+import { useCheckInOffer } from '../../lib/useCheckInOffer';
+
+const RATINGS = [5, 4, 3, 2, 1] as const;
+
+export function CheckInSheet(): ReactElement | null {
+  const { t } = useTranslation();
+  const { outbox } = useMember();
+  const date = useCheckInOffer();
+  if (date === null) return null;
+
+  const rate = (rating: number): void => {
+    closeCheckIn();
+    outbox
+      .update<CheckInRequest>('checkIns', (queue) => [...queue, { date, rating }])
+      .catch(() => showToast({ message: t('checkIn.notSaved') }));
+  };
+
+  return (
+    <BottomSheet visible title={t('checkIn.title')} onClose={closeCheckIn}>
+      {RATINGS.map((rating) => (
+        <Button
+          key={rating}
+          label={t('checkIn.option', { rating, feeling: t(`checkIn.ratings.${rating}`) })}
+          variant="outline"
+          onPress={() => rate(rating)}
+        />
+      ))}
+      <Button label={t('checkIn.skip')} variant="quiet" onPress={closeCheckIn} />
+    </BottomSheet>
+  );
+}

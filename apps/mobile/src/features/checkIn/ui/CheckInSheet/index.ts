@@ -1,0 +1,1 @@
+export { CheckInSheet } from './CheckInSheet';
