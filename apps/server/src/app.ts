@@ -21,6 +21,7 @@ import { ApiError, invalidField } from './http/ApiError';
 import { MAX_BODY_KB, refuseConnection, sendError } from './http/errors';
 import { describeRoutes } from './http/openapi';
 import { servePreview } from './http/preview';
+import { notificationRoutes } from './notifications/routes';
 import { savingsRoutes } from './savings/routes';
 import { scheduleRoutes } from './schedules/routes';
 import { sleepRoutes } from './sleep/routes';
@@ -45,6 +46,7 @@ const FEATURES = [
   sleepRoutes,
   savingsRoutes,
   coachRoutes,
+  notificationRoutes,
   changeRoutes,
 ];
 

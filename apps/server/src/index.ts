@@ -3,6 +3,8 @@ import { HOUR_MS, type Instant } from '@smart-mattress/domain';
 import { deleteExpiredTokens } from './accounts/tokens';
 import { buildApp, type AppOptions } from './app';
 import { deleteOldFailures } from './attempts/queries';
+import { startCoach } from './coach/worker';
+import type { ModelOptions } from './coach/writers/modelWriter';
 import type { Context } from './context';
 import { openStore } from './db/store';
 import type { Api } from './http/api';
@@ -16,6 +18,8 @@ export interface ServerOptions extends AppOptions {
   host?: string;
   /** The only clock that rules read. */
   now?: () => Instant;
+  /** Without one, the built-in writer writes every comment. */
+  coachModel?: ModelOptions;
 }
 
 export interface RunningServer {
@@ -44,6 +48,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   try {
     app = await buildApp(context, options);
     tidyHourly(app, context);
+    app.addHook('onClose', await startCoach(context, app.log, options.coachModel));
     return { url: await app.listen({ port, host, backlog: 4096 }), app, close };
   } catch (error) {
     await close();

@@ -8,6 +8,8 @@ Settings, from the environment:
   RATE_LIMIT_PER_MINUTE        requests for each member, controller or back office (1200)
   TLS_CERT_FILE, TLS_KEY_FILE  PEM files, to speak HTTPS directly
   TRUSTED_PROXIES              addresses or CIDR ranges whose X-Forwarded-For is believed
+  COACH_MODEL_URL              an OpenAI-compatible API of your own, to write coach comments
+  COACH_MODEL, COACH_MODEL_KEY its model's name and its key, where it needs them
   LOG_LEVEL                    debug, info, warn, error or silent (info)`;
 
 export function serveCommand(): Command {

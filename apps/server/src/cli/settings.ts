@@ -5,6 +5,7 @@ import { pino } from 'pino';
 import { z } from 'zod';
 
 import type { AppOptions } from '../app';
+import type { ServerOptions } from '../index';
 
 const environment = z.object({
   ADMIN_TOKEN: z
@@ -31,6 +32,11 @@ const environment = z.object({
       'must be addresses or CIDR ranges, separated by commas',
     )
     .optional(),
+  COACH_MODEL_URL: z
+    .url({ protocol: /^https?$/, error: 'must be an http or https URL' })
+    .optional(),
+  COACH_MODEL: z.string().optional(),
+  COACH_MODEL_KEY: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -47,7 +53,9 @@ function readTls(certFile?: string, keyFile?: string): AppOptions['tls'] {
 }
 
 /** The server's settings from the environment, where a blank value counts as unset. */
-export function readSettings(env: NodeJS.ProcessEnv): AppOptions {
+export function readSettings(
+  env: NodeJS.ProcessEnv,
+): AppOptions & Pick<ServerOptions, 'coachModel'> {
   const { data, error } = environment.safeParse(
     Object.fromEntries(
       Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]),
@@ -62,6 +70,9 @@ export function readSettings(env: NodeJS.ProcessEnv): AppOptions {
     rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE,
     tls: readTls(data.TLS_CERT_FILE, data.TLS_KEY_FILE),
     trustedProxies: data.TRUSTED_PROXIES,
+    coachModel: data.COACH_MODEL_URL
+      ? { url: data.COACH_MODEL_URL, name: data.COACH_MODEL, key: data.COACH_MODEL_KEY }
+      : undefined,
     logger: pino({ level: data.LOG_LEVEL }, process.stderr),
   };
 }

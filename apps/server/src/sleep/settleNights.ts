@@ -2,6 +2,7 @@ import { pickScored, type Instant } from '@smart-mattress/domain';
 
 import { updateAccount } from '../accounts/queries';
 import { announce } from '../changes/announce';
+import { settleComment } from '../coach/service';
 import type { AccountRow, SessionRow, Trx } from '../db/schema';
 import { settleEntry } from '../savings/service';
 import { listSessions, markNightChanged } from './queries';
@@ -22,8 +23,7 @@ export async function settleNights(
     const { before, after } = await settleEntry(trx, { ownerId, nightOf, sessions, scored }, now);
     balance += (after?.points ?? 0) - (before?.points ?? 0);
     await markNightChanged(trx, ownerId, nightOf, ++nightSeq);
-    // The night's scored session has changed if `before` and `after` name different sessions, or
-    // if `touched` has `scored`. Whatever follows from that belongs here, in this transaction.
+    await settleComment(trx, { ownerId, nightOf }, scored, now);
   }
   await updateAccount(trx, ownerId, { balance, nightSeq });
   await announce(trx, ownerId, ['sessions', 'savings']);

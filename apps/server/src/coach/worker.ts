@@ -1,0 +1,92 @@
+import { MINUTE_MS, SECOND_MS } from '@smart-mattress/domain';
+import type { FastifyBaseLogger } from 'fastify';
+
+import type { Context } from '../context';
+import { endLease, postponeJob, takeJob, type Lease } from './jobs';
+import { listDueJobs, type NightKey } from './queries';
+import { COACH_KEY } from './service';
+import type { ModelOptions } from './writers/modelWriter';
+import type { Writer } from './writers/writer';
+
+/** Jobs also fall due by the clock alone, with no wake-up. */
+const LOOK_EVERY = { ms: SECOND_MS, onHangUp(): void {} };
+const JOBS_PER_LOOK = 50;
+const MODEL_CALLS_AT_ONCE = 4;
+const MODEL_TIMEOUT_MS = MINUTE_MS;
+const LEASE_MARGIN_MS = 30 * SECOND_MS;
+
+/** Works through the comment jobs until the server closes. Returns how to wait for its end. */
+export async function startCoach(
+  context: Context,
+  log: FastifyBaseLogger,
+  model?: ModelOptions,
+): Promise<() => Promise<void>> {
+  const { db, now, wakeups } = context;
+  const modelWriter = model && (await import('./writers/modelWriter')).createModelWriter(model);
+  const timeoutMs = model?.timeoutMs ?? MODEL_TIMEOUT_MS;
+  const calls = new Map<AbortController, Promise<void>>();
+  const complain = (error: Error): void => log.warn({ stack: error.stack }, 'a comment job failed');
+
+  async function askModel(writer: Writer, lease: Lease, call: AbortController): Promise<void> {
+    const timer = setTimeout(() => call.abort(), timeoutMs);
+    const outcome = await writer(lease.brief, call.signal).catch((error: Error) => {
+      if (wakeups.isClosing) return 'interrupted' as const;
+      // A parser's or a model server's message may quote the facts, so only ours is logged.
+      const { status } = error as { status?: number };
+      const cause = error.constructor === Error ? error.message : error.constructor.name;
+      log.warn(
+        { cause: call.signal.aborted ? 'time-out' : cause, status },
+        'the model gave no comment',
+      );
+      return 'failed' as const;
+    });
+    clearTimeout(timer);
+    await endLease(context, lease, outcome).catch(complain);
+    calls.delete(call);
+    wakeups.wake(COACH_KEY);
+  }
+
+  async function work(night: NightKey): Promise<void> {
+    const lease = await takeJob(context, night, modelWriter && timeoutMs + LEASE_MARGIN_MS);
+    if (!lease || !modelWriter) return;
+    const call = new AbortController();
+    if (wakeups.isClosing) call.abort();
+    calls.set(call, askModel(modelWriter, lease, call));
+    if (calls.size >= MODEL_CALLS_AT_ONCE) await Promise.race(calls.values());
+  }
+
+  async function workOnDueJobs(): Promise<void> {
+    const due = await wakeups.waitForNews(COACH_KEY, LOOK_EVERY, async () => {
+      const answer = await listDueJobs(db, now(), JOBS_PER_LOOK);
+      return { answer, isNews: answer.length > 0 };
+    });
+    for (const night of due) {
+      if (wakeups.isClosing) return;
+      await work(night).catch((error: Error) => {
+        if (context.isOutage(error)) throw error;
+        complain(error);
+        return postponeJob(context, night);
+      });
+    }
+  }
+
+  async function run(): Promise<void> {
+    while (!wakeups.isClosing) {
+      await workOnDueJobs().catch((error: Error) => {
+        complain(error);
+        return wakeups.waitForNews(COACH_KEY, LOOK_EVERY, async () => ({
+          answer: null,
+          isNews: false,
+        }));
+      });
+    }
+  }
+
+  const running = run();
+  return async () => {
+    wakeups.close();
+    for (const call of calls.keys()) call.abort();
+    await running;
+    await Promise.all(calls.values());
+  };
+}
