@@ -1,9 +1,15 @@
 import type { PackedSession, SessionSummary } from '@smart-mattress/contract';
-import { MINUTE_MS, type LocalDate } from '@smart-mattress/domain';
-import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  MINUTE_MS,
+  USUAL_NIGHTS,
+  type LocalDate,
+} from '@smart-mattress/domain';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { CACHED_NIGHTS_KEY, LOCAL, NIGHT_INDEX_KEY } from '@/store/queryKeys';
-import { loadEpochs, syncNights, type NightIndex } from '@/store/syncNights';
+import { fetchEpochs, syncNights, type NightIndex } from '@/store/syncNights';
 
 import { useAccount } from './useAccount';
 import { useMember } from './useMember';
@@ -21,23 +27,59 @@ export function useNightIndex(): UseQueryResult<NightIndex> {
   });
 }
 
-/** Summaries from the phone's copy, by night and start. Both dates are included. */
-export function useNights(from: LocalDate, to: LocalDate): UseQueryResult<SessionSummary[]> {
+export interface NightRange {
+  from: LocalDate;
+  to: LocalDate;
+  /** By night and start. */
+  sessions: SessionSummary[];
+}
+
+/** Summaries from the phone's copy, both dates included. The last range stays until it is read. */
+export function useNights(from: LocalDate, to: LocalDate): UseQueryResult<NightRange> {
   const { nights } = useMember();
   return useQuery({
     queryKey: [...CACHED_NIGHTS_KEY, from, to],
-    queryFn: () => nights.readRange(from, to),
+    queryFn: async () => ({ from, to, sessions: await nights.readRange(from, to) }),
+    placeholderData: keepPreviousData,
     gcTime: UNUSED_LIFETIME_MS,
   });
 }
 
-export function useEpochs(
-  session: SessionSummary | undefined,
-): UseQueryResult<Pick<PackedSession, 'stages' | 'movement'> | null> {
-  const member = useMember();
+export interface NightWeek extends NightRange {
+  /** Enough nights before `from` to know the usual on each night of the week. */
+  earlier: SessionSummary[];
+  /** Those of `sessions` whose epochs are on the phone. */
+  packed: PackedSession[];
+}
+
+/** All that the reports of seven nights need from the phone's copy, so moving among them is instant. */
+export function useNightWeek(from: LocalDate): UseQueryResult<NightWeek> {
+  const { nights } = useMember();
   return useQuery({
-    queryKey: [LOCAL, 'epochs', session?.id, session?.digest],
-    queryFn: session ? ({ signal }) => loadEpochs(member, session, signal) : skipToken,
+    queryKey: [...CACHED_NIGHTS_KEY, 'week', from],
+    async queryFn() {
+      const to = addDays(from, DAYS_PER_WEEK - 1);
+      const [sessions, earlier] = await Promise.all([
+        nights.readRange(from, to),
+        nights.readScoredBefore(from, USUAL_NIGHTS),
+      ]);
+      return { from, to, sessions, earlier, packed: await nights.readEpochs(sessions) };
+    },
+    placeholderData: keepPreviousData,
+    gcTime: UNUSED_LIFETIME_MS,
+  });
+}
+
+/** Asks the server for the epochs that a week lacks. A lapsed member may not, so it stays idle. */
+export function useMissingEpochs(week: NightWeek | undefined): UseQueryResult<PackedSession[]> {
+  const member = useMember();
+  const isActive = useAccount().data?.membershipActive === true;
+  const missing =
+    week?.sessions.filter(({ id }) => !week.packed.some((one) => one.id === id)) ?? [];
+  return useQuery({
+    queryKey: [LOCAL, 'epochs', ...missing.map(({ id, digest }) => id + digest)],
+    queryFn: ({ signal }) => fetchEpochs(member, missing, signal),
+    enabled: isActive && missing.length > 0,
     gcTime: UNUSED_LIFETIME_MS,
   });
 }

@@ -8,7 +8,8 @@ const MIGRATIONS = [
   `CREATE TABLE documents (
      account_id TEXT NOT NULL, key TEXT NOT NULL, json TEXT NOT NULL, saved_at INTEGER NOT NULL,
      PRIMARY KEY (account_id, key));
-   CREATE TABLE night_cursors (account_id TEXT PRIMARY KEY, cursor TEXT NOT NULL);
+   CREATE TABLE night_cursors (
+     account_id TEXT PRIMARY KEY, cursor TEXT NOT NULL, is_complete INTEGER NOT NULL);
    CREATE TABLE nights (
      account_id TEXT NOT NULL, night_of TEXT NOT NULL, sessions TEXT NOT NULL,
      PRIMARY KEY (account_id, night_of));

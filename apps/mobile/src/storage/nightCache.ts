@@ -12,8 +12,12 @@ export interface NightCache {
   /** The sessions of the newest nights, newest night first. */
   readNewest(nightCount: number): Promise<SessionSummary[][]>;
   readOldestNight(): Promise<LocalDate | null>;
-  /** Null when the epochs were never saved, or the session has changed since. */
-  readEpochs(session: SessionSummary): Promise<PackedSession | null>;
+  /** The sessions of the last nights before `date` that have a score. */
+  readScoredBefore(date: LocalDate, nightCount: number): Promise<SessionSummary[]>;
+  /** Every session, oldest first. Null while pages of the history are still to come. */
+  readAll(): Promise<SessionSummary[] | null>;
+  /** Leaves out a session whose epochs were never saved, or that has changed since. */
+  readEpochs(sessions: readonly SessionSummary[]): Promise<PackedSession[]>;
   saveEpochs(sessions: readonly PackedSession[]): Promise<void>;
 }
 
@@ -38,7 +42,7 @@ export function createNightCache(database: Database, accountId: string): NightCa
       (await select('SELECT cursor AS value FROM night_cursors WHERE account_id = ?'))[0],
 
     // json_each stores a page in one statement; on web each statement is a trip to a worker.
-    applyChanges: ({ nights, cursor, fromStart }) =>
+    applyChanges: ({ nights, cursor, fromStart, more }) =>
       database.write(async (connection) => {
         if (fromStart)
           await connection.runAsync('DELETE FROM nights WHERE account_id = ?', accountId);
@@ -52,9 +56,10 @@ export function createNightCache(database: Database, accountId: string): NightCa
           await connection.runAsync(`DELETE FROM nights WHERE sessions = '[]'`);
         }
         await connection.runAsync(
-          'INSERT OR REPLACE INTO night_cursors VALUES (?, ?)',
+          'INSERT OR REPLACE INTO night_cursors VALUES (?, ?, ?)',
           accountId,
           cursor,
+          Number(!more),
         );
       }),
 
@@ -68,13 +73,33 @@ export function createNightCache(database: Database, accountId: string): NightCa
       return sessions?.[0]?.nightOf ?? null;
     },
 
-    async readEpochs(session) {
-      const [json] = await select(
-        'SELECT json AS value FROM epochs WHERE account_id = ? AND session_id = ? AND digest = ?',
-        session.id,
-        session.digest,
+    async readScoredBefore(date, nightCount) {
+      const clause = `AND night_of < ?
+        AND EXISTS (SELECT 1 FROM json_each(sessions) AS one WHERE one.value ->> 'score' NOT NULL)
+        ORDER BY night_of DESC LIMIT ?`;
+      return (await selectNights(clause, date, nightCount)).flat();
+    },
+
+    async readAll() {
+      const [complete] = await select(
+        'SELECT cursor AS value FROM night_cursors WHERE account_id = ? AND is_complete',
       );
-      return json === undefined ? null : { ...session, ...JSON.parse(json) };
+      return complete === undefined ? null : (await selectNights('ORDER BY night_of')).flat();
+    },
+
+    async readEpochs(sessions) {
+      const rows = await database.read((connection) =>
+        connection.getAllAsync<{ id: string; digest: string; json: string }>(
+          `SELECT session_id AS id, digest, json FROM epochs
+           WHERE account_id = ? AND session_id IN (SELECT value FROM json_each(?))`,
+          accountId,
+          JSON.stringify(sessions.map(({ id }) => id)),
+        ),
+      );
+      return sessions.flatMap((session) => {
+        const row = rows.find(({ id, digest }) => id === session.id && digest === session.digest);
+        return row ? { ...session, ...JSON.parse(row.json) } : [];
+      });
     },
 
     saveEpochs: (sessions) =>

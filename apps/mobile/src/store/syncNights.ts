@@ -27,36 +27,51 @@ export function mainSession<T extends SessionSummary>(night: readonly T[]): T | 
   );
 }
 
-/** From the cache, or else from the server. Null when the session no longer exists. */
-export async function loadEpochs(
+/** Reads the epochs of these sessions' nights in one call, and keeps them. */
+export async function fetchEpochs(
   { client, nights }: Member,
-  session: SessionSummary,
-  signal?: AbortSignal,
-): Promise<PackedSession | null> {
-  const cached = await nights.readEpochs(session);
-  if (cached) return cached;
-  const fetched = await getPackedSessions(client, session.nightOf, session.nightOf, signal);
+  sessions: readonly Pick<SessionSummary, 'nightOf'>[],
+  signal: AbortSignal,
+): Promise<PackedSession[]> {
+  const dates = sessions.map(({ nightOf }) => nightOf).sort();
+  if (dates.length === 0) return [];
+  const fetched = await getPackedSessions(client, dates[0]!, dates.at(-1)!, signal);
   await nights.saveEpochs(fetched);
-  return fetched.find(({ id }) => id === session.id) ?? null;
+  return fetched;
+}
+
+/** From the cache, or else from the server. Empty when the session no longer exists. */
+async function withEpochs(
+  member: Member,
+  session: SessionSummary,
+  signal: AbortSignal,
+): Promise<PackedSession[]> {
+  const cached = await member.nights.readEpochs([session]);
+  if (cached.length > 0) return cached;
+  return (await fetchEpochs(member, [session], signal)).filter(({ id }) => id === session.id);
 }
 
 async function pullChanges(member: Member, signal: AbortSignal): Promise<void> {
   const { client, nights, queries } = member;
   const changed: LocalDate[] = [];
-  let cursor = await nights.readCursor();
-  for (let more = true; more;) {
-    const page = await getSessionChanges(client, cursor, signal);
-    if (page.cursor !== cursor) {
-      await nights.applyChanges(page);
-      void refresh(queries, CACHED_NIGHTS_KEY);
+  const before = await nights.readCursor();
+  let cursor = before;
+  try {
+    for (let more = true; more;) {
+      const page = await getSessionChanges(client, cursor, signal);
+      if (page.cursor !== cursor) await nights.applyChanges(page);
+      changed.push(...page.nights.map((night) => night.nightOf));
+      ({ cursor, more } = page);
     }
-    changed.push(...page.nights.map((night) => night.nightOf));
-    ({ cursor, more } = page);
+    const newest = changed.sort().at(-1);
+    if (newest === undefined) return;
+    const tooOld = addDays(newest, -NIGHTS_KEPT_READY);
+    const recent = changed.flatMap((nightOf) => (nightOf > tooOld ? { nightOf } : []));
+    await fetchEpochs(member, recent, signal);
+  } finally {
+    // After the epochs, so that an open report gets a new night together with its graphs.
+    if (cursor !== before) void refresh(queries, CACHED_NIGHTS_KEY);
   }
-  const newest = changed.sort().at(-1);
-  if (newest === undefined) return;
-  const from = changed.find((night) => night > addDays(newest, -NIGHTS_KEPT_READY)) ?? newest;
-  await nights.saveEpochs(await getPackedSessions(client, from, newest, signal));
 }
 
 /** Brings the phone's copy of the nights up to date, late uploads of old nights included. */
@@ -69,7 +84,7 @@ export async function syncNights(member: Member, signal: AbortSignal): Promise<N
   const latest = await Promise.all(
     newest
       .flatMap((night) => mainSession(night) ?? [])
-      .map((session) => loadEpochs(member, session, signal)),
+      .map((session) => withEpochs(member, session, signal)),
   );
-  return { oldestNight, latest: latest.filter((session) => session !== null) };
+  return { oldestNight, latest: latest.flat() };
 }

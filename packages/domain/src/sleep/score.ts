@@ -25,19 +25,23 @@ export const SHORT_SLEEP_MIN = 6 * 60;
  */
 const HALF_TOLERANCE = 1e-10;
 
+/** Each part's formula, before it is held between 0 and its weight. */
+export function unboundedPartsOf(night: ScoreInputs): Record<ScorePart, number> {
+  if (night.asleepMin === 0) return { efficiency: 0, deepShare: 0, latency: 0 };
+  const { efficiency, deepShare, latency } = SCORE_WEIGHTS;
+  return {
+    efficiency: efficiency * (night.asleepMin / night.inBedMin),
+    deepShare: deepShare * (night.deepMin / night.asleepMin / FULL_DEEP_SHARE),
+    latency: latency * ((SLOW_ONSET_MIN - night.onsetMin) / (SLOW_ONSET_MIN - QUICK_ONSET_MIN)),
+  };
+}
+
 /** What each part adds to the score, unrounded. */
 export function scorePartsOf(night: ScoreInputs): Record<ScorePart, number> {
-  if (night.asleepMin === 0) return { efficiency: 0, deepShare: 0, latency: 0 };
-  const weigh = (part: ScorePart, share: number): number =>
-    SCORE_WEIGHTS[part] * Math.min(1, Math.max(0, share));
-  return {
-    efficiency: weigh('efficiency', night.asleepMin / night.inBedMin),
-    deepShare: weigh('deepShare', night.deepMin / night.asleepMin / FULL_DEEP_SHARE),
-    latency: weigh(
-      'latency',
-      (SLOW_ONSET_MIN - night.onsetMin) / (SLOW_ONSET_MIN - QUICK_ONSET_MIN),
-    ),
-  };
+  const parts = unboundedPartsOf(night);
+  for (const part of SCORE_PARTS)
+    parts[part] = Math.min(SCORE_WEIGHTS[part], Math.max(0, parts[part]));
+  return parts;
 }
 
 export function scoreOf(night: ScoreInputs): number {

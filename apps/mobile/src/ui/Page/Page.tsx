@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,8 @@ import { SPACE, usePalette } from '@/theme';
 import { KeyboardAwareScrollView, KeyboardStickyView } from '../Keyboard';
 import { useStyles } from './Page.styles';
 import { usePageContentStyle } from './usePageContentStyle';
+
+export type IPageScroll = ComponentRef<typeof KeyboardAwareScrollView>;
 
 interface IPageProps {
   children: ReactNode;
@@ -20,6 +22,8 @@ interface IPageProps {
   centered?: boolean;
   /** False when the child is a list that scrolls itself; give that `usePageContentStyle()`. */
   scroll?: boolean;
+  /** For a screen that must scroll itself. */
+  scrollRef?: Ref<IPageScroll>;
   testID?: string;
 }
 
@@ -33,6 +37,7 @@ export function Page({
   headerless = false,
   centered = false,
   scroll = true,
+  scrollRef,
   testID,
 }: IPageProps): ReactElement {
   const styles = useStyles();
@@ -55,6 +60,7 @@ export function Page({
     >
       {scroll ? (
         <KeyboardAwareScrollView
+          ref={scrollRef}
           bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrolled}

@@ -1,2 +1,2 @@
-export { Page } from './Page';
+export { Page, type IPageScroll } from './Page';
 export { usePageContentStyle } from './usePageContentStyle';

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useTranslation } from '@/copy';
 import { CheckInSheet } from '@/features/checkIn/ui/CheckInSheet';
 import { RingingCard } from '@/features/control/ui/RingingCard';
+import { LastNightBlock } from '@/features/report/ui/LastNightBlock';
 import { UpNextCard } from '@/features/schedules/ui/UpNextCard';
 import { useMattress } from '@/hooks/useMattress';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
@@ -22,6 +23,7 @@ export function TodayScreen(): ReactElement {
     <Page onRefresh={useRefreshAll()}>
       <RingingCard />
       <MattressStatus device={useMattress()} />
+      <LastNightBlock />
       <UpNextCard />
       <View style={styles.shortcuts}>
         {SHORTCUTS.map((route) => (

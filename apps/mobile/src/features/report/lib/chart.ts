@@ -1,0 +1,16 @@
+import { Platform } from 'react-native';
+
+import { TYPE } from '@/theme';
+
+export const STAGE_COLOURS = { awake: 'awake', light: 'lightSleep', deep: 'deepSleep' } as const;
+
+/** The room for labels at the left of a graph. */
+export const LABEL_WIDTH = 44;
+
+/** From the middle of a label down to its baseline. */
+export const BASELINE = 4;
+
+export const AXIS_FONT = {
+  fontSize: TYPE.axis.fontSize,
+  fontFamily: Platform.select({ web: 'system-ui, sans-serif' }),
+};

@@ -1,0 +1,27 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useTranslation } from '@/copy';
+import { useMember } from '@/hooks/useMember';
+import { shareCsv } from '@/platform/shareCsv';
+import { showToast } from '@/ui/Toast';
+
+import { nightsCsv } from './nightsCsv';
+
+const FILE_NAME = 'sleep-nights.csv';
+
+export function useCsvExport(): { start: () => void; isBusy: boolean } {
+  const { nights } = useMember();
+  const { t } = useTranslation();
+  const { mutate, isPending } = useMutation({
+    async mutationFn() {
+      const sessions = await nights.readAll();
+      if (!sessions) return showToast({ message: t('report.csv.incomplete') });
+      await shareCsv(
+        FILE_NAME,
+        nightsCsv(sessions, (column) => t(`report.csv.columns.${column}`)),
+      );
+    },
+    onError: () => showToast({ message: t('report.csv.failed') }),
+  });
+  return { start: () => mutate(), isBusy: isPending };
+}

@@ -1,0 +1,1 @@
+export { AwaitingNights } from './AwaitingNights';

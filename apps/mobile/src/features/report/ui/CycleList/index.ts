@@ -1,0 +1,1 @@
+export { CycleList } from './CycleList';

@@ -1,0 +1,76 @@
+import type { PackedSession } from '@smart-mattress/contract';
+import { SHORT_SLEEP_MIN, stageRunsOf, STAGES, type LocalDate } from '@smart-mattress/domain';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { useFormat, useTranslation } from '@/copy';
+import { AppText } from '@/ui/AppText';
+import { Card } from '@/ui/Card';
+import { ScoreRing } from '@/ui/ScoreRing';
+
+import { useCardWidth } from '../../../lib/useCardWidth';
+import { useReportWords } from '../../../lib/useReportWords';
+import { StageLanes } from '../../StageLanes';
+import { styles } from './LastNightBlockCard.styles';
+
+const LANE_HEIGHT = 12;
+
+interface ILastNightBlockCardProps {
+  /** Last night's, or else another night's. */
+  session: PackedSession;
+  lastNight: LocalDate;
+}
+
+export const LastNightBlockCard = memo(function LastNightBlockCard({
+  session,
+  lastNight,
+}: ILastNightBlockCardProps): ReactElement {
+  const format = useFormat();
+  const words = useReportWords();
+  const { t } = useTranslation();
+  const { width, onLayout } = useCardWidth();
+  const { nightOf, asleepMin, score, points } = session;
+  const notes = [
+    nightOf !== lastNight && t('report.asleep', { duration: format.duration(asleepMin) }),
+    score !== null &&
+      asleepMin > 0 &&
+      asleepMin < SHORT_SLEEP_MIN &&
+      t('report.underHours', { duration: format.duration(SHORT_SLEEP_MIN) }),
+    session.simulated && t('report.simulated'),
+  ].filter(Boolean);
+
+  return (
+    <Card onPress={() => router.navigate(`/report?night=${nightOf}`)}>
+      <View style={styles.row}>
+        <ScoreRing score={score} />
+        <View style={styles.words}>
+          <AppText variant="caption" tone="soft">
+            {words.night(nightOf, lastNight)}
+          </AppText>
+          <AppText variant="title">{words.span(session)}</AppText>
+          <AppText variant="bodyStrong" tone={points ? 'accent' : 'soft'}>
+            {words.points(points)}
+          </AppText>
+          {notes.length > 0 && (
+            <AppText variant="caption" tone="soft">
+              {notes.join('\n')}
+            </AppText>
+          )}
+        </View>
+      </View>
+      <View aria-hidden onLayout={onLayout}>
+        <Svg width={width} height={STAGES.length * LANE_HEIGHT}>
+          <StageLanes
+            runs={stageRunsOf(session.stages)}
+            width={width}
+            top={0}
+            laneHeight={LANE_HEIGHT}
+            barHeight={9}
+          />
+        </Svg>
+      </View>
+    </Card>
+  );
+});

@@ -1,0 +1,1 @@
+export { LastNightBlockCard } from './LastNightBlockCard';

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+
+import { useFormat, useTranslation } from '@/copy';
+import { useLastNight } from '@/hooks/useLastNight';
+import { useNightIndex } from '@/hooks/useNights';
+import { AppText } from '@/ui/AppText';
+import { Card } from '@/ui/Card';
+import { EmptyState } from '@/ui/EmptyState';
+
+import { useReportRange } from '../../lib/useReportRange';
+import { AwaitingNights } from '../AwaitingNights';
+import { NightPreloader } from '../NightPreloader';
+import { LastNightBlockCard } from './-Card';
+
+/** Home's opening sentence and card. */
+export function LastNightBlock(): ReactElement {
+  const format = useFormat();
+  const { t } = useTranslation();
+  const index = useNightIndex();
+  const lastNight = useLastNight();
+  const range = useReportRange();
+  if (!lastNight) return <AwaitingNights query={index} height={216} />;
+
+  const { date, session, fallback } = lastNight;
+  const shown = session ?? fallback;
+  if (!shown) {
+    return (
+      <Card>
+        <EmptyState icon="moon" title={t('report.empty')} />
+      </Card>
+    );
+  }
+
+  function headline(): string {
+    if (!session) return t('report.noDataLastNight');
+    if (session.asleepMin === 0) return t('report.noSleep');
+    return t('report.slept', { duration: format.duration(session.asleepMin) });
+  }
+
+  return (
+    <>
+      <AppText variant="headline" heading={2}>
+        {headline()}
+      </AppText>
+      <LastNightBlockCard session={shown} lastNight={date} />
+      {range && <NightPreloader date={date} range={range} />}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { LastNightBlock } from './LastNightBlock';

@@ -1,0 +1,128 @@
+import { MAX_MOVEMENT, measureOf, STAGES } from '@smart-mattress/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { G, Path, Text } from 'react-native-svg';
+
+import { useFormat, useTranslation } from '@/copy';
+import { usePalette } from '@/theme';
+
+import { AXIS_FONT, BASELINE, LABEL_WIDTH } from '../../../lib/chart';
+import { axisTicks, clockAt, clockChangeOf } from '../../../lib/nightClock';
+import { movementColumns } from '../../../lib/nightGeometry';
+import { box, upright } from '../../../lib/shapes';
+import { useReportWords } from '../../../lib/useReportWords';
+import { StageLanes } from '../../StageLanes';
+import {
+  CYCLE_HEIGHT,
+  FLOOR,
+  GRAPH_HEIGHT,
+  LANE_HEIGHT,
+  MOVEMENT_HEIGHT,
+  STAGES_TOP,
+} from '../NightGraphs.const';
+import type { INightPlotProps } from '../NightGraphs.typings';
+
+const TICK_ROOM = 46;
+const HALF_TICK_LABEL = 17;
+const ROOM_PER_DIGIT = 8;
+
+const LANE_MIDDLES = [
+  ['cycle', CYCLE_HEIGHT / 2],
+  ...STAGES.map((stage, lane) => [stage, STAGES_TOP + (lane + 0.5) * LANE_HEIGHT] as const),
+  ['movement', FLOOR - MOVEMENT_HEIGHT / 3],
+] as const;
+
+export function NightGraphsDrawing({ session, runs, width }: INightPlotProps): ReactElement {
+  const palette = usePalette();
+  const format = useFormat();
+  const words = useReportWords();
+  const { t } = useTranslation();
+  const plot = width - LABEL_WIDTH;
+  const xOf = (epoch: number): number => (epoch / session.stages.length) * plot;
+
+  const ticks = axisTicks(session, plot / TICK_ROOM);
+  const clockChange = clockChangeOf(session);
+  const cycles = session.cycleBounds.map(([start, end]) => ({
+    x: xOf(start) + 0.75,
+    width: Math.max(1, xOf(end - start) - 1.5),
+  }));
+  const columns = movementColumns(session.stages, session.movement, plot);
+  const moves = columns.map((column) => {
+    // The root lifts a sleeper's small turns into view beside the large ones of waking.
+    const height = 1 + Math.sqrt(column.peak / MAX_MOVEMENT) * (MOVEMENT_HEIGHT - 1);
+    return box({ x: column.x, width: Math.max(1.5, column.width - 0.75) }, FLOOR - height, height);
+  });
+
+  const peak = Math.max(0, ...columns.map((column) => column.peak));
+  const summary = [
+    t('report.graph.summary', {
+      span: words.span(session),
+      deep: format.duration(session.deepMin),
+      light: format.duration(measureOf(session, 'lightMin')),
+      awake: format.duration(measureOf(session, 'awakeMin')),
+    }),
+    peak === 0
+      ? t('report.graph.still')
+      : t('report.graph.peak', { time: clockAt(session, session.movement.indexOf(peak)) }),
+  ];
+
+  return (
+    <View accessible role="img" aria-label={summary.join(' ')}>
+      <Svg width={width} height={GRAPH_HEIGHT}>
+        <G {...AXIS_FONT} fill={palette.softInk}>
+          {LANE_MIDDLES.map(([lane, y]) => (
+            <Text key={lane} y={y + BASELINE}>
+              {t(`report.graph.lanes.${lane}`)}
+            </Text>
+          ))}
+        </G>
+        <G {...AXIS_FONT} transform={`translate(${LABEL_WIDTH} 0)`} textAnchor="middle">
+          <Path
+            d={ticks.map(({ epoch }) => upright(xOf(epoch), STAGES_TOP, FLOOR + 4)).join('')}
+            stroke={palette.hairline}
+          />
+          <Path
+            d={cycles.map((bar) => box(bar, 0, CYCLE_HEIGHT, CYCLE_HEIGHT)).join('')}
+            fill={palette.accentWash}
+          />
+          {cycles.map(
+            (bar, index) =>
+              bar.width >= String(index + 1).length * ROOM_PER_DIGIT && (
+                <Text
+                  key={index}
+                  x={bar.x + bar.width / 2}
+                  y={CYCLE_HEIGHT / 2 + BASELINE}
+                  fill={palette.accent}
+                >
+                  {String(index + 1)}
+                </Text>
+              ),
+          )}
+          <StageLanes
+            runs={runs}
+            width={plot}
+            top={STAGES_TOP}
+            laneHeight={LANE_HEIGHT}
+            barHeight={22}
+          />
+          <Path testID="lane-movement" d={moves.join('')} fill={palette.controlEdge} />
+          {clockChange && (
+            <Path
+              d={upright(xOf(clockChange.epoch), STAGES_TOP, FLOOR)}
+              stroke={palette.ink}
+              strokeDasharray="3 3"
+            />
+          )}
+          {ticks.map(
+            ({ epoch, time }, index) =>
+              xOf(epoch) <= plot - HALF_TICK_LABEL && (
+                <Text key={index} x={xOf(epoch)} y={GRAPH_HEIGHT - BASELINE} fill={palette.softInk}>
+                  {time}
+                </Text>
+              ),
+          )}
+        </G>
+      </Svg>
+    </View>
+  );
+}

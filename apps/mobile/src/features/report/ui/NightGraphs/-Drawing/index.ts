@@ -1,0 +1,1 @@
+export { NightGraphsDrawing } from './NightGraphsDrawing';

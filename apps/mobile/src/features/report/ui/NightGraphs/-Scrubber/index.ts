@@ -1,0 +1,1 @@
+export { NightGraphsScrubber } from './NightGraphsScrubber';

@@ -1,0 +1,6 @@
+export const CYCLE_HEIGHT = 20;
+export const STAGES_TOP = 26;
+export const LANE_HEIGHT = 34;
+export const MOVEMENT_HEIGHT = 40;
+export const FLOOR = STAGES_TOP + 3 * LANE_HEIGHT + 8 + MOVEMENT_HEIGHT;
+export const GRAPH_HEIGHT = FLOOR + 22;

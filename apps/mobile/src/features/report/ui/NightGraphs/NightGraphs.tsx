@@ -1,0 +1,52 @@
+import type { PackedSession } from '@smart-mattress/contract';
+import { EPOCHS_PER_MINUTE, stageRunsOf, STAGE_CODES, takeawayOf } from '@smart-mattress/domain';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useFormat, useTranslation } from '@/copy';
+import { AppText } from '@/ui/AppText';
+import { Card } from '@/ui/Card';
+
+import { clockChangeOf, clockSpan } from '../../lib/nightClock';
+import { useCardWidth } from '../../lib/useCardWidth';
+import { NightGraphsDrawing } from './-Drawing';
+import { NightGraphsScrubber } from './-Scrubber';
+
+export const NightGraphs = memo(function NightGraphs({
+  session,
+}: {
+  session: PackedSession;
+}): ReactElement {
+  const format = useFormat();
+  const { t } = useTranslation();
+  const { width, onLayout } = useCardWidth();
+  const runs = stageRunsOf(session.stages);
+  const { kind, start, end } = takeawayOf(session.stages);
+  const duration = format.duration(Math.floor((end - start) / EPOCHS_PER_MINUTE));
+  const clockChange = clockChangeOf(session);
+  const missed =
+    session.missingMin > 0 ? format.duration(session.missingMin) : t('report.graph.halfMinute');
+
+  return (
+    <Card>
+      <AppText>
+        {t(`report.takeaway.${kind}`, { duration, ...clockSpan(session, start, end) })}
+      </AppText>
+      <View onLayout={onLayout}>
+        <NightGraphsScrubber session={session} runs={runs} width={width}>
+          <NightGraphsDrawing session={session} runs={runs} width={width} />
+        </NightGraphsScrubber>
+      </View>
+      {session.stages.includes(STAGE_CODES.missed) && (
+        <AppText variant="caption" tone="soft">
+          {t('report.graph.gap', { duration: missed })}
+        </AppText>
+      )}
+      {clockChange && (
+        <AppText variant="caption" tone="soft">
+          {t('report.graph.clockChange', { from: clockChange.from, to: clockChange.to })}
+        </AppText>
+      )}
+    </Card>
+  );
+});

@@ -1,0 +1,1 @@
+export { NightGraphs } from './NightGraphs';

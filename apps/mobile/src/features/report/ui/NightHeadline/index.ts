@@ -1,0 +1,1 @@
+export { NightHeadline } from './NightHeadline';

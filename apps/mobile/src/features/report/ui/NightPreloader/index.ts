@@ -1,0 +1,1 @@
+export { NightPreloader } from './NightPreloader';

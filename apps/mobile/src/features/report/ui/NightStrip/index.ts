@@ -1,0 +1,1 @@
+export { NightStrip } from './NightStrip';

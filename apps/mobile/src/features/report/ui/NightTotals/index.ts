@@ -1,0 +1,1 @@
+export { NightTotals } from './NightTotals';

@@ -1,0 +1,96 @@
+import type { SessionSummary } from '@smart-mattress/contract';
+import { usualOf } from '@smart-mattress/domain';
+import { router, type Href } from 'expo-router';
+import { memo, useState, type ReactElement } from 'react';
+
+import { useTranslation } from '@/copy';
+import { useMissingEpochs, type NightWeek } from '@/hooks/useNights';
+import { phoneTimeZone } from '@/platform/phoneTimeZone';
+import { AppText } from '@/ui/AppText';
+import { Card } from '@/ui/Card';
+import { ChipTabs } from '@/ui/ChipTabs';
+import { ListRow } from '@/ui/ListRow';
+import { Notice } from '@/ui/Notice';
+import { Skeleton } from '@/ui/Skeleton';
+
+import { useReportWords } from '../../../lib/useReportWords';
+import { CycleList } from '../../CycleList';
+import { NightGraphs } from '../../NightGraphs';
+import { NightHeadline } from '../../NightHeadline';
+import { NightTotals } from '../../NightTotals';
+import { ScoreParts } from '../../ScoreParts';
+
+const GRAPHS_HEIGHT = 304;
+
+interface INightViewSessionsProps {
+  week: NightWeek;
+  /** The session that stands for the night. Its others can be chosen here. */
+  main: SessionSummary;
+  isReadOnly: boolean;
+}
+
+export const NightViewSessions = memo(function NightViewSessions({
+  week,
+  main,
+  isReadOnly,
+}: INightViewSessionsProps): ReactElement {
+  const words = useReportWords();
+  const { t } = useTranslation();
+  const [phoneZone] = useState(phoneTimeZone);
+  const [chosenId, setChosenId] = useState<string>();
+  const fetched = useMissingEpochs(week);
+  const night = main.nightOf;
+  const sessions = week.sessions.filter(({ nightOf }) => nightOf === night);
+  const session = sessions.find(({ id }) => id === chosenId) ?? main;
+  const packed = [...week.packed, ...(fetched.data ?? [])].find(({ id }) => id === session.id);
+  const usual = session.score === null ? null : usualOf([...week.earlier, ...week.sessions], night);
+
+  function leaveFor(href: Href): void {
+    // So that going back returns to this night.
+    router.setParams({ night });
+    router.navigate(href);
+  }
+
+  function graphs(): ReactElement {
+    if (packed) return <NightGraphs session={packed} />;
+    if (fetched.failureCount > 0) return <Notice message={t('report.graph.needsConnection')} />;
+    if (fetched.isFetching) return <Skeleton height={GRAPHS_HEIGHT} />;
+    return <Notice message={t('report.graph.notSaved')} />;
+  }
+
+  return (
+    <>
+      {sessions.length > 1 && (
+        <ChipTabs
+          label={t('report.sessions')}
+          options={sessions.map((one) => ({ value: one.id, label: words.span(one) }))}
+          value={session.id}
+          onChange={setChosenId}
+        />
+      )}
+      <NightHeadline
+        session={session}
+        usual={usual}
+        onOpenSavings={isReadOnly ? undefined : () => leaveFor('/savings')}
+      />
+      {graphs()}
+      {session.timeZone !== phoneZone && (
+        <AppText variant="caption" tone="soft">
+          {t('report.zone', { zone: session.timeZone })}
+        </AppText>
+      )}
+      <NightTotals session={session} usual={usual} />
+      {session.score !== null && <ScoreParts night={session} score={session.score} />}
+      {packed && packed.cycles > 0 && <CycleList session={packed} />}
+      {session.score !== null && !isReadOnly && (
+        <Card rows variant="wash">
+          <ListRow
+            icon="message-circle"
+            title={t('report.comment')}
+            onPress={() => leaveFor(`/coach?night=${night}`)}
+          />
+        </Card>
+      )}
+    </>
+  );
+});

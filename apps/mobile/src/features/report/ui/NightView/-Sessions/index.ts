@@ -1,0 +1,1 @@
+export { NightViewSessions } from './NightViewSessions';

@@ -1,0 +1,79 @@
+import { addDays, type LocalDate } from '@smart-mattress/domain';
+import { useState, type ReactElement } from 'react';
+
+import { useTranslation } from '@/copy';
+import { useNightWeek } from '@/hooks/useNights';
+import { DateField } from '@/ui/DateField';
+import { EmptyState } from '@/ui/EmptyState';
+
+import { clampDate, periodOf } from '../../lib/periods';
+import { slotsOf } from '../../lib/slotsOf';
+import type { ReportRange } from '../../lib/useReportRange';
+import { useReportWords } from '../../lib/useReportWords';
+import { AwaitingNights } from '../AwaitingNights';
+import { NightPreloader } from '../NightPreloader';
+import { NightStrip } from '../NightStrip';
+import { PeriodStepper } from '../PeriodStepper';
+import { NightViewSessions } from './-Sessions';
+
+interface INightViewProps {
+  date: LocalDate;
+  range: ReportRange;
+  /** Leaves out the links to Savings and the coach. */
+  isReadOnly: boolean;
+  onSelect: (date: LocalDate) => void;
+}
+
+export function NightView({ date, range, isReadOnly, onSelect }: INightViewProps): ReactElement {
+  const words = useReportWords();
+  const { t } = useTranslation();
+  const query = useNightWeek(periodOf('week', date, range.to).from);
+  const week = query.data;
+  // While another week is being read, the night before it stays, under its own date.
+  const [shown, setShown] = useState(date);
+  const isAtHand = week !== undefined && clampDate(date, week) === date;
+  if (isAtHand && shown !== date) setShown(date);
+  if (!week) return <AwaitingNights query={query} height={520} />;
+
+  const night = isAtHand ? date : clampDate(shown, week);
+  const slots = slotsOf(week, week.sessions);
+  const main = slots.find((slot) => slot.date === night)?.session;
+  const openNewest = {
+    label: t('report.openNewest', { dates: words.night(range.newestNight, range.lastNight) }),
+    onPress: () => onSelect(range.newestNight),
+  };
+
+  return (
+    <>
+      <PeriodStepper
+        view="night"
+        hasPrevious={date > range.from}
+        hasNext={date < range.to}
+        onStep={(direction) => onSelect(addDays(date, direction))}
+      >
+        <DateField
+          variant="inline"
+          label={t('report.pickNight')}
+          text={words.night(night, range.lastNight)}
+          value={night}
+          min={range.from}
+          max={range.to}
+          onChange={onSelect}
+        />
+      </PeriodStepper>
+      <NightStrip slots={slots} selected={night} first={range.from} onSelect={onSelect} />
+      {main ? (
+        <NightViewSessions week={week} main={main} isReadOnly={isReadOnly} />
+      ) : (
+        <EmptyState
+          icon="moon"
+          title={t(night === range.lastNight ? 'report.noDataLastNight' : 'report.noDataThatNight')}
+          message={isReadOnly ? undefined : t('report.noDataHelp')}
+          action={night > range.newestNight ? openNewest : undefined}
+        />
+      )}
+      <NightPreloader date={addDays(date, -1)} range={range} />
+      <NightPreloader date={addDays(date, 1)} range={range} />
+    </>
+  );
+}

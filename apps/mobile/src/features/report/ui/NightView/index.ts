@@ -1,0 +1,1 @@
+export { NightView } from './NightView';

@@ -1,0 +1,1 @@
+export { PastReportsScreen } from './PastReportsScreen';

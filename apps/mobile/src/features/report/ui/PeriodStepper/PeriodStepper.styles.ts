@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '@/theme';
+
+export const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginVertical: -SPACE.sm,
+    marginHorizontal: -SPACE.xs,
+  },
+  name: { flexShrink: 1 },
+});

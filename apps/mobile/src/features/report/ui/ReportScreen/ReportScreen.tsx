@@ -1,0 +1,74 @@
+import type { LocalDate } from '@smart-mattress/domain';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+
+import { useTranslation } from '@/copy';
+import { useNightIndex } from '@/hooks/useNights';
+import { useRefreshAll } from '@/hooks/useRefreshAll';
+import { ChipTabs } from '@/ui/ChipTabs';
+import { EmptyState } from '@/ui/EmptyState';
+import { Page, type IPageScroll } from '@/ui/Page';
+
+import { clampDate } from '../../lib/periods';
+import { useReportPlace } from '../../lib/useReportPlace';
+import { useReportRange } from '../../lib/useReportRange';
+import { AwaitingNights } from '../AwaitingNights';
+import { ExportButton } from '../ExportButton';
+import { NightView } from '../NightView';
+import { TrendView } from '../TrendView';
+
+const VIEWS = ['night', 'week', 'month'] as const;
+const TO_TOP = { y: 0, animated: false };
+
+interface IReportScreenProps {
+  /** For a member whose drawer is shut: it ends at the newest night and links nowhere. */
+  isReadOnly?: boolean;
+}
+
+export function ReportScreen({ isReadOnly = false }: IReportScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const index = useNightIndex();
+  const range = useReportRange(isReadOnly);
+  const refreshAll = useRefreshAll();
+  const [place, move, link] = useReportPlace();
+  const scroll = useRef<IPageScroll>(null);
+  const select = useCallback((date: LocalDate) => move({ view: 'night', date }), [move]);
+  useEffect(() => scroll.current?.scrollTo(TO_TOP), [link, place.view]);
+
+  function content(): ReactElement {
+    if (range === undefined) return <AwaitingNights query={index} height={520} />;
+    if (range === null) return <EmptyState icon="moon" title={t('report.empty')} />;
+    const date = clampDate(place.date ?? (isReadOnly ? range.to : range.lastNight), range);
+    return (
+      <>
+        <ChipTabs
+          label={t('report.views.label')}
+          options={VIEWS.map((value) => ({ value, label: t(`report.views.${value}`) }))}
+          value={place.view}
+          onChange={(view) => move({ ...place, view })}
+        />
+        {place.view === 'night' ? (
+          <NightView date={date} range={range} isReadOnly={isReadOnly} onSelect={select} />
+        ) : (
+          <TrendView
+            key={place.view}
+            kind={place.view}
+            startDate={date}
+            range={range}
+            onOpen={select}
+          />
+        )}
+        <ExportButton />
+      </>
+    );
+  }
+
+  return (
+    <Page
+      scrollRef={scroll}
+      onRefresh={isReadOnly ? undefined : refreshAll}
+      centered={range === null}
+    >
+      {content()}
+    </Page>
+  );
+}

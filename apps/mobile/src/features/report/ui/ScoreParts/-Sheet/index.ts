@@ -1,0 +1,1 @@
+export { ScorePartsSheet } from './ScorePartsSheet';

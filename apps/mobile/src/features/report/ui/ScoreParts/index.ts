@@ -1,0 +1,1 @@
+export { ScoreParts } from './ScoreParts';

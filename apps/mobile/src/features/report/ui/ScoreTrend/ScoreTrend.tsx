@@ -1,0 +1,84 @@
+import { DAYS_PER_WEEK, type LocalDate } from '@smart-mattress/domain';
+import type { ReactElement } from 'react';
+import { Path, Text } from 'react-native-svg';
+
+import { useFormat, useTranslation } from '@/copy';
+import { usePalette } from '@/theme';
+
+import { levelsBetween } from '../../lib/levels';
+import { brokenLine, dot } from '../../lib/shapes';
+import type { Slot } from '../../lib/slotsOf';
+import { TrendChart } from '../TrendChart';
+
+/** The axis reaches at least this low, so that a point or two is not drawn as a cliff. */
+const HIGHEST_FLOOR = 60;
+
+interface IScoreTrendProps {
+  /** At least one has a score. */
+  slots: readonly Slot[];
+  /** Against the period before, when that has a score. */
+  comparison: string | undefined;
+  onOpen: (date: LocalDate) => void;
+}
+
+export function ScoreTrend({ slots, comparison, onOpen }: IScoreTrendProps): ReactElement {
+  const palette = usePalette();
+  const format = useFormat();
+  const { t } = useTranslation();
+  const scores = slots.map(({ session }) => session?.score ?? null);
+  const scored = scores.filter((score) => score !== null);
+  const [low, high] = [Math.min(...scored), Math.max(...scored)];
+  const best = t('report.trend.best', {
+    score: high,
+    dates: format.night(slots[scores.lastIndexOf(high)]!.date),
+  });
+  const levels = levelsBetween(Math.min(low, HIGHEST_FLOOR), 100, [10, 20]).reverse();
+  const isWeek = slots.length === DAYS_PER_WEEK;
+
+  return (
+    <TrendChart
+      takeaway={comparison ?? best}
+      summary={t('report.trend.scoreSummary', { low, high })}
+      slots={slots}
+      levels={levels.map((value) => ({ value, label: String(value) }))}
+      onOpen={onOpen}
+    >
+      {({ xOf, yOf }) => {
+        const points = scores.map((score, slot) =>
+          score === null ? null : { x: xOf(slot), y: yOf(score) },
+        );
+        const dots = points.map((point) =>
+          point ? dot(point.x, point.y, isWeek ? 4.5 : 2.75) : '',
+        );
+        return (
+          <>
+            <Path
+              testID="score-line"
+              d={brokenLine(points)}
+              fill="none"
+              stroke={palette.accent}
+              strokeWidth={isWeek ? 2 : 1.5}
+              strokeLinejoin="round"
+            />
+            <Path testID="score-dots" d={dots.join('')} fill={palette.accent} />
+            {isWeek &&
+              points.map(
+                (point, slot) =>
+                  point && (
+                    <Text
+                      key={slot}
+                      x={point.x}
+                      y={point.y - 10}
+                      textAnchor="middle"
+                      fill={palette.ink}
+                    >
+                      {String(scores[slot])}
+                    </Text>
+                  ),
+              )}
+          </>
+        );
+      }}
+    </TrendChart>
+  );
+}

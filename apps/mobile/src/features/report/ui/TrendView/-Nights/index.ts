@@ -1,0 +1,1 @@
+export { TrendViewNights } from './TrendViewNights';
