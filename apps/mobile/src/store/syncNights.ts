@@ -51,6 +51,13 @@ async function withEpochs(
   return (await fetchEpochs(member, [session], signal)).filter(({ id }) => id === session.id);
 }
 
+function mostRecent(dates: LocalDate[]): { nightOf: LocalDate }[] {
+  const newest = dates.sort().at(-1);
+  if (newest === undefined) return [];
+  const tooOld = addDays(newest, -NIGHTS_KEPT_READY);
+  return dates.flatMap((nightOf) => (nightOf > tooOld ? { nightOf } : []));
+}
+
 async function pullChanges(member: Member, signal: AbortSignal): Promise<void> {
   const { client, nights, queries } = member;
   const changed: LocalDate[] = [];
@@ -59,17 +66,13 @@ async function pullChanges(member: Member, signal: AbortSignal): Promise<void> {
   try {
     for (let more = true; more;) {
       const page = await getSessionChanges(client, cursor, signal);
-      if (page.cursor !== cursor) await nights.applyChanges(page);
       changed.push(...page.nights.map((night) => night.nightOf));
+      // Epochs first, so that a new night reaches every screen at once and with its graphs.
+      if (!page.more) await fetchEpochs(member, mostRecent(changed), signal);
+      if (page.cursor !== cursor) await nights.applyChanges(page);
       ({ cursor, more } = page);
     }
-    const newest = changed.sort().at(-1);
-    if (newest === undefined) return;
-    const tooOld = addDays(newest, -NIGHTS_KEPT_READY);
-    const recent = changed.flatMap((nightOf) => (nightOf > tooOld ? { nightOf } : []));
-    await fetchEpochs(member, recent, signal);
   } finally {
-    // After the epochs, so that an open report gets a new night together with its graphs.
     if (cursor !== before) void refresh(queries, CACHED_NIGHTS_KEY);
   }
 }

@@ -32,7 +32,7 @@ export function ReportScreen({ isReadOnly = false }: IReportScreenProps): ReactE
   const [place, move, link] = useReportPlace();
   const scroll = useRef<IPageScroll>(null);
   const select = useCallback((date: LocalDate) => move({ view: 'night', date }), [move]);
-  useEffect(() => scroll.current?.scrollTo(TO_TOP), [link, place.view]);
+  useEffect(() => void scroll.current?.scrollTo(TO_TOP), [link, place.view]);
 
   function content(): ReactElement {
     if (range === undefined) return <AwaitingNights query={index} height={520} />;

@@ -80,7 +80,7 @@ export function NightGraphsScrubber({
                     {t(run.stage ? 'report.graph.moment' : 'report.graph.missedMoment', {
                       time: clockAt(session, epoch),
                       stage: t(`report.graph.stages.${run.stage ?? 'missed'}`),
-                      movement: movement[epoch],
+                      movement: movement[epoch] ?? 0,
                     })}
                   </AppText>
                 </View>
