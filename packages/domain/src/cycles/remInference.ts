@@ -69,21 +69,22 @@ export function remInference(model: CycleModel): (cues: Cues) => RemBelief {
     const fromRemEnd = perEdge();
     fromNremEnd[count] = fromRemEnd[count] = 1 / total;
     const lengths = byPeriod((period) => new Float64Array(lengthOdds[period].length));
+    const periods = byPeriod((period) => ({ odds: lengthOdds[period], expected: lengths[period] }));
     for (let from = count - 1; from >= 0; from--) {
-      const nrem = from === 0 ? 'firstNrem' : 'nrem';
+      const nrem = from === 0 ? periods.firstNrem : periods.nrem;
       for (let to = from + 1; to <= Math.min(count, from + MAX_NREM_STEPS); to++) {
-        const period = to === count ? 'lastNrem' : nrem;
-        const rest = lengthOdds[period][to - from]! * fromNremEnd[to]!;
+        const { odds, expected } = to === count ? periods.lastNrem : nrem;
+        const rest = odds[to - from]! * fromNremEnd[to]!;
         fromRemEnd[from]! += rest;
-        lengths[period][to - from]! += toRemEnd[from]! * rest;
+        expected[to - from]! += toRemEnd[from]! * rest;
       }
       let evidence = startOdds[from]!;
       for (let to = from + 1; to <= Math.min(count, from + MAX_REM_STEPS); to++) {
-        const period = to === count ? 'lastRem' : 'rem';
+        const { odds, expected } = to === count ? periods.lastRem : periods.rem;
         evidence *= duringOdds[to - 1]!;
-        const rest = evidence * endOdds[to]! * lengthOdds[period][to - from]! * fromRemEnd[to]!;
+        const rest = evidence * endOdds[to]! * odds[to - from]! * fromRemEnd[to]!;
         fromNremEnd[from]! += rest;
-        lengths[period][to - from]! += toNremEnd[from]! * rest;
+        expected[to - from]! += toNremEnd[from]! * rest;
       }
     }
 
