@@ -1,0 +1,44 @@
+import { createHash } from 'node:crypto';
+import { totalsOf, type CycleBounds } from '@smart-mattress/domain';
+import { cycleEstimator } from '../../packages/domain/src/cycles/cycleEstimator';
+import { sleepEpochsOf } from '../../packages/domain/src/cycles/stepsOf';
+import { fitModel } from './fitModel';
+import type { Outcome } from './measure';
+import type { ReferenceNight } from './readNights';
+
+const FOLDS = 5;
+const USUAL_CYCLE_MIN = 90;
+
+type FoldOf = (night: ReferenceNight) => string | number;
+
+/** Repeatable dice. */
+export function draw(...seed: (string | number)[]): number {
+  return createHash('sha256').update(seed.join()).digest().readUInt32BE();
+}
+
+/** Deals people into folds, so that nobody is both learnt from and tested on. */
+export function foldsByPerson(nights: readonly ReferenceNight[], seed: number): FoldOf {
+  const people = [...new Set(nights.map(({ person }) => person))];
+  people.sort((a, b) => draw(seed, a) - draw(seed, b));
+  return ({ person }) => people.indexOf(person) % FOLDS;
+}
+
+/** Estimates every night with a model fitted to the other folds alone. */
+export function crossValidate(nights: readonly ReferenceNight[], foldOf: FoldOf): Outcome[] {
+  return [...new Set(nights.map(foldOf))].flatMap((fold) => {
+    const estimate = cycleEstimator(fitModel(nights.filter((night) => foldOf(night) !== fold)));
+    return nights
+      .filter((night) => foldOf(night) === fold)
+      .map((night) => ({ night, estimate: estimate(night.stages) }));
+  });
+}
+
+/** The baseline: time asleep / 90, evenly spaced. */
+export function usualRule(stages: string): CycleBounds[] {
+  const asleep = sleepEpochsOf(stages);
+  const [start, last] = [asleep[0], asleep.at(-1)];
+  if (start === undefined || last === undefined) return [];
+  const count = Math.max(1, Math.round(totalsOf(stages).asleepMin / USUAL_CYCLE_MIN));
+  const edge = (index: number): number => start + Math.round(((last + 1 - start) * index) / count);
+  return Array.from({ length: count }, (_, index) => [edge(index), edge(index + 1)]);
+}
