@@ -1,5 +1,5 @@
 import type { SyncAnswer, SyncRequest, Topic } from '@smart-mattress/contract';
-import { isOnline, toIso } from '@smart-mattress/domain';
+import { isOnline, toIso, type Instant } from '@smart-mattress/domain';
 
 import { checkZone } from '../calendar/zones';
 import { announce } from '../changes/announce';
@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import type { MattressRow } from '../db/schema';
 import type { Patience } from '../db/wakeups';
 import { EMPTY_REPORT, isLinked, type PlanReport } from '../devices/mattress';
-import { findMattress, lockMattress, updateMattress } from '../devices/queries';
+import { findMattress, lockMattress, markSeen, updateMattress } from '../devices/queries';
 import { storeEvents } from '../schedules/history';
 import { isPlanOfLink, planOf } from './plan';
 
@@ -40,19 +40,46 @@ function reportedBy(
   };
 }
 
+function topicsMoved(
+  stored: MattressRow,
+  { firmware, state, report }: Reported,
+  now: Instant,
+): Topic[] {
+  const topics: Topic[] = [];
+  const isBack = !isOnline(stored.lastSeenAt, now);
+  if (isBack || state !== stored.state || firmware !== stored.firmware) topics.push('device');
+  if (report !== stored.report) topics.push('schedules');
+  return topics;
+}
+
+/**
+ * Most calls say only "still here". Syncing the disk for each would take most of a process's time,
+ * and the next call replaces a lost one. False when the call says more.
+ */
+async function storeIfHeartbeat(
+  { db, jot, now }: Context,
+  mattressId: string,
+  request: SyncRequest,
+): Promise<boolean> {
+  if (request.acks.length > 0 || request.events.length > 0) return false;
+  const stored = (await findMattress(db, 'id', mattressId))!;
+  const reported = reportedBy(request, stored);
+  if (topicsMoved(stored, reported, now()).length > 0) return false;
+  const { state, report, seq } = reported;
+  return (await jot((one) => markSeen(one, mattressId, state, report, seq, now()))).length > 0;
+}
+
 function storeReport(context: Context, mattressId: string, request: SyncRequest): Promise<void> {
   return context.write(async (trx) => {
     const stored = (await lockMattress(trx, 'id', mattressId))!;
     const now = context.now();
-    const { firmware, seq, state, report } = reportedBy(request, stored);
+    const reported = reportedBy(request, stored);
+    const { firmware, seq, state, report } = reported;
     await updateMattress(trx, mattressId, { firmware, seq, state, report, lastSeenAt: now });
     if (!isLinked(stored)) return;
 
     await storeAcks(trx, stored, request.acks, now);
-    const topics: Topic[] = [];
-    const isBack = !isOnline(stored.lastSeenAt, now);
-    if (isBack || state !== stored.state || firmware !== stored.firmware) topics.push('device');
-    if (report !== stored.report) topics.push('schedules');
+    const topics = topicsMoved(stored, reported, now);
     if (await storeEvents(trx, stored, request.events)) topics.push('history');
     await announce(trx, stored.ownerId, topics);
   });
@@ -66,7 +93,8 @@ export async function sync(
 ): Promise<SyncAnswer> {
   const { db, wakeups } = context;
   if (request.held) checkZone(request.held.timeZone, 'held.timeZone');
-  await storeReport(context, mattressId, request);
+  if (!(await storeIfHeartbeat(context, mattressId, request)))
+    await storeReport(context, mattressId, request);
   const heldVersion = request.held?.version;
   return wakeups.waitForNews(mattressId, patience, async () => {
     const mattress = (await findMattress(db, 'id', mattressId))!;

@@ -52,6 +52,13 @@ describe('POST /controller/sync', () => {
     expect((await mattress.report()).plan.holidays).toContain('2028-04-29');
   });
 
+  it('counts a mere heartbeat as the later call too', async () => {
+    const { member, mattress } = await server.addSleeper();
+    await mattress.report({ seq: 8 });
+    await mattress.report({ seq: 7, state: { ...AT_REST, ringing: true } });
+    expect((await member.read('/device')).ringing).toBe(false);
+  });
+
   it('ignores the state and plan of a call that a later one overtook', async () => {
     const { member, mattress } = await server.addSleeper();
     const stale = mattress.held;

@@ -82,6 +82,8 @@ export async function openPostgres(url: string, wakeups: Wakeups): Promise<Engin
   return {
     db,
     transact: (work) => db.transaction().execute(work),
+    // The wait for the disk is PostgreSQL's, and holds up no other request here.
+    jot: (statement) => statement(db),
     async lockSchema(trx) {
       await sql`select pg_advisory_xact_lock(hashtext(${CHANNEL} || current_schema()))`.execute(
         trx,

@@ -65,6 +65,15 @@ export function openSqlite(path: string): Engine {
   return {
     db,
     transact: groupCommits(db, file),
+    jot: (statement) =>
+      db.connection().execute(async (connection) => {
+        file.pragma('synchronous = NORMAL');
+        try {
+          return await statement(connection);
+        } finally {
+          file.pragma('synchronous = FULL');
+        }
+      }),
     // One process serves a file, and each transaction already locks all of it.
     lockSchema: async () => {},
     broadcast: async () => {},

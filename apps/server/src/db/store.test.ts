@@ -1,5 +1,6 @@
 import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 
+import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { callerOf } from '../testing/client';
@@ -49,6 +50,15 @@ describe('opening a database', () => {
     for (const name of ['private.db', 'private.db-wal'])
       expect(statSync(scratch(name)).mode & 0o777).toBe(0o600);
   });
+});
+
+it('syncs each SQLite commit, also after an unsynced statement has failed', async () => {
+  const store = await openStore(scratch('synced.db'));
+  onTestFinished(store.close);
+  await expect(store.jot((db) => sql`nonsense`.execute(db))).rejects.toThrow('syntax');
+  const FULL = 2;
+  const { rows } = await store.write((trx) => sql`pragma synchronous`.execute(trx));
+  expect(rows).toEqual([{ synchronous: FULL }]);
 });
 
 describe('writes made at once', () => {

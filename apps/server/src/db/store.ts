@@ -3,7 +3,7 @@ import { migrate } from './migrate';
 import type { Db, Trx } from './schema';
 import { Wakeups } from './wakeups';
 
-export interface Store extends Pick<Engine, 'isOutage' | 'close'> {
+export interface Store extends Pick<Engine, 'jot' | 'isOutage' | 'close'> {
   /** For reads outside a transaction. Inside `write` it would hang on SQLite: use the `trx`. */
   db: Db;
   wakeups: Wakeups;
@@ -59,5 +59,6 @@ export async function openStore(database: string): Promise<Store> {
     return result;
   }
 
-  return { db: engine.db, wakeups, write, isOutage: engine.isOutage, close: engine.close };
+  const { db, jot, isOutage, close } = engine;
+  return { db, wakeups, write, jot, isOutage, close };
 }

@@ -1,3 +1,5 @@
+import type { Instant } from '@smart-mattress/domain';
+
 import { prepared } from '../db/prepared';
 import type { Db, MattressRow, Trx } from '../db/schema';
 
@@ -59,3 +61,16 @@ export async function updateMattress(
 ): Promise<void> {
   await trx.updateTable('mattresses').set(changes).where('id', '=', id).execute();
 }
+
+/** Gives no row if the mattress has changed meanwhile, or a later call has been stored. */
+export const markSeen = prepared(
+  (db, id: string, state: string, report: string, seq: number, lastSeenAt: Instant) =>
+    db
+      .updateTable('mattresses')
+      .set({ seq, lastSeenAt })
+      .where('id', '=', id)
+      .where('state', '=', state)
+      .where('report', '=', report)
+      .where('seq', '<=', seq)
+      .returning('id'),
+);
