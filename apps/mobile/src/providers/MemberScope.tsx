@@ -2,6 +2,7 @@ import type { Account, Device } from '@smart-mattress/contract';
 import { QueryClient, QueryClientProvider, type QueryKey } from '@tanstack/react-query';
 import { useCallback, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 
+import { useNotificationCleanup } from '@/features/notifications/lib/useNotificationCleanup';
 import { AccessContext, memberAccess } from '@/store/access';
 import { MattressContext } from '@/store/MattressContext';
 import { MemberContext } from '@/store/MemberContext';
@@ -34,6 +35,7 @@ export function MemberScope({ children }: { children: ReactNode }): ReactElement
   const account = useQueryData<Account>(queries, ACCOUNT_KEY);
   const device = useQueryData<Device | null>(queries, DEVICE_KEY);
   const access = member ? memberAccess(account, device) : 'signedOut';
+  useNotificationCleanup(access);
 
   return (
     <QueryClientProvider client={queries}>

@@ -15,10 +15,13 @@ const MIGRATIONS = [
      PRIMARY KEY (account_id, night_of));
    CREATE TABLE epochs (
      account_id TEXT NOT NULL, session_id TEXT NOT NULL, digest TEXT NOT NULL, json TEXT NOT NULL,
-     PRIMARY KEY (account_id, session_id))`,
+     PRIMARY KEY (account_id, session_id));
+   CREATE TABLE comments (
+     account_id TEXT NOT NULL, night_of TEXT NOT NULL, json TEXT NOT NULL,
+     PRIMARY KEY (account_id, night_of))`,
 ];
 
-const TABLES = ['documents', 'night_cursors', 'nights', 'epochs'];
+const TABLES = ['documents', 'night_cursors', 'nights', 'epochs', 'comments'];
 
 /** SQLite's own words for SQLITE_CORRUPT and SQLITE_NOTADB; expo-sqlite passes on no code. */
 const DAMAGE = /malformed|not a database/i;

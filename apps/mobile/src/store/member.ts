@@ -4,6 +4,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { isTransient } from '@/api/ApiError';
 import { createClient, type Client } from '@/api/client';
 import { retryDelay } from '@/api/retryDelay';
+import { createCommentCache, type CommentCache } from '@/storage/commentCache';
 import type { Credentials } from '@/storage/credentials';
 import type { Database } from '@/storage/database';
 import { createDocumentCache, type DocumentCache } from '@/storage/documentCache';
@@ -25,6 +26,7 @@ export interface Member {
   queries: QueryClient;
   documents: DocumentCache;
   nights: NightCache;
+  comments: CommentCache;
   outbox: Outbox;
   close(): void;
 }
@@ -108,6 +110,7 @@ export async function openMember(
     queries,
     documents,
     nights: createNightCache(cache, accountId),
+    comments: createCommentCache(cache, accountId),
     outbox,
     close() {
       lifetime.abort();

@@ -10,13 +10,23 @@ interface Preferences {
   clockSkew: number;
   /** The last date on which each account was offered the check-in. */
   checkInDates: Record<string, string>;
+  /** What the sleeper asked for; the system may still refuse it. */
+  notifications: { alarm: boolean; report: boolean };
 }
 
 /** What this phone remembers whoever is signed in. */
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ language: null, clockSkew: 0, checkInDates: {} }), {
-    name: 'preferences',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(
+    (): Preferences => ({
+      language: null,
+      clockSkew: 0,
+      checkInDates: {},
+      notifications: { alarm: false, report: false },
+    }),
+    {
+      name: 'preferences',
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    },
+  ),
 );

@@ -11,6 +11,7 @@ import { usePreferences } from '@/store/preferences';
 import { useSession } from '@/store/session';
 
 import type { StandIn } from '../../../../testing/standIn';
+import { resetNotifications } from './native/notifications';
 import { resetPhone } from './native/phone';
 import { files } from './native/sqlite';
 import { forkStandIn } from './remoteStandIn';
@@ -42,6 +43,7 @@ afterEach(async () => {
   await AsyncStorage.clear();
   files.clear();
   resetPhone();
+  resetNotifications();
 });
 
 afterAll(remote.stop);

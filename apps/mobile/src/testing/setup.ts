@@ -34,6 +34,8 @@ jest.mock('expo-localization', () => {
   };
 });
 
+jest.mock('expo-notifications', () => require('./native/notifications').expoNotifications);
+
 jest.mock('@react-native-community/netinfo', () => {
   const { connectionChanges, phone: settings } = require('./native/phone');
   return {

@@ -3,4 +3,22 @@ import type { Translated } from '../translated';
 
 export const notifications: Translated<typeof english> = {
   title: '通知',
+  alarm: {
+    label: 'アラーム',
+    detail: 'マットレスのアラームの時刻に',
+    title: '起きる時間です',
+    body: 'マットレスのアラームの時刻になりました。アプリで停止やスヌーズができます。',
+  },
+  report: {
+    label: 'レポートの完成',
+    detail: 'アプリの使用中にレポートが届いたときに',
+    title: '睡眠レポートができました',
+    body: '{{night}}の睡眠を確認できます。',
+  },
+  blocked: 'このアプリの通知がオフになっています',
+  allowOnPhone:
+    '受け取るには、スマートフォンの設定で「通知」を開いて許可してください。通知がオフでも、マットレスのアラームは鳴ります。',
+  allowInBrowser:
+    '受け取るには、ブラウザのサイト設定で通知を許可してください。通知がオフでも、マットレスのアラームは鳴ります。',
+  openSettings: 'スマートフォンの設定を開く',
 };

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from '@/copy';
 import { CheckInSheet } from '@/features/checkIn/ui/CheckInSheet';
+import { CoachCard } from '@/features/coach/ui/CoachCard';
 import { RingingCard } from '@/features/control/ui/RingingCard';
 import { LastNightBlock } from '@/features/report/ui/LastNightBlock';
 import { UpNextCard } from '@/features/schedules/ui/UpNextCard';
@@ -24,6 +25,7 @@ export function TodayScreen(): ReactElement {
       <RingingCard />
       <MattressStatus device={useMattress()} />
       <LastNightBlock />
+      <CoachCard />
       <UpNextCard />
       <View style={styles.shortcuts}>
         {SHORTCUTS.map((route) => (

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from '@/copy';
 import { SignOutButton } from '@/features/auth/ui/SignOutButton';
 import { UnlinkButton } from '@/features/link/ui/UnlinkButton';
+import { NotificationChoices } from '@/features/notifications/ui/NotificationChoices';
 import { useAccount } from '@/hooks/useAccount';
 import { useMattress } from '@/hooks/useMattress';
 import { Card } from '@/ui/Card';
@@ -21,6 +22,7 @@ export function PreferencesScreen(): ReactElement {
     <Page>
       <SectionHeader title={t('settings.language')} />
       <LanguageChoice />
+      <NotificationChoices />
       <SectionHeader title={t('settings.mattress')} />
       <MattressDetails device={device} />
       <UnlinkButton device={device} label={t('link.unlink')} />

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useTranslation } from '@/copy';
+import { useLastNight } from '@/hooks/useLastNight';
+import { AppText } from '@/ui/AppText';
+import { Card } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
+
+import { useLatestComments } from '../../lib/useComments';
+import { styles } from './CoachCard.styles';
+
+/** Last night's comment in short, or nothing when that night has none. */
+export function CoachCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const date = useLastNight()?.date;
+  const latest = useLatestComments().data;
+  const comment = latest?.comments.find(({ nightOf }) => nightOf === date);
+  if (!date || !(comment || latest?.pendingNights.includes(date))) return null;
+  return (
+    <Card
+      variant="wash"
+      onPress={() => router.navigate(`/coach?night=${date}`)}
+      style={styles.card}
+    >
+      <View style={styles.words}>
+        <AppText variant="captionStrong" tone="accent">
+          {t('coach.fromCoach')}
+        </AppText>
+        <AppText accessibilityLanguage={comment?.locale}>
+          {comment?.summary ?? t('coach.onItsWay')}
+        </AppText>
+      </View>
+      <Icon name="chevron-right" size={18} tone="accent" />
+    </Card>
+  );
+}

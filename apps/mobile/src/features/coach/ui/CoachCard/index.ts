@@ -1,0 +1,1 @@
+export { CoachCard } from './CoachCard';

@@ -1,0 +1,114 @@
+import { FlashList } from '@shopify/flash-list';
+import { toIso } from '@smart-mattress/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+
+import { useFormat, useTranslation } from '@/copy';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useNightParam } from '@/hooks/useNightParam';
+import { useNow } from '@/hooks/useNow';
+import { useRefreshAll } from '@/hooks/useRefreshAll';
+import { AppText } from '@/ui/AppText';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { Notice } from '@/ui/Notice';
+import { Page, usePageContentStyle } from '@/ui/Page';
+import { Skeleton } from '@/ui/Skeleton';
+
+import { useCommentList, useLatestComments } from '../../lib/useComments';
+import { CommentCard } from '../CommentCard';
+import { styles } from './CoachScreen.styles';
+
+export function CoachScreen(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const errorText = useErrorText();
+  const refreshAll = useRefreshAll();
+  const contentStyle = usePageContentStyle();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const thisYear = toIso(useNow()).slice(0, 4);
+  const night = useNightParam();
+  const latest = useLatestComments().data;
+  // An older night starts the list, so that reaching it takes one page however old it is.
+  const isOlder =
+    night !== undefined && (!latest || latest.comments.some(({ nightOf }) => nightOf > night));
+  const list = useCommentList(isOlder ? night : undefined);
+
+  const pending = latest?.pendingNights ?? [];
+  const isOnItsWay = isOlder ? pending.includes(night) : pending.length > 0;
+  const isMissing =
+    night !== undefined &&
+    list.isSuccess &&
+    list.data[0]?.nightOf !== night &&
+    !pending.includes(night);
+
+  function refresh(): void {
+    setIsRefreshing(true);
+    void refreshAll().finally(() => setIsRefreshing(false));
+  }
+
+  const header = (
+    <>
+      {isOlder && (
+        <Button
+          label={t('coach.showNewest')}
+          variant="outline"
+          icon="arrow-up"
+          onPress={() => router.setParams({ night: undefined })}
+          style={styles.above}
+        />
+      )}
+      {isOnItsWay && <Notice icon="clock" message={t('coach.onItsWay')} style={styles.above} />}
+      {isMissing && (
+        <Notice message={t('coach.noneFor', { night: format.night(night) })} style={styles.above} />
+      )}
+    </>
+  );
+
+  function renderFooter(): ReactElement | null {
+    if (list.isPending || list.isFetchingNextPage) return <Skeleton height={140} />;
+    if (list.isError) {
+      const retry = list.isFetchNextPageError ? list.fetchNextPage : list.refetch;
+      return (
+        <Notice
+          tone="problem"
+          message={errorText(list.error)}
+          action={{ label: t('common.retry'), onPress: () => void retry() }}
+        />
+      );
+    }
+    if (list.data.length > 0) {
+      return (
+        <AppText variant="caption" tone="soft">
+          {t('coach.notMedical')}
+        </AppText>
+      );
+    }
+    if (isOnItsWay || isMissing) return null;
+    return (
+      <EmptyState icon="message-circle" title={t('coach.emptyTitle')} message={t('coach.empty')} />
+    );
+  }
+
+  return (
+    <Page scroll={false}>
+      <FlashList
+        key={night}
+        data={list.data}
+        keyExtractor={({ nightOf }) => nightOf}
+        renderItem={({ item }) => (
+          <CommentCard comment={item} isMarked={item.nightOf === night} thisYear={thisYear} />
+        )}
+        ListHeaderComponent={header}
+        ListFooterComponent={renderFooter()}
+        onEndReached={() => list.hasNextPage && !list.isFetching && void list.fetchNextPage()}
+        // Otherwise a new comment would arrive out of sight, above the first.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshing={isRefreshing}
+        onRefresh={refresh}
+        contentContainerStyle={contentStyle}
+        tabIndex={0}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,3 @@
+import { LOCAL } from '@/store/queryKeys';
+
+export const PERMISSION_KEY = [LOCAL, 'notificationPermission'] as const;

@@ -1,0 +1,37 @@
+import { SECOND_MS, type Instant } from '@smart-mattress/domain';
+
+import { i18n } from '@/copy';
+import { notifier } from '@/platform/notifier';
+
+/** iOS keeps 64 scheduled notifications for an app. */
+const MAX_SCHEDULED = 60;
+/** One this close may just have fired under another id, so it is kept but not added. */
+const TOO_CLOSE_MS = 10 * SECOND_MS;
+
+let lastRun: Promise<void> = Promise.resolve();
+
+async function reconcile(alarms: Instant[], clockSkew: number): Promise<void> {
+  // The id holds all that the notification depends on, so a changed one is replaced.
+  const wanted = new Map(
+    alarms.slice(0, MAX_SCHEDULED).map((instant) => {
+      const at = instant - Math.round(clockSkew / TOO_CLOSE_MS) * TOO_CLOSE_MS;
+      return [`alarm-${at}-${i18n.language}`, at];
+    }),
+  );
+  const scheduled = await notifier.listScheduled();
+  for (const id of scheduled) if (!wanted.has(id)) await notifier.cancel(id);
+  const words = {
+    title: i18n.t('notifications.alarm.title'),
+    body: i18n.t('notifications.alarm.body'),
+  };
+  for (const [id, at] of wanted) {
+    if (scheduled.includes(id) || at < Date.now() + TOO_CLOSE_MS) continue;
+    await notifier.post({ id, kind: 'alarm', ...words, path: '/', at });
+  }
+}
+
+/** Makes these, in the server's time, the phone's only scheduled notifications. Calls run in turn. */
+export function scheduleAlarms(alarms: Instant[], clockSkew = 0): void {
+  // The mattress rings whatever happens here, and the next change or launch tries again.
+  lastRun = lastRun.then(() => reconcile(alarms, clockSkew)).catch(() => undefined);
+}

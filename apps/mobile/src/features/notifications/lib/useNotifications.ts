@@ -1,0 +1,83 @@
+import { useQuery } from '@tanstack/react-query';
+import { router, type Href } from 'expo-router';
+import { useEffect, useMemo } from 'react';
+
+import { useFormat, useLocale, useTranslation } from '@/copy';
+import { useHeldAlarms } from '@/features/schedules/lib/useHeldAlarms';
+import { useIsForeground } from '@/hooks/useIsForeground';
+import { useMember } from '@/hooks/useMember';
+import { notifier } from '@/platform/notifier';
+import { usePreferences } from '@/store/preferences';
+import { LOCAL } from '@/store/queryKeys';
+import { refresh } from '@/store/refresh';
+
+import { PERMISSION_KEY } from './permissionKey';
+import { createLocalPushGateway } from './pushGateway';
+import { scheduleAlarms } from './scheduleAlarms';
+import { useIsNotifying } from './useNotificationChoice';
+
+/** Under the 24 days that a browser's timer can wait. */
+const DAYS_AHEAD = 21;
+
+function useAlarmNotifications(): void {
+  const isOn = useIsNotifying('alarm');
+  const alarms = useHeldAlarms(DAYS_AHEAD);
+  const clockSkew = usePreferences((preferences) => preferences.clockSkew);
+  const locale = useLocale();
+  // No clean-up: Android unmounts the app when it is swiped away, and these must outlast that.
+  useEffect(() => {
+    if (isOn === false) scheduleAlarms([]);
+    else if (isOn && alarms)
+      scheduleAlarms(
+        alarms.map(({ at }) => at),
+        clockSkew,
+      );
+  }, [isOn, alarms, clockSkew, locale]);
+}
+
+function useReportNotifications(): void {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const member = useMember();
+  const isOn = useIsNotifying('report');
+  const gateway = useMemo(() => createLocalPushGateway(member), [member]);
+
+  // A query, so that a call which failed offline is made again once the server answers.
+  useQuery({
+    queryKey: [LOCAL, 'pushRegistration', isOn],
+    queryFn: () =>
+      (isOn ? gateway.register(member.accountId) : gateway.unregister()).then(() => null),
+    enabled: isOn !== undefined,
+    staleTime: 0,
+  });
+
+  useEffect(() => {
+    if (!isOn) return;
+    return gateway.onReceive(({ nightOf }) => {
+      const title = t('notifications.report.title');
+      const body = t('notifications.report.body', { night: format.night(nightOf) });
+      notifier
+        .post({
+          id: `report-${nightOf}`,
+          kind: 'report',
+          title,
+          body,
+          path: `/report?night=${nightOf}`,
+        })
+        .catch(() => undefined);
+    });
+  }, [gateway, isOn, t, format]);
+}
+
+/** Runs while a member has a mattress. */
+export function useNotifications(): void {
+  const { queries } = useMember();
+  const isForeground = useIsForeground();
+  useAlarmNotifications();
+  useReportNotifications();
+  useEffect(() => notifier.onOpen((path) => router.navigate(path as Href)), []);
+  // The permission may have been changed in the system's settings.
+  useEffect(() => {
+    if (isForeground) void refresh(queries, PERMISSION_KEY);
+  }, [queries, isForeground]);
+}

@@ -1,0 +1,69 @@
+import * as Notifications from 'expo-notifications';
+import { Linking } from 'react-native';
+
+import { i18n } from '@/copy';
+
+import type { NotificationKind, NotificationPermission, Notifier } from './notifier.typings';
+
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    // Android shows no banner for a silent one.
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android lists each kind by name in its settings. On iOS this does nothing. */
+async function nameChannel(kind: NotificationKind): Promise<void> {
+  const { HIGH, DEFAULT } = Notifications.AndroidImportance;
+  await Notifications.setNotificationChannelAsync(kind, {
+    name: i18n.t(`notifications.${kind}.label`),
+    importance: kind === 'alarm' ? HIGH : DEFAULT,
+  });
+}
+
+function toPermission({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): NotificationPermission {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+export const notifier: Notifier = {
+  readPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
+  async askPermission() {
+    // Android 13 shows its prompt only once a channel exists.
+    await Promise.all([nameChannel('alarm'), nameChannel('report')]);
+    return toPermission(await Notifications.requestPermissionsAsync());
+  },
+  openSystemSettings: () => Linking.openSettings(),
+  async post({ id, kind, title, body, path, at }) {
+    await nameChannel(kind);
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, data: { path }, sound: kind === 'alarm' },
+      trigger:
+        at === undefined
+          ? { channelId: kind }
+          : { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: kind },
+    });
+  },
+  listScheduled: async () =>
+    (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
+  cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  dismissAll: () => Notifications.dismissAllNotificationsAsync(),
+  onOpen(listener) {
+    function open(response: Notifications.NotificationResponse | null): void {
+      const path = response?.notification.request.content.data?.path;
+      if (typeof path !== 'string') return;
+      Notifications.clearLastNotificationResponse();
+      listener(path);
+    }
+    open(Notifications.getLastNotificationResponse());
+    const subscription = Notifications.addNotificationResponseReceivedListener(open);
+    return () => subscription.remove();
+  },
+};

@@ -1,0 +1,51 @@
+import type { NotificationPermission, Notifier, PhoneNotification } from './notifier.typings';
+
+// A page cannot schedule a notification, so these are timers that last while it is open.
+const timers = new Map<string, ReturnType<typeof setTimeout>>();
+const shown = new Set<Notification>();
+const listeners = new Set<(path: string) => void>();
+
+async function readPermission(): Promise<NotificationPermission> {
+  if (!('Notification' in window)) return 'denied';
+  return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
+}
+
+function show({ id, title, body, path }: PhoneNotification): void {
+  timers.delete(id);
+  const notification = new Notification(title, { body, tag: id });
+  notification.onclick = () => {
+    window.focus();
+    listeners.forEach((listener) => listener(path));
+  };
+  shown.add(notification);
+}
+
+async function cancel(id: string): Promise<void> {
+  clearTimeout(timers.get(id));
+  timers.delete(id);
+}
+
+export const notifier: Notifier = {
+  readPermission,
+  async askPermission() {
+    if ('Notification' in window) await Notification.requestPermission();
+    return readPermission();
+  },
+  openSystemSettings: null,
+  async post(notification) {
+    const { id, at } = notification;
+    await cancel(id);
+    if (at === undefined) show(notification);
+    else timers.set(id, setTimeout(show, at - Date.now(), notification));
+  },
+  listScheduled: async () => [...timers.keys()],
+  cancel,
+  async dismissAll() {
+    shown.forEach((notification) => notification.close());
+    shown.clear();
+  },
+  onOpen(listener) {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  },
+};
