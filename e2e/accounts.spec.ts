@@ -27,6 +27,9 @@ test('acceptance check 2: link the mattress', async ({ page, standIn }) => {
   await submitSignIn(page, await standIn.addMember());
   await link(page, serial.toLowerCase().replace(/(....)/g, '$1 '), pairingCode);
   await expect(page.getByText(/Mattress online/)).toBeVisible();
+  await expect(
+    page.getByText('Sleep on your mattress tonight to see your first report'),
+  ).toBeVisible();
 });
 
 test('acceptance check 3: serial owned elsewhere', async ({ page, standIn }) => {

@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { serverUrl } from '@/api/serverUrl';
+import * as MotionCard from '@/features/control/ui/MotionCard/MotionCard';
 import { useSession } from '@/store/session';
 import { killApp, launchApp, launchSignedIn, openScreen, press, standIn } from '@/testing/app';
 import { phone, setAppState, setConnected, submitSignIn, type, wire } from '@/testing/app';
@@ -59,6 +61,7 @@ test('acceptance check 2: link the mattress', async () => {
   const typed = `${serial.slice(0, 4)}ー${serial.slice(4, 8)}　${serial.slice(8)}`.toLowerCase();
   await link(fullWidth(typed), fullWidth(pairingCode));
   await screen.findByText(/Mattress online/);
+  await screen.findByText('Sleep on your mattress tonight to see your first report');
   const { body } = await standIn.call(member.token, 'GET', '/device');
   expect(body).toMatchObject({ serial, timeZone: 'America/New_York' });
 });
@@ -236,4 +239,42 @@ test('the app follows no change in the background, and catches up on return', as
   expect(storedNights()).toBe(0);
   act(() => setAppState('active'));
   await waitFor(() => expect(storedNights()).toBe(1));
+});
+
+test('a slow server shows the banner, and what was cached stays', async () => {
+  const member = await standIn.addSleeper();
+  await standIn.upload(member.serial, standardNight());
+  await launchSignedIn(member);
+  await screen.findByText('+45 points saved');
+  wire.fate = () => 'hang';
+  returnToApp();
+  await screen.findByText('The connection is slow');
+  expect(screen.getByText('+45 points saved')).toBeOnTheScreen();
+});
+
+test('a crash in one screen leaves the menu, and a way to try again', async () => {
+  await launchSignedIn(await standIn.addSleeper());
+  const errors = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const broken = jest.spyOn(MotionCard, 'MotionCard').mockImplementation(() => {
+    throw new Error('A fault in one screen');
+  });
+  await press('Control');
+  await screen.findByText('This screen ran into a problem');
+  expect(menu()).not.toBeNull();
+  broken.mockRestore();
+  errors.mockRestore();
+  await press('Try again');
+  await screen.findByText('Stopped');
+});
+
+test('a release build refuses a plain-HTTP server', async () => {
+  const build = jest.replaceProperty(globalThis as any, '__DEV__', false);
+  expect(serverUrl()).toBeNull();
+  process.env.EXPO_PUBLIC_SERVER_URL = ' https://mattress.example.com/ ';
+  expect(serverUrl()).toBe('https://mattress.example.com');
+  build.restore();
+
+  process.env.EXPO_PUBLIC_SERVER_URL = '';
+  launchApp();
+  await screen.findByText(/no secure server address/);
 });
