@@ -115,7 +115,7 @@ export const schedules = {
     rang: 'Alarm rang',
     warmed: 'Bed warmed',
     missed: { alarm: 'Alarm missed', heater: 'Warm-up missed' },
-    missedWhy: 'The mattress may have been without power.',
+    missedWhy: 'The mattress may have had no power',
     more: 'Show earlier',
   },
   editor: {

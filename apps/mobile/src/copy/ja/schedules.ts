@@ -18,7 +18,7 @@ export const schedules: Translated<typeof english> = {
   levels: { gentle: 'やさしめ', medium: 'ふつう', strong: '強め' },
   heatLevel: 'レベル{{level}}',
   headline: {
-    soon: 'アラームまで{{duration}}',
+    soon: 'あと{{duration}}でアラーム',
     later: '次のアラームは{{when}}',
     none: 'アラームの予定はありません',
     noneHeld: 'マットレスにアラームが届いていません',
@@ -116,9 +116,9 @@ export const schedules: Translated<typeof english> = {
   history: {
     title: '最近の動作',
     rang: 'アラームが鳴りました',
-    warmed: 'あたためました',
-    missed: { alarm: 'アラームが鳴りませんでした', heater: 'あたためられませんでした' },
-    missedWhy: 'マットレスの電源が切れていた可能性があります。',
+    warmed: 'ヒーターが動きました',
+    missed: { alarm: 'アラームが鳴りませんでした', heater: 'ヒーターが動きませんでした' },
+    missedWhy: '電源が切れていた可能性があります',
     more: 'さらに表示',
   },
   editor: {
@@ -133,7 +133,7 @@ export const schedules: Translated<typeof english> = {
     skipDates: 'スキップする日',
     skipDate: '{{day}}をスキップ',
     rings: '{{when}}に鳴ります',
-    ringsIn: '{{when}}に鳴ります（あと{{duration}}）',
+    ringsIn: '{{when}}に鳴ります\n（あと{{duration}}）',
     warms: '{{day}} {{span}}にあたためます',
     off: 'オフのため動作しません',
     paused: '不在期間中のため動作しません',

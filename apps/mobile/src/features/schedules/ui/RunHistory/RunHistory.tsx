@@ -29,9 +29,10 @@ export function RunHistory({ plans }: { plans: Plans }): ReactElement | null {
             key={id}
             icon={ICONS[kind]}
             title={t(`schedules.history.${kind === 'missed' ? (`missed.${type}` as const) : kind}`)}
-            detail={kind === 'missed' ? t('schedules.history.missedWhy') : undefined}
-            value={words.when(Date.parse(at))}
-            valueTone={kind === 'missed' ? 'problem' : 'soft'}
+            detail={words.list([
+              words.when(Date.parse(at)),
+              kind === 'missed' && t('schedules.history.missedWhy'),
+            ])}
           />
         ))}
         {events.length > shown && (

@@ -30,9 +30,6 @@ export function ScheduleRow({ item, plans }: IScheduleRowProps): ReactElement {
   const isSwiping = useRef(false);
   const { mattress, now } = plans;
   const isOn = isActive(item, mattress.utcOffsets, now);
-  const name = words.name(item);
-  const details = words.details(item);
-  const wifiNote = item.state === 'pending' && !mattress.online && t('schedules.state.wifiNote');
 
   return (
     <SwipeToDelete
@@ -41,7 +38,7 @@ export function ScheduleRow({ item, plans }: IScheduleRowProps): ReactElement {
     >
       <Card style={styles.card}>
         <Tappable
-          aria-label={words.list([name, details, t(`schedules.state.${item.state}`), wifiNote])}
+          accessibilityHint={t(`schedules.type.${item.type}`)}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
           onAccessibilityAction={() => actions.remove(item)}
           onPress={() => isSwiping.current || openEditor(item.id)}
@@ -51,18 +48,18 @@ export function ScheduleRow({ item, plans }: IScheduleRowProps): ReactElement {
             {item.time}
           </AppText>
           <AppText variant="caption" tone="soft">
-            {details}
+            {words.details(item)}
           </AppText>
           <SyncBadge state={item.state} />
-          {wifiNote && (
+          {item.state === 'pending' && !mattress.online && (
             <AppText variant="caption" tone="caution">
-              {wifiNote}
+              {t('schedules.state.wifiNote')}
             </AppText>
           )}
         </Tappable>
         <View style={styles.toggle}>
           <Toggle
-            label={name}
+            label={words.name(item)}
             value={isOn}
             onChange={(enabled) => isSwiping.current || actions.setEnabled(item, enabled)}
           />

@@ -53,15 +53,9 @@ export function SchedulesOverview({ plans }: { plans: Plans }): ReactElement {
       </AppText>
       <MattressTimeNote plans={plans} />
       {notice}
-      {items.map(
-        (item) =>
-          item.refusal && (
-            <RefusedCard key={item.id} item={item} refusal={item.refusal} plans={plans} />
-          ),
-      )}
       <WeekAhead plans={plans} />
       {SCHEDULE_TYPES.map((type) => {
-        const rows = items.filter((item) => item.type === type && !item.refusal);
+        const rows = items.filter((item) => item.type === type);
         const used = wanted.schedules.filter((schedule) => schedule.type === type).length;
         return (
           <Fragment key={type}>
@@ -69,10 +63,14 @@ export function SchedulesOverview({ plans }: { plans: Plans }): ReactElement {
               title={t(`schedules.list.${type}`)}
               note={t('schedules.list.count', { used, limit: MAX_SCHEDULES_PER_TYPE })}
             />
-            {used === 0 && <AppText tone="soft">{t('schedules.list.none')}</AppText>}
-            {rows.map((item) => (
-              <ScheduleRow key={item.id} item={item} plans={plans} />
-            ))}
+            {rows.length === 0 && <AppText tone="soft">{t('schedules.list.none')}</AppText>}
+            {rows.map((item) =>
+              item.refusal ? (
+                <RefusedCard key={item.id} item={item} refusal={item.refusal} plans={plans} />
+              ) : (
+                <ScheduleRow key={item.id} item={item} plans={plans} />
+              ),
+            )}
           </Fragment>
         );
       })}

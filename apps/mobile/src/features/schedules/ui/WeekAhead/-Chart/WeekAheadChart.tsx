@@ -14,9 +14,9 @@ const ROW = 24;
 const LEFT = 56;
 const RADIUS = 5;
 const BASELINE = 4;
-const HOURS = [0, 6, 12, 18, 24];
+const HOURS = [0, 6, 12, 18];
 const { fontSize } = TYPE.axis;
-const FONT = Platform.select({ web: 'system-ui, sans-serif' });
+const FONT = Platform.select({ web: '-apple-system, Roboto, Helvetica, Arial, sans-serif' });
 
 const SHAPES = {
   alarm: `m${-RADIUS} 0a${RADIUS} ${RADIUS} 0 1 0 ${2 * RADIUS} 0a${RADIUS} ${RADIUS} 0 1 0 ${-2 * RADIUS} 0`,
@@ -79,7 +79,7 @@ export function WeekAheadChart({ days, summary }: IWeekAheadChartProps): ReactEl
           ))}
           {HOURS.map((hour) => (
             <Text key={hour} x={xOf(hour * 60)} y={bottom + ROW - 6} textAnchor="middle">
-              {String(hour)}
+              {toTimeOfDay(hour * 60)}
             </Text>
           ))}
           {marks.map(
