@@ -1,11 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
 import { toIso } from '@smart-mattress/domain';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { useFormat, useTranslation } from '@/copy';
+import { linkedDate } from '@/features/report/lib/periods';
 import { useErrorText } from '@/hooks/useErrorText';
-import { useNightParam } from '@/hooks/useNightParam';
 import { useNow } from '@/hooks/useNow';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { AppText } from '@/ui/AppText';
@@ -27,7 +27,7 @@ export function CoachScreen(): ReactElement {
   const contentStyle = usePageContentStyle();
   const [isRefreshing, setIsRefreshing] = useState(false);
   const thisYear = toIso(useNow()).slice(0, 4);
-  const night = useNightParam();
+  const night = linkedDate(useLocalSearchParams().night);
   const latest = useLatestComments().data;
   // An older night starts the list, so that reaching it takes one page however old it is.
   const isOlder =
