@@ -23,6 +23,7 @@ import { describeRoutes } from './http/openapi';
 import { servePreview } from './http/preview';
 import { notificationRoutes } from './notifications/routes';
 import { savingsRoutes } from './savings/routes';
+import { savingsTermsRoutes } from './savings/termsRoutes';
 import { scheduleRoutes } from './schedules/routes';
 import { sleepRoutes } from './sleep/routes';
 
@@ -45,6 +46,7 @@ const FEATURES = [
   controllerRoutes,
   sleepRoutes,
   savingsRoutes,
+  savingsTermsRoutes,
   coachRoutes,
   notificationRoutes,
   changeRoutes,

@@ -21,3 +21,12 @@ export const pointsPage = z.object({
   next: cursor.nullable(),
 });
 export type PointsPage = z.infer<typeof pointsPage>;
+
+/** What the ledger is measured against. Both lists are oldest first. */
+export const savingsTerms = z.object({
+  /** A goal holds from its month (`YYYY-MM`) until the next one's; null is no goal. */
+  goals: z.array(z.object({ month: z.string(), points: z.int().nullable() })),
+  /** Past and planned. A range holds the nights from `from` up to, but not with, `to`. */
+  away: z.array(z.object({ from: localDate, to: localDate })),
+});
+export type SavingsTerms = z.infer<typeof savingsTerms>;

@@ -33,6 +33,7 @@ const RULES: Record<string, Access> = {
   'GET /sessions': 'member',
   'GET /sessions/changes': 'member',
   'GET /points': 'member',
+  'GET /savings': 'member',
   'POST /checkins': 'member',
   'GET /comments': 'member',
   'PUT /push-token': 'member',

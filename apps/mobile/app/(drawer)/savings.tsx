@@ -1,0 +1,2 @@
+export { CrashScreen as ErrorBoundary } from '@/features/shell/ui/CrashScreen';
+export { SavingsScreen as default } from '@/features/savings/ui/SavingsScreen';

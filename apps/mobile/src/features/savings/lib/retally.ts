@@ -1,0 +1,39 @@
+import { earningsOf, savingsMonthOf, tallyOf } from '@smart-mattress/domain';
+import type { AwayRange, Tally } from '@smart-mattress/domain';
+
+import type { Member } from '@/store/member';
+
+import { MONTH_KEY, SEEN_KEY, TALLY_KEY } from './keys';
+import { seenOf } from './newPoints';
+
+export interface SavedTally extends Tally {
+  /** Names the nights and away ranges that it was made from. */
+  source: string;
+}
+
+/**
+ * Sums up the phone's copy of the nights, unless the saved tally is of that very copy. Home and
+ * the report read the same copy, so a refresh that stops halfway cannot set them apart.
+ */
+export async function retally(
+  { nights, queries }: Member,
+  away: readonly AwayRange[],
+  signal: AbortSignal,
+): Promise<string> {
+  const source = JSON.stringify([await nights.readCursor(), away]);
+  if (queries.getQueryData<SavedTally>(TALLY_KEY)?.source === source) return source;
+  const sessions = await nights.readRange('0000-01-01', '9999-12-31');
+  if (signal.aborted) return source;
+
+  const tally = tallyOf(sessions, away);
+  queries.setQueryData<SavedTally>(TALLY_KEY, { ...tally, source });
+  // Months already paged in change in the same frame as the totals, and are not read again.
+  for (const [key, entries] of queries.getQueriesData({ queryKey: MONTH_KEY })) {
+    if (!entries) continue;
+    const ofMonth = sessions.filter(({ nightOf }) => savingsMonthOf(nightOf) === key.at(-1));
+    queries.setQueryData(key, earningsOf(ofMonth));
+  }
+  // What a sleeper had before this phone knew them is not news.
+  if (!queries.getQueryData(SEEN_KEY)) queries.setQueryData(SEEN_KEY, seenOf(tally));
+  return source;
+}

@@ -1,0 +1,29 @@
+import { lastNightAt, nightOf, toWallTime } from '@smart-mattress/domain';
+import type { LocalDate, StreakMoment, WallTime } from '@smart-mattress/domain';
+
+import { useMattress } from '@/hooks/useMattress';
+import { useNightIndex } from '@/hooks/useNights';
+import { useNow } from '@/hooks/useNow';
+import { usePreferences } from '@/store/preferences';
+
+export interface SavingsClock extends StreakMoment {
+  today: LocalDate;
+  /** When the phone last had all of the server's nights; null if it never has. */
+  refreshedAt: WallTime | null;
+}
+
+/** All that Savings takes from the date, in the mattress's zone. */
+export function useSavingsClock(): SavingsClock {
+  const now = useNow();
+  const { utcOffsets, lastSeenAt } = useMattress();
+  const { data: index, dataUpdatedAt } = useNightIndex();
+  const refreshed = dataUpdatedAt + usePreferences((preferences) => preferences.clockSkew);
+  // A night can be waiting on the mattress, or on the server for a phone that is offline.
+  const heard = index && lastSeenAt ? Math.min(Date.parse(lastSeenAt), refreshed) : null;
+  return {
+    today: toWallTime(utcOffsets, now).date,
+    lastNight: lastNightAt(now, utcOffsets, index?.latest[0]?.nightOf ?? null),
+    heardOn: heard === null ? null : nightOf(heard, utcOffsets),
+    refreshedAt: index ? toWallTime(utcOffsets, refreshed) : null,
+  };
+}

@@ -1,0 +1,1 @@
+export { BalanceSummary } from './BalanceSummary';

@@ -1,0 +1,1 @@
+export { EarningRule } from './EarningRule';

@@ -1,0 +1,57 @@
+import { MAX_MONTHLY_GOAL, parseGoal } from '@smart-mattress/domain';
+import type { ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useFormat, useTranslation } from '@/copy';
+import { useAccountPatch } from '@/hooks/useAccount';
+import { useErrorText } from '@/hooks/useErrorText';
+import { BottomSheet } from '@/ui/BottomSheet';
+import { Button } from '@/ui/Button';
+import { FormField } from '@/ui/FormField';
+import { Notice } from '@/ui/Notice';
+
+interface IGoalEditorProps {
+  goal: number | null;
+  suggested: number | null;
+  onClose: () => void;
+}
+
+export function GoalEditor({ goal, suggested, onClose }: IGoalEditorProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const errorText = useErrorText();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { typed: String(goal ?? suggested ?? '') },
+  });
+  const { mutate, isPending, error } = useAccountPatch();
+  const save = (monthlyGoal: number | null): void => mutate({ monthlyGoal }, { onSuccess: onClose });
+  const submit = handleSubmit(({ typed }) => save(parseGoal(typed)));
+  const invalid = t('savings.goal.invalid', { max: format.number(MAX_MONTHLY_GOAL) });
+
+  return (
+    <BottomSheet visible title={t('savings.goal.title')} onClose={onClose}>
+      <FormField
+        control={control}
+        name="typed"
+        label={t('savings.goal.label')}
+        hint={t('savings.goal.hint')}
+        validate={(typed) => parseGoal(typed) !== null || invalid}
+        inputMode="numeric"
+        enterKeyHint="done"
+        onSubmitEditing={() => void submit()}
+      />
+      {error && <Notice tone="problem" message={errorText(error)} />}
+      <Button label={t('common.save')} busy={isPending} onPress={() => void submit()} />
+      {goal !== null && suggested !== null && suggested !== goal && (
+        <Button
+          variant="outline"
+          label={t('savings.goal.useSuggested', { goal: format.number(suggested) })}
+          onPress={() => save(suggested)}
+        />
+      )}
+      {goal !== null && (
+        <Button variant="quiet" label={t('savings.goal.remove')} onPress={() => save(null)} />
+      )}
+    </BottomSheet>
+  );
+}

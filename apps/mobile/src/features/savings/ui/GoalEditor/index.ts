@@ -1,0 +1,1 @@
+export { GoalEditor } from './GoalEditor';

@@ -1,0 +1,1 @@
+export { GraphFrame } from './GraphFrame';

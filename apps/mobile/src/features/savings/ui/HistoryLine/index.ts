@@ -1,0 +1,1 @@
+export { HistoryLine } from './HistoryLine';

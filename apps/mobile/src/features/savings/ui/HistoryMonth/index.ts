@@ -1,0 +1,1 @@
+export { HistoryMonth } from './HistoryMonth';

@@ -1,0 +1,1 @@
+export { MonthGraph } from './MonthGraph';

@@ -1,0 +1,69 @@
+import { goalIn, monthProgress, suggestGoal } from '@smart-mattress/domain';
+import type { LocalDate, SavingsMonth, Tally } from '@smart-mattress/domain';
+import { useMemo, useState, type ReactElement } from 'react';
+
+import { useFormat, useTranslation } from '@/copy';
+import { useAccount } from '@/hooks/useAccount';
+import { AppText } from '@/ui/AppText';
+import { Button } from '@/ui/Button';
+import { Skeleton } from '@/ui/Skeleton';
+
+import { useMonthEntries } from '../../lib/useMonthEntries';
+import { useSavingsTerms } from '../../lib/useSavingsQueries';
+import { GoalEditor } from '../GoalEditor';
+import { MonthGraph } from '../MonthGraph';
+
+interface IMonthSavingsProps {
+  tally: Tally;
+  month: SavingsMonth;
+  isCurrent: boolean;
+  lastNight: LocalDate;
+}
+
+export function MonthSavings({ tally, month, isCurrent, lastNight }: IMonthSavingsProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [isEditing, setIsEditing] = useState(false);
+  const [entries] = useMonthEntries(tally, useMemo(() => [month], [month]));
+  const currentGoal = useAccount().data?.monthlyGoal ?? null;
+  const goals = useSavingsTerms().data?.goals ?? [];
+  if (!entries) return <Skeleton height={230} />;
+
+  const goal = isCurrent ? currentGoal : goalIn(month, goals);
+  const suggested = isCurrent ? suggestGoal(month, tally) : null;
+  const target = goal ?? suggested;
+  const progress = monthProgress({ month, entries, goal: target, lastNight }, tally);
+  const { total, standing } = progress;
+  const figures = { count: total, points: format.number(total), goal: format.number(target ?? 0) };
+  const headline = t(goal === null ? 'savings.points' : 'savings.month.ofGoal', figures);
+  const verdict =
+    goal === null && suggested !== null
+      ? t('savings.month.suggested', figures)
+      : t(`savings.month.${standing.kind}`, {
+          perNight: 'pointsPerNight' in standing ? standing.pointsPerNight : 0,
+        });
+
+  return (
+    <>
+      <AppText variant="figure">{headline}</AppText>
+      <AppText variant="caption" tone="soft">
+        {verdict}
+      </AppText>
+      <MonthGraph
+        progress={progress}
+        label={t('savings.month.graph', { month: format.month(month), headline, verdict })}
+      />
+      {isCurrent && (
+        <Button
+          variant="quiet"
+          icon="target"
+          label={t(goal === null ? 'savings.goal.set' : 'savings.goal.change')}
+          onPress={() => setIsEditing(true)}
+        />
+      )}
+      {isEditing && (
+        <GoalEditor goal={goal} suggested={suggested} onClose={() => setIsEditing(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { MonthSavings } from './MonthSavings';

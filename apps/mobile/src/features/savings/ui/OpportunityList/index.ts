@@ -1,0 +1,1 @@
+export { OpportunityList } from './OpportunityList';

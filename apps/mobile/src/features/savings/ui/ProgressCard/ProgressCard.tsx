@@ -1,0 +1,77 @@
+import { MONTHS_PER_YEAR, savingsMonthOf, shiftMonth, type Tally } from '@smart-mattress/domain';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useFormat, useTranslation } from '@/copy';
+import { AppText } from '@/ui/AppText';
+import { Card } from '@/ui/Card';
+import { ChipTabs } from '@/ui/ChipTabs';
+import { IconButton } from '@/ui/IconButton';
+
+import type { SavingsClock } from '../../lib/useSavingsClock';
+import { MonthSavings } from '../MonthSavings';
+import { YearSavings } from '../YearSavings';
+import { styles } from './ProgressCard.styles';
+
+interface IProgressCardProps {
+  tally: Tally;
+  clock: SavingsClock;
+}
+
+const SPANS = ['month', 'year'] as const;
+
+export function ProgressCard({ tally, clock }: IProgressCardProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [span, setSpan] = useState<(typeof SPANS)[number]>('month');
+  // Counted back from today, so that the card moves on when the month turns.
+  const [stepsBack, setStepsBack] = useState(0);
+  const length = span === 'month' ? 1 : MONTHS_PER_YEAR;
+  const last = shiftMonth(savingsMonthOf(clock.today), -stepsBack * length);
+  const first = shiftMonth(last, 1 - length);
+  const title =
+    span === 'month'
+      ? format.month(last)
+      : t('savings.year.span', { from: format.month(first), to: format.month(last) });
+
+  return (
+    <Card>
+      <ChipTabs
+        label={t('savings.span')}
+        options={SPANS.map((value) => ({ value, label: t(`savings.${value}.tab`) }))}
+        value={span}
+        onChange={(value) => {
+          setSpan(value);
+          setStepsBack(0);
+        }}
+      />
+      <View style={styles.stepper}>
+        <IconButton
+          icon="chevron-left"
+          label={t(`savings.${span}.earlier`)}
+          disabled={first <= savingsMonthOf(tally.firstNight ?? clock.today)}
+          onPress={() => setStepsBack(stepsBack + 1)}
+        />
+        <AppText variant="title" heading={2} centered aria-live="polite" style={styles.title}>
+          {title}
+        </AppText>
+        <IconButton
+          icon="chevron-right"
+          label={t(`savings.${span}.later`)}
+          disabled={stepsBack === 0}
+          onPress={() => setStepsBack(stepsBack - 1)}
+        />
+      </View>
+      {span === 'month' ? (
+        <MonthSavings
+          tally={tally}
+          month={last}
+          isCurrent={stepsBack === 0}
+          lastNight={clock.lastNight}
+        />
+      ) : (
+        <YearSavings totals={tally.months} from={first} />
+      )}
+    </Card>
+  );
+}

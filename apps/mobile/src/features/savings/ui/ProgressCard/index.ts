@@ -1,0 +1,1 @@
+export { ProgressCard } from './ProgressCard';

@@ -1,0 +1,89 @@
+import { streaksAt, type StreakMoment, type StreakRun, type Tally } from '@smart-mattress/domain';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useFormat, useTranslation } from '@/copy';
+import { AppText } from '@/ui/AppText';
+import { BottomSheet } from '@/ui/BottomSheet';
+import { ListRow } from '@/ui/ListRow';
+import { StatGrid, StatTile } from '@/ui/StatTile';
+
+import { openReport } from '../../lib/openReport';
+
+interface IRecordTilesProps {
+  tally: Tally;
+  clock: StreakMoment;
+}
+
+export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [sheet, setSheet] = useState<'streak' | 'milestones' | null>(null);
+  const close = (): void => setSheet(null);
+  const { best, milestones } = tally;
+  const [milestone] = milestones;
+  const { current, longest } = streaksAt(tally.earlierStreaks, tally.recent[0], tally.away, clock);
+  const lengthOf = (run: StreakRun | null): string =>
+    t('savings.streak.nights', { count: run?.nights ?? 0, nights: format.number(run?.nights ?? 0) });
+
+  return (
+    <>
+      <StatGrid>
+        <StatTile
+          label={t('savings.streak.title')}
+          value={lengthOf(current)}
+          note={
+            current
+              ? t('savings.streak.since', { date: format.dateShort(current.from) })
+              : t('savings.streak.fresh')
+          }
+          onPress={() => setSheet('streak')}
+        />
+        {longest && (
+          <StatTile
+            label={t('savings.streak.longest')}
+            value={lengthOf(longest)}
+            note={t('savings.streak.until', { date: format.dateLong(longest.to) })}
+            onPress={() => setSheet('streak')}
+          />
+        )}
+        {best && (
+          <StatTile
+            label={t('savings.best')}
+            value={`+${best.points}`}
+            note={format.dateLong(best.nightOf)}
+            onPress={() => openReport(best.nightOf)}
+          />
+        )}
+        {milestone && (
+          <StatTile
+            label={t('savings.milestones.latest')}
+            value={format.number(milestone.points)}
+            note={format.dateLong(milestone.nightOf)}
+            onPress={() => setSheet('milestones')}
+          />
+        )}
+      </StatGrid>
+      {sheet === 'streak' && (
+        <BottomSheet visible title={t('savings.streak.title')} onClose={close}>
+          <AppText>{t('savings.streak.help')}</AppText>
+          <AppText>{t('savings.streak.helpPauses')}</AppText>
+        </BottomSheet>
+      )}
+      {sheet === 'milestones' && (
+        <BottomSheet visible title={t('savings.milestones.title')} onClose={close}>
+          <View>
+            {milestones.map(({ points, nightOf }) => (
+              <ListRow
+                key={points}
+                icon="flag"
+                title={t('savings.points', { count: points, points: format.number(points) })}
+                value={format.dateLong(nightOf)}
+              />
+            ))}
+          </View>
+        </BottomSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { RecordTiles } from './RecordTiles';

@@ -1,0 +1,1 @@
+export { SavingsOverview } from './SavingsOverview';

@@ -1,0 +1,1 @@
+export { YearSavings } from './YearSavings';
