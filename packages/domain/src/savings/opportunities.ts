@@ -37,7 +37,8 @@ export function findOpportunities(newestFirst: readonly ScoreInputs[]): Opportun
   const byStep = STEPS_MIN.map((minutes) =>
     (Object.keys(CHANGES) as Opportunity['change'][])
       .map((change) => {
-        const gain = earned(nights.map((night) => CHANGES[change](night, minutes))) - earned(nights);
+        const gain =
+          earned(nights.map((night) => CHANGES[change](night, minutes))) - earned(nights);
         return { change, minutes, gain };
       })
       .sort((a, b) => b.gain - a.gain)

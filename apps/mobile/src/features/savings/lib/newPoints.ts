@@ -26,7 +26,9 @@ export function newSince(seen: Seen, { balance, recent }: Tally): NewPoints {
   return {
     points: Math.max(0, balance - seen.balance),
     nights: recent
-      .filter(({ nightOf, points }) => nightOf >= seen.since && points > (seen.nights[nightOf] ?? 0))
+      .filter(
+        ({ nightOf, points }) => nightOf >= seen.since && points > (seen.nights[nightOf] ?? 0),
+      )
       .map(({ nightOf }) => nightOf),
   };
 }

@@ -43,7 +43,9 @@ export function useHistoryRows(
     if (!tally) return nightRows(newest ?? []);
     return months.flatMap((month, index): HistoryRow[] => {
       const nights = entries[index];
-      return nights ? [{ kind: 'month', month, points: sumPoints(nights) }, ...nightRows(nights)] : [];
+      return nights
+        ? [{ kind: 'month', month, points: sumPoints(nights) }, ...nightRows(nights)]
+        : [];
     });
   }, [tally, newest, months, entries]);
 

@@ -1,6 +1,7 @@
-import { lastNightAt, nightOf, toWallTime } from '@smart-mattress/domain';
+import { addDays, nightOf, toWallTime } from '@smart-mattress/domain';
 import type { LocalDate, StreakMoment, WallTime } from '@smart-mattress/domain';
 
+import { useLastNight } from '@/hooks/useLastNight';
 import { useMattress } from '@/hooks/useMattress';
 import { useNightIndex } from '@/hooks/useNights';
 import { useNow } from '@/hooks/useNow';
@@ -20,9 +21,11 @@ export function useSavingsClock(): SavingsClock {
   const refreshed = dataUpdatedAt + usePreferences((preferences) => preferences.clockSkew);
   // A night can be waiting on the mattress, or on the server for a phone that is offline.
   const heard = index && lastSeenAt ? Math.min(Date.parse(lastSeenAt), refreshed) : null;
+  const today = toWallTime(utcOffsets, now).date;
+  const lastNight = useLastNight()?.date ?? addDays(today, -1);
   return {
-    today: toWallTime(utcOffsets, now).date,
-    lastNight: lastNightAt(now, utcOffsets, index?.latest[0]?.nightOf ?? null),
+    today,
+    lastNight,
     heardOn: heard === null ? null : nightOf(heard, utcOffsets),
     refreshedAt: index ? toWallTime(utcOffsets, refreshed) : null,
   };

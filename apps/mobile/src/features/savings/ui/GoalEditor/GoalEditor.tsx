@@ -24,7 +24,8 @@ export function GoalEditor({ goal, suggested, onClose }: IGoalEditorProps): Reac
     defaultValues: { typed: String(goal ?? suggested ?? '') },
   });
   const { mutate, isPending, error } = useAccountPatch();
-  const save = (monthlyGoal: number | null): void => mutate({ monthlyGoal }, { onSuccess: onClose });
+  const save = (monthlyGoal: number | null): void =>
+    mutate({ monthlyGoal }, { onSuccess: onClose });
   const submit = handleSubmit(({ typed }) => save(parseGoal(typed)));
   const invalid = t('savings.goal.invalid', { max: format.number(MAX_MONTHLY_GOAL) });
 

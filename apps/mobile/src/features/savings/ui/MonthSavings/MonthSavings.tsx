@@ -20,11 +20,19 @@ interface IMonthSavingsProps {
   lastNight: LocalDate;
 }
 
-export function MonthSavings({ tally, month, isCurrent, lastNight }: IMonthSavingsProps): ReactElement {
+export function MonthSavings({
+  tally,
+  month,
+  isCurrent,
+  lastNight,
+}: IMonthSavingsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [isEditing, setIsEditing] = useState(false);
-  const [entries] = useMonthEntries(tally, useMemo(() => [month], [month]));
+  const [entries] = useMonthEntries(
+    tally,
+    useMemo(() => [month], [month]),
+  );
   const currentGoal = useAccount().data?.monthlyGoal ?? null;
   const goals = useSavingsTerms().data?.goals ?? [];
   if (!entries) return <Skeleton height={230} />;

@@ -24,7 +24,10 @@ export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
   const [milestone] = milestones;
   const { current, longest } = streaksAt(tally.earlierStreaks, tally.recent[0], tally.away, clock);
   const lengthOf = (run: StreakRun | null): string =>
-    t('savings.streak.nights', { count: run?.nights ?? 0, nights: format.number(run?.nights ?? 0) });
+    t('savings.streak.nights', {
+      count: run?.nights ?? 0,
+      nights: format.number(run?.nights ?? 0),
+    });
 
   return (
     <>

@@ -50,7 +50,11 @@ export const SavingsOverview = memo(function SavingsOverview({
   return (
     <View style={styles.column}>
       {balance === 0 && (
-        <EmptyState icon="trending-up" title={t('savings.empty')} message={t('savings.emptyHelp')} />
+        <EmptyState
+          icon="trending-up"
+          title={t('savings.empty')}
+          message={t('savings.emptyHelp')}
+        />
       )}
       {balance ? <BalanceSummary balance={balance} recent={recent} newPoints={newPoints} /> : null}
       {!tally && !error && <Skeleton height={280} />}

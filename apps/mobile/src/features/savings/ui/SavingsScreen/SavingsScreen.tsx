@@ -59,7 +59,9 @@ export function SavingsScreen(): ReactElement {
         maintainVisibleContentPosition={STAY_AT_TOP}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={content}
-        ListHeaderComponent={<SavingsOverview newPoints={news.points} hasHistory={rows.length > 0} />}
+        ListHeaderComponent={
+          <SavingsOverview newPoints={news.points} hasHistory={rows.length > 0} />
+        }
         ListFooterComponent={hasMore ? <Skeleton height={52} /> : null}
         ListFooterComponentStyle={styles.footer}
         refreshControl={
