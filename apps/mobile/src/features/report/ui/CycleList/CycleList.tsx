@@ -1,6 +1,7 @@
 import type { PackedSession } from '@smart-mattress/contract';
 import { totalsOf } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useFormat, useTranslation } from '@/copy';
 import { AppText } from '@/ui/AppText';
@@ -9,7 +10,6 @@ import { ListRow } from '@/ui/ListRow';
 import { SectionHeader } from '@/ui/SectionHeader';
 
 import { useReportWords } from '../../lib/useReportWords';
-import { styles } from './CycleList.styles';
 
 export function CycleList({ session }: { session: PackedSession }): ReactElement {
   const format = useFormat();
@@ -18,17 +18,18 @@ export function CycleList({ session }: { session: PackedSession }): ReactElement
   return (
     <Card>
       <SectionHeader title={t('report.cycles.title')} note={t('report.cycles.note')} inCard />
-      {session.cycleBounds.map(([start, end], index) => (
-        <ListRow
-          key={index}
-          title={t('report.cycles.name', { number: index + 1 })}
-          detail={words.span(session, start, end)}
-          value={t('report.cycles.deep', {
-            duration: format.duration(totalsOf(session.stages.slice(start, end)).deepMin),
-          })}
-          style={styles.row}
-        />
-      ))}
+      <View>
+        {session.cycleBounds.map(([start, end], index) => (
+          <ListRow
+            key={index}
+            title={t('report.cycles.name', { number: index + 1 })}
+            detail={words.span(session, start, end)}
+            value={t('report.cycles.deep', {
+              duration: format.duration(totalsOf(session.stages.slice(start, end)).deepMin),
+            })}
+          />
+        ))}
+      </View>
       <AppText variant="caption" tone="soft">
         {t('report.cycles.about')}
       </AppText>

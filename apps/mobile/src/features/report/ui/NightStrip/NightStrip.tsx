@@ -28,20 +28,21 @@ const Cell = memo(function Cell({
   const { t } = useTranslation();
   const score = session?.score ?? null;
   const absence = t(session ? 'report.notScored' : 'report.noData');
-  const value = score === null ? absence : t('report.trend.score', { score });
+  const value = score === null ? absence : t('report.stripScore', { score });
+  const weekday = format.weekday(weekdayOf(date));
   const tone = isSelected ? 'accent' : undefined;
   return (
     <Tappable
       role="tab"
       aria-selected={isSelected}
-      aria-label={t('common.labelled', { label: format.dateWithWeekday(date), value })}
+      aria-label={t('report.stripCell', { date: format.dateShort(date), weekday, value })}
       disabled={isDisabled}
       hitSlop={SPACE.xxs}
       onPress={() => onSelect(date)}
       style={[styles.cell, isSelected && styles.selected]}
     >
       <AppText variant="axis" tone={tone ?? 'soft'} maxFontSizeMultiplier={1.2}>
-        {format.weekday(weekdayOf(date))}
+        {weekday}
       </AppText>
       <AppText variant="bodyStrong" tone={tone} maxFontSizeMultiplier={1.2}>
         {score ?? (session ? '○' : '–')}

@@ -12,6 +12,7 @@ import { TrendChart } from '../TrendChart';
 
 /** The axis reaches at least this low, so that a point or two is not drawn as a cliff. */
 const HIGHEST_FLOOR = 60;
+const ROOM_BELOW = 8;
 
 interface IScoreTrendProps {
   /** At least one has a score. */
@@ -33,6 +34,15 @@ export function ScoreTrend({ slots, comparison, onOpen }: IScoreTrendProps): Rea
     dates: format.night(slots[scores.lastIndexOf(high)]!.date),
   });
   const levels = levelsBetween(Math.min(low, HIGHEST_FLOOR), 100, [10, 20]).reverse();
+  // A dip's label goes under it, clear of the line, unless the dates are there.
+  const isDip = (slot: number): boolean => {
+    const score = scores[slot] ?? 0;
+    const beside = [scores[slot - 1], scores[slot + 1]].flatMap((other) => other ?? []);
+    return (
+      score > levels.at(-1)! + ROOM_BELOW &&
+      beside.reduce((sum, other) => sum + other - score, 0) > 0
+    );
+  };
   const isWeek = slots.length === DAYS_PER_WEEK;
 
   return (
@@ -68,7 +78,7 @@ export function ScoreTrend({ slots, comparison, onOpen }: IScoreTrendProps): Rea
                     <Text
                       key={slot}
                       x={point.x}
-                      y={point.y - 10}
+                      y={point.y + (isDip(slot) ? 19 : -10)}
                       textAnchor="middle"
                       fill={palette.ink}
                     >

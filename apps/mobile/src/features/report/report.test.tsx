@@ -1,0 +1,119 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { shareAsync } from 'expo-sharing';
+
+import { useSession } from '@/store/session';
+import {
+  killApp,
+  launchApp,
+  launchSignedIn,
+  openScreen,
+  press,
+  setAppState,
+  standIn,
+  wire,
+} from '@/testing/app';
+
+import { nightFromTotals, standardNight } from '../../../../../testing/nights';
+
+const mockFiles = new Map<string, string>();
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-file-system', () => ({
+  Paths: { cache: 'file:///cache' },
+  File: function File(folder: string, name: string) {
+    const uri = `${folder}/${name}`;
+    return { uri, create: () => undefined, write: (text: string) => mockFiles.set(uri, text) };
+  },
+}));
+
+const GRAPHS = { name: /^Stage and movement graphs/ };
+const image = (name: string | RegExp) => screen.findByRole('img', { name });
+const epochCalls = () => wire.calls.filter(({ path }) => path === '/sessions').length;
+
+async function openReportWith(...nights: ReturnType<typeof standardNight>[]) {
+  const member = await standIn.addSleeper();
+  for (const night of nights) await standIn.upload(member.serial, night);
+  await launchSignedIn(member);
+  await openScreen('Sleep report');
+  return member;
+}
+
+test('acceptance check 8: score and points', async () => {
+  await openReportWith(standardNight());
+  await screen.findByText('How 95 adds up');
+  await image('Sleep score 95 out of 100');
+  await screen.findByRole('link', { name: /\+45 points saved/ });
+  await image(/23:00 – 07:00\. Deep sleep 1\sh 48\smin, light sleep 5\sh 24\smin, awake 48\smin/);
+
+  await press('Next stage');
+  await press('Next stage');
+  await screen.findByText('23:10 · Light sleep · movement 5');
+  await press(/Efficiency/);
+  await screen.findByText('432 min asleep ÷ 480 min in bed × 50 = 45.0');
+});
+
+test('acceptance check 9: short session, in the report', async () => {
+  const totals = { inBedMin: 45, asleepMin: 40, deepMin: 10, onsetMin: 5 };
+  await openReportWith(nightFromTotals('2027-01-10T23:00:00+09:00', totals));
+  await screen.findByText(/^Under 1\sh in bed, so it has no score and earns no points/);
+  await image('No sleep score');
+  expect(screen.queryByText(/points? saved|adds up/)).toBeNull();
+});
+
+test('the first night appears while the report is open, and is shared as CSV', async () => {
+  const member = await openReportWith();
+  await screen.findByText('Sleep on your mattress tonight to see your first report');
+  await standIn.upload(member.serial, standardNight());
+  await screen.findByRole('img', GRAPHS);
+
+  await press('Export all nights as CSV');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const text = mockFiles.get((shareAsync as jest.Mock).mock.calls[0][0]);
+  expect(text).toContain('\r\n2027-01-10,2027-01-10 23:00,2027-01-11 07:00,Asia/Tokyo,95,45,480,');
+
+  wire.cut();
+  const { nights } = useSession.getState().member!;
+  await nights.applyChanges({ nights: [], cursor: '0', more: true, fromStart: false });
+  await press('Export all nights as CSV');
+  await screen.findByText(/^Some nights are still on their way/);
+  expect(shareAsync).toHaveBeenCalledTimes(1);
+});
+
+test('offline, saved nights open whole, and an old one gets its graphs once back online', async () => {
+  await openReportWith(standardNight(), standardNight('2026-11-10T22:00:00+09:00'));
+  await screen.findByRole('img', GRAPHS);
+  await killApp();
+  wire.cut();
+  launchApp('/report');
+  await screen.findByRole('img', GRAPHS);
+
+  act(() => router.navigate('/report?night=2026-11-10'));
+  await screen.findByText('This night’s graphs will appear when the connection is back.');
+  await screen.findByText('10–11 Nov 2026');
+  wire.mend();
+  act(() => setAppState('background'));
+  act(() => setAppState('active'));
+  await image(/graphs, 22:00 – 06:00/);
+});
+
+test('a lapsed member reads saved reports with no call for them and no link out', async () => {
+  const member = await openReportWith(
+    standardNight('2027-01-08T23:00:00+09:00'),
+    standardNight('2026-12-20T23:00:00+09:00'),
+  );
+  await screen.findByText('Open 8–9 Jan');
+  act(() => setAppState('background'));
+  await standIn.updateMember(member.email, { membershipActive: false });
+  act(() => setAppState('active'));
+  await press('Read saved reports');
+  const before = epochCalls();
+  await screen.findByRole('img', GRAPHS);
+  expect(screen.queryByRole('link')).toBeNull();
+  expect(screen.queryByText(/coach/)).toBeNull();
+
+  await press('Month', 'tab');
+  await press('Previous month');
+  fireEvent.press(await screen.findByText('Sun 20 Dec'));
+  await screen.findByText('This night’s graphs aren’t saved on this phone.');
+  expect(epochCalls()).toBe(before);
+});

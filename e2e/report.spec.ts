@@ -1,0 +1,259 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import type { Page } from '@playwright/test';
+import { readNightFile } from '@smart-mattress/mattress';
+
+import { nightFromTotals, standardNight } from '../testing/nights';
+import type { StandIn } from '../testing/standIn';
+import { openScreen, signIn } from './support/app';
+import { expect, test } from './support/fixtures';
+
+type Night = ReturnType<typeof standardNight>;
+
+const at = (dayAndTime: string) => `2027-01-${dayAndTime}:00+09:00`;
+const night = (
+  start: string,
+  inBedMin: number,
+  asleepMin: number,
+  deepMin: number,
+  onsetMin = 10,
+) => nightFromTotals(at(start), { inBedMin, asleepMin, deepMin, onsetMin });
+
+/** Home stays mounted behind the report, so everything is looked for in the open screen. */
+function viewOf(page: Page) {
+  const main = page.getByRole('main');
+  return {
+    main,
+    graphs: main.getByRole('img', { name: /^Stage and movement graphs/ }),
+    ring: (score: number) => main.getByRole('img', { name: `Sleep score ${score} out of 100` }),
+    tab: (name: string | RegExp) => main.getByRole('tab', { name, exact: true }),
+    button: (name: string | RegExp) => main.getByRole('button', { name }),
+    shows: (text: string | RegExp) => expect(main).toContainText(text),
+  };
+}
+
+async function openReport(page: Page, standIn: StandIn, nights: Night[], timeZone?: string) {
+  const member = await standIn.addSleeper({ timeZone });
+  for (const one of nights) await standIn.upload(member.serial, one);
+  await signIn(page, member);
+  await openScreen(page, 'Sleep report');
+  return { ...viewOf(page), upload: (one: Night) => standIn.upload(member.serial, one) };
+}
+
+test('acceptance check 8: score and points', async ({ page, standIn }) => {
+  const thrice = [standardNight(), standardNight(), standardNight()];
+  const { main, ring, button, tab, shows } = await openReport(page, standIn, thrice);
+  await expect(ring(95)).toBeVisible();
+  await expect(main.getByRole('link', { name: '+45 points saved' })).toBeVisible();
+  await expect(tab('23:00 – 07:00')).toBeHidden();
+  await shows(/Efficiency45.0 of 50.*Deep sleep share30.0 of 30.*Falling asleep20.0 of 20/);
+  await button('Falling asleep').click();
+  await expect(page.getByRole('dialog')).toContainText(
+    '(60 − 10 min) ÷ (60 − 15) × 20 = 22.2This part stops at 20.',
+  );
+});
+
+test('acceptance check 9: short session, in the report', async ({ page, standIn }) => {
+  const { main, shows } = await openReport(page, standIn, [night('10T23:00', 45, 40, 10, 5)]);
+  await shows('Under 1 h in bed, so it has no score and earns no points.');
+  await expect(main.getByRole('img', { name: 'No sleep score' })).toBeVisible();
+  await expect(main).not.toContainText(/points? saved|adds up/);
+});
+
+test('each night reads as its rules say', async ({ page, standIn }) => {
+  const whole = standardNight(at('06T23:00'));
+  const gapped = { ...whole, stages: 'l'.repeat(360) + '-'.repeat(80) + 'd'.repeat(520) };
+  const { tab, ring, shows, button, graphs } = await openReport(page, standIn, [
+    night('10T14:00', 90, 85, 25, 5),
+    standardNight(),
+    night('09T23:00', 480, 408, 102),
+    night('08T23:00', 480, 0, 0, 480),
+    night('07T23:00', 180, 170, 40),
+    night('08T02:10', 290, 280, 60),
+    gapped,
+    standardNight(at('05T23:00')),
+    night('05T00:30', 300, 270, 70),
+  ]);
+  await expect(ring(95)).toBeVisible();
+  await shows('Your usual is the average of the 6 scored nights before this one.');
+  await tab('14:00 – 15:30').click();
+  await shows('Only the longest session of a night is scored');
+  await button('Previous night').click();
+  await expect(ring(93)).toBeVisible();
+  await tab(/^8 Jan/).click();
+  await expect(ring(0)).toBeVisible();
+  await shows('No points this night');
+  await tab(/^7 Jan/).click();
+  await shows('Time in bed8 h');
+  await expect(graphs).toHaveAccessibleName(/23:00 – 07:00/);
+  await tab(/^6 Jan/).click();
+  await shows('The sensor missed 40 min, shown blank.');
+  await shows('Time asleep7 h 20 min');
+  await tab(/^5 Jan/).click();
+  await expect(graphs).toHaveAccessibleName(/23:00 – 07:00/);
+  await tab(/^4 Jan/).click();
+  await expect(graphs).toHaveAccessibleName(/00:30 – 05:30/);
+  await shows('That is under 6 h of sleep.');
+});
+
+test('an older night is never last night, and late nights leave Home on the newest', async ({
+  page,
+  standIn,
+}) => {
+  const { shows, tab, upload, button, ring } = await openReport(page, standIn, [
+    night('08T23:00', 480, 408, 102),
+  ]);
+  await shows('No data for last night');
+  for (const day of ['05', '06', '07']) await upload(standardNight(at(`${day}T23:00`)));
+  await expect(tab(/95 out of 100/)).toHaveCount(3);
+  await openScreen(page, 'Home');
+  await expect(page.getByRole('heading', { name: 'No data for last night' })).toBeVisible();
+
+  // The same link opens its night each time, wherever the report was left.
+  for (let visit = 0; visit < 2; visit++) {
+    await button(/8–9 Jan.*\+43 points saved/).click();
+    await expect(button('Night: 8–9 Jan')).toBeVisible();
+    await button('Previous night').click();
+    await expect(ring(95)).toBeVisible();
+    await openScreen(page, 'Home');
+  }
+  await page.getByRole('button', { name: 'Report', exact: true }).click();
+  await expect(button('Night: Last night')).toBeVisible();
+});
+
+test('a finger scrubs sideways and scrolls downwards', async ({ page, standIn }) => {
+  const { graphs, shows, main } = await openReport(page, standIn, [standardNight()]);
+  const touch = await page.context().newCDPSession(page);
+  const { x, y, width } = (await graphs.boundingBox())!;
+  async function drag(dx: number, dy: number) {
+    const point = (share: number) => [{ x: x + 100 + dx * share, y: y + 120 + dy * share }];
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: point(0) });
+    for (let step = 1; step <= 10; step++) {
+      await touch.send('Input.dispatchTouchEvent', {
+        type: 'touchMove',
+        touchPoints: point(step / 10),
+      });
+    }
+    await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+  await drag(width - 90, 12);
+  await shows('06:59 · Awake · movement 40');
+  expect((await graphs.boundingBox())!.y).toBe(y);
+  await expect(page.getByRole('navigation', { includeHidden: true })).not.toBeInViewport();
+
+  await drag(0, -200);
+  await expect.poll(async () => (await graphs.boundingBox())!.y).toBeLessThan(y - 100);
+  await expect(main.getByText('06:59 · Awake')).toBeAttached();
+});
+
+test('trends keep a gap for a missing night, compare periods, and fetch no epochs', async ({
+  page,
+  standIn,
+}) => {
+  const { main, tab, shows, button, graphs, ring } = await openReport(page, standIn, [
+    night('04T23:00', 500, 300, 75),
+    night('06T23:00', 500, 400, 100),
+    standardNight('2026-12-30T23:00:00+09:00'),
+    standardNight('2026-11-10T22:00:00+09:00'),
+  ]);
+  await shows('No data for last night');
+  const fetched: string[] = [];
+  page.on('request', (request) => request.url().includes('epochs=') && fetched.push(request.url()));
+
+  await tab('Week').click();
+  await shows('Average score 85Your score averaged 10 lower than the week before.');
+  const trend = main.getByRole('img', { name: /^Score trend/ });
+  await expect(trend).toContainText('MonTueWedThuFriSatSun8090');
+  await expect(trend.getByTestId('score-line')).toHaveAttribute('d', /^M[^LM]+M[^LM]+$/);
+  await expect(trend.getByTestId('score-dots')).toHaveAttribute('d', /^(M[^M]+z){2}$/);
+  const { x, y } = (await trend.getByText('Wed').boundingBox())!;
+  await page.touchscreen.tap(x + 10, y - 60);
+  await expect(ring(90)).toBeVisible();
+
+  await tab('Month').click();
+  await button('Previous month').click();
+  await button('Previous month').click();
+  await shows('November 2026');
+  await expect(button('Previous month')).toBeDisabled();
+  expect(fetched).toEqual([]);
+  await button('Tue 10 Nov').click();
+  await expect(graphs).toHaveAccessibleName(/22:00 – 06:00/);
+  expect(fetched).toHaveLength(1);
+});
+
+test.describe('on a phone in Los Angeles with a Japanese-era calendar', () => {
+  test.use({
+    timezoneId: 'America/Los_Angeles',
+    locale: 'en-US-u-ca-japanese',
+    now: at('13T13:00'),
+  });
+
+  test('11 January is picked as 11 January, and a repeated hour is marked', async ({
+    page,
+    standIn,
+  }) => {
+    const totals = { inBedMin: 540, asleepMin: 500, deepMin: 100, onsetMin: 10 };
+    const nights = [
+      nightFromTotals('2026-10-31T23:00:00-04:00', totals),
+      standardNight('2027-01-11T22:15:00-05:00'),
+    ];
+    const { main, graphs, shows, button } = await openReport(
+      page,
+      standIn,
+      nights,
+      'America/New_York',
+    );
+    const picker = main.locator('input[type=date]');
+    await picker.fill('2026-10-31');
+    await shows('At the dashed line the clocks went from 02:00 to 01:00.');
+    await shows('Time in bed9 h');
+    await expect(graphs).toHaveAccessibleName(/23:00 – 07:00/);
+    await expect(graphs).toContainText('00:0001:0003:0005:00');
+    await shows('(America/New_York)');
+    await picker.fill('2027-01-11');
+    await expect(button(/^Night: .*11–12 Jan/)).toBeVisible();
+    await expect(graphs).toHaveAccessibleName(/22:15 – 06:15/);
+  });
+});
+
+test.describe('in Japanese', () => {
+  test.use({ locale: 'ja-JP' });
+
+  test('an unlinked member downloads every session as CSV', async ({ page, standIn }) => {
+    const member = await standIn.addSleeper({ locale: 'ja' });
+    await standIn.upload(member.serial, standardNight());
+    await standIn.upload(member.serial, night('02T14:00', 45, 40, 10, 5));
+    await signIn(page, member);
+    await standIn.call(member.token, 'DELETE', '/device');
+    await page.getByRole('button', { name: /レポートを/ }).click();
+    await expect(page.getByText('95点の内訳')).toBeVisible();
+    await expect(page.getByRole('main').getByRole('link')).toHaveCount(0);
+
+    const download = page.waitForEvent('download');
+    await page.getByRole('button', { name: /CSV/ }).click();
+    expect(readFileSync(await (await download).path(), 'utf8').split('\r\n')).toEqual([
+      expect.stringMatching(/^\ufeff日付,就寝,起床,タイムゾーン,スコア,/),
+      expect.stringMatching(/^2027-01-02,2027-01-02 14:00,2027-01-02 14:45,Asia\/Tokyo,,,45,40,/),
+      expect.stringMatching(
+        /^2027-01-10,2027-01-10 23:00,2027-01-11 07:00,Asia\/Tokyo,95,45,480,432,10,108,324,48,0,/,
+      ),
+      '',
+    ]);
+  });
+});
+
+const { NIGHTS_DIR } = process.env;
+if (NIGHTS_DIR) {
+  test('a real night from the laboratory is drawn and scored', async ({ page, standIn }) => {
+    const { stages, movement } = readNightFile(join(NIGHTS_DIR, 'walch-5383425.json'));
+    const real = { inBedAt: at('10T23:05'), stages, movement: [...movement] };
+    const { graphs, ring, shows } = await openReport(page, standIn, [real]);
+    for (const lane of ['awake', 'light', 'deep', 'movement']) {
+      await expect(graphs.getByTestId(`lane-${lane}`)).toBeVisible();
+    }
+    await shows('Time in bed8 h 8 minTime asleep7 h 48 min');
+    await expect(ring(97)).toBeVisible();
+    await shows('+47 points saved');
+  });
+}

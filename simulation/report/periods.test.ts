@@ -1,0 +1,32 @@
+import { addDays } from '@smart-mattress/domain';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+
+import { datesOf, linkedDate, periodOf } from '@/features/report/lib/periods';
+
+const LAST = '2028-03-10';
+
+test.each(['week', 'month'] as const)(
+  'each night is in one %s, and they follow without a gap',
+  (kind) => {
+    fc.assert(
+      fc.property(fc.nat(3650), (daysAgo) => {
+        const date = addDays(LAST, -daysAgo);
+        const period = periodOf(kind, date, LAST);
+        expect(datesOf(period)).toContain(date);
+        expect(periodOf(kind, addDays(period.from, -1), LAST).to).toBe(addDays(period.from, -1));
+      }),
+    );
+  },
+);
+
+test('the newest week ends on the last night, and a month is the calendar’s', () => {
+  expect(periodOf('week', LAST, LAST)).toEqual({ from: '2028-03-04', to: LAST });
+  expect(periodOf('month', '2028-02-11', LAST)).toEqual({ from: '2028-02-01', to: '2028-02-29' });
+});
+
+test('a link opens only a real date', () => {
+  expect(linkedDate('2027-01-10')).toBe('2027-01-10');
+  const bad = ['2027-02-30', '2027-13-01', '2027-1-1', '', 'today', ['2027-01-10'], undefined];
+  expect(bad.filter((text) => linkedDate(text) !== undefined)).toEqual([]);
+});
