@@ -34,8 +34,8 @@ export const report = {
   zone: 'Times are in the zone where this night was recorded ({{zone}}).',
   comment: 'The coach’s comment on this night',
   versusUsual: {
-    more: '{{duration}} more than your usual',
-    less: '{{duration}} less than your usual',
+    more: '{{duration}} more than usual',
+    less: '{{duration}} less than usual',
     same: 'About your usual',
   },
   usual: 'Usual {{value}}',
@@ -66,7 +66,7 @@ export const report = {
     summary:
       'Stage and movement graphs, {{span}}. Deep sleep {{deep}}, light sleep {{light}}, awake {{awake}}.',
     peak: 'Movement was highest at {{time}}.',
-    still: 'There was no movement.',
+    still: 'No movement was recorded.',
     hint: 'Touch the graph for details',
     moment: '{{time}} · {{stage}} · movement {{movement}}',
     missedMoment: '{{time}} · {{stage}}',

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { SPACE, TAP_SIZE } from '@/theme';
+import { SPACE } from '@/theme';
 
 export const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
@@ -10,8 +10,8 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'flex-start',
-    minHeight: TAP_SIZE,
-    marginVertical: -SPACE.sm,
+    paddingVertical: SPACE.md,
+    marginVertical: SPACE.xxs - SPACE.md,
   },
   earned: { flexShrink: 1 },
 });

@@ -24,6 +24,8 @@ import type { INightPlotProps } from '../NightGraphs.typings';
 
 const TICK_ROOM = 46;
 const HALF_TICK_LABEL = 17;
+/** The last label may move in this far to fit, and still clear its neighbour. */
+const MOST_NUDGE = 9;
 const ROOM_PER_DIGIT = 8;
 
 const LANE_MIDDLES = [
@@ -41,6 +43,7 @@ export function NightGraphsDrawing({ session, runs, width }: INightPlotProps): R
   const xOf = (epoch: number): number => (epoch / session.stages.length) * plot;
 
   const ticks = axisTicks(session, plot / TICK_ROOM);
+  const lastLabelX = plot - HALF_TICK_LABEL;
   const clockChange = clockChangeOf(session);
   const cycles = session.cycleBounds.map(([start, end]) => ({
     x: xOf(start) + 0.75,
@@ -106,6 +109,11 @@ export function NightGraphsDrawing({ session, runs, width }: INightPlotProps): R
             barHeight={22}
           />
           <Path testID="lane-movement" d={moves.join('')} fill={palette.controlEdge} />
+          {peak === 0 && (
+            <Text x={plot / 2} y={FLOOR - MOVEMENT_HEIGHT / 3 + BASELINE} fill={palette.softInk}>
+              {t('report.graph.still')}
+            </Text>
+          )}
           {clockChange && (
             <Path
               d={upright(xOf(clockChange.epoch), STAGES_TOP, FLOOR)}
@@ -115,8 +123,13 @@ export function NightGraphsDrawing({ session, runs, width }: INightPlotProps): R
           )}
           {ticks.map(
             ({ epoch, time }, index) =>
-              xOf(epoch) <= plot - HALF_TICK_LABEL && (
-                <Text key={index} x={xOf(epoch)} y={GRAPH_HEIGHT - BASELINE} fill={palette.softInk}>
+              xOf(epoch) <= lastLabelX + MOST_NUDGE && (
+                <Text
+                  key={index}
+                  x={Math.min(xOf(epoch), lastLabelX)}
+                  y={GRAPH_HEIGHT - BASELINE}
+                  fill={palette.softInk}
+                >
                   {time}
                 </Text>
               ),
