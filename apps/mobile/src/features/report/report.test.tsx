@@ -80,7 +80,11 @@ test('the first night appears while the report is open, and is shared as CSV', a
 });
 
 test('offline, saved nights open whole, and an old one gets its graphs once back online', async () => {
-  await openReportWith(standardNight(), standardNight('2026-11-10T22:00:00+09:00'));
+  await openReportWith(
+    standardNight(),
+    standardNight('2027-01-09T23:00:00+09:00'),
+    standardNight('2026-11-10T22:00:00+09:00'),
+  );
   await screen.findByRole('img', GRAPHS);
   await killApp();
   wire.cut();
@@ -99,6 +103,7 @@ test('offline, saved nights open whole, and an old one gets its graphs once back
 test('a lapsed member reads saved reports with no call for them and no link out', async () => {
   const member = await openReportWith(
     standardNight('2027-01-08T23:00:00+09:00'),
+    standardNight('2027-01-07T23:00:00+09:00'),
     standardNight('2026-12-20T23:00:00+09:00'),
   );
   await screen.findByText('Open 8–9 Jan');

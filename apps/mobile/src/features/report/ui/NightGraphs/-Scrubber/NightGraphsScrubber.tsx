@@ -43,7 +43,8 @@ export function NightGraphsScrubber({
         .activeOffsetX([-SLOP, SLOP])
         .failOffsetY([-SLOP, SLOP])
         .onStart(point)
-        .onUpdate(point),
+        .onUpdate(point)
+        .onEnd((last, isLifted) => isLifted && point(last)),
       Gesture.Tap().runOnJS(true).maxDistance(SLOP).onStart(point),
     );
   }, [night, stages.length, plot]);
