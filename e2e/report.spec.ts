@@ -122,6 +122,35 @@ test('an older night is never last night, and late nights leave Home on the newe
   await expect(button('Night: Last night')).toBeVisible();
 });
 
+test('walking back through nights shows no skeleton, and the coach leads back to the same night', async ({
+  page,
+  standIn,
+}) => {
+  const member = await standIn.addSleeper();
+  await standIn.addNights(member.serial, 12);
+  await signIn(page, member);
+  await openScreen(page, 'Sleep report');
+  const { main, graphs, button, shows } = viewOf(page);
+  await expect(graphs).toBeVisible();
+  await shows('Simulated night');
+  await main.evaluate((screen: any) => {
+    const look = () =>
+      (screen.dataset.flashed ||= screen.querySelector('[aria-label=Loading]') ? 'yes' : '');
+    new (globalThis as any).MutationObserver(look).observe(screen, {
+      childList: true,
+      subtree: true,
+    });
+  });
+  for (let step = 0; step < 8; step++) await button('Previous night').click();
+  await expect(button('Night: 2–3 Jan')).toBeVisible();
+  await expect(main).toHaveAttribute('data-flashed', '');
+
+  await button('The coach’s comment on this night').click();
+  await expect(page).toHaveURL(/coach\?night=2027-01-02/);
+  await page.goBack();
+  await expect(button('Night: 2–3 Jan')).toBeVisible();
+});
+
 test('a finger scrubs sideways and scrolls downwards', async ({ page, standIn }) => {
   const { graphs, shows, main } = await openReport(page, standIn, [standardNight()]);
   const touch = await page.context().newCDPSession(page);
@@ -129,15 +158,15 @@ test('a finger scrubs sideways and scrolls downwards', async ({ page, standIn })
   async function drag(dx: number, dy: number) {
     const point = (share: number) => [{ x: x + 100 + dx * share, y: y + 120 + dy * share }];
     await touch.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: point(0) });
-    for (let step = 1; step <= 10; step++) {
+    for (let step = 1; step <= 20; step++) {
       await touch.send('Input.dispatchTouchEvent', {
         type: 'touchMove',
-        touchPoints: point(step / 10),
+        touchPoints: point(step / 20),
       });
     }
     await touch.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
-  await drag(width - 90, 12);
+  await drag(width - 70, 12);
   await shows('06:59 · Awake · movement 40');
   expect((await graphs.boundingBox())!.y).toBe(y);
   await expect(page.getByRole('navigation', { includeHidden: true })).not.toBeInViewport();

@@ -43,8 +43,7 @@ export function NightGraphsScrubber({
         .activeOffsetX([-SLOP, SLOP])
         .failOffsetY([-SLOP, SLOP])
         .onStart(point)
-        .onUpdate(point)
-        .onEnd((last, isLifted) => isLifted && point(last)),
+        .onUpdate(point),
       Gesture.Tap().runOnJS(true).maxDistance(SLOP).onStart(point),
     );
   }, [night, stages.length, plot]);
