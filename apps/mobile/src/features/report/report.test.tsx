@@ -17,6 +17,10 @@ import {
 import { nightFromTotals, standardNight } from '../../../../../testing/nights';
 
 const mockFiles = new Map<string, string>();
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },

@@ -46,9 +46,9 @@ export const NightViewSessions = memo(function NightViewSessions({
   const usual = session.score === null ? null : usualOf([...week.earlier, ...week.sessions], night);
 
   function leaveFor(href: Href): void {
-    // So that going back returns to this night.
+    // Going back returns to this night. In one tick, the history would record only the second step.
     router.setParams({ night });
-    router.navigate(href);
+    requestAnimationFrame(() => router.navigate(href));
   }
 
   function graphs(): ReactElement {
