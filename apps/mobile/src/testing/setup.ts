@@ -34,6 +34,12 @@ jest.mock('expo-localization', () => {
   };
 });
 
+// On Android it fails at import without its native module. A test that picks has a mock of its own.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+}));
+
 jest.mock('expo-notifications', () => require('./native/notifications').expoNotifications);
 
 jest.mock('@react-native-community/netinfo', () => {
