@@ -29,6 +29,7 @@ export function sleepRoutes(app: Api, context: Context): void {
   app.get(
     '/sessions',
     {
+      compress: { threshold: 1024 },
       config: { access: 'member' },
       schema: {
         summary: 'The sessions of a range of nights',
@@ -42,6 +43,7 @@ export function sleepRoutes(app: Api, context: Context): void {
   app.get(
     '/sessions/changes',
     {
+      compress: { threshold: 1024 },
       config: { access: 'member' },
       schema: {
         summary: 'The nights that changed since a cursor',
