@@ -31,7 +31,7 @@ it('a fleet that loses its server comes back in the order of its dice', async ()
           if (calls === 2) returned.push(dice);
           return new Promise(() => {});
         },
-        upload: async () => {},
+        upload: async () => ({ outcome: 'stored' }),
       },
       onContact: resolve,
     });

@@ -1,6 +1,7 @@
-import { errorBody, syncAnswer } from '@smart-mattress/contract';
-import type { SyncAnswer, SyncRequest } from '@smart-mattress/contract';
+import { errorBody, recordingReceipt, syncAnswer } from '@smart-mattress/contract';
+import type { RecordingReceipt, SyncAnswer, SyncRequest } from '@smart-mattress/contract';
 import { SECOND_MS } from '@smart-mattress/domain';
+import type { z } from 'zod';
 
 const TIMEOUT_SECONDS = 10;
 
@@ -17,18 +18,19 @@ export class Refusal extends Error {
 /** Each call rejects with a `Refusal`, or with whatever kept the answer from coming. */
 export interface Transport {
   sync(request: SyncRequest, waitSeconds: number, signal: AbortSignal): Promise<SyncAnswer>;
-  upload(recordingJson: string, signal: AbortSignal): Promise<void>;
+  upload(recordingJson: string, signal: AbortSignal): Promise<RecordingReceipt>;
 }
 
 export function httpTransport(serverUrl: string, secret: string): Transport {
   const base = serverUrl.replace(/\/+$/, '');
 
-  async function post(
+  async function post<Answer>(
+    schema: z.ZodType<Answer>,
     path: string,
     body: string,
     wait: number,
     stop: AbortSignal,
-  ): Promise<string> {
+  ): Promise<Answer> {
     const deadline = new AbortController();
     const timer = setTimeout(
       () => deadline.abort(new Error('no answer in time')),
@@ -42,8 +44,10 @@ export function httpTransport(serverUrl: string, secret: string): Transport {
         redirect: 'error',
         signal: AbortSignal.any([stop, deadline.signal]),
       });
-      if (response.ok) return await response.text();
-      const refusal = errorBody.safeParse(await response.json().catch(() => null));
+      const json: unknown = await response.json().catch(() => null);
+      const answer = schema.safeParse(json);
+      if (response.ok && answer.success) return answer.data;
+      const refusal = errorBody.safeParse(json);
       // A page from a proxy or a Wi-Fi portal says nothing about what was sent.
       if (!refusal.success) throw new Error(`HTTP ${response.status}, not from a mattress server`);
       throw new Refusal(response.status, refusal.data.message);
@@ -53,17 +57,9 @@ export function httpTransport(serverUrl: string, secret: string): Transport {
   }
 
   return {
-    async sync(request, wait, signal) {
-      const text = await post(
-        `/controller/sync?wait=${wait}`,
-        JSON.stringify(request),
-        wait,
-        signal,
-      );
-      return syncAnswer.parse(JSON.parse(text));
-    },
-    async upload(recordingJson, signal) {
-      await post('/controller/recordings', recordingJson, 0, signal);
-    },
+    sync: (request, wait, signal) =>
+      post(syncAnswer, `/controller/sync?wait=${wait}`, JSON.stringify(request), wait, signal),
+    upload: (recordingJson, signal) =>
+      post(recordingReceipt, '/controller/recordings', recordingJson, 0, signal),
   };
 }

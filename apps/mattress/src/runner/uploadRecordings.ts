@@ -7,6 +7,8 @@ export interface UploadResult {
   key: string;
   /** The server's reason when the recording was set aside, otherwise null. */
   refusal: string | null;
+  /** It began between two links, so the server kept it for nobody. */
+  isOwnerless: boolean;
 }
 
 /** Faults of the recording itself, which no retry mends. */
@@ -21,8 +23,10 @@ export async function uploadRecordings(
 ): Promise<void> {
   for (const key of store.list('unsent')) {
     let refusal: string | null = null;
+    let isOwnerless = false;
     try {
-      await transport.upload(store.readUnsent(key), signal);
+      const { outcome } = await transport.upload(store.readUnsent(key), signal);
+      isOwnerless = outcome === 'ownerless';
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       if (error.status === ERROR_STATUS.not_linked) return;
@@ -30,6 +34,6 @@ export async function uploadRecordings(
       refusal = error.message;
     }
     store.move(key, refusal === null ? 'sent' : 'refused');
-    onResult?.({ key, refusal });
+    onResult?.({ key, refusal, isOwnerless });
   }
 }

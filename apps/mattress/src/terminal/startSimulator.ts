@@ -28,7 +28,7 @@ export interface Simulator {
   say(line: string): void;
 }
 
-export function describeTrouble(error: Error): string {
+function describeTrouble(error: Error): string {
   return (error.cause instanceof Error && error.cause.message) || error.message;
 }
 
@@ -56,7 +56,8 @@ export function startSimulator(options: SimulatorOptions): Simulator {
     controller,
     recordings,
     transport: httpTransport(options.serverUrl, options.secret),
-    onUpload({ key, refusal }) {
+    onUpload({ key, refusal, isOwnerless }) {
+      if (isOwnerless) say('A night began while the mattress was unlinked, so it is in no report');
       if (refusal !== null) say(`The server refused ${key}.json, now set aside: ${refusal}`);
     },
     onContact(error) {

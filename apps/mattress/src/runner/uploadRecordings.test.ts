@@ -1,0 +1,41 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import { expect, it, onTestFinished } from 'vitest';
+
+import { volatileRecordings } from '../storage/volatile';
+import { httpTransport } from './transport';
+import { uploadRecordings, type UploadResult } from './uploadRecordings';
+
+async function uploadTo(answer: string) {
+  const server = createServer((_, response) => response.end(answer)).listen(0, '127.0.0.1');
+  onTestFinished(() => void server.close());
+  await once(server, 'listening');
+  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
+  const store = volatileRecordings();
+  store.add({ inBedAt: '2027-01-10T14:00:00Z', stages: 'l', movement: [0] });
+  const results: UploadResult[] = [];
+  const error = await uploadRecordings(
+    store,
+    httpTransport(url, 'secret'),
+    new AbortController().signal,
+    (result) => results.push(result),
+  ).catch((cause) => cause);
+  return { error, results, unsent: store.list('unsent').length };
+}
+
+it('keeps a night that a Wi-Fi portal answered with 200', async () => {
+  expect(await uploadTo('<html>Sign in to the Wi-Fi</html>')).toEqual({
+    error: new Error('HTTP 200, not from a mattress server'),
+    results: [],
+    unsent: 1,
+  });
+});
+
+it('tells of a night that the server gave to nobody', async () => {
+  expect(await uploadTo('{"outcome":"ownerless"}')).toMatchObject({
+    results: [{ refusal: null, isOwnerless: true }],
+    unsent: 0,
+  });
+});
