@@ -17,5 +17,6 @@ const program = new Command('smart-mattress')
 try {
   await program.parseAsync();
 } catch (error) {
-  program.error(`error: ${(error as Error).message}`);
+  const { code, message } = error as NodeJS.ErrnoException;
+  program.error(`error: ${message}${code === 'EADDRINUSE' ? '. Give another --port.' : ''}`);
 }

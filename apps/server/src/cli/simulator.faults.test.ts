@@ -2,7 +2,7 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { afterAll, expect, it, vi } from 'vitest';
 
-import { addMember, ADMIN_TOKEN, callerOf } from '../testing/client';
+import { addMattress, addMember, ADMIN_TOKEN, callerOf } from '../testing/client';
 import { bundleCli } from '../testing/processes';
 import { alarm, night } from '../testing/samples';
 import { scratchFolder } from '../testing/scratch';
@@ -14,6 +14,9 @@ afterAll(cli.dispose);
 const PATIENTLY = { timeout: 90_000, interval: 100 };
 const NIGHT_FILE = scratch('night.json');
 writeFileSync(NIGHT_FILE, JSON.stringify({ stages: night(0).stages, movement: null }));
+const PREVIEW = { SMART_MATTRESS_PREVIEW: scratch('preview') };
+mkdirSync(scratch('preview'));
+writeFileSync(scratch('preview/index.html'), '<!doctype html>');
 
 function printed(running, pattern: RegExp) {
   return vi.waitFor(() => {
@@ -23,10 +26,8 @@ function printed(running, pattern: RegExp) {
 }
 
 it('the demo has 90 nights, takes a replay, rings on time, and keeps it all', async () => {
-  mkdirSync(scratch('preview'));
-  writeFileSync(scratch('preview/index.html'), '<!doctype html>');
   async function startDemo() {
-    const env = { SMART_MATTRESS_PREVIEW: scratch('preview'), TZ: 'UTC' };
+    const env = { ...PREVIEW, TZ: 'UTC' };
     const demo = cli.run(['demo', '--port', '0', '--data', scratch('demo')], env);
     const [, url, email, password] = await printed(
       demo,
@@ -91,9 +92,37 @@ it('a controller killed at any moment keeps its plan and its unsent nights', asy
   await vi.waitFor(async () => expect(await nightCount()).toBe(300), PATIENTLY);
 });
 
+it('a mistyped serial can be corrected, until the server has answered to it', async () => {
+  const { url } = await cli.serve(':memory:');
+  const { serial, token } = await addMattress(url);
+  const simulate = (typed: string, secret: string) =>
+    cli.run(['simulate', '--server', url, '--data', scratch('typo'), '--serial', typed], {
+      MATTRESS_SECRET: secret,
+    });
+  const mistyped = simulate('AAAAAAAAAAAA', 'wrong');
+  await printed(mistyped, /Cannot sync/);
+  await mistyped.stop('SIGTERM');
+  const corrected = simulate(serial, token!);
+  await printed(corrected, /pairing code|belongs to/);
+  expect((await corrected.stop('SIGTERM')).code).toBe(0);
+  expect((await simulate('AAAAAAAAAAAA', 'wrong').ended).stderr).toContain('belongs to');
+});
+
+it('the demo says what to do about a taken port, and a mattress from another database', async () => {
+  const demo = async (port: string) =>
+    (await cli.run(['demo', '--port', port, '--data', scratch('stray')], PREVIEW).ended).stderr;
+  const { url } = await cli.serve(':memory:');
+  expect(await demo(new URL(url).port)).toContain('Give another --port');
+  const identity = { serial: 'AAAAAAAAAAAA', secret: 'unknown' };
+  writeFileSync(scratch('stray/mattress/identity.json'), JSON.stringify(identity));
+  expect(await demo('0')).toMatch(/does not know .* Delete .*stray to start afresh/);
+});
+
 it.each([
   [['--replay', scratch('none.json')], /none\.json: there is no such file/],
   [[], /MATTRESS_SECRET, or set ADMIN_TOKEN/],
+  [['--serial', 'abc'], /--serial.*12 letters or digits/],
+  [['--replay', NIGHT_FILE], /no mattress in .* Start the demo/],
   [['--ack', 'soon'], /--ack.*whole number/],
   [['--server', 'example'], /--server.*http/],
 ])('simulate %j ends with one line that names the cause', async (args, cause) => {

@@ -1,3 +1,4 @@
+import { normalizeCode, SERIAL_PATTERN } from '@smart-mattress/domain';
 import { Command, InvalidArgumentError } from 'commander';
 
 import { wholeNumber } from '../options';
@@ -10,12 +11,18 @@ function parseServer(text: string): string {
   throw new InvalidArgumentError('It must be an http:// or https:// address.');
 }
 
+function parseSerial(text: string): string {
+  const serial = normalizeCode(text);
+  if (SERIAL_PATTERN.test(serial)) return serial;
+  throw new InvalidArgumentError('It must be 12 letters or digits.');
+}
+
 export function simulateCommand(): Command {
   return new Command('simulate')
     .description('run a simulated mattress against any server')
     .option('--server <url>', 'the server to talk to', parseServer, 'http://127.0.0.1:8080')
     .option('--data <folder>', 'where it keeps its identity, plan and nights', '.data/simulator')
-    .option('--serial <serial>', 'its serial number, for the first run')
+    .option('--serial <serial>', 'its serial number, for the first run', parseSerial)
     .option('--replay <files...>', 'record these night files; works on a running mattress too')
     .option('--nights <count>', 'make up this many nights', wholeNumber(3650))
     .option('--ack <ms>', 'the delay before it runs a command, or "never"', (text) =>

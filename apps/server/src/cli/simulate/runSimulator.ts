@@ -1,5 +1,4 @@
 import type { MattressCredentials } from '@smart-mattress/contract';
-import { normalizeCode } from '@smart-mattress/domain';
 import {
   describeNight,
   describePairing,
@@ -28,18 +27,25 @@ export interface SimulateOptions {
 }
 
 async function findIdentity(options: SimulateOptions): Promise<MattressCredentials> {
-  const { server, data } = options;
-  const serial = options.serial && normalizeCode(options.serial);
-  const saved = readIdentity(data);
+  const { server, data, serial } = options;
+  let saved = readIdentity(data);
   if (saved && serial && serial !== saved.serial) {
-    throw new Error(`${data} belongs to mattress ${saved.serial}. Give another --data folder.`);
+    if (folderMemory(data).load()?.plan) {
+      throw new Error(`${data} belongs to mattress ${saved.serial}. Give another --data folder.`);
+    }
+    // No server has ever answered to it, so it was mistyped.
+    saved = null;
   }
   const secret = process.env.MATTRESS_SECRET?.trim();
   const known = serial ?? saved?.serial;
   if (secret && known) return saveIdentity(data, { serial: known, secret });
   if (saved) return saved;
   const adminToken = process.env.ADMIN_TOKEN?.trim();
-  if (!adminToken) throw new Error('Give --serial with MATTRESS_SECRET, or set ADMIN_TOKEN.');
+  if (!adminToken) {
+    throw new Error(
+      `There is no mattress in ${data} yet. Start the demo, give --serial with MATTRESS_SECRET, or set ADMIN_TOKEN.`,
+    );
+  }
   return saveIdentity(data, await register(server, adminToken, serial));
 }
 
