@@ -2,7 +2,7 @@ import { HOUR_MS, type Instant } from '@smart-mattress/domain';
 
 import { deleteExpiredTokens } from './accounts/tokens';
 import { buildApp, type AppOptions } from './app';
-import { deleteOldFailures } from './attempts/queries';
+import { deleteOldAttempts } from './attempts/queries';
 import { startCoach } from './coach/worker';
 import type { ModelOptions } from './coach/writers/modelWriter';
 import type { Context } from './context';
@@ -32,7 +32,7 @@ export interface RunningServer {
 function tidyHourly(app: Api, { write, now }: Context): void {
   const timer = setInterval(() => {
     write((trx) => deleteExpiredTokens(trx, now()))
-      .then(() => write((trx) => deleteOldFailures(trx, now())))
+      .then(() => write((trx) => deleteOldAttempts(trx, now())))
       .catch((error: Error) => app.log.warn({ stack: error.stack }, 'tidying failed'));
   }, HOUR_MS).unref();
   app.addHook('onClose', async () => clearInterval(timer));

@@ -10,7 +10,7 @@ import type {
 } from '@smart-mattress/contract';
 import { MAX_NAME_LENGTH, toIso } from '@smart-mattress/domain';
 
-import { attempt, refuseIfSpent, signInLimits } from '../attempts/service';
+import { attempt, refuseIfSpent, rememberAddress, signInLimits } from '../attempts/service';
 import { todayIn } from '../calendar/calendar';
 import { announce } from '../changes/announce';
 import { insertVersions } from '../changes/queries';
@@ -60,7 +60,7 @@ export async function signIn(
   { email, password }: LoginRequest,
   address: string,
 ): Promise<LoginAnswer> {
-  const limits = signInLimits(email, address);
+  const limits = await signInLimits(context, email, address);
   await refuseIfSpent(context, limits);
   const account = await findAccountByEmail(context.db, email);
   const isRight = await isPasswordOf(account, password);
@@ -68,6 +68,7 @@ export async function signIn(
     if (!account || !isRight) return null;
     // The password may have been replaced while it was being checked.
     if ((await lockAccount(trx, account.id)).passwordHash !== account.passwordHash) return null;
+    await rememberAddress(trx, email, address, context.now());
     return {
       token: await issueToken(trx, account.id, context.now()),
       account: await getAccount(trx, account.id),

@@ -34,12 +34,15 @@ describe('failed sign-ins', () => {
     expect((await signIn('192.0.2.1', email, PASSWORD)).status).toBe(200);
   });
 
-  it('stop at fifty for an account from all addresses, and leave its phones signed in', async () => {
+  it('stop at fifty for an account from all addresses, but not where its member signs in', async () => {
     const member = await server.addMember();
+    await signIn('203.0.113.1', member.email, PASSWORD);
     expect(
       await tally(52, (index) => signIn(`198.51.100.${index}`, member.email, 'guess')),
     ).toEqual({ 401: 50, 429: 2 });
     expect((await member.call('GET', '/account')).status).toBe(200);
+    expect((await signIn('203.0.113.2', member.email, PASSWORD)).status).toBe(429);
+    expect((await signIn('203.0.113.1', member.email, PASSWORD)).status).toBe(200);
   });
 
   it('stop at a hundred from one IPv6 network for all accounts', async () => {

@@ -43,6 +43,26 @@ export async function takeBackFailure(trx: Trx, keys: string[]): Promise<void> {
     .execute();
 }
 
-export async function deleteOldFailures(trx: Trx, now: Instant): Promise<void> {
-  await trx.deleteFrom('failedAttempts').where('expiresAt', '<=', now).execute();
+export async function isKnownAddress(db: Db, key: string, now: Instant): Promise<boolean> {
+  const row = await db
+    .selectFrom('knownAddresses')
+    .select('key')
+    .where('key', '=', key)
+    .where('expiresAt', '>', now)
+    .executeTakeFirst();
+  return row !== undefined;
+}
+
+export async function upsertKnownAddress(trx: Trx, key: string, expiresAt: Instant): Promise<void> {
+  await trx
+    .insertInto('knownAddresses')
+    .values({ key, expiresAt })
+    .onConflict((conflict) => conflict.column('key').doUpdateSet({ expiresAt }))
+    .execute();
+}
+
+export async function deleteOldAttempts(trx: Trx, now: Instant): Promise<void> {
+  for (const table of ['failedAttempts', 'knownAddresses'] as const) {
+    await trx.deleteFrom(table).where('expiresAt', '<=', now).execute();
+  }
 }

@@ -1,10 +1,17 @@
-import { HOUR_MS, MINUTE_MS, type Instant } from '@smart-mattress/domain';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type Instant } from '@smart-mattress/domain';
 
 import type { Context } from '../context';
 import type { Trx } from '../db/schema';
 import { digestOf } from '../hashing';
 import { ApiError } from '../http/ApiError';
-import { addFailure, listFailures, takeBackFailure, type Failures } from './queries';
+import {
+  addFailure,
+  isKnownAddress,
+  listFailures,
+  takeBackFailure,
+  upsertKnownAddress,
+  type Failures,
+} from './queries';
 
 export interface Limit {
   key: string;
@@ -13,18 +20,36 @@ export interface Limit {
 }
 
 const QUARTER_HOUR_MS = 15 * MINUTE_MS;
+const KNOWN_FOR_MS = 365 * DAY_MS;
 
 function limit(max: number, windowMs: number, ...subject: string[]): Limit {
   return { key: digestOf(...subject), max, windowMs };
 }
 
-/** A stranger at one address runs out long before the account does, so cannot lock it. */
-export function signInLimits(email: string, address: string): Limit[] {
+/**
+ * A stranger at one address runs out long before the account does. Strangers at many can spend the
+ * account's limit, so it does not hold at an address from which the member has signed in before.
+ */
+export async function signInLimits(
+  { db, now }: Context,
+  email: string,
+  address: string,
+): Promise<Limit[]> {
+  const isKnown = await isKnownAddress(db, digestOf(email, address), now());
   return [
     limit(10, QUARTER_HOUR_MS, 'sign-in', email, address),
-    limit(50, QUARTER_HOUR_MS, 'sign-in to', email),
+    ...(isKnown ? [] : [limit(50, QUARTER_HOUR_MS, 'sign-in to', email)]),
     limit(100, QUARTER_HOUR_MS, 'sign-in from', address),
   ];
+}
+
+export function rememberAddress(
+  trx: Trx,
+  email: string,
+  address: string,
+  now: Instant,
+): Promise<void> {
+  return upsertKnownAddress(trx, digestOf(email, address), now + KNOWN_FOR_MS);
 }
 
 export function pairingLimits(accountId: string, serial: string, address: string): Limit[] {

@@ -168,6 +168,8 @@ export interface Schema {
   monthlyGoals: { ownerId: string; month: string; points: number | null };
   topicVersions: { ownerId: string } & Record<Topic, number>;
   failedAttempts: { key: string; count: number; expiresAt: Instant };
+  /** A digest of an email and an address from which it has signed in. */
+  knownAddresses: { key: string; expiresAt: Instant };
   mattresses: MattressRow;
   links: LinkRow;
   zoneChanges: { linkId: string; since: Instant; timeZone: string };

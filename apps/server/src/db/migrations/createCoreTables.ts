@@ -50,6 +50,10 @@ async function createAccountTables(db: Kysely<unknown>): Promise<void> {
     columns: { key: 'text', count: 'integer', expiresAt: 'bigint' },
     key: ['key'],
   });
+  await createTable(db, 'knownAddresses', {
+    columns: { key: 'text', expiresAt: 'bigint' },
+    key: ['key'],
+  });
 }
 
 async function createMattressTables(db: Kysely<unknown>): Promise<void> {
