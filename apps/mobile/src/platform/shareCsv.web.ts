@@ -6,3 +6,6 @@ export async function shareCsv(name: string, text: string): Promise<void> {
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), MINUTE_MS);
 }
+
+/** A download belongs to whoever saved it, so the app has nothing to delete. */
+export function deleteSharedFiles(): void {}

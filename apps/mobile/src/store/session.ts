@@ -5,6 +5,7 @@ import { logIn, logOut } from '@/api/account';
 import { createClient } from '@/api/client';
 import { getDevice } from '@/api/device';
 import { serverUrl } from '@/api/serverUrl';
+import { deleteSharedFiles } from '@/platform/shareCsv';
 import { openCacheDatabase, wipeCache } from '@/storage/cacheDatabase';
 import {
   forgetCredentials,
@@ -98,4 +99,5 @@ export async function signOut(): Promise<void> {
     () => undefined,
   );
   await Promise.all([wipeCache(phone.cache, null), wipeOutbox(phone.outbox, member.accountId)]);
+  deleteSharedFiles();
 }

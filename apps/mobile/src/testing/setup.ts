@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import { appStateChanges, phone } from './native/phone';
 
+jest.mock('expo-file-system', () => require('./native/fileSystem'));
 jest.mock('expo-sqlite', () => require('./native/sqlite'));
 
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
 
-import { useSession } from '@/store/session';
+import { signOut, useSession } from '@/store/session';
 import {
   killApp,
   launchApp,
@@ -13,22 +13,11 @@ import {
   standIn,
   wire,
 } from '@/testing/app';
+import { textFiles } from '@/testing/native/fileSystem';
 
 import { nightFromTotals, standardNight } from '../../../../../testing/nights';
 
-const mockFiles = new Map<string, string>();
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: () => null,
-}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: function File(folder: string, name: string) {
-    const uri = `${folder}/${name}`;
-    return { uri, create: () => undefined, write: (text: string) => mockFiles.set(uri, text) };
-  },
-}));
 
 const GRAPHS = { name: /^Stage and movement graphs/ };
 const image = (name: string | RegExp) => screen.findByRole('img', { name });
@@ -72,7 +61,7 @@ test('the first night appears while the report is open, and is shared as CSV', a
 
   await press('Export all nights as CSV');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-  const text = mockFiles.get((shareAsync as jest.Mock).mock.calls[0][0]);
+  const text = textFiles.get((shareAsync as jest.Mock).mock.calls[0][0]);
   expect(text).toContain('\r\n2027-01-10,2027-01-10 23:00,2027-01-11 07:00,Asia/Tokyo,95,45,480,');
 
   wire.cut();
@@ -81,6 +70,9 @@ test('the first night appears while the report is open, and is shared as CSV', a
   await press('Export all nights as CSV');
   await screen.findByText(/^Some nights are still on their way/);
   expect(shareAsync).toHaveBeenCalledTimes(1);
+
+  await signOut();
+  expect(textFiles.size).toBe(0);
 });
 
 test('offline, saved nights open whole, and an old one gets its graphs once back online', async () => {
