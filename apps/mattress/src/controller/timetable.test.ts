@@ -65,6 +65,12 @@ describe('an alarm', () => {
     expect(bench.when('rang')).toEqual([jan('11 06:30'), jan('11 07:00')]);
   });
 
+  it('rings although it had begun to warm as a heater timer for the same time', () => {
+    const bench = evening().hold([alarm('06:30', { id: 'a', type: 'heater' })]);
+    bench.runTo(jan('11 06:10')).hold([alarm('06:30', { id: 'a', revision: 2 })]);
+    expect(bench.runTo(jan('11 12:00')).when('rang')).toEqual([jan('11 06:30')]);
+  });
+
   it('keeps to its skips and its one date', () => {
     const schedules = [
       alarm('06:30', { days: [1, 2, 3, 4, 5], skipHolidays: true, skipDates: ['2027-01-13'] }),

@@ -25,6 +25,11 @@ function keyOf({ scheduleId, at }: Run): string {
   return `${scheduleId}@${at}`;
 }
 
+/** With the type: a timer that has warmed and is then made an alarm for its end has yet to ring. */
+function markOf(occurrence: Occurrence): string {
+  return `${occurrence.type} ${keyOf(occurrence)}`;
+}
+
 /** Occurrences that are not skipped and start in [from, to]. */
 function startingWithin(plan: Plan | null, from: Instant, to: Instant): Occurrence[] {
   if (!plan) return [];
@@ -40,7 +45,7 @@ function heatersMidRun(plan: Plan | null, now: Instant): Occurrence[] {
 function report({ memory, outcomes }: Step, outcome: Outcome): Step {
   const { kind, scheduleId, at } = outcome;
   // The same occurrence gives the same id, so the server stores it once even after a reset.
-  const name = `${memory.plan?.linkId} ${keyOf(outcome)} ${kind}`;
+  const name = `${memory.plan?.linkId} ${markOf(outcome)} ${kind}`;
   const id = createHash('sha256').update(name).digest('hex').slice(0, 32);
   const events = [...memory.events, { id, scheduleId, kind, at: toIso(at) }];
   return { memory: { ...memory, events }, outcomes: [...outcomes, outcome] };
@@ -54,7 +59,7 @@ function switchOn(memory: Memory, occurrence: Occurrence, now: Instant): Memory 
 }
 
 function start({ memory, outcomes }: Step, occurrence: Occurrence, now: Instant): Step {
-  const started = [...memory.started, keyOf(occurrence)].slice(-REMEMBERED_STARTS);
+  const started = [...memory.started, markOf(occurrence)].slice(-REMEMBERED_STARTS);
   return report(
     { memory: { ...switchOn(memory, occurrence, now), started }, outcomes },
     { ...occurrence, kind: occurrence.type === 'alarm' ? 'rang' : 'warmed' },
@@ -67,7 +72,7 @@ export function runTimetable(memory: Memory, now: Instant): Step {
   const checkedUntil = Math.max(memory.checkedUntil, now);
   let step: Step = { memory: { ...memory, checkedUntil }, outcomes: [] };
   for (const due of startingWithin(memory.plan, Math.min(unchecked, now - MAX_LATE_MS), now)) {
-    if (memory.started.includes(keyOf(due))) continue;
+    if (memory.started.includes(markOf(due))) continue;
     const isInTime = now - due.startsAt <= MAX_LATE_MS;
     step = isInTime ? start(step, due, now) : report(step, { ...due, kind: 'missed' });
   }
@@ -87,7 +92,7 @@ export function followPlanChange(memory: Memory, previous: Plan | null, now: Ins
   let step: Step = { memory: { ...memory, timers }, outcomes: [] };
   for (const run of midRun.filter((candidate) => !known.includes(keyOf(candidate)))) {
     // Switched off and on again mid-run, it resumes with no second report.
-    step = memory.started.includes(keyOf(run))
+    step = memory.started.includes(markOf(run))
       ? { ...step, memory: switchOn(step.memory, run, now) }
       : start(step, run, now);
   }
