@@ -38,7 +38,7 @@ export const savings: Translated<typeof english> = {
     tab: '年',
     earlier: '前の1年',
     later: '次の1年',
-    span: '{{from}}〜{{to}}',
+    span: '{{to}}までの1年',
     best: 'いちばん貯まったのは{{month}}で、{{points}}ポイントです。',
   },
   goal: {

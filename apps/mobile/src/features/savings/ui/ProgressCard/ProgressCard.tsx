@@ -30,9 +30,7 @@ export function ProgressCard({ tally, clock }: IProgressCardProps): ReactElement
   const last = shiftMonth(savingsMonthOf(clock.today), -stepsBack * length);
   const first = shiftMonth(last, 1 - length);
   const title =
-    span === 'month'
-      ? format.month(last)
-      : t('savings.year.span', { from: format.month(first), to: format.month(last) });
+    span === 'month' ? format.month(last) : t('savings.year.span', { to: format.month(last) });
 
   return (
     <Card>

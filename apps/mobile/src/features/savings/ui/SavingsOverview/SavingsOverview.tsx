@@ -57,7 +57,7 @@ export const SavingsOverview = memo(function SavingsOverview({
         />
       )}
       {balance ? <BalanceSummary balance={balance} recent={recent} newPoints={newPoints} /> : null}
-      {!tally && !error && <Skeleton height={280} />}
+      {!tally && !error && balance !== 0 && <Skeleton height={280} />}
       {!tally && error && (
         <Notice
           tone="problem"
