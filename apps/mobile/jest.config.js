@@ -23,6 +23,9 @@ const project = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
+    // The source, which Metro takes too: the compiled copy's callbacks are not made worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^axios$': require.resolve('axios'),
   },
   transformIgnorePatterns: [
