@@ -7,6 +7,7 @@ import * as field from './primitives';
 import { plannedSchedule, scheduleEvent } from './schedules';
 
 const MAX_REPORTED_ITEMS = 50;
+const MAX_REASON_LENGTH = 200;
 export const MAX_EVENTS_PER_SYNC = 500;
 
 export const heldPlan = z.object({
@@ -28,7 +29,10 @@ export type Plan = z.infer<typeof plan>;
 export const refusedItem = z.object({
   id: field.id,
   revision: field.revision,
-  reason: field.plainText(200),
+  /** Cut to one line rather than refused: a controller repeats it, and would get no further plan. */
+  reason: z
+    .string()
+    .overwrite((text) => [...text.replace(/\p{Cc}+/gu, ' ')].slice(0, MAX_REASON_LENGTH).join('')),
 });
 export type RefusedItem = z.infer<typeof refusedItem>;
 

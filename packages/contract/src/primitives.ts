@@ -16,8 +16,20 @@ const YEAR_MESSAGE = 'must be in the years 1900 to 2999';
 export const id = z.string().regex(/^[\w.:-]{1,100}$/, 'must be 1 to 100 letters, digits or _.:-');
 export const idParams = z.object({ id });
 
+/** Java leaves out zero seconds, `strftime` the offset's colon, and databases the T. */
+function spellOutInstant(text: string): string {
+  return text
+    .replace(/(?<=^.{10}) /, 'T')
+    .replace(/(?<=T\d\d:\d\d)(?=[Z+-])/, ':00')
+    .replace(/(?<=[+-]\d\d)(?=\d\d$)/, ':');
+}
+
 /** UTC in answers; any offset in requests. */
-export const instant = z.iso.datetime({ offset: true }).regex(PLAUSIBLE_YEAR, YEAR_MESSAGE);
+export const instant = z
+  .string()
+  .overwrite(spellOutInstant)
+  .check(z.iso.datetime({ offset: true }))
+  .regex(PLAUSIBLE_YEAR, YEAR_MESSAGE);
 export const localDate = z.iso.date().regex(PLAUSIBLE_YEAR, YEAR_MESSAGE);
 export const utcOffsets = z.array(z.object({ from: z.string(), minutes: z.number() }));
 

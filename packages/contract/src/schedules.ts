@@ -2,7 +2,7 @@ import { SCHEDULE_TYPES, SYNC_STATES, TIME_OF_DAY_PATTERN } from '@smart-mattres
 import { z } from 'zod';
 
 import { awayRange } from './devices';
-import { id, instant, level, localDate, revision, utcOffsets } from './primitives';
+import { id, instant, level, localDate, revision, utcOffsets, plainText } from './primitives';
 
 const MAX_SKIP_DATES = 400;
 const scheduleType = z.enum(SCHEDULE_TYPES);
@@ -66,7 +66,8 @@ export const upcomingAnswer = z.object({
 });
 
 export const scheduleEvent = z.object({
-  id,
+  /** The controller's own, in any form. */
+  id: plainText(200).min(1),
   scheduleId: id,
   kind: z.enum(['rang', 'warmed', 'missed']),
   /** The occurrence's set time. */

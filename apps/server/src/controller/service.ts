@@ -80,7 +80,7 @@ function storeReport(context: Context, mattressId: string, request: SyncRequest)
 
     await storeAcks(trx, stored, request.acks, now);
     const topics = topicsMoved(stored, reported, now);
-    if (await storeEvents(trx, stored, request.events)) topics.push('history');
+    if (await storeEvents(trx, stored, request.events, now)) topics.push('history');
     await announce(trx, stored.ownerId, topics);
   });
 }

@@ -52,6 +52,23 @@ describe('POST /controller/sync', () => {
     expect((await mattress.report()).plan.holidays).toContain('2028-04-29');
   });
 
+  it('takes the ids, times and reasons that firmware writes, since a 400 withholds the plan', async () => {
+    const { member, mattress } = await server.addSleeper();
+    await member.ok('POST', '/schedules', alarm('06:30', { id: 'a' }));
+    await mattress.catchUp();
+    const times = ['2027-01-11T06:30+09:00', '2027-01-11T06:30:00+0900', '2027-01-10 21:30:00Z'];
+    await mattress.report({
+      events: times.map((at) => ({ id: `a@${at}`, scheduleId: 'a', kind: 'rang', at })),
+      refused: [{ id: 'a', revision: 1, reason: `Motor fault\n${'x'.repeat(300)}` }],
+    });
+    expect((await member.read('/schedules/history')).events).toMatchObject(
+      times.map(() => ({ at: '2027-01-10T21:30:00.000Z' })),
+    );
+    expect((await member.read('/schedules')).schedules).toMatchObject([
+      { syncError: `Motor fault ${'x'.repeat(188)}` },
+    ]);
+  });
+
   it('counts a mere heartbeat as the later call too', async () => {
     const { member, mattress } = await server.addSleeper();
     await mattress.report({ seq: 8 });

@@ -1,5 +1,5 @@
 import type { ScheduleEvent, ScheduleHistory } from '@smart-mattress/contract';
-import { toIso, type ScheduleType } from '@smart-mattress/domain';
+import { startOf, toIso, type Instant, type ScheduleType } from '@smart-mattress/domain';
 
 import type { Context } from '../context';
 import type { Trx } from '../db/schema';
@@ -48,12 +48,15 @@ export async function storeEvents(
   trx: Trx,
   mattress: LinkedMattress,
   events: ScheduleEvent[],
+  now: Instant,
 ): Promise<boolean> {
   if (events.length === 0) return false;
   const { linkId } = mattress;
   const types = await typesOf(trx, mattress, [...new Set(events.map((event) => event.scheduleId))]);
   const rows = events.flatMap(({ id, scheduleId, kind, at }) => {
     const type = types.get(scheduleId);
+    // A controller that starts with its clock ahead reports misses before it hears the time.
+    if (type && kind === 'missed' && startOf(type, Date.parse(at)) > now) return [];
     return type
       ? { linkId, id, scheduleId, kind, type: TYPE_OF_KIND[kind] ?? type, at: Date.parse(at) }
       : [];

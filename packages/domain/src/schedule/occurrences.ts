@@ -41,6 +41,10 @@ function fallsOn(schedule: ScheduleFields, date: LocalDate): boolean {
     : schedule.onceOn === date;
 }
 
+export function startOf(type: ScheduleType, at: Instant): Instant {
+  return type === 'heater' ? at - HEATER_RUN_MIN * MINUTE_MS : at;
+}
+
 /** Occurrences of enabled schedules with `at` in [from, to), by `at`. Skipped ones are marked. */
 export function listOccurrences(
   schedules: readonly IdentifiedSchedule[],
@@ -58,7 +62,7 @@ export function listOccurrences(
       const at = toInstant(calendar.utcOffsets, date, schedule.time);
       if (at < from || at >= to) continue;
       const { id: scheduleId, type, level } = schedule;
-      const startsAt = type === 'heater' ? at - HEATER_RUN_MIN * MINUTE_MS : at;
+      const startsAt = startOf(type, at);
       const skip = skipReason(schedule, calendar, date);
       occurrences.push({ scheduleId, type, level, date, at, startsAt, skip });
     }
