@@ -6,6 +6,7 @@ import { checkZone } from '../calendar/zones';
 import { announce } from '../changes/announce';
 import type { Context } from '../context';
 import { wakeOnCommit } from '../db/store';
+import { followZoneChange } from '../schedules/followZoneChange';
 import { noteAway, noteZoneChange } from './history';
 import { awayOf, requireLinked, type LinkedMattress } from './mattress';
 import { findMattress, lockMattress, updateMattress } from './queries';
@@ -47,7 +48,10 @@ export function changeDevice(
 
     const isNewZone = timeZone !== mattress.timeZone;
     const isNewAway = !isSameAway(away, awayOf(mattress));
-    if (isNewZone) await noteZoneChange(trx, mattress.linkId, now(), timeZone);
+    if (isNewZone) {
+      await noteZoneChange(trx, mattress.linkId, now(), timeZone);
+      await followZoneChange(trx, mattress, timeZone, now());
+    }
     if (isNewAway) await noteAway(trx, ownerId, away, todayIn(timeZone, now()));
     const isNewPlan = isNewZone || isNewAway;
     if (isNewPlan) wakeOnCommit(trx, mattress.id);

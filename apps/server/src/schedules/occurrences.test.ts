@@ -25,6 +25,24 @@ describe('a schedule with no days', () => {
     await add(member, alarm('06:30', { days: [2] }));
   });
 
+  it('that has rung does not ring again in a zone further west', async () => {
+    const { member } = await server.addSleeper();
+    await add(member, alarm('09:30', { days: [] }));
+    server.clock.set('2027-01-11T10:00:00+09:00');
+    await member.ok('PATCH', '/device', { timeZone: 'Europe/London' });
+    expect(await upcoming(member, '2027-01-11T01:00:00Z', '2027-02-11T00:00:00Z')).toEqual([]);
+  });
+
+  it('that is waiting still rings in a zone where its time has passed, unless skipped', async () => {
+    const { member } = await server.addSleeper('Europe/London');
+    await add(member, alarm('06:30', { days: [] }));
+    await add(member, alarm('07:30', { days: [], skipDates: ['2027-01-11'] }));
+    await member.ok('PATCH', '/device', { timeZone: 'Asia/Tokyo' });
+    expect(await setTimes(member, '2027-01-11T00:00:00Z', '2027-02-11T00:00:00Z')).toEqual([
+      '2027-01-11T21:30:00.000Z',
+    ]);
+  });
+
   it('never moves to another day when it arrives late', async () => {
     const { member } = await server.addSleeper();
     await add(member, alarm('06:30', { days: [], onceOn: '2027-01-11' }));
@@ -91,6 +109,17 @@ describe('upcoming', () => {
 });
 
 describe('history', () => {
+  it('leaves out a miss that is still to come, as told by a controller with a wrong clock', async () => {
+    const { member, mattress } = await server.addSleeper();
+    await add(member, alarm('09:20', { id: 'wake' }));
+    await add(member, heater('09:20', { id: 'warm' }));
+    const at = '2027-01-11T09:20:00+09:00';
+    await mattress.report({
+      events: ['wake', 'warm'].map((id) => ({ id, scheduleId: id, kind: 'missed', at })),
+    });
+    expect((await member.read('/schedules/history')).events).toMatchObject([{ id: 'warm' }]);
+  });
+
   it('keeps each event once, newest first, with the type of a deleted schedule', async () => {
     const { member, mattress } = await server.addSleeper();
     await add(member, alarm('06:30', { id: 'wake' }));

@@ -15,7 +15,7 @@ import {
   isActive,
   listOccurrences,
   MAX_SCHEDULES_PER_TYPE,
-  nextDateWithTime,
+  onceOnOf,
   syncStateOf,
   toIso,
 } from '@smart-mattress/domain';
@@ -96,8 +96,7 @@ async function save(
   now: Instant,
 ): Promise<Schedule> {
   const { utcOffsets } = calendarAt(mattress.timeZone, now);
-  const onceOn =
-    draft.days.length > 0 ? null : (draft.onceOn ?? nextDateWithTime(draft.time, utcOffsets, now));
+  const onceOn = onceOnOf(draft, utcOffsets, now);
   const saved = { item: { ...draft, onceOn }, updatedAt: now };
   const refusal = findRefusal(saved.item, itemsOf(all), utcOffsets, now);
   if (refusal) throw toError(refusal, draft);

@@ -1,6 +1,6 @@
 import { addDays, toWallTime } from '../time';
 import type { Instant, LocalDate, UtcOffsets } from '../time';
-import { nextDateWithTime } from './once';
+import { onceOnOf } from './once';
 import type { ScheduleFields } from './schedule';
 
 /** Only what the sleeper sets, with its lists in order. */
@@ -21,13 +21,12 @@ export function withDatesFixed(
   offsets: UtcOffsets,
   now: Instant,
 ): ScheduleFields {
-  const { days, time, onceOn, skipDates } = schedule;
   // Yesterday stays, since a mattress that still holds an earlier zone may not have left it.
   const yesterday = addDays(toWallTime(offsets, now).date, -1);
   return fieldsOf({
     ...schedule,
-    onceOn: days.length > 0 ? null : (onceOn ?? nextDateWithTime(time, offsets, now)),
-    skipDates: skipDates.filter((date) => date >= yesterday),
+    onceOn: onceOnOf(schedule, offsets, now),
+    skipDates: schedule.skipDates.filter((date) => date >= yesterday),
   });
 }
 

@@ -14,3 +14,26 @@ export function isActive(schedule: ScheduleFields, offsets: UtcOffsets, now: Ins
   if (schedule.days.length > 0) return true;
   return schedule.onceOn !== null && toInstant(offsets, schedule.onceOn, schedule.time) > now;
 }
+
+/** The date that a schedule is saved with: none when it repeats, and never a second one. */
+export function onceOnOf(
+  { days, time, onceOn }: ScheduleFields,
+  offsets: UtcOffsets,
+  now: Instant,
+): LocalDate | null {
+  return days.length > 0 ? null : (onceOn ?? nextDateWithTime(time, offsets, now));
+}
+
+/** A new zone neither revives a one-off that has run nor drops one that is waiting. */
+export function onceInNewZone<Fields extends ScheduleFields>(
+  schedule: Fields,
+  before: UtcOffsets,
+  after: UtcOffsets,
+  now: Instant,
+): Fields {
+  const wasWaiting = isActive(schedule, before, now);
+  if (wasWaiting === isActive(schedule, after, now)) return schedule;
+  if (!wasWaiting) return { ...schedule, enabled: false };
+  if (schedule.skipDates.some((date) => date === schedule.onceOn)) return schedule;
+  return { ...schedule, onceOn: nextDateWithTime(schedule.time, after, now) };
+}
