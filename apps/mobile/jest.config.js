@@ -1,3 +1,5 @@
+const { dirname } = require('node:path');
+
 const REAL = [
   'Date',
   'nextTick',
@@ -18,7 +20,7 @@ const REAL = [
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
-  rootDir: __dirname,
+  rootDir: dirname(require.resolve('./package.json')),
   roots: ['<rootDir>/src'],
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: {

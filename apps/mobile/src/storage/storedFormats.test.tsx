@@ -8,8 +8,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { useSession } from '@/store/session';
-import { killApp, launchApp, launchSignedIn, openScreen, press } from '@/testing/app';
-import { standIn, wire } from '@/testing/app';
+import {
+  killApp,
+  launchApp,
+  launchSignedIn,
+  openScreen,
+  press,
+  standIn,
+  wire,
+} from '@/testing/app';
 import { keychain } from '@/testing/native/phone';
 import { files, writeFile } from '@/testing/native/sqlite';
 

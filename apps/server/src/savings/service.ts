@@ -4,7 +4,7 @@ import {
   type PointsEntry,
   type PointsPage,
 } from '@smart-mattress/contract';
-import { MIN_SCORED_MIN, pointsFor, scoreOf, toIso } from '@smart-mattress/domain';
+import { pointsFor, replacesShorter, scoreOf, toIso } from '@smart-mattress/domain';
 import type { Instant, LocalDate, ScoreInputs } from '@smart-mattress/domain';
 
 import type { Context } from '../context';
@@ -36,9 +36,7 @@ export async function settleEntry(
     sessionId: scored.id,
     score,
     points: pointsFor(score),
-    replacedShorter: Number(
-      sessions.some((other) => other !== scored && other.inBedMin >= MIN_SCORED_MIN),
-    ),
+    replacedShorter: Number(replacesShorter(sessions)),
     createdAt: before?.sessionId === scored.id ? before.createdAt : now,
   };
   await insertEntry(trx, after);

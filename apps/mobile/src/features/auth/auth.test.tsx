@@ -5,8 +5,20 @@ import { router } from 'expo-router';
 import { serverUrl } from '@/api/serverUrl';
 import * as MotionCard from '@/features/control/ui/MotionCard/MotionCard';
 import { useSession } from '@/store/session';
-import { killApp, launchApp, launchSignedIn, openScreen, press, standIn } from '@/testing/app';
-import { phone, setAppState, setConnected, submitSignIn, type, wire } from '@/testing/app';
+import {
+  killApp,
+  launchApp,
+  launchSignedIn,
+  openScreen,
+  press,
+  standIn,
+  phone,
+  setAppState,
+  setConnected,
+  submitSignIn,
+  type,
+  wire,
+} from '@/testing/app';
 import { keychain } from '@/testing/native/phone';
 import { files, writeFile } from '@/testing/native/sqlite';
 
