@@ -19,7 +19,7 @@ export const control: Translated<typeof english> = {
   timeout: 'マットレスから応答がありませんでした',
   failed: 'マットレスで実行できませんでした',
   blocked: {
-    mattressOffline: 'マットレスがオフラインのため操作できません。電源と Wi-Fi をご確認ください。',
+    mattressOffline: 'マットレスがオフラインのため操作できません。電源とWi-Fiをご確認ください。',
     phoneOffline: '端末がオンラインに戻ると、操作できるようになります。',
     serverUnreachable: 'サーバーにつながると、操作できるようになります。',
   },

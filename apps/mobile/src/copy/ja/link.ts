@@ -3,7 +3,7 @@ import type { Translated } from '../translated';
 
 export const link: Translated<typeof english> = {
   title: 'マットレスの連携',
-  intro: 'コントローラーの電源を入れて Wi-Fi に接続すると、ペアリングコードが表示されます。',
+  intro: 'コントローラーの電源を入れてWi-Fiに接続すると、ペアリングコードが表示されます。',
   serial: 'シリアル番号',
   serialHint: 'コントローラーに記載の英数字12桁',
   serialInvalid: 'シリアル番号は英数字12桁で入力してください。',

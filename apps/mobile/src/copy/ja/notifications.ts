@@ -5,13 +5,13 @@ export const notifications: Translated<typeof english> = {
   title: '通知',
   alarm: {
     label: 'アラーム',
-    detail: 'マットレスのアラームの時刻に',
+    detail: 'アラームの時刻にお知らせします',
     title: '起きる時間です',
     body: 'マットレスのアラームの時刻になりました。アプリで停止やスヌーズができます。',
   },
   report: {
-    label: 'レポートの完成',
-    detail: 'アプリの使用中にレポートが届いたときに',
+    label: '新しいレポート',
+    detail: 'アプリの使用中に届くとお知らせします',
     title: '睡眠レポートができました',
     body: '{{night}}の睡眠を確認できます。',
   },

@@ -12,12 +12,12 @@ export const savings: Translated<typeof english> = {
   points_other: '{{points}}ポイント',
   newPoints: '新着 +{{points}}',
   way: '{{next}}まであと{{left}}ポイントです',
-  wayAtPace_one: '{{next}}まであと{{left}}、今のペースで約1晩です',
-  wayAtPace_other: '{{next}}まであと{{left}}、今のペースで約{{count}}晩です',
+  wayAtPace_one: '{{next}}まであと{{left}}ポイント。今のペースなら約1晩です',
+  wayAtPace_other: '{{next}}まであと{{left}}ポイント。今のペースなら約{{count}}晩です',
   refreshed: '最終更新：{{day}} {{time}}',
   refreshedBehind: '最終更新：{{day}} {{time}}（新しい記録を受信しています）',
   span: '期間',
-  best: 'ベストの夜',
+  best: '最高の夜',
   month: {
     tab: '月',
     earlier: '前の月',
@@ -58,10 +58,10 @@ export const savings: Translated<typeof english> = {
     nights_other: '{{nights}}晩',
     since: '{{date}}から',
     until: '{{date}}まで',
-    fresh: 'いつでも始められます',
+    fresh: '今夜から始められます',
     help: 'ポイントを続けて獲得した夜の数です。途切れても、残高には影響しません。',
     helpPauses:
-      'マットレスから記録がまだ届いていない夜と、スケジュールで設定した不在期間は、途切れずにお休みになります。あとから記録が届いた場合も、連続記録はつながります。',
+      'マットレスから記録がまだ届いていない夜と、「予約」で設定した不在期間は数えず、記録も途切れません。あとから記録が届いた場合も、連続記録はつながります。',
   },
   milestones: {
     title: '達成した節目',
@@ -93,6 +93,6 @@ export const savings: Translated<typeof english> = {
     newScore: 'スコア {{score}}・新着',
     noPoints: 'ポイントはスコアが{{threshold}}を超えると貯まります',
     noSleep: '睡眠は記録されませんでした',
-    replaced: '同じ日の短い睡眠に代えて計上しています',
+    replaced: '同じ日の短い睡眠の代わりに加算しました',
   },
 };

@@ -47,7 +47,7 @@ export const schedules: Translated<typeof english> = {
   refusal: {
     schedule_duplicate: '{{name}}（{{days}}）と重なっています。',
     alarmInHeat: '{{name}}（{{days}}）の運転中に鳴る設定になっています。',
-    heatOverAlarm: '{{name}}（{{days}}）が鳴るときに、まだ運転中の設定になっています。',
+    heatOverAlarm: '{{name}}（{{days}}）が鳴る時刻と、運転時間が重なっています。',
     useTime: '{{time}}に変更する',
     changedElsewhere: '別の端末で先に変更されています。',
     deletedElsewhere: '別の端末で削除されています。',
@@ -125,7 +125,7 @@ export const schedules: Translated<typeof english> = {
     addTitle: '予約を追加',
     editTitle: '予約を編集',
     type: '種類',
-    time: { alarm: 'アラームの時刻', heater: 'あたため終わる時刻' },
+    time: { alarm: 'アラームの時刻', heater: 'あたための終了時刻' },
     repeat: '繰り返し',
     level: { alarm: '強さ', heater: '温度' },
     enabled: '有効',
