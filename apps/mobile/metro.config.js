@@ -4,4 +4,9 @@ const config = getDefaultConfig(__dirname);
 // The web build loads SQLite as WebAssembly, and its font compressed.
 config.resolver.assetExts.push('wasm', 'woff2');
 
+// A module runs when it is first used, so the start pays only for the first screen.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 module.exports = config;
