@@ -47,7 +47,7 @@ const config: ExpoConfig = {
     ],
   },
   web: { output: 'single', favicon: icon('favicon') },
-  experiments: { baseUrl: '/app' },
+  experiments: { baseUrl: '/app', reactCompiler: true },
   plugins: [
     'expo-router',
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],

@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 
 import { PREVIEW_DIR, ROOT, runExpo } from './project.js';
 
@@ -25,6 +26,14 @@ function hashSources() {
   return hash.digest('hex');
 }
 
+/** The server sends a `.gz` twin as it is, where it would otherwise compress at each request. */
+function precompress(folder) {
+  for (const name of readdirSync(folder, { recursive: true, encoding: 'utf8' })) {
+    const path = join(folder, name);
+    if (/\.(js|wasm|ttf)$/.test(name)) writeFileSync(`${path}.gz`, gzipSync(readFileSync(path)));
+  }
+}
+
 /** Exports the app for the browser, unless the last export was of the same sources. */
 export function buildWeb() {
   const hash = hashSources();
@@ -35,6 +44,7 @@ export function buildWeb() {
   // Built aside, so that a failed or interrupted export leaves the last good one in place.
   const fresh = `${PREVIEW_DIR}.new`;
   runExpo(['export', '--platform', 'web', '--output-dir', fresh], { EXPO_OFFLINE: '1' });
+  precompress(fresh);
   rmSync(STAMP, { force: true });
   rmSync(PREVIEW_DIR, { recursive: true, force: true });
   renameSync(fresh, PREVIEW_DIR);

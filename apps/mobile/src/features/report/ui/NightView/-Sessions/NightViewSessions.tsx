@@ -7,6 +7,7 @@ import { useTranslation } from '@/copy';
 import { useMissingEpochs, type NightWeek } from '@/hooks/useNights';
 import { phoneTimeZone } from '@/platform/phoneTimeZone';
 import { AppText } from '@/ui/AppText';
+import { BelowTheFold } from '@/ui/BelowTheFold';
 import { Card } from '@/ui/Card';
 import { ChipTabs } from '@/ui/ChipTabs';
 import { ListRow } from '@/ui/ListRow';
@@ -79,18 +80,20 @@ export const NightViewSessions = memo(function NightViewSessions({
           {t('report.zone', { zone: session.timeZone })}
         </AppText>
       )}
-      <NightTotals session={session} usual={usual} />
-      {session.score !== null && <ScoreParts night={session} score={session.score} />}
-      {packed && packed.cycles > 0 && <CycleList session={packed} />}
-      {session.score !== null && !isReadOnly && (
-        <Card rows variant="wash">
-          <ListRow
-            icon="message-circle"
-            title={t('report.comment')}
-            onPress={() => leaveFor(`/coach?night=${night}`)}
-          />
-        </Card>
-      )}
+      <BelowTheFold>
+        <NightTotals session={session} usual={usual} />
+        {session.score !== null && <ScoreParts night={session} score={session.score} />}
+        {packed && packed.cycles > 0 && <CycleList session={packed} />}
+        {session.score !== null && !isReadOnly && (
+          <Card rows variant="wash">
+            <ListRow
+              icon="message-circle"
+              title={t('report.comment')}
+              onPress={() => leaveFor(`/coach?night=${night}`)}
+            />
+          </Card>
+        )}
+      </BelowTheFold>
     </>
   );
 });
