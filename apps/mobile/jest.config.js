@@ -30,6 +30,13 @@ const project = (platform) => ({
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^axios$': require.resolve('axios'),
   },
+  // Through the React Compiler, as in the app.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@shopify|standard-navigation))',
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
