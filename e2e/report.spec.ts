@@ -46,7 +46,7 @@ test('acceptance check 8: score and points', async ({ page, standIn }) => {
   const { main, ring, button, tab, shows } = await openReport(page, standIn, thrice);
   await expect(ring(95)).toBeVisible();
   await expect(main.getByRole('link', { name: '+45 points saved' })).toBeVisible();
-  await expect(tab('23:00 – 07:00')).toBeHidden();
+  await expect(tab('23:00–07:00')).toBeHidden();
   await shows(/Efficiency45.0 of 50.*Deep sleep share30.0 of 30.*Falling asleep20.0 of 20/);
   await button('Falling asleep').click();
   await expect(page.getByRole('dialog')).toContainText(
@@ -77,7 +77,7 @@ test('each night reads as its rules say', async ({ page, standIn }) => {
   ]);
   await expect(ring(95)).toBeVisible();
   await shows('Your usual is the average of the 6 scored nights before this one.');
-  await tab('14:00 – 15:30').click();
+  await tab('14:00–15:30').click();
   await shows('Only the longest session of a night is scored');
   await button('Previous night').click();
   await expect(ring(93)).toBeVisible();
@@ -86,14 +86,14 @@ test('each night reads as its rules say', async ({ page, standIn }) => {
   await shows('No points this night');
   await tab(/^7 Jan/).click();
   await shows('Time in bed8 h');
-  await expect(graphs).toHaveAccessibleName(/23:00 – 07:00/);
+  await expect(graphs).toHaveAccessibleName(/23:00–07:00/);
   await tab(/^6 Jan/).click();
   await shows('The sensor missed 40 min, shown blank.');
   await shows('Time asleep7 h 20 min');
   await tab(/^5 Jan/).click();
-  await expect(graphs).toHaveAccessibleName(/23:00 – 07:00/);
+  await expect(graphs).toHaveAccessibleName(/23:00–07:00/);
   await tab(/^4 Jan/).click();
-  await expect(graphs).toHaveAccessibleName(/00:30 – 05:30/);
+  await expect(graphs).toHaveAccessibleName(/00:30–05:30/);
   await shows('That is under 6 h of sleep.');
 });
 
@@ -207,7 +207,7 @@ test('trends keep a gap for a missing night, compare periods, and fetch no epoch
   await expect(button('Previous month')).toBeDisabled();
   expect(fetched).toEqual([]);
   await button('Tue 10 Nov').click();
-  await expect(graphs).toHaveAccessibleName(/22:00 – 06:00/);
+  await expect(graphs).toHaveAccessibleName(/22:00–06:00/);
   expect(fetched).toHaveLength(1);
 });
 
@@ -237,12 +237,12 @@ test.describe('on a phone in Los Angeles with a Japanese-era calendar', () => {
     await picker.fill('2026-10-31');
     await shows('At the dashed line the clocks went from 02:00 to 01:00.');
     await shows('Time in bed9 h');
-    await expect(graphs).toHaveAccessibleName(/23:00 – 07:00/);
+    await expect(graphs).toHaveAccessibleName(/23:00–07:00/);
     await expect(graphs).toContainText('00:0001:0003:0005:00');
     await shows('(America/New_York)');
     await picker.fill('2027-01-11');
     await expect(button(/^Night: .*11–12 Jan/)).toBeVisible();
-    await expect(graphs).toHaveAccessibleName(/22:15 – 06:15/);
+    await expect(graphs).toHaveAccessibleName(/22:15–06:15/);
   });
 });
 

@@ -1,6 +1,6 @@
 export * from './metrics';
 export { TONES, type Palette, type Tone } from './palette';
 export { themedStyles } from './themedStyles';
-export { TYPE, type TextVariant } from './typeScale';
+export { AXIS_FONT, TYPE, type TextVariant } from './typeScale';
 export { useAppFonts } from './useAppFonts';
 export { useIsDark, usePalette } from './usePalette';

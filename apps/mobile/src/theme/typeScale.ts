@@ -25,3 +25,9 @@ export const TYPE = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPE;
+
+/** For text inside a chart. A browser would otherwise give SVG a font of its own. */
+export const AXIS_FONT = {
+  fontSize: TYPE.axis.fontSize,
+  fontFamily: Platform.select({ web: '-apple-system, Roboto, Helvetica, Arial, sans-serif' }),
+};

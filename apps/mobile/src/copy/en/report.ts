@@ -12,7 +12,7 @@ export const report = {
   stripScore: '{{score}} out of 100',
   withYear: '{{dates}} {{year}}',
   lastNight: 'Last night · {{dates}}',
-  span: '{{from}} – {{to}}',
+  span: '{{from}}–{{to}}',
   slept: 'You slept {{duration}}',
   asleep: '{{duration}} asleep',
   noSleep: 'No sleep was recorded',

@@ -31,7 +31,7 @@ export const savings: Translated<typeof english> = {
     reached: '目標を達成しました。',
     ended: 'この月のポイントは、すべて残高に入っています。',
     outOfReach: 'ポイントは毎晩貯まっていきます。今月は目標を少し下げてもよさそうです。',
-    legend: '点線は目標までの目安のペースです',
+    legend: '点線は{{goal}}ポイントまでの目安のペースです',
     graph: '{{month}}の貯金：{{headline}}。{{verdict}}',
   },
   year: {

@@ -36,7 +36,7 @@ test('acceptance check 8: score and points', async () => {
   await screen.findByText('How 95 adds up');
   await image('Sleep score 95 out of 100');
   await screen.findByRole('link', { name: /\+45 points saved/ });
-  await image(/23:00 – 07:00\. Deep sleep 1\sh 48\smin, light sleep 5\sh 24\smin, awake 48\smin/);
+  await image(/23:00–07:00\. Deep sleep 1\sh 48\smin, light sleep 5\sh 24\smin, awake 48\smin/);
 
   await press('Next stage');
   await press('Next stage');
@@ -93,7 +93,7 @@ test('offline, saved nights open whole, and an old one gets its graphs once back
   wire.mend();
   act(() => setAppState('background'));
   act(() => setAppState('active'));
-  await image(/graphs, 22:00 – 06:00/);
+  await image(/graphs, 22:00–06:00/);
 });
 
 test('a lapsed member reads saved reports with no call for them and no link out', async () => {

@@ -1,7 +1,3 @@
-import { Platform } from 'react-native';
-
-import { TYPE } from '@/theme';
-
 export const STAGE_COLOURS = { awake: 'awake', light: 'lightSleep', deep: 'deepSleep' } as const;
 
 /** The room for labels at the left of a graph. */
@@ -9,8 +5,3 @@ export const LABEL_WIDTH = 46;
 
 /** From the middle of a label down to its baseline. */
 export const BASELINE = 4;
-
-export const AXIS_FONT = {
-  fontSize: TYPE.axis.fontSize,
-  fontFamily: Platform.select({ web: 'system-ui, sans-serif' }),
-};

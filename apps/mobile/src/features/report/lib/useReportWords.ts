@@ -7,7 +7,7 @@ import { clockSpan, type TimedSession } from './nightClock';
 interface ReportWords {
   /** A duration, or a count with one decimal when it is an average. */
   measure(measure: Measure, value: number, isAverage?: boolean): string;
-  /** 23:05 – 07:13, of some epochs or of the whole session. */
+  /** 23:05–07:13, of some epochs or of the whole session. */
   span(session: TimedSession, start?: number, end?: number): string;
   /** With the year, unless it is that of the morning after `lastNight`. */
   dates(from: LocalDate, to: LocalDate, lastNight: LocalDate): string;

@@ -5,11 +5,11 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G, Path, Text } from 'react-native-svg';
 
 import { useFormat } from '@/copy';
-import { usePalette } from '@/theme';
+import { AXIS_FONT, usePalette } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 
-import { AXIS_FONT, BASELINE, LABEL_WIDTH } from '../../lib/chart';
+import { BASELINE, LABEL_WIDTH } from '../../lib/chart';
 import type { Slot } from '../../lib/slotsOf';
 import { useCardWidth } from '../../lib/useCardWidth';
 

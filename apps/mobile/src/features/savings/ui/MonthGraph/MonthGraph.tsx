@@ -2,7 +2,7 @@ import type { MonthProgress } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
-import { useTranslation } from '@/copy';
+import { useFormat, useTranslation } from '@/copy';
 import { usePalette } from '@/theme';
 import { AppText } from '@/ui/AppText';
 
@@ -16,6 +16,7 @@ interface IMonthGraphProps {
 export function MonthGraph({ progress, label }: IMonthGraphProps): ReactElement {
   const palette = usePalette();
   const { t } = useTranslation();
+  const format = useFormat();
   const { nightCount, total, saved, pace } = progress;
   const ticks = [1, 10, 20, nightCount].map((day) => ({ share: day / nightCount, text: `${day}` }));
   return (
@@ -50,7 +51,7 @@ export function MonthGraph({ progress, label }: IMonthGraphProps): ReactElement 
       </GraphFrame>
       {pace && (
         <AppText variant="axis" tone="soft" centered>
-          {t('savings.month.legend')}
+          {t('savings.month.legend', { goal: format.number(pace.at(-1)!) })}
         </AppText>
       )}
     </>

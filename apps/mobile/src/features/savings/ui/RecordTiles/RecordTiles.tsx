@@ -37,7 +37,7 @@ export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
           value={lengthOf(current)}
           note={
             current
-              ? t('savings.streak.since', { date: format.dateShort(current.from) })
+              ? t('savings.streak.since', { date: format.dateLong(current.from) })
               : t('savings.streak.fresh')
           }
           onPress={() => setSheet('streak')}

@@ -2,7 +2,7 @@ import { COLUMN_WIDTH, SPACE, themedStyles } from '@/theme';
 
 export const useStyles = themedStyles((palette) => ({
   bar: { backgroundColor: palette.page },
-  column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
+  column: { width: '100%', maxWidth: COLUMN_WIDTH + 2 * SPACE.gutter, alignSelf: 'center' },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

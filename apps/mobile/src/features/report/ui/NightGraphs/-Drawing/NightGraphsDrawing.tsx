@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
 
 import { useFormat, useTranslation } from '@/copy';
-import { usePalette } from '@/theme';
+import { AXIS_FONT, usePalette } from '@/theme';
 
-import { AXIS_FONT, BASELINE, LABEL_WIDTH } from '../../../lib/chart';
+import { BASELINE, LABEL_WIDTH } from '../../../lib/chart';
 import { axisTicks, clockAt, clockChangeOf } from '../../../lib/nightClock';
 import { movementColumns } from '../../../lib/nightGeometry';
 import { box, upright } from '../../../lib/shapes';

@@ -1,10 +1,10 @@
 import { MINUTES_PER_DAY, toTimeOfDay, weekdayOf } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
-import { Platform, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
 
 import { useFormat, useTranslation } from '@/copy';
-import { COLUMN_WIDTH, SPACE, TYPE, usePalette } from '@/theme';
+import { COLUMN_WIDTH, SPACE, AXIS_FONT, usePalette } from '@/theme';
 import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
 
 import { placeLabels } from '../../../lib/placeLabels';
@@ -15,8 +15,7 @@ const LEFT = 56;
 const RADIUS = 5;
 const BASELINE = 4;
 const HOURS = [0, 6, 12, 18];
-const { fontSize } = TYPE.axis;
-const FONT = Platform.select({ web: '-apple-system, Roboto, Helvetica, Arial, sans-serif' });
+const { fontSize } = AXIS_FONT;
 
 const SHAPES = {
   alarm: `m${-RADIUS} 0a${RADIUS} ${RADIUS} 0 1 0 ${2 * RADIUS} 0a${RADIUS} ${RADIUS} 0 1 0 ${-2 * RADIUS} 0`,
@@ -68,7 +67,7 @@ export function WeekAheadChart({ days, summary }: IWeekAheadChartProps): ReactEl
         <Path d={pathOf('skipped')} fill="none" stroke={palette.controlEdge} strokeWidth={1.5} />
         <Path d={pathOf('heater')} fill={palette.awake} />
         <Path d={pathOf('alarm')} fill={palette.accent} />
-        <G fontSize={fontSize} fontFamily={FONT} fill={palette.softInk}>
+        <G {...AXIS_FONT} fill={palette.softInk}>
           {days.map(({ date }, row) => (
             <Text key={date} x={0} y={yOf(row) + BASELINE}>
               {t('schedules.week.day', {
