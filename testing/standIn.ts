@@ -15,6 +15,7 @@ const PASSWORD = 'a long night of sleep';
 export interface StandInOptions {
   now?: string;
   previewDir?: string;
+  rateLimitPerMinute?: number;
 }
 
 interface NewMember extends Omit<MemberRequest, 'password'> {
@@ -25,7 +26,7 @@ interface NewMember extends Omit<MemberRequest, 'password'> {
  * The real server on an in-memory database, with real simulators, on one running clock.
  * Every method is async, takes and gives JSON, and needs no `this`, so it can be called over IPC.
  */
-export async function startStandIn({ now = DEFAULT_NOW, previewDir }: StandInOptions = {}) {
+export async function startStandIn({ now = DEFAULT_NOW, ...settings }: StandInOptions = {}) {
   const clock = sharedClock(parseInstant(now));
   const adminToken = randomUUID();
   const server = await startServer({
@@ -33,7 +34,7 @@ export async function startStandIn({ now = DEFAULT_NOW, previewDir }: StandInOpt
     port: 0,
     adminToken,
     now: clock.now,
-    previewDir,
+    ...settings,
   });
   const mattresses = new Map<string, StandInMattress>();
   let serials = 0;
