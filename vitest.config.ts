@@ -14,6 +14,8 @@ export default defineConfig(({ mode }) => ({
           include: ['{packages,apps/server,apps/mattress,scripts,simulation,testing}/**/*.test.ts'],
           exclude: [...configDefaults.exclude, FAULTS],
           testTimeout: 60_000,
+          // By default a two-core machine would get one.
+          maxWorkers: 2,
         }),
     setupFiles: ['./vitest.setup.ts'],
     hookTimeout: 60_000,
