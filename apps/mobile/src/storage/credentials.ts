@@ -13,15 +13,16 @@ export async function saveCredentials({ accountId, token }: Credentials): Promis
   await AsyncStorage.setItem(KEY, JSON.stringify({ accountId, token: await seal(token) }));
 }
 
-/** Null also when the token cannot be unsealed: signing in again mends that. */
+/** Null also when they are damaged or cannot be unsealed: signing in again mends that. */
 export async function readCredentials(): Promise<Credentials | null> {
   const json = await AsyncStorage.getItem(KEY);
   if (json === null) return null;
-  const saved: Credentials = JSON.parse(json);
-  return unseal(saved.token).then(
-    (token) => ({ ...saved, token }),
-    () => null,
-  );
+  try {
+    const saved: Credentials = JSON.parse(json);
+    return { ...saved, token: await unseal(saved.token) };
+  } catch {
+    return null;
+  }
 }
 
 export function forgetCredentials(): Promise<void> {

@@ -17,5 +17,7 @@ export async function unseal(sealed: string): Promise<string> {
   const encodedKey = await SecureStore.getItemAsync(KEY_NAME, KEY_OPTIONS);
   if (encodedKey === null) throw new Error('The key of the sealed token is gone');
   const key = await AESEncryptionKey.import(encodedKey, 'base64');
-  return new TextDecoder().decode(await aesDecryptAsync(AESSealedData.fromCombined(sealed), key));
+  // Android's `fromCombined` takes bytes only, though its type also allows base64.
+  const data = AESSealedData.fromCombined(Uint8Array.from(atob(sealed), (c) => c.charCodeAt(0)));
+  return new TextDecoder().decode(await aesDecryptAsync(data, key));
 }

@@ -23,9 +23,16 @@ jest.mock('expo-crypto/build/ExpoCrypto', () => ({
   __esModule: true,
   default: { randomUUID: () => require('node:crypto').randomUUID() },
 }));
-jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () =>
-  require('expo-crypto/build/aes/ExpoCryptoAES.web'),
-);
+jest.mock('expo-crypto/build/aes/ExpoCryptoAES', () => {
+  const web = require('expo-crypto/build/aes/ExpoCryptoAES.web');
+  const { SealedData } = web.default;
+  const fromCombined = SealedData.fromCombined.bind(SealedData);
+  SealedData.fromCombined = (combined: unknown, config: unknown) => {
+    if (typeof combined === 'string') throw new Error('The Android module takes bytes only');
+    return fromCombined(combined, config);
+  };
+  return web;
+});
 
 jest.mock('expo-localization', () => {
   const { phone: settings } = require('./native/phone');
