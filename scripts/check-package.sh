@@ -20,7 +20,7 @@ fi
 
 cli=node_modules/.bin/smart-mattress
 [ ! -e node_modules/expo ] || { echo 'The package brings the app’s build tools'; exit 1; }
-for command in $($cli --help | sed -n '/^Commands:/,$s/^  \([a-z][a-z-]*\).*/\1/p' | grep -vx help); do
+for command in demo serve simulate backup move-to-postgres; do
   $cli "$command" --help | grep -q "^Usage: smart-mattress $command"
 done
 

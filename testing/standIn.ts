@@ -5,6 +5,7 @@ import { ONLINE_WINDOW_MS, SECOND_MS, toIso } from '@smart-mattress/domain';
 import { Nightbook } from '@smart-mattress/mattress';
 import { startServer } from '@smart-mattress/server';
 
+import { callerOf } from '../apps/server/src/testing/client';
 import { parseInstant, sharedClock } from './sharedClock';
 import { standInMattress, type StandInMattress } from './standInMattress';
 
@@ -47,18 +48,12 @@ export async function startStandIn({ now = DEFAULT_NOW, ...settings }: StandInOp
   }
 
   async function call(token: string | null, method: string, path: string, body?: unknown) {
-    const hasBody = body !== undefined && body !== null;
-    const response = await fetch(server.url + path, {
+    const answer = await callerOf(server.url, token ?? undefined).call(
       method,
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(hasBody && { 'content-type': 'application/json' }),
-      },
-      body: hasBody ? JSON.stringify(body) : undefined,
-    });
-    const text = await response.text();
-    const isJson = response.headers.get('content-type')?.includes('json');
-    return { status: response.status, body: (isJson ? JSON.parse(text) : text || null) as any };
+      path,
+      body ?? undefined,
+    );
+    return { status: answer.status, body: answer.body || null };
   }
 
   async function succeed(...request: Parameters<typeof call>) {

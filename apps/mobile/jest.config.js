@@ -38,7 +38,7 @@ const project = (platform) => ({
     ],
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@shopify|standard-navigation))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@shopify|standard-navigation|p-limit|yocto-queue))',
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
   ],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { totalsOf, type CycleBounds } from '@smart-mattress/domain';
 import { cycleEstimator } from '../../packages/domain/src/cycles/cycleEstimator';
 import { sleepEpochsOf } from '../../packages/domain/src/cycles/stepsOf';
@@ -13,7 +13,7 @@ type FoldOf = (night: ReferenceNight) => string | number;
 
 /** Repeatable dice. */
 export function draw(...seed: (string | number)[]): number {
-  return createHash('sha256').update(seed.join()).digest().readUInt32BE();
+  return hash('sha256', seed.join(), 'buffer').readUInt32BE();
 }
 
 /** Deals people into folds, so that nobody is both learnt from and tested on. */

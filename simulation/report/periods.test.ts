@@ -2,7 +2,7 @@ import { addDays } from '@smart-mattress/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { datesOf, linkedDate, periodOf } from '@/features/report/lib/periods';
+import { datesOf, periodOf } from '@/features/report/lib/periods';
 
 const LAST = '2028-03-10';
 

@@ -9,6 +9,7 @@ import { sql } from 'kysely';
 import type { Logger } from 'pino';
 
 import { accountRoutes } from './accounts/routes';
+import { ApiError, invalidField } from './ApiError';
 import { changeRoutes } from './changes/routes';
 import { coachRoutes } from './coach/routes';
 import { commandRoutes } from './commands/routes';
@@ -17,7 +18,6 @@ import { controllerRoutes } from './controller/routes';
 import { deviceRoutes } from './devices/routes';
 import { guardRoutes, type AccessOptions } from './http/access';
 import { NO_CONTENT, type Api } from './http/api';
-import { ApiError, invalidField } from './http/ApiError';
 import { MAX_BODY_KB, refuseConnection, sendError } from './http/errors';
 import { describeRoutes } from './http/openapi';
 import { servePreview } from './http/preview';

@@ -1,9 +1,10 @@
+import { MAX_MONTHLY_GOAL } from '@smart-mattress/domain';
 import { z } from 'zod';
 
 import { email, id, instant, locale, name, serial } from './primitives';
 
 const password = z.string().min(1).max(1024);
-const monthlyGoal = z.int().min(1).max(100_000);
+const monthlyGoal = z.int().min(1).max(MAX_MONTHLY_GOAL);
 
 export const account = z.object({
   id,

@@ -1,4 +1,9 @@
-import { MAX_EPOCHS, MAX_MOVEMENT, STAGES_PATTERN } from '@smart-mattress/domain';
+import {
+  MAX_EPOCHS,
+  MAX_MOVEMENT,
+  MAX_REPORTED_ITEMS,
+  STAGES_PATTERN,
+} from '@smart-mattress/domain';
 import { z } from 'zod';
 
 import { commandWith } from './commands';
@@ -6,7 +11,6 @@ import { awayRange, deviceState } from './devices';
 import * as field from './primitives';
 import { plannedSchedule, scheduleEvent } from './schedules';
 
-const MAX_REPORTED_ITEMS = 50;
 const MAX_REASON_LENGTH = 200;
 export const MAX_EVENTS_PER_SYNC = 500;
 

@@ -1,5 +1,6 @@
 import {
   daysBetween,
+  DEFAULT_TIME_ZONE,
   MAX_AWAY_DAYS,
   MOTION_PROGRAMS,
   PAIRING_CODE_PATTERN,
@@ -46,7 +47,7 @@ export type Device = z.infer<typeof device>;
 export const claimRequest = z.object({
   serial: field.serial,
   pairingCode: field.typedCode(PAIRING_CODE_PATTERN, 'must be 6 digits'),
-  timeZone: field.timeZone.default('Asia/Tokyo'),
+  timeZone: field.timeZone.default(DEFAULT_TIME_ZONE),
 });
 export type ClaimRequest = z.input<typeof claimRequest>;
 

@@ -4,6 +4,8 @@ import {
   MAX_INTENSITY,
   MAX_LEVEL,
   MAX_NAME_LENGTH,
+  MAX_PAGE_SIZE,
+  MAX_WAIT_SECONDS,
   normalizeCode,
   normalizeEmail,
   SERIAL_PATTERN,
@@ -67,10 +69,9 @@ export const serial = typedCode(SERIAL_PATTERN, 'must be 12 letters or digits');
 export const cursor = z.string().max(400);
 export const pageQuery = z.object({
   cursor: cursor.optional(),
-  limit: z.coerce.number().int().min(1).max(1000).default(100),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(100),
 });
 export type PageQuery = z.infer<typeof pageQuery>;
 
-export const MAX_WAIT_SECONDS = 25;
 /** How long the server may hold the answer while it has no news. */
 export const waitSeconds = z.coerce.number().min(0).max(MAX_WAIT_SECONDS).default(0);

@@ -2,6 +2,7 @@ export * from './checkIn';
 export * from './cycles';
 export * from './device';
 export * from './input';
+export * from './limits';
 export * from './savings';
 export * from './schedule';
 export * from './sleep';

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { MAX_EVENTS_PER_SYNC, MAX_WAIT_SECONDS } from '@smart-mattress/contract';
+import { MAX_EVENTS_PER_SYNC } from '@smart-mattress/contract';
 import type { DeviceState, Plan, SyncAnswer, SyncRequest } from '@smart-mattress/contract';
-import { HOUR_MS, SECOND_MS, type Instant } from '@smart-mattress/domain';
+import { HOUR_MS, MAX_WAIT_SECONDS, SECOND_MS, type Instant } from '@smart-mattress/domain';
 
 import { adoptPlan } from './adoptPlan';
 import { WELL_BEHAVED, type Behaviour } from './behaviour';

@@ -1,14 +1,11 @@
 import type { CommandAck, DeliveredCommand } from '@smart-mattress/contract';
-import type { Instant } from '@smart-mattress/domain';
+import { MAX_REPORTED_ITEMS, type Instant } from '@smart-mattress/domain';
 
 import type { Behaviour } from './behaviour';
 import type { Memory } from './memory';
 import { applyAction } from './outputs';
 
 type Entry = Memory['commands'][number];
-
-/** Far more than can be in flight within one command's lifetime, and no more than a call takes. */
-const REMEMBERED_COMMANDS = 50;
 
 function supersede(entry: Entry): Entry {
   const isPendingMotion = entry.command.kind === 'setMotion' && entry.runsAt !== null;
@@ -32,7 +29,7 @@ export function receiveCommand(
   const earlier = command.kind === 'stop' ? memory.commands.map(supersede) : memory.commands;
   const runsAt = ack === 'never' ? null : now + ack;
   const entry: Entry = { command, runsAt, status: 'received', isReported: false };
-  return { ...memory, commands: [...earlier, entry].slice(-REMEMBERED_COMMANDS) };
+  return { ...memory, commands: [...earlier, entry].slice(-MAX_REPORTED_ITEMS) };
 }
 
 export function runDueCommands(memory: Memory, now: Instant): Memory {

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import type { Plan, ScheduleEvent } from '@smart-mattress/contract';
 import { DAY_MS, HEATER_RUN_MIN, listOccurrences, MINUTE_MS, toIso } from '@smart-mattress/domain';
@@ -46,7 +46,7 @@ function report({ memory, outcomes }: Step, outcome: Outcome): Step {
   const { kind, scheduleId, at } = outcome;
   // The same occurrence gives the same id, so the server stores it once even after a reset.
   const name = `${memory.plan?.linkId} ${markOf(outcome)} ${kind}`;
-  const id = createHash('sha256').update(name).digest('hex').slice(0, 32);
+  const id = hash('sha256', name).slice(0, 32);
   const events = [...memory.events, { id, scheduleId, kind, at: toIso(at) }];
   return { memory: { ...memory, events }, outcomes: [...outcomes, outcome] };
 }

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import { EPOCHS_PER_MINUTE, MAX_MOVEMENT, STAGE_CODES, weekdayOf } from '@smart-mattress/domain';
 import type { LocalDate, Stage } from '@smart-mattress/domain';
@@ -30,7 +30,7 @@ interface Dice {
 
 function diceFor(seed: number, date: LocalDate): Dice {
   // Hashed, because neighbouring seeds give this generator similar first draws.
-  const uniform = randomLcg(createHash('sha256').update(`${seed} ${date}`).digest().readUInt32BE());
+  const uniform = randomLcg(hash('sha256', `${seed} ${date}`, 'buffer').readUInt32BE());
   return {
     uniform,
     normal: (mean, deviation) => randomNormal.source(uniform)(mean, deviation)(),

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import type { RecordingUpload } from '@smart-mattress/contract';
 import { outOfBedAt, type Instant } from '@smart-mattress/domain';
@@ -24,7 +24,7 @@ export interface Span {
 /** Holds the span, so that free nights can be found without reading any recording. */
 export function keyOfRecording(recording: RecordingUpload): string {
   const inBedAt = Date.parse(recording.inBedAt);
-  const digest = createHash('sha256').update(JSON.stringify(recording)).digest('hex');
+  const digest = hash('sha256', JSON.stringify(recording));
   return [inBedAt, outOfBedAt({ ...recording, inBedAt }), digest.slice(0, 12)].join('_');
 }
 

@@ -1,8 +1,7 @@
 import type { ChangesAnswer } from '@smart-mattress/contract';
+import { MAX_WAIT_SECONDS } from '@smart-mattress/domain';
 
 import type { Client } from './client';
-
-const WAIT_SECONDS = 25;
 
 /** With a cursor the server holds the answer until something changes. */
 export function getChanges(
@@ -10,5 +9,9 @@ export function getChanges(
   cursor: string | undefined,
   signal: AbortSignal,
 ): Promise<ChangesAnswer> {
-  return client('GET', '/changes', { query: { cursor }, wait: cursor ? WAIT_SECONDS : 0, signal });
+  return client('GET', '/changes', {
+    query: { cursor },
+    wait: cursor ? MAX_WAIT_SECONDS : 0,
+    signal,
+  });
 }

@@ -70,7 +70,8 @@ export function createClient(options: ClientOptions): Client {
     } catch (cause) {
       if (isCancel(cause)) throw cause;
       const error = toApiError(cause);
-      onOutcome?.(error.code === 'network' || error.status >= 500 ? 'unanswered' : 'answered');
+      // A fault in one route must not shut the controls, which work through others.
+      onOutcome?.(['network', 'unavailable'].includes(error.code) ? 'unanswered' : 'answered');
       onError?.(error);
       throw error;
     } finally {

@@ -1,16 +1,14 @@
 import type { PackedSession, SessionChanges } from '@smart-mattress/contract';
-import type { LocalDate } from '@smart-mattress/domain';
+import { MAX_PAGE_SIZE, type LocalDate } from '@smart-mattress/domain';
 
 import type { Client } from './client';
-
-const NIGHTS_PER_PAGE = 1000;
 
 export function getSessionChanges(
   client: Client,
   cursor: string | undefined,
   signal: AbortSignal,
 ): Promise<SessionChanges> {
-  return client('GET', '/sessions/changes', { query: { cursor, limit: NIGHTS_PER_PAGE }, signal });
+  return client('GET', '/sessions/changes', { query: { cursor, limit: MAX_PAGE_SIZE }, signal });
 }
 
 export async function getPackedSessions(

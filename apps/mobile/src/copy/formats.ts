@@ -28,6 +28,8 @@ export interface IFormat {
   dateLong: (date: LocalDate) => string;
   /** 4–10 Jan, or 28 Dec – 3 Jan. */
   dateSpan: (from: LocalDate, to: LocalDate) => string;
+  /** As `dateSpan`, with the year unless they end in that of `today`. */
+  datesSeenFrom: (from: LocalDate, to: LocalDate, today: LocalDate) => string;
   /** The evening and the morning of a night: 5–6 Jan. */
   night: (nightOf: LocalDate) => string;
   /** January 2027, from a date or `YYYY-MM`. */
@@ -87,6 +89,12 @@ function createFormat(notation: INotation): IFormat {
         return notation.spanInMonth(partsOf(from), partsOf(to));
       }
       return format.dateShort(from) + notation.spanGap + format.dateShort(to);
+    },
+    datesSeenFrom(from, to, today) {
+      const { year } = partsOf(to);
+      if (year === partsOf(today).year) return format.dateSpan(from, to);
+      if (year === partsOf(from).year) return notation.withYear(format.dateSpan(from, to), year);
+      return format.dateLong(from) + notation.spanGap + format.dateLong(to);
     },
     night: (nightOf) => format.dateSpan(nightOf, addDays(nightOf, 1)),
     month: (date) => notation.month(partsOf(date)),

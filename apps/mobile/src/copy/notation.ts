@@ -23,6 +23,7 @@ export interface INotation {
   dateLong: (date: IDateParts) => string;
   spanInMonth: (from: IDateParts, to: IDateParts) => string;
   spanGap: string;
+  withYear: (dates: string, year: number) => string;
   yesterday: string;
   today: string;
   tomorrow: string;

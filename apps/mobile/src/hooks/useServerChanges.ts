@@ -1,6 +1,8 @@
 import NetInfo from '@react-native-community/netinfo';
+import { SECOND_MS } from '@smart-mattress/domain';
 import { useEffect } from 'react';
 
+import { getHealth } from '@/api/health';
 import { serverUrl } from '@/api/serverUrl';
 import { followChanges } from '@/store/followChanges';
 import { useNetwork } from '@/store/network';
@@ -10,6 +12,8 @@ import { refresh } from '@/store/refresh';
 import { useAccount } from './useAccount';
 import { useIsForeground } from './useIsForeground';
 import { useMember } from './useMember';
+
+const SECOND_TRY_MS = 2 * SECOND_MS;
 
 function watchPhoneConnection(): () => void {
   // Our own calls tell whether the server answers, so netinfo need not probe any address.
@@ -29,7 +33,16 @@ export function useServerChanges(): void {
   const isForeground = useIsForeground();
   const isPhoneConnected = useNetwork((network) => network.isPhoneConnected);
 
+  const isUnanswered = useNetwork((network) => network.lastOutcome === 'unanswered');
+
   useEffect(watchPhoneConnection, []);
+
+  // After one lost call, the held poll could take 25 s to show that the server is still there.
+  useEffect(() => {
+    if (!isUnanswered || !isForeground) return;
+    const timer = setTimeout(() => getHealth(member.client).catch(() => undefined), SECOND_TRY_MS);
+    return () => clearTimeout(timer);
+  }, [member, isUnanswered, isForeground]);
 
   // A change of network starts over, since a poll left on the old one would hang unnoticed.
   useEffect(() => {

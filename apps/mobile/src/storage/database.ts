@@ -1,4 +1,5 @@
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import pLimit from 'p-limit';
 
 export type Connection = Pick<SQLiteDatabase, 'getAllAsync' | 'runAsync' | 'execAsync'>;
 
@@ -35,16 +36,11 @@ export async function openDatabase(name: string, migrations: readonly string[]):
     throw error;
   }
   // Transactions share one connection, and the exclusive kind does not exist on web.
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
   return {
     read: (work) => work(sqlite),
-    write(work) {
-      const done = lastWrite.then(() =>
-        sqlite.withTransactionAsync(async () => void (await work(sqlite))),
-      );
-      lastWrite = done.catch(() => undefined);
-      return done;
-    },
-    close: () => lastWrite.then(() => sqlite.closeAsync()),
+    write: (work) =>
+      inTurn(() => sqlite.withTransactionAsync(async () => void (await work(sqlite)))),
+    close: () => inTurn(() => sqlite.closeAsync()),
   };
 }

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Database } from './database';
@@ -26,13 +27,13 @@ export async function loadOutbox(database: Database, accountId: string): Promise
     ...Object.fromEntries(rows.map((row) => [row.name, JSON.parse(row.items)])),
   }));
   const read = <T>(name: QueueName): readonly T[] => queues.getState()[name] as readonly T[];
-  let lastUpdate: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
 
   return {
     queues,
     read,
-    update(name, change) {
-      const done = lastUpdate.then(async () => {
+    update: (name, change) =>
+      inTurn(async () => {
         const items = change(read(name));
         await database.write((connection) =>
           connection.runAsync(
@@ -43,10 +44,7 @@ export async function loadOutbox(database: Database, accountId: string): Promise
           ),
         );
         queues.setState({ [name]: items });
-      });
-      lastUpdate = done.catch(() => undefined);
-      return done;
-    },
+      }),
   };
 }
 

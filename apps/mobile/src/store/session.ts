@@ -79,6 +79,7 @@ export async function signIn(request: LoginRequest): Promise<void> {
   const device = await getDevice(createClient({ baseUrl: phone.baseUrl, token }));
   const credentials: Credentials = { accountId: account.id, token };
   await wipeCache(phone.cache, account.id);
+  deleteSharedFiles();
   // On disk before the credentials, so that a saved sign-in always knows which screen to open.
   const documents = createDocumentCache(phone.cache, account.id);
   await documents.save({ key: ACCOUNT_KEY, value: account, savedAt: Date.now() });

@@ -1,5 +1,5 @@
 import type { PackedSession, SessionSummary } from '@smart-mattress/contract';
-import { addDays, type LocalDate } from '@smart-mattress/domain';
+import { addDays, mainSession, type LocalDate } from '@smart-mattress/domain';
 
 import { getPackedSessions, getSessionChanges } from '@/api/sessions';
 
@@ -17,14 +17,6 @@ export interface NightIndex {
    * With their epochs, so that Home draws from this one cached answer.
    */
   latest: PackedSession[];
-}
-
-/** The session that stands for its night: the scored one, or else the longest. */
-export function mainSession<T extends SessionSummary>(night: readonly T[]): T | undefined {
-  return (
-    night.find((session) => session.score !== null) ??
-    [...night].sort((a, b) => b.inBedMin - a.inBedMin)[0]
-  );
 }
 
 /** Reads the epochs of these sessions' nights in one call, and keeps them. */

@@ -7,9 +7,9 @@ import {
   memberRequest,
 } from '@smart-mattress/contract';
 
-import { addressOf } from '../attempts/addressOf';
 import type { Context } from '../context';
 import { tokenHashOf } from '../http/access';
+import { addressOf } from '../http/addressOf';
 import { NO_CONTENT, type Api } from '../http/api';
 import { changeAccount, getAccount, saveMember, signIn, signOut } from './service';
 

@@ -8,8 +8,9 @@ import type {
   LoginRequest,
   MemberRequest,
 } from '@smart-mattress/contract';
-import { MAX_NAME_LENGTH, toIso } from '@smart-mattress/domain';
+import { MAX_NAME_LENGTH, savingsMonthOf, toIso } from '@smart-mattress/domain';
 
+import { ApiError } from '../ApiError';
 import { attempt, refuseIfSpent, rememberAddress, signInLimits } from '../attempts/service';
 import { todayIn } from '../calendar/calendar';
 import { announce } from '../changes/announce';
@@ -17,7 +18,6 @@ import { insertVersions } from '../changes/queries';
 import type { Context } from '../context';
 import type { AccountRow, Db } from '../db/schema';
 import { latestZoneOf } from '../devices/history';
-import { ApiError } from '../http/ApiError';
 import {
   findAccountByEmail,
   insertAccount,
@@ -27,12 +27,6 @@ import {
   updateAccount,
 } from './queries';
 import { deleteTokens, issueToken } from './tokens';
-
-export function requireMembership({
-  membershipActive,
-}: Pick<AccountRow, 'membershipActive'>): void {
-  if (!membershipActive) throw new ApiError('membership_required', 'An active plan is needed');
-}
 
 export async function getAccount(db: Db, id: string): Promise<Account> {
   const { email, displayName, membershipActive, locale, monthlyGoal, createdAt } =
@@ -91,7 +85,7 @@ export function changeAccount(
     await lockAccount(trx, id);
     await updateAccount(trx, id, { locale });
     if (monthlyGoal !== undefined) {
-      const month = todayIn(await latestZoneOf(trx, id), now()).slice(0, 7);
+      const month = savingsMonthOf(todayIn(await latestZoneOf(trx, id), now()));
       await setGoalFrom(trx, id, month, monthlyGoal);
     }
     await announce(trx, id, monthlyGoal === undefined ? ['account'] : ['account', 'savings']);

@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, type Instant } from '@smart-mattress/domain';
 
+import { ApiError } from '../ApiError';
 import type { Context } from '../context';
 import type { Trx } from '../db/schema';
 import { digestOf } from '../hashing';
-import { ApiError } from '../http/ApiError';
 import {
   addFailure,
   isKnownAddress,

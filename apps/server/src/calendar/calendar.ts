@@ -10,7 +10,6 @@ export interface ZoneCalendar {
   holidays: LocalDate[];
 }
 
-export const DEFAULT_TIME_ZONE = 'Asia/Tokyo';
 const HOLIDAYS = Object.keys(holidayJp.holidays);
 const MONTHS_BEHIND = 2;
 /** From the last day of a month this still reaches over 400 days. */

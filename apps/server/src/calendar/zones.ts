@@ -2,7 +2,7 @@ import { toIso, type Instant, type UtcOffset } from '@smart-mattress/domain';
 import { LRUCache } from 'lru-cache';
 import { Temporal } from 'temporal-polyfill';
 
-import { invalidField } from '../http/ApiError';
+import { invalidField } from '../ApiError';
 
 /** Temporal would also take a fixed offset or a whole timestamp, which follow no clock change. */
 const ZONE_NAME = /^[a-z][\w+/-]*$/i;

@@ -1,7 +1,7 @@
 import { TOPICS, type ChangesAnswer } from '@smart-mattress/contract';
 import { isOnline, ONLINE_WINDOW_MS, toIso } from '@smart-mattress/domain';
 
-import { requireMembership } from '../accounts/service';
+import { requireMembership } from '../accounts/requireMembership';
 import type { Context } from '../context';
 import type { Patience } from '../db/wakeups';
 import { readVersions } from './queries';

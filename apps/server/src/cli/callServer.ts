@@ -18,6 +18,11 @@ export async function callServer<T>(
     throw new Error(`Cannot reach ${new URL(url).origin}`, { cause });
   });
   const text = await response.text();
-  if (!response.ok) throw new Error((JSON.parse(text) as ErrorBody).message);
+  if (!response.ok) {
+    const isOurs = response.headers.get('content-type')?.includes('json');
+    throw new Error(
+      isOurs ? (JSON.parse(text) as ErrorBody).message : `${url} answered ${response.status}`,
+    );
+  }
   return text && JSON.parse(text);
 }

@@ -3,8 +3,7 @@ import {
   addDays,
   averagesOf,
   DAYS_PER_WEEK,
-  MINUTE_MS,
-  offsetAt,
+  minutesIntoNight,
   SHORT_SLEEP_MIN,
   usualOf,
 } from '@smart-mattress/domain';
@@ -43,9 +42,8 @@ export interface Facts {
   recentRating: number | null;
 }
 
-/** Wall-clock minutes from the start of the night's date, so that midnight is no edge. */
 function bedtimeOf({ inBedAt, utcOffsets, nightOf }: ScoredNight): number {
-  return Math.floor((inBedAt - Date.parse(nightOf)) / MINUTE_MS) + offsetAt(utcOffsets, inBedAt);
+  return minutesIntoNight(nightOf, inBedAt, utcOffsets);
 }
 
 function usualFacts(night: ScoredNight, earlier: ScoredNight[]): Facts['usual'] {

@@ -1,4 +1,3 @@
-import { localDate } from '@smart-mattress/contract';
 import type { CoachComment, CommentsPage, CommentsQuery } from '@smart-mattress/contract';
 import { addDays, closesAt, toIso, type Instant } from '@smart-mattress/domain';
 
@@ -7,7 +6,7 @@ import type { Context } from '../context';
 import type { CommentRow, SessionRow, Trx } from '../db/schema';
 import { wakeOnCommit } from '../db/store';
 import { digestOf } from '../hashing';
-import { invalidField } from '../http/ApiError';
+import { requireDateCursor } from '../http/requireDateCursor';
 import { deleteNight, findSubject, listComments, listJobs, type NightKey } from './queries';
 
 /** The wake-up key that every process's worker waits on. */
@@ -82,9 +81,7 @@ export async function getComments(
   { cursor, limit, until }: CommentsQuery,
 ): Promise<CommentsPage> {
   const { db, now, wakeups } = context;
-  if (cursor && !localDate.safeParse(cursor).success) {
-    throw invalidField('cursor', 'must come from an earlier answer');
-  }
+  requireDateCursor(cursor);
   // Jobs first: one that ends between the two reads is then in both lists, never in neither.
   const jobs = await listJobs(db, ownerId, MAX_PENDING_LISTED);
   const rows = await listComments(db, ownerId, cursor ? addDays(cursor, -1) : until, limit + 1);

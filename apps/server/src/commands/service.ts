@@ -8,13 +8,13 @@ import type {
 } from '@smart-mattress/contract';
 import { COMMAND_LIFETIME_MS, DAY_MS, isOnline, toIso, type Instant } from '@smart-mattress/domain';
 
+import { ApiError } from '../ApiError';
 import type { Context } from '../context';
 import type { CommandRow, Db, Trx } from '../db/schema';
 import { wakeOnCommit } from '../db/store';
 import type { Patience } from '../db/wakeups';
 import { requireLinked, type LinkedMattress } from '../devices/mattress';
 import { findMattress, lockMattress } from '../devices/queries';
-import { ApiError } from '../http/ApiError';
 import {
   deleteCommandsBefore,
   findCommand,

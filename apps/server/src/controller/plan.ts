@@ -1,7 +1,7 @@
 import type { HeldPlan, Plan } from '@smart-mattress/contract';
-import type { Instant } from '@smart-mattress/domain';
+import { DEFAULT_TIME_ZONE, type Instant } from '@smart-mattress/domain';
 
-import { calendarAt, DEFAULT_TIME_ZONE } from '../calendar/calendar';
+import { calendarAt } from '../calendar/calendar';
 import type { Db, MattressRow } from '../db/schema';
 import { awayOf, isLinked } from '../devices/mattress';
 import { digestOf } from '../hashing';

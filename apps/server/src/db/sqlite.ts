@@ -32,7 +32,7 @@ class NoRowLockCompiler extends SqliteQueryCompiler {
   protected override visitSelectModifier(
     node: Parameters<SqliteQueryCompiler['visitSelectModifier']>[0],
   ): void {
-    if (!/^(For|SkipLocked)/.test(node.modifier ?? '')) super.visitSelectModifier(node);
+    if (!node.modifier?.startsWith('For')) super.visitSelectModifier(node);
   }
 }
 

@@ -1,6 +1,10 @@
-import type { AwayRange, Instant, LocalDate } from '@smart-mattress/domain';
+import {
+  DEFAULT_TIME_ZONE,
+  type AwayRange,
+  type Instant,
+  type LocalDate,
+} from '@smart-mattress/domain';
 
-import { DEFAULT_TIME_ZONE } from '../calendar/calendar';
 import type { Db, LinkRow, Trx } from '../db/schema';
 import type { LinkedMattress } from './mattress';
 

@@ -4,6 +4,7 @@ import type { ClaimRequest, Device, Topic } from '@smart-mattress/contract';
 import type { Instant } from '@smart-mattress/domain';
 
 import { lockAccount } from '../accounts/queries';
+import { ApiError } from '../ApiError';
 import { attempt, pairingLimits } from '../attempts/service';
 import { todayIn } from '../calendar/calendar';
 import { checkZone } from '../calendar/zones';
@@ -11,7 +12,6 @@ import { announce } from '../changes/announce';
 import type { Context } from '../context';
 import type { Trx } from '../db/schema';
 import { wakeOnCommit } from '../db/store';
-import { ApiError } from '../http/ApiError';
 import { retireAllSchedules } from '../schedules/queries';
 import { closeLink, noteAway, openLink } from './history';
 import { isLinked, ownerlessColumns, requireLinked, type LinkedMattress } from './mattress';

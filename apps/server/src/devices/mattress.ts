@@ -3,8 +3,8 @@ import { randomInt } from 'node:crypto';
 import type { HeldPlan, RefusedItem } from '@smart-mattress/contract';
 import type { AwayRange } from '@smart-mattress/domain';
 
+import { ApiError } from '../ApiError';
 import type { LinkColumns, MattressRow } from '../db/schema';
-import { ApiError } from '../http/ApiError';
 
 export type LinkedMattress = MattressRow & LinkColumns;
 

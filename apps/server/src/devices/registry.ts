@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { deviceState, type MattressCredentials } from '@smart-mattress/contract';
 
+import { ApiError } from '../ApiError';
 import type { Context } from '../context';
 import type { MattressRow, Trx } from '../db/schema';
 import { hashSecret, newSecret } from '../hashing';
-import { ApiError } from '../http/ApiError';
 import { ownerlessColumns } from './mattress';
 import { insertMattress, lockMattress, updateMattress } from './queries';
 

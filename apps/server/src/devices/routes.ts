@@ -6,8 +6,8 @@ import {
   serialRequest,
 } from '@smart-mattress/contract';
 
-import { addressOf } from '../attempts/addressOf';
 import type { Context } from '../context';
+import { addressOf } from '../http/addressOf';
 import { NO_CONTENT, type Api } from '../http/api';
 import { claimMattress, releaseMattress, unlinkMattress } from './linking';
 import { registerMattress, replaceSecret } from './registry';

@@ -2,14 +2,14 @@ import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS } from '@smart-mattress/domain';
 import type { FastifyRequest } from 'fastify';
 
-import { requireMembership } from '../accounts/service';
+import { requireMembership } from '../accounts/requireMembership';
 import { findTokenHolder } from '../accounts/tokens';
-import { addressOf } from '../attempts/addressOf';
+import { ApiError } from '../ApiError';
 import type { Context } from '../context';
 import { findMattressId } from '../devices/queries';
 import { hashSecret } from '../hashing';
+import { addressOf } from './addressOf';
 import type { Api } from './api';
-import { ApiError } from './ApiError';
 
 /** Who may call a route. `signedIn` lets a lapsed member in; `member` does not. */
 export type Access = 'public' | 'signedIn' | 'member' | 'controller' | 'backOffice';

@@ -4,8 +4,8 @@ import { ERROR_STATUS, type ErrorBody } from '@smart-mattress/contract';
 import { SECOND_MS } from '@smart-mattress/domain';
 import type { FastifyError, FastifyReply } from 'fastify';
 
+import { ApiError, invalidField } from '../ApiError';
 import type { Store } from '../db/store';
-import { ApiError, invalidField } from './ApiError';
 
 export const MAX_BODY_KB = 256;
 

@@ -1,16 +1,11 @@
-import {
-  localDate,
-  type PageQuery,
-  type PointsEntry,
-  type PointsPage,
-} from '@smart-mattress/contract';
+import type { PageQuery, PointsEntry, PointsPage } from '@smart-mattress/contract';
 import { pointsFor, replacesShorter, scoreOf, toIso } from '@smart-mattress/domain';
 import type { Instant, LocalDate, ScoreInputs } from '@smart-mattress/domain';
 
 import type { Context } from '../context';
 import type { PointsEntryRow, Trx } from '../db/schema';
 import { digestOf } from '../hashing';
-import { invalidField } from '../http/ApiError';
+import { requireDateCursor } from '../http/requireDateCursor';
 import { insertEntry, readLedger, takeEntry } from './queries';
 
 interface Night {
@@ -62,8 +57,7 @@ export async function getPoints(
   ownerId: string,
   { cursor, limit }: PageQuery,
 ): Promise<PointsPage> {
-  if (cursor && !localDate.safeParse(cursor).success)
-    throw invalidField('cursor', 'must come from an earlier answer');
+  requireDateCursor(cursor);
   const { balance, rows } = await readLedger(db, ownerId, cursor || undefined, limit + 1);
   const entries = rows.slice(0, limit).map(toEntry);
   return { balance, entries, next: rows.length > limit ? entries.at(-1)!.nightOf : null };

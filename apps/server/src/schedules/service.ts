@@ -22,6 +22,7 @@ import {
 import type { Instant, ScheduleFields, ScheduleRefusal } from '@smart-mattress/domain';
 import type { z } from 'zod';
 
+import { ApiError, invalidField } from '../ApiError';
 import { calendarAt, calendarBetween } from '../calendar/calendar';
 import { announce } from '../changes/announce';
 import type { Context } from '../context';
@@ -29,7 +30,6 @@ import type { Trx } from '../db/schema';
 import { wakeOnCommit } from '../db/store';
 import { awayOf, requireLinked, type LinkedMattress, type PlanReport } from '../devices/mattress';
 import { findMattress, lockMattress } from '../devices/queries';
-import { ApiError, invalidField } from '../http/ApiError';
 import {
   isDeleted,
   itemsOf,

@@ -9,8 +9,8 @@ import type {
 import { daysBetween, EPOCH_MS, stageOf, toIso } from '@smart-mattress/domain';
 import type { z } from 'zod';
 
+import { invalidField } from '../ApiError';
 import type { Context } from '../context';
-import { invalidField } from '../http/ApiError';
 import { lastNightChange, listNightChanges, listSessions, type ScoredSessionRow } from './queries';
 
 type SessionsQuery = z.output<typeof sessionsQuery>;

@@ -3,11 +3,11 @@ import { DAY_MS, MINUTE_MS, outOfBedAt, supersedes } from '@smart-mattress/domai
 import type { Instant, Recording } from '@smart-mattress/domain';
 
 import { lockAccount } from '../accounts/queries';
+import { ApiError, invalidField } from '../ApiError';
 import type { Context } from '../context';
 import type { MattressRow, Trx } from '../db/schema';
 import { linkAt, listLinks, zoneAt } from '../devices/history';
 import { lockMattress, updateMattress } from '../devices/queries';
-import { ApiError, invalidField } from '../http/ApiError';
 import { deriveSessions, toRecording } from './deriveSessions';
 import { countRecordings, listRecordings, upsertRecording } from './queries';
 import { settleNights } from './settleNights';

@@ -1,8 +1,8 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS, type Instant } from '../time';
 
 export const MOTION_PROGRAMS = ['none', 'relax', 'onset', 'stretch'] as const;
-export type MotionProgram = (typeof MOTION_PROGRAMS)[number];
 
+export const DEFAULT_TIME_ZONE = 'Asia/Tokyo';
 export const MAX_INTENSITY = 5;
 export const COMMAND_LIFETIME_MS = 10 * SECOND_MS;
 export const MANUAL_HEAT_MS = 2 * HOUR_MS;

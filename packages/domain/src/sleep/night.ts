@@ -1,4 +1,12 @@
-import { addDays, toWallTime, type Instant, type LocalDate, type UtcOffsets } from '../time';
+import {
+  addDays,
+  MINUTE_MS,
+  offsetAt,
+  toWallTime,
+  type Instant,
+  type LocalDate,
+  type UtcOffsets,
+} from '../time';
 import { JOIN_GAP_MS } from './joinRecordings';
 import { MIN_SCORED_MIN } from './score';
 
@@ -30,6 +38,21 @@ export function pickScored<T extends { inBedAt: Instant; inBedMin: number }>(
 ): T | null {
   const [longest] = [...sessions].sort((a, b) => b.inBedMin - a.inBedMin || a.inBedAt - b.inBedAt);
   return longest && longest.inBedMin >= MIN_SCORED_MIN ? longest : null;
+}
+
+/** The session that stands for its night: the scored one, or else the longest. */
+export function mainSession<T extends { score: number | null; inBedMin: number }>(
+  night: readonly T[],
+): T | undefined {
+  return (
+    night.find(({ score }) => score !== null) ??
+    [...night].sort((a, b) => b.inBedMin - a.inBedMin)[0]
+  );
+}
+
+/** Clock minutes from the start of a night's date, so that 01:00 follows 23:00. */
+export function minutesIntoNight(night: LocalDate, instant: Instant, offsets: UtcOffsets): number {
+  return Math.floor((instant - Date.parse(night)) / MINUTE_MS) + offsetAt(offsets, instant);
 }
 
 /** When a session is taken to be over: outside the morning the sleeper may yet come back. */

@@ -19,6 +19,11 @@ export const POINTS_THRESHOLD = 50;
 /** The formula ignores duration, so screens and the coach point out a night shorter than this. */
 export const SHORT_SLEEP_MIN = 6 * 60;
 
+/** A night with no sleep at all is told as such instead. */
+export function isShortSleep({ asleepMin }: { asleepMin: number }): boolean {
+  return asleepMin > 0 && asleepMin < SHORT_SLEEP_MIN;
+}
+
 /**
  * Keeps an exact half from falling to .4999… in floating point. Whole-minute inputs that are not
  * a half miss it by at least 1 / (2 × 9 × 1440²), which is far more than this.

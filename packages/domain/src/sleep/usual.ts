@@ -11,6 +11,12 @@ export interface NightFigures extends SleepTotals {
   score: number | null;
 }
 
+export function awakeMinOf(
+  night: Pick<SleepTotals, 'inBedMin' | 'asleepMin' | 'missingMin'>,
+): number {
+  return night.inBedMin - night.asleepMin - night.missingMin;
+}
+
 const MEASURES = {
   score: (night) => night.score ?? 0,
   inBedMin: (night) => night.inBedMin,
@@ -19,7 +25,7 @@ const MEASURES = {
   cycles: (night) => night.cycles,
   deepMin: (night) => night.deepMin,
   lightMin: (night) => night.asleepMin - night.deepMin,
-  awakeMin: (night) => night.inBedMin - night.asleepMin - night.missingMin,
+  awakeMin: awakeMinOf,
   awakenings: (night) => night.awakenings,
 } satisfies Record<string, (night: NightFigures) => number>;
 

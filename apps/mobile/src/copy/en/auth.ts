@@ -20,6 +20,8 @@ export const auth = {
       'The app needs an active plan. You can join or renew on the maker’s website, then check again here.',
     recheck: 'Recheck',
     stillInactive: 'The plan for {{email}} isn’t active yet.',
+    unsent:
+      'Your last schedule changes haven’t reached the mattress. They will be sent once the plan is active.',
     savedReports: 'Read saved reports',
     alarmsRunning:
       'Your mattress still runs the alarms and heater timers that it holds. Unlinking it stops them.',

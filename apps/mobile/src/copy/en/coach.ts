@@ -3,7 +3,6 @@ export const coach = {
   fromCoach: 'From your coach',
   onItsWay: 'Your comment is on its way',
   tones: { praise: 'A good night', advice: 'A suggestion' },
-  nightInYear: '{{night}} {{year}}',
   byModel: 'Written by AI',
   showNewest: 'Show the newest comments',
   noneFor: 'There is no comment here for {{night}}.',

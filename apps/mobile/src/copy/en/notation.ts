@@ -27,6 +27,7 @@ export const notation: INotation = {
   dateLong: (date) => `${date.day} ${monthName(date)} ${date.year}`,
   spanInMonth: (from, to) => `${from.day}–${to.day} ${monthShort(to)}`,
   spanGap: ' – ',
+  withYear: (dates, year) => `${dates} ${year}`,
   yesterday: 'yesterday',
   today: 'today',
   tomorrow: 'tomorrow',

@@ -12,6 +12,10 @@ export const notifications = {
     title: 'Your sleep report is ready',
     body: 'See how you slept on {{night}}.',
   },
+  unsent: {
+    title: 'Your schedule change hasn’t been sent',
+    body: 'The mattress doesn’t have it yet. Opening the app with a connection sends it.',
+  },
   blocked: 'Notifications are turned off for this app',
   allowOnPhone:
     'To get them, open your phone’s settings, choose Notifications and allow them. The mattress alarm rings either way.',

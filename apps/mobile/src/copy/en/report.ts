@@ -10,7 +10,6 @@ export const report = {
   strip: 'Seven nights',
   stripCell: '{{date}}, {{weekday}}: {{value}}',
   stripScore: '{{score}} out of 100',
-  withYear: '{{dates}} {{year}}',
   lastNight: 'Last night · {{dates}}',
   span: '{{from}}–{{to}}',
   slept: 'You slept {{duration}}',

@@ -4,7 +4,8 @@ export const shell = {
   serverUnreachable: 'The server can’t be reached',
   slow: 'The connection is slow',
   showingSaved: 'Showing what was last saved here.',
-  editsQueued: 'Your schedule changes are saved here and will be sent when the connection is back.',
+  editsQueued:
+    'Your schedule changes are saved here but not sent yet. They are sent when the app is open and online.',
   waiting: 'The app will open as soon as it can connect.',
   crashed: 'This screen ran into a problem',
   crashedHelp: 'Your alarms and your data are not affected.',

@@ -12,5 +12,5 @@ export const checkIn: Translated<typeof english> = {
   },
   option: '{{rating}}・{{feeling}}',
   skip: 'スキップ',
-  notSaved: '回答を端末に保存できませんでした',
+  notSaved: '回答をスマートフォンに保存できませんでした',
 };

@@ -6,11 +6,10 @@ export const coach: Translated<typeof english> = {
   fromCoach: 'コーチから',
   onItsWay: 'コメントを準備しています',
   tones: { praise: 'よい眠り', advice: 'アドバイス' },
-  nightInYear: '{{year}}年{{night}}',
   byModel: 'AIが作成しました',
   showNewest: '最新のコメントを見る',
   noneFor: '{{night}}のコメントは見つかりませんでした。',
   emptyTitle: 'コメントはまだありません',
   empty: '今夜マットレスで眠ると、翌朝コーチからコメントが届きます。',
-  notMedical: 'コメントは一般的なご提案で、医学的な助言ではありません。',
+  notMedical: 'コメントは一般的なアドバイスであり、医学的な診断や助言ではありません。',
 };

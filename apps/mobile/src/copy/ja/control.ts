@@ -20,11 +20,11 @@ export const control: Translated<typeof english> = {
   failed: 'マットレスで実行できませんでした',
   blocked: {
     mattressOffline: 'マットレスがオフラインのため操作できません。電源とWi-Fiをご確認ください。',
-    phoneOffline: '端末がオンラインに戻ると、操作できるようになります。',
+    phoneOffline: 'インターネットにつながると、操作できるようになります。',
     serverUnreachable: 'サーバーにつながると、操作できるようになります。',
   },
   ringing: 'アラームが鳴っています',
   snoozed: '{{time}}までスヌーズ中です',
   stopAlarm: 'アラームを止める',
-  snooze: '{{minutes}}分スヌーズ',
+  snooze: '{{minutes}}分後にもう一度鳴らす',
 };

@@ -18,7 +18,7 @@ export const errors: Translated<typeof english> = {
   not_linked: 'このマットレスは、まだアカウントと連携されていません。',
   command_in_flight: '前の操作を反映しています。少しお待ちください。',
   mattress_offline: 'マットレスがオフラインです。電源とWi-Fiをご確認ください。',
-  stale_edit: '別の端末で変更されています。内容をご確認のうえ、もう一度お試しください。',
+  stale_edit: '別のスマートフォンで変更されています。内容をご確認のうえ、もう一度お試しください。',
   deleted: 'すでに削除されています。',
   too_large: 'データが大きすぎるため、送信できませんでした。',
   wrong_code:

@@ -3,9 +3,9 @@ import type { Translated } from '../translated';
 
 export const home: Translated<typeof english> = {
   title: 'ホーム',
-  online: 'マットレス接続中',
+  online: 'マットレスはオンライン',
   offline: 'マットレスはオフライン',
-  unknown: 'マットレスの状態は不明',
+  unknown: 'マットレスの状態を確認できません',
   seen: '{{status}}・最終通信 {{when}}',
   control: '操作',
   report: 'レポート',

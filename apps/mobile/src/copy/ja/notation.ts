@@ -15,6 +15,7 @@ export const notation: INotation = {
   dateLong: ({ year, month, day }) => `${year}年${month}月${day}日`,
   spanInMonth: (from, to) => `${from.month}月${from.day}日〜${to.day}日`,
   spanGap: '〜',
+  withYear: (dates, year) => `${year}年${dates}`,
   yesterday: '昨日',
   today: '今日',
   tomorrow: '明日',

@@ -11,9 +11,13 @@ export const notifications: Translated<typeof english> = {
   },
   report: {
     label: '新しいレポート',
-    detail: 'アプリの使用中に届くとお知らせします',
+    detail: 'アプリを開いている間に届くとお知らせします',
     title: '睡眠レポートができました',
     body: '{{night}}の睡眠を確認できます。',
+  },
+  unsent: {
+    title: '予約の変更が送信されていません',
+    body: 'マットレスにはまだ反映されていません。通信できる場所でアプリを開くと送信します。',
   },
   blocked: 'このアプリの通知がオフになっています',
   allowOnPhone:

@@ -10,7 +10,7 @@ export const settings: Translated<typeof english> = {
   timeZone: 'タイムゾーン',
   timeZoneHint: '例：Asia/Tokyo。予約の時刻はそのままで、新しいタイムゾーンの時計で動作します。',
   timeZoneInvalid: 'タイムゾーンが見つかりません。Asia/Tokyo のように入力してください。',
-  usePhoneZone: 'この端末と同じ（{{zone}}）にする',
+  usePhoneZone: 'このスマートフォンと同じ（{{zone}}）にする',
   serial: 'シリアル番号',
   firmware: 'ファームウェア',
   account: 'アカウント',

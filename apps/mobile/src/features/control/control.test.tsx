@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { useSession } from '@/store/session';
 import {
@@ -92,6 +92,41 @@ test('a ringing alarm is snoozed and stopped from Home', async () => {
   await press('Stop the alarm');
   await waitFor(() => expect(screen.queryByText(/Snoozed/)).not.toBeOnTheScreen());
   expect(await stateOf(member.serial)).toMatchObject({ ringing: false, snoozedUntil: null });
+});
+
+test('an alarm is stopped from the screen that was left open, also after a lost call', async () => {
+  const member = await standIn.addSleeper();
+  const alarm = { type: 'alarm', time: '09:30', days: [1], level: 1, enabled: true };
+  await standIn.call(member.token, 'POST', '/schedules', alarm);
+  await launchSignedIn(member);
+  await press('Schedules');
+  await standIn.setNow('2027-01-11T09:30:01+09:00');
+  wire.fate = ({ path }) => (path === '/device/commands' ? 'drop' : 'pass');
+  await press('Stop the alarm');
+  await screen.findByText('The server can’t be reached');
+  wire.mend();
+  expect(screen.getByText('Your alarm is ringing')).toBeOnTheScreen();
+  await waitFor(() => expect(wire.calls.map(({ path }) => path)).toContain('/health'));
+  await press('Stop the alarm');
+  await waitFor(async () => expect(await stateOf(member.serial)).toMatchObject({ ringing: false }));
+});
+
+test('a double tap that stops the motion leaves a snoozed alarm alone', async () => {
+  const { serial, token } = await openControl();
+  const alarm = { type: 'alarm', time: '09:30', days: [1], level: 1, enabled: true };
+  await standIn.call(token, 'POST', '/schedules', alarm);
+  await standIn.setNow('2027-01-11T09:30:01+09:00');
+  await press('Snooze for 9 min');
+  await screen.findByText('Snoozed until 09:39');
+  await press('Stretch', 'radio');
+  await screen.findByText('Stretch 1');
+  await standIn.setAck(serial, 1000);
+  await press('Stop the motion');
+  await screen.findByLabelText('Waiting for the mattress');
+  fireEvent.press(screen.getByRole('button', { name: 'Stop the motion' }));
+  await screen.findByText('Stopped');
+  await waitFor(() => expect(screen.queryByLabelText(/^Waiting for/)).not.toBeOnTheScreen());
+  expect((await stateOf(serial)).snoozedUntil).not.toBeNull();
 });
 
 describe('the morning check-in', () => {

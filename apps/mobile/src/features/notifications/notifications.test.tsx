@@ -11,6 +11,7 @@ import {
   press,
   setAppState,
   standIn,
+  wire,
 } from '@/testing/app';
 import { system, tapNotification } from '@/testing/native/notifications';
 
@@ -52,7 +53,8 @@ test('alarm notifications follow what the mattress holds, once each, until it is
   expect(system.scheduled).toHaveLength(3);
   launchApp('/schedules');
   await screen.findAllByText('07:00');
-  await untilMondaysAt('06:30');
+  // Neither the alarm that was withdrawn, nor the one that the mattress does not have yet.
+  await waitFor(() => expect(system.scheduled).toEqual([]));
 
   await standIn.setOnline(serial, true);
   await untilMondaysAt('07:00');
@@ -74,6 +76,24 @@ test('they follow the language, and end with the toggle and with signing out', a
     ),
   );
   await act(signOut);
+  await waitFor(() => expect(system.scheduled).toEqual([]));
+});
+
+test('leaving the app with an edit unsent brings a reminder, which sending it takes back', async () => {
+  await openSettings();
+  await press('Report ready', 'switch');
+  await openScreen('Schedules');
+  await screen.findByRole('switch', { name: '06:30 alarm' });
+  wire.cut();
+  await press('06:30 alarm', 'switch');
+  await screen.findAllByText('Waiting on this phone');
+  act(() => setAppState('background'));
+  await waitFor(() =>
+    expect(system.scheduled).toMatchObject([
+      { content: { title: 'Your schedule change hasn’t been sent' } },
+    ]),
+  );
+  wire.mend();
   await waitFor(() => expect(system.scheduled).toEqual([]));
 });
 

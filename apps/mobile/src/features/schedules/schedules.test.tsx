@@ -131,8 +131,13 @@ test('Home skips a holiday, skips once in a tap, and undoes it', async () => {
   await add('06:30', { skipHolidays: true });
   await launchSignedIn(member);
   await shown('Next alarm · Tuesday');
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now());
   await press('Skip once');
   await shown('Next alarm · Wednesday');
+  // The second half of a double tap.
+  await press('Skip once');
+  await shown('Next alarm · Wednesday');
+  clock.mockRestore();
   await waitFor(async () => expect(await held()).toMatchObject([{ skipDates: ['2027-01-12'] }]));
   await press('Undo');
   await shown('Next alarm · Tuesday');
@@ -147,6 +152,17 @@ test('the history tells of a missed alarm, and a past one-off can be set again',
   fireEvent.press(await screen.findByRole('switch', { name: '06:30 alarm', checked: false }));
   await row('06:30', 'Once, tomorrow.*Synced');
   expect(await held()).toMatchObject([{ onceOn: '2027-01-13', enabled: true }]);
+});
+
+test('a one-off that has rung is switched on by new days, and Save says when it rings', async () => {
+  await add('06:30', { days: [] });
+  await standIn.setNow('2027-01-12T09:00:00+09:00');
+  await openSchedules();
+  fireEvent.press(await row('06:30'));
+  await press('Weekends', 'radio');
+  await press('Save');
+  await shown('Saved. Rings Saturday at 06:30');
+  await waitFor(async () => expect(await held()).toMatchObject([{ days: [0, 6], enabled: true }]));
 });
 
 test('木 is Thursday in English too', async () => {

@@ -36,5 +36,6 @@ export function setAppState(appState: 'active' | 'background') {
 
 export function resetPhone() {
   Object.assign(phone, DEFAULTS);
+  setAppState('active');
   keychain.clear();
 }

@@ -12,20 +12,20 @@ interface IConfirmSheetProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  /** For what cannot be undone. */
-  danger?: boolean;
+
   busy?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
 }
 
+/** Asks before something that cannot be undone. */
 export function ConfirmSheet({
   visible,
   title,
   message,
   confirmLabel,
   cancelLabel,
-  danger,
+
   busy,
   onConfirm,
   onCancel,
@@ -34,12 +34,7 @@ export function ConfirmSheet({
   return (
     <BottomSheet visible={visible} title={title} onClose={onCancel}>
       <AppText>{message}</AppText>
-      <Button
-        label={confirmLabel}
-        variant={danger ? 'danger' : 'primary'}
-        busy={busy}
-        onPress={onConfirm}
-      />
+      <Button label={confirmLabel} variant="danger" busy={busy} onPress={onConfirm} />
       <Button label={cancelLabel ?? t('common.cancel')} variant="outline" onPress={onCancel} />
     </BottomSheet>
   );

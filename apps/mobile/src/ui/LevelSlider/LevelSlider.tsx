@@ -12,9 +12,9 @@ import { styles } from './LevelSlider.styles';
 interface ILevelSliderProps {
   label: string;
   value: number;
-  min?: number;
+
   max: number;
-  step?: number;
+
   /** Called once when a drag ends, and for each press of minus or plus. */
   onChange: (value: number) => void;
   /** The words for a level, such as "Gentle"; by default its number. */
@@ -22,12 +22,14 @@ interface ILevelSliderProps {
   disabled?: boolean;
 }
 
+const MIN_LEVEL = 1;
+
 export function LevelSlider({
   label,
   value,
-  min = 1,
+
   max,
-  step = 1,
+
   onChange,
   describe = String,
   disabled = false,
@@ -55,22 +57,22 @@ export function LevelSlider({
           icon="minus"
           label={t('common.decrease', { label })}
           outlined
-          disabled={disabled || value <= min}
-          onPress={() => settle(Math.max(min, value - step))}
+          disabled={disabled || value <= MIN_LEVEL}
+          onPress={() => settle(value - 1)}
         />
         <View style={[styles.rail, disabled && styles.disabled]}>
           <Slider
             aria-label={label}
-            aria-valuemin={min}
+            aria-valuemin={MIN_LEVEL}
             aria-valuemax={max}
             aria-valuenow={shown}
             aria-valuetext={describe(shown)}
             aria-disabled={disabled}
             disabled={disabled}
             value={shown}
-            minimumValue={min}
+            minimumValue={MIN_LEVEL}
             maximumValue={max}
-            step={step}
+            step={1}
             tapToSeek
             onSlidingStart={() => {
               isDragging.current = true;
@@ -89,7 +91,7 @@ export function LevelSlider({
           label={t('common.increase', { label })}
           outlined
           disabled={disabled || value >= max}
-          onPress={() => settle(Math.min(max, value + step))}
+          onPress={() => settle(value + 1)}
         />
       </View>
     </View>

@@ -15,7 +15,7 @@ const KINDS = {
   problem: { tone: 'problem', icon: 'alert-circle' },
 } as const satisfies Record<string, { tone: Tone; icon: IconName }>;
 
-interface INoticeProps extends Pick<ViewProps, 'style' | 'testID'> {
+interface INoticeProps extends Pick<ViewProps, 'style'> {
   message: string;
   tone?: keyof typeof KINDS;
   title?: string;
@@ -31,7 +31,6 @@ export function Notice({
   icon,
   action,
   style,
-  testID,
 }: INoticeProps): ReactElement {
   const styles = useStyles();
   const kind = KINDS[tone];
@@ -39,7 +38,7 @@ export function Notice({
     <View
       role={tone === 'problem' ? 'alert' : 'status'}
       aria-live="polite"
-      testID={testID}
+
       style={[styles.notice, styles[tone], style]}
     >
       <Icon name={icon ?? kind.icon} tone={kind.tone} />

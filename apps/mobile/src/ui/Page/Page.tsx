@@ -1,12 +1,13 @@
-import { useState, type ComponentRef, type ReactElement, type ReactNode, type Ref } from 'react';
-import { RefreshControl, View } from 'react-native';
+import type { ComponentRef, ReactElement, ReactNode, Ref } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACE, usePalette } from '@/theme';
+import { SPACE } from '@/theme';
 
 import { KeyboardAwareScrollView, KeyboardStickyView } from '../Keyboard';
 import { useStyles } from './Page.styles';
 import { usePageContentStyle } from './usePageContentStyle';
+import { useRefreshControl } from './useRefreshControl';
 
 export type IPageScroll = ComponentRef<typeof KeyboardAwareScrollView>;
 
@@ -41,16 +42,10 @@ export function Page({
   testID,
 }: IPageProps): ReactElement {
   const styles = useStyles();
-  const palette = usePalette();
+
   const insets = useSafeAreaInsets();
   const content = usePageContentStyle();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  function refresh(): void {
-    const stop = (): void => setIsRefreshing(false);
-    setIsRefreshing(true);
-    onRefresh?.().then(stop, stop);
-  }
+  const refreshControl = useRefreshControl(onRefresh);
 
   return (
     <View
@@ -64,17 +59,7 @@ export function Page({
           bottomOffset={KEYBOARD_CLEARANCE}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrolled}
-          refreshControl={
-            onRefresh && (
-              <RefreshControl
-                refreshing={isRefreshing}
-                onRefresh={refresh}
-                tintColor={palette.accent}
-                colors={[palette.accent]}
-                progressBackgroundColor={palette.card}
-              />
-            )
-          }
+          refreshControl={refreshControl}
         >
           <View
             style={[

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import type { DimensionValue } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { useTranslation } from '@/copy';
@@ -9,7 +8,6 @@ import { useStyles } from './Skeleton.styles';
 interface ISkeletonProps {
   /** That of what it stands in for, so that nothing jumps. */
   height: number;
-  width?: DimensionValue;
 }
 
 const PULSE = {
@@ -19,7 +17,7 @@ const PULSE = {
   animationIterationCount: 'infinite',
 } as const;
 
-export function Skeleton({ height, width }: ISkeletonProps): ReactElement {
+export function Skeleton({ height }: ISkeletonProps): ReactElement {
   const styles = useStyles();
   const isStill = useReducedMotion();
   const { t } = useTranslation();
@@ -28,7 +26,7 @@ export function Skeleton({ height, width }: ISkeletonProps): ReactElement {
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[styles.block, { height, width }, !isStill && PULSE]}
+      style={[styles.block, { height }, !isStill && PULSE]}
     />
   );
 }

@@ -1,4 +1,5 @@
-import { MAX_RATING, type Locale } from '@smart-mattress/contract';
+import type { Locale } from '@smart-mattress/contract';
+import { RATINGS } from '@smart-mattress/domain';
 import OpenAI from 'openai';
 import { zodResponseFormat } from 'openai/helpers/zod';
 import { z } from 'zod';
@@ -59,7 +60,7 @@ function factSheetOf({ locale, night, usual, trend, rating, recentRating }: Fact
       usual &&
       `${time(usual.bedtimeShiftMin)} ${usual.bedtimeShiftMin < 0 ? 'earlier' : 'later'} than usual`,
     averageScore: trend,
-    ownRatingOnWaking: { thisMorning: rating, recentAverage: recentRating, outOf: MAX_RATING },
+    ownRatingOnWaking: { thisMorning: rating, recentAverage: recentRating, outOf: RATINGS.length },
   });
 }
 

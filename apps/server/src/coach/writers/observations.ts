@@ -1,4 +1,4 @@
-import { SHORT_SLEEP_MIN } from '@smart-mattress/domain';
+import { awakeMinOf, isShortSleep } from '@smart-mattress/domain';
 
 import type { Facts } from '../facts';
 
@@ -57,7 +57,7 @@ const GOOD_NEWS = {
 const CONCERNS = {
   noSleep: ({ night }) => when(night.asleepMin === 0, night.inBedMin, Infinity),
   missing: ({ night }) => beyond(night.missingMin, 20),
-  short: ({ night }) => when(night.asleepMin < SHORT_SLEEP_MIN, night.asleepMin, 5),
+  short: ({ night }) => when(isShortSleep(night), night.asleepMin, 5),
   shorter: ({ night, usual }) => beyond(usual && usual.asleepMin - night.asleepMin, 40),
   lighter: ({ night, usual }) => beyond(usual && usual.deepMin - night.deepMin, 15),
   slower: ({ night, usual }) => beyond(usual && night.onsetMin - usual.onsetMin, 12),
@@ -74,7 +74,7 @@ const CONCERNS = {
     return when(percent <= 20, percent, (25 - percent) / 15);
   },
   awake: ({ night }) => {
-    const awakeMin = night.inBedMin - night.asleepMin - night.missingMin;
+    const awakeMin = awakeMinOf(night);
     const percent = percentOf(awakeMin, night.inBedMin);
     return when(percent >= 10, awakeMin, percent / 22);
   },

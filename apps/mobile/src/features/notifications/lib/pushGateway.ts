@@ -1,6 +1,7 @@
 import type { PushMessage, PushToken } from '@smart-mattress/contract';
 import { QueryObserver } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 
 import { collectPushMessages, deletePushToken, putPushToken } from '@/api/notifications';
@@ -25,13 +26,8 @@ const PLATFORM = Platform.select<PushToken['platform']>({
 /** Needs no vendor: it collects from our own server whenever the change feed says to. */
 export function createLocalPushGateway({ client, queries }: Member): PushGateway {
   const readToken = (): PushToken | null | undefined => queries.getQueryData(TOKEN_KEY);
-  let lastChange: Promise<unknown> = Promise.resolve();
-  /** Otherwise a quick off and on could reach the server as on and off. */
-  function inTurn(change: () => Promise<void>): Promise<void> {
-    const done = lastChange.then(change);
-    lastChange = done.catch(() => undefined);
-    return done;
-  }
+  // Otherwise a quick off and on could reach the server as on and off.
+  const inTurn = pLimit(1);
 
   return {
     register: (ownerId) =>

@@ -1,4 +1,5 @@
 import { SECOND_MS, type Instant } from '@smart-mattress/domain';
+import pLimit from 'p-limit';
 
 import { i18n } from '@/copy';
 import { notifier } from '@/platform/notifier';
@@ -8,17 +9,19 @@ const MAX_SCHEDULED = 60;
 /** One this close may just have fired under another id, so it is kept but not added. */
 const TOO_CLOSE_MS = 10 * SECOND_MS;
 
-let lastRun: Promise<void> = Promise.resolve();
+const ID_PREFIX = 'alarm-';
+
+const inTurn = pLimit(1);
 
 async function reconcile(alarms: Instant[], clockSkew: number): Promise<void> {
   // The id holds all that the notification depends on, so a changed one is replaced.
   const wanted = new Map(
     alarms.slice(0, MAX_SCHEDULED).map((instant) => {
       const at = instant - Math.round(clockSkew / TOO_CLOSE_MS) * TOO_CLOSE_MS;
-      return [`alarm-${at}-${i18n.language}`, at];
+      return [`${ID_PREFIX}${at}-${i18n.language}`, at];
     }),
   );
-  const scheduled = await notifier.listScheduled();
+  const scheduled = (await notifier.listScheduled()).filter((id) => id.startsWith(ID_PREFIX));
   for (const id of scheduled) if (!wanted.has(id)) await notifier.cancel(id);
   const words = {
     title: i18n.t('notifications.alarm.title'),
@@ -30,8 +33,8 @@ async function reconcile(alarms: Instant[], clockSkew: number): Promise<void> {
   }
 }
 
-/** Makes these, in the server's time, the phone's only scheduled notifications. Calls run in turn. */
+/** Makes these, in the server's time, the phone's only alarm notifications. Calls run in turn. */
 export function scheduleAlarms(alarms: Instant[], clockSkew = 0): void {
   // The mattress rings whatever happens here, and the next change or launch tries again.
-  lastRun = lastRun.then(() => reconcile(alarms, clockSkew)).catch(() => undefined);
+  inTurn(reconcile, alarms, clockSkew).catch(() => undefined);
 }

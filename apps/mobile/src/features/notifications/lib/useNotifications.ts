@@ -3,7 +3,8 @@ import { router, type Href } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
 import { useFormat, useLocale, useTranslation } from '@/copy';
-import { useHeldAlarms } from '@/features/schedules/lib/useHeldAlarms';
+import { reportLink } from '@/features/common/lib/nightLinks';
+import { useDueAlarms } from '@/features/schedules/lib/useDueAlarms';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useMember } from '@/hooks/useMember';
 import { notifier } from '@/platform/notifier';
@@ -15,23 +16,20 @@ import { PERMISSION_KEY } from './permissionKey';
 import { createLocalPushGateway } from './pushGateway';
 import { scheduleAlarms } from './scheduleAlarms';
 import { useIsNotifying } from './useNotificationChoice';
+import { useUnsentReminder } from './useUnsentReminder';
 
 /** Under the 24 days that a browser's timer can wait. */
 const DAYS_AHEAD = 21;
 
 function useAlarmNotifications(): void {
   const isOn = useIsNotifying('alarm');
-  const alarms = useHeldAlarms(DAYS_AHEAD);
+  const alarms = useDueAlarms(DAYS_AHEAD);
   const clockSkew = usePreferences((preferences) => preferences.clockSkew);
   const locale = useLocale();
   // No clean-up: Android unmounts the app when it is swiped away, and these must outlast that.
   useEffect(() => {
     if (isOn === false) scheduleAlarms([]);
-    else if (isOn && alarms)
-      scheduleAlarms(
-        alarms.map(({ at }) => at),
-        clockSkew,
-      );
+    else if (isOn && alarms) scheduleAlarms(alarms, clockSkew);
   }, [isOn, alarms, clockSkew, locale]);
 }
 
@@ -62,7 +60,7 @@ function useReportNotifications(): void {
           kind: 'report',
           title,
           body,
-          path: `/report?night=${nightOf}`,
+          path: reportLink(nightOf),
         })
         .catch(() => undefined);
     });
@@ -75,6 +73,7 @@ export function useNotifications(): void {
   const isForeground = useIsForeground();
   useAlarmNotifications();
   useReportNotifications();
+  useUnsentReminder();
   useEffect(() => notifier.onOpen((path) => router.navigate(path as Href)), []);
   // The permission may have been changed in the system's settings.
   useEffect(() => {

@@ -1,9 +1,9 @@
 import type { SessionSummary } from '@smart-mattress/contract';
 import {
-  daysBetween,
   EPOCH_MS,
   MINUTE_MS,
   MINUTES_PER_DAY,
+  minutesIntoNight,
   offsetAt,
   toMinutes,
   toTimeOfDay,
@@ -70,11 +70,8 @@ export function clockChangeOf(
   return { epoch: (at - start) / EPOCH_MS, from, to };
 }
 
-/** Bedtime and rising in clock minutes from the start of `nightOf`, so that 01:00 follows 23:00. */
 export function bedMinutesOf(session: SessionSummary): { bed: number; rise: number } {
-  const minutesOf = (instant: string): number => {
-    const { date, time } = toWallTime(session.utcOffsets, Date.parse(instant));
-    return daysBetween(session.nightOf, date) * MINUTES_PER_DAY + toMinutes(time);
-  };
+  const minutesOf = (instant: string): number =>
+    minutesIntoNight(session.nightOf, Date.parse(instant), session.utcOffsets);
   return { bed: minutesOf(session.inBedAt), rise: minutesOf(session.outOfBedAt) };
 }

@@ -1,4 +1,11 @@
-import { addDays, DAYS_PER_WEEK, daysBetween, type LocalDate } from '@smart-mattress/domain';
+import {
+  addDays,
+  DAYS_PER_WEEK,
+  daysBetween,
+  nightsOfMonth,
+  savingsMonthOf,
+  type LocalDate,
+} from '@smart-mattress/domain';
 
 export type PeriodKind = 'week' | 'month';
 
@@ -15,9 +22,8 @@ export function periodOf(kind: PeriodKind, date: LocalDate, lastDate: LocalDate)
     const to = addDays(lastDate, -weeksBack * DAYS_PER_WEEK);
     return { from: addDays(to, 1 - DAYS_PER_WEEK), to };
   }
-  const firstOfMonth = (day: LocalDate): LocalDate => `${day.slice(0, 8)}01`;
-  const from = firstOfMonth(date);
-  return { from, to: addDays(firstOfMonth(addDays(from, 31)), -1) };
+  const nights = nightsOfMonth(savingsMonthOf(date));
+  return { from: nights[0]!, to: nights.at(-1)! };
 }
 
 export function datesOf({ from, to }: Period): LocalDate[] {
@@ -27,10 +33,4 @@ export function datesOf({ from, to }: Period): LocalDate[] {
 export function clampDate(date: LocalDate, { from, to }: Period): LocalDate {
   if (date < from) return from;
   return date > to ? to : date;
-}
-
-/** Undefined unless a link's parameter is a real calendar date. */
-export function linkedDate(text: unknown): LocalDate | undefined {
-  if (typeof text !== 'string' || Number.isNaN(Date.parse(text))) return undefined;
-  return /^\d{4}-\d\d-\d\d$/.test(text) && addDays(text, 0) === text ? text : undefined;
 }

@@ -1,7 +1,5 @@
 import type { SessionSummary } from '@smart-mattress/contract';
-import type { LocalDate } from '@smart-mattress/domain';
-
-import { mainSession } from '@/store/syncNights';
+import { mainSession, type LocalDate } from '@smart-mattress/domain';
 
 import { datesOf, type Period } from './periods';
 

@@ -2,7 +2,9 @@ import type { LocalDate } from '@smart-mattress/domain';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { linkedDate, type PeriodKind } from './periods';
+import { linkedDate } from '@/features/common/lib/nightLinks';
+
+import type { PeriodKind } from './periods';
 
 export interface ReportPlace {
   view: 'night' | PeriodKind;

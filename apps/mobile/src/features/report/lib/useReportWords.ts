@@ -22,15 +22,7 @@ export function useReportWords(): ReportWords {
     measure: (measure, value, isAverage) =>
       measure.endsWith('Min') ? format.duration(value) : format.number(value, isAverage ? 1 : 0),
     span: (...span) => t('report.span', clockSpan(...span)),
-    dates(from, to, lastNight) {
-      const dates = format.dateSpan(from, to);
-      const thisYear = addDays(lastNight, 1).slice(0, 4);
-      if (to.startsWith(thisYear)) return dates;
-      if (from.slice(0, 4) === to.slice(0, 4)) {
-        return t('report.withYear', { dates, year: to.slice(0, 4) });
-      }
-      return t('report.span', { from: format.dateLong(from), to: format.dateLong(to) });
-    },
+    dates: (from, to, lastNight) => format.datesSeenFrom(from, to, addDays(lastNight, 1)),
     night(date, lastNight) {
       const dates = words.dates(date, addDays(date, 1), lastNight);
       return date === lastNight ? t('report.lastNight', { dates }) : dates;

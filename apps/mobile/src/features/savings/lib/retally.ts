@@ -22,8 +22,8 @@ export async function retally(
 ): Promise<string> {
   const source = JSON.stringify([await nights.readCursor(), away]);
   if (queries.getQueryData<SavedTally>(TALLY_KEY)?.source === source) return source;
-  const sessions = await nights.readRange('0000-01-01', '9999-12-31');
-  if (signal.aborted) return source;
+  const sessions = await nights.readAll();
+  if (!sessions || signal.aborted) return source;
 
   const tally = tallyOf(sessions, away);
   queries.setQueryData<SavedTally>(TALLY_KEY, { ...tally, source });

@@ -3,6 +3,7 @@ import type { Occurrence } from '@smart-mattress/domain';
 import { useEffect, useMemo, useState } from 'react';
 
 import { useReachability } from '@/hooks/useReachability';
+import { useUnsentEdits } from '@/hooks/useUnsentEdits';
 
 import type { Plans } from './usePlans';
 
@@ -55,7 +56,8 @@ export function useMismatch(plans: Plans): Mismatch | null {
   const differences = useMemo(() => differencesOf(plans), [plans]);
   const hasLasted = useHasLasted(differences !== null);
   const isPhoneOnline = useReachability() === 'online';
-  const { mattress, items, hasUnsentEdits } = plans;
+  const hasUnsentEdits = useUnsentEdits() > 0;
+  const { mattress, items } = plans;
   const isOnItsWay =
     isPhoneOnline && mattress.online && items.every(({ state }) => state !== 'error');
   if (!differences || (isOnItsWay && !hasLasted)) return null;

@@ -18,7 +18,7 @@ export interface Plans {
   /** What will really happen. */
   held: SchedulePlan;
   heldSettings: ScheduleList['heldSettings'];
-  hasUnsentEdits: boolean;
+
   mattress: Device;
   now: Instant;
 }
@@ -37,7 +37,7 @@ export function usePlans(): Plans | null {
       wanted: { schedules: intendedSchedules(items), calendar: mattress },
       held: heldPlan(list, mattress),
       heldSettings: list.heldSettings,
-      hasUnsentEdits: edits.some(({ refusal }) => refusal === null),
+
       mattress,
       now,
     };

@@ -69,8 +69,8 @@ export function useScheduleForm(opened: ScheduleItem | null, plans: Plans): Sche
     handleSubmit: form.handleSubmit,
     set(changes) {
       assign(changes, true);
-      // Whoever picks a time means it to run, unless they have set the switch themselves.
-      if (changes.time && changes.time !== values.time) assign({ enabled: true }, false);
+      // Whoever picks a time or days means it to run, unless they have set the switch themselves.
+      if (changes.time || changes.days) assign({ enabled: true }, false);
       if (changes.type && !opened) {
         const { time, days } = suggestion(changes.type, plans);
         assign({ time, days }, false);

@@ -3,9 +3,11 @@ import {
   HEATER_RUN_MIN,
   isActive,
   MINUTE_MS,
+  nextOccurrence,
   toMinutes,
   toTimeOfDay,
   toWallTime,
+  type IdentifiedSchedule,
 } from '@smart-mattress/domain';
 import type {
   Instant,
@@ -37,6 +39,8 @@ interface Wording {
   level(type: ScheduleType, level: number): string;
   /** Weekdays · Gentle · Skips holidays */
   details(schedule: ScheduleFields): string;
+  /** Rings tomorrow at 06:30, in 7 h 20 min */
+  outcome(schedule: IdentifiedSchedule): string;
   refusal(refusal: ScheduleRefusal): string;
   list(parts: readonly (string | false | null)[]): string;
 }
@@ -44,7 +48,8 @@ interface Wording {
 const STRENGTHS = ['gentle', 'medium', 'strong'] as const;
 const CLASH_KEYS = { alarm: 'heatOverAlarm', heater: 'alarmInHeat' } as const;
 
-export function useWording({ mattress: { utcOffsets }, now }: Plans): Wording {
+export function useWording({ mattress, now }: Plans): Wording {
+  const { utcOffsets } = mattress;
   const { t } = useTranslation();
   const format = useFormat();
   const today = toWallTime(utcOffsets, now).date;
@@ -75,16 +80,31 @@ export function useWording({ mattress: { utcOffsets }, now }: Plans): Wording {
         type === 'heater' && t('schedules.list.from', { time: start }),
         words.level(type, level),
         skipHolidays && t('schedules.list.skipsHolidays'),
-        dates.length > 0 && t('schedules.list.skips', { dates: dates.join(', ') }),
+        dates.length > 0 && t('schedules.list.skips', { dates: dates.join(t('common.comma')) }),
       ]);
     },
+    outcome(schedule) {
+      const next = nextOccurrence([schedule], mattress, now);
+      if (!next) return t(schedule.enabled ? 'schedules.editor.paused' : 'schedules.editor.off');
+      if (next.type === 'heater') {
+        return t('schedules.editor.warms', {
+          span: words.span(next),
+          day: words.day(next.startsAt),
+        });
+      }
+      const [when, duration] = [words.when(next.at), words.countdown(next.at)];
+      return duration
+        ? t('schedules.editor.ringsIn', { when, duration })
+        : t('schedules.editor.rings', { when });
+    },
+
     refusal(refusal) {
       if (refusal.code === 'schedule_limit') return t('errors.schedule_limit');
       const { code, other } = refusal;
       const key = code === 'schedule_duplicate' ? code : CLASH_KEYS[other.type];
       return t(`schedules.refusal.${key}`, { name: words.name(other), days: words.days(other) });
     },
-    list: (parts) => parts.filter(Boolean).join(t('schedules.separator')),
+    list: (parts) => parts.filter(Boolean).join(t('common.separator')),
   };
   return words;
 }

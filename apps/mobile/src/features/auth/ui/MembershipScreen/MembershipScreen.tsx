@@ -2,11 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { SignOutButton } from '@/features/common/ui/SignOutButton';
 import { PastReportsButton } from '@/features/link/ui/PastReportsButton';
 import { UnlinkButton } from '@/features/link/ui/UnlinkButton';
 import { useAccount } from '@/hooks/useAccount';
 import { useDevice } from '@/hooks/useDevice';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useUnsentEdits } from '@/hooks/useUnsentEdits';
 import { AppText } from '@/ui/AppText';
 import { BrandMark } from '@/ui/BrandMark';
 import { Button } from '@/ui/Button';
@@ -14,13 +16,12 @@ import { Card } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
 import { Page } from '@/ui/Page';
 
-import { SignOutButton } from '../SignOutButton';
-
 export function MembershipScreen(): ReactElement {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const account = useAccount();
   const device = useDevice().data;
+  const unsent = useUnsentEdits();
   const recheck = useMutation({ mutationFn: () => account.refetch({ throwOnError: true }) });
 
   return (
@@ -30,6 +31,7 @@ export function MembershipScreen(): ReactElement {
         {t('auth.membership.title')}
       </AppText>
       <AppText tone="soft">{t('auth.membership.message')}</AppText>
+      {unsent > 0 && <Notice tone="caution" message={t('auth.membership.unsent')} />}
       {recheck.error && <Notice tone="problem" message={errorText(recheck.error)} />}
       {recheck.isSuccess && account.data && (
         <Notice message={t('auth.membership.stillInactive', { email: account.data.email })} />

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/copy';
-import { LanguageChoice } from '@/features/settings/ui/LanguageChoice';
+import { LanguageChoice } from '@/features/common/ui/LanguageChoice';
 import { useErrorText } from '@/hooks/useErrorText';
 import { signIn, useSession } from '@/store/session';
 import { AppText } from '@/ui/AppText';

@@ -1,4 +1,5 @@
 import type { CheckInRequest } from '@smart-mattress/contract';
+import { RATINGS } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
@@ -10,7 +11,7 @@ import { showToast } from '@/ui/Toast';
 import { closeCheckIn } from '../../lib/openCheckIn';
 import { useCheckInOffer } from '../../lib/useCheckInOffer';
 
-const RATINGS = [5, 4, 3, 2, 1] as const;
+const BEST_FIRST = [...RATINGS].reverse();
 
 export function CheckInSheet(): ReactElement | null {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ export function CheckInSheet(): ReactElement | null {
 
   return (
     <BottomSheet visible title={t('checkIn.title')} onClose={closeCheckIn}>
-      {RATINGS.map((rating) => (
+      {BEST_FIRST.map((rating) => (
         <Button
           key={rating}
           label={t('checkIn.option', { rating, feeling: t(`checkIn.ratings.${rating}`) })}

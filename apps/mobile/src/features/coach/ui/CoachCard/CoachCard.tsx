@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/copy';
+import { commentLink } from '@/features/common/lib/nightLinks';
 import { useLastNight } from '@/hooks/useLastNight';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
@@ -19,11 +20,7 @@ export function CoachCard(): ReactElement | null {
   const comment = latest?.comments.find(({ nightOf }) => nightOf === date);
   if (!date || !(comment || latest?.pendingNights.includes(date))) return null;
   return (
-    <Card
-      variant="wash"
-      onPress={() => router.navigate(`/coach?night=${date}`)}
-      style={styles.card}
-    >
+    <Card variant="wash" onPress={() => router.navigate(commentLink(date))} style={styles.card}>
       <View style={styles.words}>
         <AppText variant="captionStrong" tone="accent">
           {t('coach.fromCoach')}

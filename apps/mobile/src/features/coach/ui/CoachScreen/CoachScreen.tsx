@@ -1,18 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
-import { toIso } from '@smart-mattress/domain';
+import { toWallTime } from '@smart-mattress/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useFormat, useTranslation } from '@/copy';
-import { linkedDate } from '@/features/report/lib/periods';
+import { linkedDate } from '@/features/common/lib/nightLinks';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useMattress } from '@/hooks/useMattress';
 import { useNow } from '@/hooks/useNow';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Notice } from '@/ui/Notice';
-import { Page, usePageContentStyle } from '@/ui/Page';
+import { Page, usePageContentStyle, useRefreshControl } from '@/ui/Page';
 import { Skeleton } from '@/ui/Skeleton';
 
 import { useCommentList, useLatestComments } from '../../lib/useComments';
@@ -23,10 +24,10 @@ export function CoachScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
-  const refreshAll = useRefreshAll();
+  const refreshControl = useRefreshControl(useRefreshAll());
   const contentStyle = usePageContentStyle();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  const thisYear = toIso(useNow()).slice(0, 4);
+
+  const { date: today } = toWallTime(useMattress().utcOffsets, useNow());
   const night = linkedDate(useLocalSearchParams().night);
   const latest = useLatestComments().data;
   // An older night starts the list, so that reaching it takes one page however old it is.
@@ -41,11 +42,6 @@ export function CoachScreen(): ReactElement {
     list.isSuccess &&
     list.data[0]?.nightOf !== night &&
     !pending.includes(night);
-
-  function refresh(): void {
-    setIsRefreshing(true);
-    void refreshAll().finally(() => setIsRefreshing(false));
-  }
 
   const header = (
     <>
@@ -97,15 +93,14 @@ export function CoachScreen(): ReactElement {
         data={list.data}
         keyExtractor={({ nightOf }) => nightOf}
         renderItem={({ item }) => (
-          <CommentCard comment={item} isMarked={item.nightOf === night} thisYear={thisYear} />
+          <CommentCard comment={item} isMarked={item.nightOf === night} today={today} />
         )}
         ListHeaderComponent={header}
         ListFooterComponent={renderFooter()}
         onEndReached={() => list.hasNextPage && !list.isFetching && void list.fetchNextPage()}
         // Otherwise a new comment would arrive out of sight, above the first.
         maintainVisibleContentPosition={{ disabled: true }}
-        refreshing={isRefreshing}
-        onRefresh={refresh}
+        refreshControl={refreshControl}
         contentContainerStyle={contentStyle}
         tabIndex={0}
       />

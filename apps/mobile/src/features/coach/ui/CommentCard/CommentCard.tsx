@@ -1,4 +1,5 @@
 import type { CoachComment } from '@smart-mattress/contract';
+import { addDays, type LocalDate } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 
 import { useFormat, useTranslation } from '@/copy';
@@ -12,11 +13,10 @@ interface ICommentCardProps {
   comment: CoachComment;
   /** The comment that a link led to. */
   isMarked: boolean;
-  /** A date of another year is shown with its year. */
-  thisYear: string;
+  today: LocalDate;
 }
 
-export function CommentCard({ comment, isMarked, thisYear }: ICommentCardProps): ReactElement {
+export function CommentCard({ comment, isMarked, today }: ICommentCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { nightOf, tone, locale, text, source } = comment;
@@ -24,11 +24,7 @@ export function CommentCard({ comment, isMarked, thisYear }: ICommentCardProps):
     <Card variant={isMarked ? 'wash' : 'plain'} style={styles.card}>
       <SectionHeader
         inCard
-        title={
-          nightOf.startsWith(thisYear)
-            ? format.night(nightOf)
-            : t('coach.nightInYear', { night: format.night(nightOf), year: nightOf.slice(0, 4) })
-        }
+        title={format.datesSeenFrom(nightOf, addDays(nightOf, 1), today)}
         note={t(`coach.tones.${tone}`)}
       />
       <AppText selectable accessibilityLanguage={locale}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { MattressTimeNote } from '@/features/common/ui/MattressTimeNote';
 import { useMattress } from '@/hooks/useMattress';
 import { Notice } from '@/ui/Notice';
 import { Page } from '@/ui/Page';
@@ -8,7 +9,6 @@ import { Page } from '@/ui/Page';
 import { useControlBlock } from '../../lib/useControlBlock';
 import { HeaterCard } from '../HeaterCard';
 import { MotionCard } from '../MotionCard';
-import { RingingCard } from '../RingingCard';
 
 export function ControlScreen(): ReactElement {
   const { t } = useTranslation();
@@ -17,9 +17,10 @@ export function ControlScreen(): ReactElement {
   return (
     <Page>
       {block && <Notice tone="caution" message={t(`control.blocked.${block}`)} />}
-      <RingingCard />
+
       <MotionCard state={device} disabled={block !== null} />
       <HeaterCard state={device} disabled={block !== null} />
+      {(device.motionEndsAt ?? device.heatEndsAt) !== null && <MattressTimeNote />}
     </Page>
   );
 }

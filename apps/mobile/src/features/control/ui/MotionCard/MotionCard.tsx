@@ -26,6 +26,9 @@ export function MotionCard({ state, disabled }: IMotionCardProps): ReactElement 
   const isMoving = motionProgram !== 'none';
   const isPending = motion.isPending || stop.isPending;
   const program = motion.asked?.program ?? motionProgram;
+  // Only `stop` overtakes a pending start, and it would also end a ringing or snoozed alarm.
+  const hasAlarm = state.ringing || state.snoozedUntil !== null;
+  const canStop = program !== 'none' && !stop.isPending && !(motion.isPending && hasAlarm);
 
   return (
     <Card>
@@ -58,8 +61,7 @@ export function MotionCard({ state, disabled }: IMotionCardProps): ReactElement 
         label={t('control.stopMotion')}
         variant="outline"
         icon="stop-circle"
-        disabled={disabled || stop.isPending || (!isMoving && program === 'none')}
-        // `stop` would also cancel a snoozed alarm, so it is only for overtaking a pending start.
+        disabled={disabled || !canStop}
         onPress={() => (motion.isPending ? stop.send({}) : motion.send({ program: 'none' }))}
       />
     </Card>

@@ -2,31 +2,33 @@ import { DEFAULT_SNOOZE_MIN } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { MattressTimeNote } from '@/features/common/ui/MattressTimeNote';
 import { useMattress } from '@/hooks/useMattress';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 
+import { useAlarmState } from '../../lib/useAlarmState';
 import { useCommand } from '../../lib/useCommand';
-import { useControlBlock } from '../../lib/useControlBlock';
 import { useMattressTime } from '../../lib/useMattressTime';
+import { styles } from './RingingCard.styles';
 
-/** Shows while an alarm rings or is snoozed, and the report of that is current. */
+/** Shows while an alarm rings or is snoozed. */
 export function RingingCard(): ReactElement | null {
   const { t } = useTranslation();
-  const { ringing, snoozedUntil } = useMattress();
+  const { snoozedUntil } = useMattress();
   const { send, asked, isPending } = useCommand('stop');
-  const block = useControlBlock();
+  const alarm = useAlarmState();
   const timeOf = useMattressTime();
-  if (block || (!ringing && snoozedUntil === null)) return null;
+  if (alarm === null) return null;
 
   const isSnoozing = asked?.snoozeMin !== undefined;
   return (
-    <Card variant="wash">
+    <Card variant="wash" style={styles.card}>
       <AppText variant="figure" role="alert">
-        {snoozedUntil === null
+        {alarm === 'ringing'
           ? t('control.ringing')
-          : t('control.snoozed', { time: timeOf(snoozedUntil) })}
+          : t('control.snoozed', { time: timeOf(snoozedUntil!) })}
       </AppText>
       <Button
         label={t('control.stopAlarm')}
@@ -34,7 +36,8 @@ export function RingingCard(): ReactElement | null {
         disabled={isPending}
         onPress={() => send({})}
       />
-      {ringing && (
+      {alarm === 'snoozed' && <MattressTimeNote />}
+      {alarm === 'ringing' && (
         <Button
           label={t('control.snooze', { minutes: DEFAULT_SNOOZE_MIN })}
           variant="outline"

@@ -5,7 +5,6 @@ import { View } from 'react-native';
 import { useTranslation } from '@/copy';
 import { CheckInSheet } from '@/features/checkIn/ui/CheckInSheet';
 import { CoachCard } from '@/features/coach/ui/CoachCard';
-import { RingingCard } from '@/features/control/ui/RingingCard';
 import { LastNightBlock } from '@/features/report/ui/LastNightBlock';
 import { UpNextCard } from '@/features/schedules/ui/UpNextCard';
 import { useMattress } from '@/hooks/useMattress';
@@ -22,7 +21,6 @@ export function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Page onRefresh={useRefreshAll()}>
-      <RingingCard />
       <MattressStatus device={useMattress()} />
       <LastNightBlock />
       <CoachCard />

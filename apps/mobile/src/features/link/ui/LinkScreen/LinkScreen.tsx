@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useTranslation } from '@/copy';
-import { SignOutButton } from '@/features/auth/ui/SignOutButton';
+import { SignOutButton } from '@/features/common/ui/SignOutButton';
 import { useErrorText } from '@/hooks/useErrorText';
 import { AppText } from '@/ui/AppText';
 import { BrandMark } from '@/ui/BrandMark';

@@ -36,7 +36,6 @@ export function UnlinkButton({ device, label }: IUnlinkButtonProps): ReactElemen
         title={t('link.unlinkTitle')}
         message={t('link.unlinkNote') + warning}
         confirmLabel={t('link.unlinkConfirm')}
-        danger
         busy={isPending}
         onConfirm={() => mutate(undefined, { onSettled: () => setIsAsking(false) })}
         onCancel={() => setIsAsking(false)}

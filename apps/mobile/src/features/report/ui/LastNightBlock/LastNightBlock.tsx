@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useFormat, useTranslation } from '@/copy';
+import { Awaiting } from '@/features/common/ui/Awaiting';
 import { useLastNight } from '@/hooks/useLastNight';
 import { useNightIndex } from '@/hooks/useNights';
 import { AppText } from '@/ui/AppText';
@@ -8,7 +9,6 @@ import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 
 import { useReportRange } from '../../lib/useReportRange';
-import { AwaitingNights } from '../AwaitingNights';
 import { NightPreloader } from '../NightPreloader';
 import { LastNightBlockCard } from './-Card';
 
@@ -19,7 +19,7 @@ export function LastNightBlock(): ReactElement {
   const index = useNightIndex();
   const lastNight = useLastNight();
   const range = useReportRange();
-  if (!lastNight) return <AwaitingNights query={index} height={216} />;
+  if (!lastNight) return <Awaiting query={index} title={t('report.unavailable')} height={216} />;
 
   const { date, session, fallback } = lastNight;
   const shown = session ?? fallback;

@@ -5,10 +5,9 @@ import { View } from 'react-native';
 
 import { useFormat, useTranslation } from '@/copy';
 import { AppText } from '@/ui/AppText';
-import { Card } from '@/ui/Card';
+import { Card, useCardWidth } from '@/ui/Card';
 
 import { clockChangeOf, clockSpan } from '../../lib/nightClock';
-import { useCardWidth } from '../../lib/useCardWidth';
 import { NightGraphsDrawing } from './-Drawing';
 import { NightGraphsScrubber } from './-Scrubber';
 

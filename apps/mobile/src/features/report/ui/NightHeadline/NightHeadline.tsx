@@ -1,5 +1,10 @@
 import type { SessionSummary } from '@smart-mattress/contract';
-import { MIN_SCORED_MIN, SHORT_SLEEP_MIN, type Averages } from '@smart-mattress/domain';
+import {
+  isShortSleep,
+  MIN_SCORED_MIN,
+  SHORT_SLEEP_MIN,
+  type Averages,
+} from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -46,8 +51,7 @@ export function NightHeadline({
     });
     if (inBedMin < MIN_SCORED_MIN) return t('report.tooShort', limit(MIN_SCORED_MIN));
     if (score === null) return t('report.notLongest');
-    const isShort = asleepMin > 0 && asleepMin < SHORT_SLEEP_MIN;
-    return isShort ? t('report.shortSleep', limit(SHORT_SLEEP_MIN)) : null;
+    return isShortSleep(session) ? t('report.shortSleep', limit(SHORT_SLEEP_MIN)) : null;
   }
 
   const note = remark();
@@ -63,7 +67,7 @@ export function NightHeadline({
         <View style={styles.words}>
           <AppText variant="caption" tone="soft">
             {words.span(session)}
-            {session.simulated && ` · ${t('report.simulated')}`}
+            {session.simulated && t('common.separator') + t('report.simulated')}
           </AppText>
           <AppText
             variant="headline"

@@ -2,18 +2,18 @@ import { addDays, type LocalDate } from '@smart-mattress/domain';
 import { useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { Awaiting } from '@/features/common/ui/Awaiting';
 import { useNightWeek } from '@/hooks/useNights';
 import { DateField } from '@/ui/DateField';
 import { EmptyState } from '@/ui/EmptyState';
+import { Stepper } from '@/ui/Stepper';
 
 import { clampDate, periodOf } from '../../lib/periods';
 import { slotsOf } from '../../lib/slotsOf';
 import type { ReportRange } from '../../lib/useReportRange';
 import { useReportWords } from '../../lib/useReportWords';
-import { AwaitingNights } from '../AwaitingNights';
 import { NightPreloader } from '../NightPreloader';
 import { NightStrip } from '../NightStrip';
-import { PeriodStepper } from '../PeriodStepper';
 import { NightViewSessions } from './-Sessions';
 
 interface INightViewProps {
@@ -33,7 +33,7 @@ export function NightView({ date, range, isReadOnly, onSelect }: INightViewProps
   const [shown, setShown] = useState(date);
   const isAtHand = week !== undefined && clampDate(date, week) === date;
   if (isAtHand && shown !== date) setShown(date);
-  if (!week) return <AwaitingNights query={query} height={520} />;
+  if (!week) return <Awaiting query={query} title={t('report.unavailable')} height={520} />;
 
   const night = isAtHand ? date : clampDate(shown, week);
   const slots = slotsOf(week, week.sessions);
@@ -45,8 +45,8 @@ export function NightView({ date, range, isReadOnly, onSelect }: INightViewProps
 
   return (
     <>
-      <PeriodStepper
-        view="night"
+      <Stepper
+        labels={{ previous: t('report.previous.night'), next: t('report.next.night') }}
         hasPrevious={date > range.from}
         hasNext={date < range.to}
         onStep={(direction) => onSelect(addDays(date, direction))}
@@ -60,7 +60,7 @@ export function NightView({ date, range, isReadOnly, onSelect }: INightViewProps
           max={range.to}
           onChange={onSelect}
         />
-      </PeriodStepper>
+      </Stepper>
       <NightStrip slots={slots} selected={night} first={range.from} onSelect={onSelect} />
       {main ? (
         <NightViewSessions week={week} main={main} isReadOnly={isReadOnly} />

@@ -2,6 +2,7 @@ import type { LocalDate } from '@smart-mattress/domain';
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { Awaiting } from '@/features/common/ui/Awaiting';
 import { useNightIndex } from '@/hooks/useNights';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { ChipTabs } from '@/ui/ChipTabs';
@@ -11,7 +12,6 @@ import { Page, type IPageScroll } from '@/ui/Page';
 import { clampDate } from '../../lib/periods';
 import { useReportPlace } from '../../lib/useReportPlace';
 import { useReportRange } from '../../lib/useReportRange';
-import { AwaitingNights } from '../AwaitingNights';
 import { ExportButton } from '../ExportButton';
 import { NightView } from '../NightView';
 import { TrendView } from '../TrendView';
@@ -35,7 +35,8 @@ export function ReportScreen({ isReadOnly = false }: IReportScreenProps): ReactE
   useEffect(() => void scroll.current?.scrollTo(TO_TOP), [link, place.view]);
 
   function content(): ReactElement {
-    if (range === undefined) return <AwaitingNights query={index} height={520} />;
+    if (range === undefined)
+      return <Awaiting query={index} title={t('report.unavailable')} height={520} />;
     if (range === null) return <EmptyState icon="moon" title={t('report.empty')} />;
     const date = clampDate(place.date ?? (isReadOnly ? range.to : range.lastNight), range);
     return (

@@ -7,11 +7,10 @@ import Svg, { G, Path, Text } from 'react-native-svg';
 import { useFormat } from '@/copy';
 import { AXIS_FONT, usePalette } from '@/theme';
 import { AppText } from '@/ui/AppText';
-import { Card } from '@/ui/Card';
+import { Card, useCardWidth } from '@/ui/Card';
 
 import { BASELINE, LABEL_WIDTH } from '../../lib/chart';
 import type { Slot } from '../../lib/slotsOf';
-import { useCardWidth } from '../../lib/useCardWidth';
 
 const TOP = 20;
 const FLOOR = 150;

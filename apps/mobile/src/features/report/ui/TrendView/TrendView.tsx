@@ -8,19 +8,19 @@ import {
 import { useState, type ReactElement } from 'react';
 
 import { useFormat, useTranslation } from '@/copy';
+import { Awaiting } from '@/features/common/ui/Awaiting';
 import { useNights } from '@/hooks/useNights';
 import { AppText } from '@/ui/AppText';
 import { EmptyState } from '@/ui/EmptyState';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { StatGrid, StatTile } from '@/ui/StatTile';
+import { Stepper } from '@/ui/Stepper';
 
 import { clampDate, periodOf, type PeriodKind } from '../../lib/periods';
 import { slotsOf } from '../../lib/slotsOf';
 import type { ReportRange } from '../../lib/useReportRange';
 import { useReportWords } from '../../lib/useReportWords';
-import { AwaitingNights } from '../AwaitingNights';
 import { BedtimeBars } from '../BedtimeBars';
-import { PeriodStepper } from '../PeriodStepper';
 import { ScoreTrend } from '../ScoreTrend';
 import { TrendViewNights } from './-Nights';
 
@@ -41,7 +41,7 @@ export function TrendView({ kind, startDate, range, onOpen }: ITrendViewProps): 
   const [steppedTo, setSteppedTo] = useState<LocalDate>();
   const wanted = periodOf(kind, clampDate(steppedTo ?? startDate, range), range.to);
   const query = useNights(periodOf(kind, addDays(wanted.from, -1), range.to).from, wanted.to);
-  if (!query.data) return <AwaitingNights query={query} height={520} />;
+  if (!query.data) return <Awaiting query={query} title={t('report.unavailable')} height={520} />;
 
   // By the answer's own dates, which stay those of the last period until the next is read.
   const { to, sessions } = query.data;
@@ -59,8 +59,8 @@ export function TrendView({ kind, startDate, range, onOpen }: ITrendViewProps): 
 
   return (
     <>
-      <PeriodStepper
-        view={kind}
+      <Stepper
+        labels={{ previous: t(`report.previous.${kind}`), next: t(`report.next.${kind}`) }}
         hasPrevious={wanted.from > range.from}
         hasNext={wanted.to < range.to}
         onStep={(direction) =>
@@ -70,7 +70,7 @@ export function TrendView({ kind, startDate, range, onOpen }: ITrendViewProps): 
         <AppText tone="soft" centered aria-live="polite">
           {kind === 'month' ? format.month(to) : words.dates(period.from, to, range.lastNight)}
         </AppText>
-      </PeriodStepper>
+      </Stepper>
       {now ? (
         <>
           <AppText variant="headline" heading={2}>

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useFormat } from '@/copy';
-import { COLUMN_WIDTH, SPACE, usePalette } from '@/theme';
+import { usePalette } from '@/theme';
 import { AppText } from '@/ui/AppText';
-import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
+import { useCardWidth } from '@/ui/Card';
 
 import { AXIS_WIDTH, HEIGHT, MARGIN, styles, TICK_WIDTH } from './GraphFrame.styles';
 
@@ -31,8 +31,7 @@ const MAX_AXIS_GROWTH = 1.2;
 export function GraphFrame({ label, max, ticks, children }: IGraphFrameProps): ReactElement {
   const palette = usePalette();
   const format = useFormat();
-  const column = Math.min(useWindowDimensions().width - 2 * SPACE.gutter, COLUMN_WIDTH);
-  const { width, onLayout } = useMeasuredWidth(column - 2 * (SPACE.lg + 1));
+  const { width, onLayout } = useCardWidth();
   const top = Math.max(1, Math.ceil(max / AXIS_STEP)) * AXIS_STEP;
   const x = (share: number): number => AXIS_WIDTH + share * (width - AXIS_WIDTH - MARGIN);
   const y = (points: number): number => HEIGHT - MARGIN - (points / top) * (HEIGHT - 2 * MARGIN);

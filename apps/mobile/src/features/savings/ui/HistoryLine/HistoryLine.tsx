@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFormat, useTranslation } from '@/copy';
+import { openReport } from '@/features/common/lib/nightLinks';
 import { ListRow } from '@/ui/ListRow';
 
-import { openReport } from '../../lib/openReport';
 import { useStyles } from './HistoryLine.styles';
 
 interface IHistoryLineProps {

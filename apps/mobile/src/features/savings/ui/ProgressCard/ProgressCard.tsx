@@ -6,7 +6,7 @@ import { useFormat, useTranslation } from '@/copy';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { ChipTabs } from '@/ui/ChipTabs';
-import { IconButton } from '@/ui/IconButton';
+import { Stepper } from '@/ui/Stepper';
 
 import type { SavingsClock } from '../../lib/useSavingsClock';
 import { MonthSavings } from '../MonthSavings';
@@ -44,21 +44,16 @@ export function ProgressCard({ tally, clock }: IProgressCardProps): ReactElement
         }}
       />
       <View style={styles.stepper}>
-        <IconButton
-          icon="chevron-left"
-          label={t(`savings.${span}.earlier`)}
-          disabled={first <= savingsMonthOf(tally.firstNight ?? clock.today)}
-          onPress={() => setStepsBack(stepsBack + 1)}
-        />
-        <AppText variant="title" heading={2} centered aria-live="polite" style={styles.title}>
-          {title}
-        </AppText>
-        <IconButton
-          icon="chevron-right"
-          label={t(`savings.${span}.later`)}
-          disabled={stepsBack === 0}
-          onPress={() => setStepsBack(stepsBack - 1)}
-        />
+        <Stepper
+          labels={{ previous: t(`savings.${span}.earlier`), next: t(`savings.${span}.later`) }}
+          hasPrevious={first > savingsMonthOf(tally.firstNight ?? clock.today)}
+          hasNext={stepsBack > 0}
+          onStep={(direction) => setStepsBack(stepsBack - direction)}
+        >
+          <AppText variant="title" heading={2} centered aria-live="polite">
+            {title}
+          </AppText>
+        </Stepper>
       </View>
       {span === 'month' ? (
         <MonthSavings

@@ -3,12 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFormat, useTranslation } from '@/copy';
+import { openReport } from '@/features/common/lib/nightLinks';
 import { AppText } from '@/ui/AppText';
 import { BottomSheet } from '@/ui/BottomSheet';
 import { ListRow } from '@/ui/ListRow';
 import { StatGrid, StatTile } from '@/ui/StatTile';
-
-import { openReport } from '../../lib/openReport';
 
 interface IRecordTilesProps {
   tally: Tally;

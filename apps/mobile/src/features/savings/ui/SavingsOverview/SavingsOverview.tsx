@@ -2,14 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFormat, useTranslation } from '@/copy';
-import { useErrorText } from '@/hooks/useErrorText';
+import { Awaiting } from '@/features/common/ui/Awaiting';
 import { useNightIndex } from '@/hooks/useNights';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { AppText } from '@/ui/AppText';
 import { EmptyState } from '@/ui/EmptyState';
-import { Notice } from '@/ui/Notice';
 import { SectionHeader } from '@/ui/SectionHeader';
-import { Skeleton } from '@/ui/Skeleton';
 
 import { useSavingsClock } from '../../lib/useSavingsClock';
 import { usePoints, useTally } from '../../lib/useSavingsQueries';
@@ -32,7 +30,7 @@ export const SavingsOverview = memo(function SavingsOverview({
 }: ISavingsOverviewProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
+
   const refreshAll = useRefreshAll();
   const clock = useSavingsClock();
   const tally = useTally();
@@ -57,13 +55,8 @@ export const SavingsOverview = memo(function SavingsOverview({
         />
       )}
       {balance ? <BalanceSummary balance={balance} recent={recent} newPoints={newPoints} /> : null}
-      {!tally && !error && balance !== 0 && <Skeleton height={280} />}
-      {!tally && error && (
-        <Notice
-          tone="problem"
-          message={errorText(error)}
-          action={{ label: t('common.retry'), onPress: () => void refreshAll() }}
-        />
+      {!tally && (error || balance !== 0) && (
+        <Awaiting query={{ error, refetch: refreshAll }} height={280} />
       )}
       {refreshed && (
         <AppText variant="caption" tone="soft" centered={balance === 0}>

@@ -1,10 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
-import { RefreshControl } from 'react-native';
+import { useCallback, type ReactElement } from 'react';
 
 import { useRefreshAll } from '@/hooks/useRefreshAll';
-import { usePalette } from '@/theme';
-import { Page, usePageContentStyle } from '@/ui/Page';
+import { Page, usePageContentStyle, useRefreshControl } from '@/ui/Page';
 import { Skeleton } from '@/ui/Skeleton';
 
 import { useHistoryRows, type HistoryRow } from '../../lib/useHistoryRows';
@@ -23,13 +21,11 @@ const STAY_AT_TOP = { disabled: true };
 const SCREENS_READ_AHEAD = 2;
 
 export function SavingsScreen(): ReactElement {
-  const palette = usePalette();
   const content = usePageContentStyle();
   const tally = useTally();
   const { rows, hasMore, showMore } = useHistoryRows(tally, usePoints().data?.entries);
   const news = useNewPoints(tally);
-  const refreshAll = useRefreshAll();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(useRefreshAll());
 
   const renderRow = useCallback(
     ({ item }: { item: HistoryRow }) =>
@@ -40,11 +36,6 @@ export function SavingsScreen(): ReactElement {
       ),
     [news],
   );
-
-  function refresh(): void {
-    setIsRefreshing(true);
-    void refreshAll().finally(() => setIsRefreshing(false));
-  }
 
   return (
     <Page scroll={false} testID="savings">
@@ -64,15 +55,7 @@ export function SavingsScreen(): ReactElement {
         }
         ListFooterComponent={hasMore ? <Skeleton height={52} /> : null}
         ListFooterComponentStyle={styles.footer}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refresh}
-            tintColor={palette.accent}
-            colors={[palette.accent]}
-            progressBackgroundColor={palette.card}
-          />
-        }
+        refreshControl={refreshControl}
       />
     </Page>
   );

@@ -1,5 +1,6 @@
 import type { Device, Schedule, ScheduleList } from '@smart-mattress/contract';
 import { isSameFields, withDatesFixed } from '@smart-mattress/domain';
+import pLimit from 'p-limit';
 import type { Instant, ScheduleFields } from '@smart-mattress/domain';
 
 import { ApiError } from '@/api/ApiError';
@@ -63,7 +64,7 @@ export function createScheduleOutbox(ports: ScheduleOutboxPorts): ScheduleOutbox
   const { client, outbox, newId, now, mattress, updateList } = ports;
   /** `id@revision` of what this phone made, for an editor that was open while it landed. */
   const ownRevisions = new Set<string>();
-  let sending: Promise<unknown> = Promise.resolve();
+  const inTurn = pLimit(1);
 
   const updateQueue = (
     change: (edits: readonly ScheduleEdit[]) => readonly ScheduleEdit[],
@@ -133,10 +134,6 @@ export function createScheduleOutbox(ports: ScheduleOutboxPorts): ScheduleOutbox
     change: enqueue,
     remove: (id) => enqueue({ id, revision: UNSAVED }, null),
     discard: (id) => updateQueue((edits) => withoutRefused(edits, id)),
-    sendNext(signal) {
-      const outcome = sending.then(() => sendFirst(signal)).catch(() => 'failed' as const);
-      sending = outcome;
-      return outcome;
-    },
+    sendNext: (signal) => inTurn(sendFirst, signal).catch(() => 'failed'),
   };
 }

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
-import { TopBar } from '@/features/shell/ui/TopBar';
+import { TopBar } from '@/features/common/ui/TopBar';
 import { Page } from '@/ui/Page';
 
 import { closeEditor } from '../../lib/routes';

@@ -36,7 +36,7 @@ export function WeekAhead({ plans }: { plans: Plans }): ReactElement | null {
   const summary = days.map(({ date, runs }) =>
     t('common.labelled', {
       label: format.dateWithWeekday(date),
-      value: runs.map(spoken).join(', ') || t('schedules.week.nothing'),
+      value: runs.map(spoken).join(t('common.comma')) || t('schedules.week.nothing'),
     }),
   );
 

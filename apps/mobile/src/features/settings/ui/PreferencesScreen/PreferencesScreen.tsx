@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
-import { SignOutButton } from '@/features/auth/ui/SignOutButton';
+import { LanguageChoice } from '@/features/common/ui/LanguageChoice';
+import { SignOutButton } from '@/features/common/ui/SignOutButton';
 import { UnlinkButton } from '@/features/link/ui/UnlinkButton';
 import { NotificationChoices } from '@/features/notifications/ui/NotificationChoices';
 import { useAccount } from '@/hooks/useAccount';
@@ -11,7 +12,6 @@ import { ListRow } from '@/ui/ListRow';
 import { Page } from '@/ui/Page';
 import { SectionHeader } from '@/ui/SectionHeader';
 
-import { LanguageChoice } from '../LanguageChoice';
 import { MattressDetails } from '../MattressDetails';
 
 export function PreferencesScreen(): ReactElement {

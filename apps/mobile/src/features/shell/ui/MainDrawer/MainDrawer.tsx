@@ -2,15 +2,21 @@ import { Drawer, type DrawerHeaderProps } from 'expo-router/drawer';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { TopBar } from '@/features/common/ui/TopBar';
+import { RingingCard } from '@/features/control/ui/RingingCard';
 import { usePalette } from '@/theme';
 
 import { DESTINATIONS } from '../../lib/destinations';
-import { TopBar } from '../TopBar';
 import { MainDrawerMenu } from './-Menu';
 import { styles } from './MainDrawer.styles';
 
 function header({ navigation, options }: DrawerHeaderProps): ReactElement {
-  return <TopBar title={options.title ?? ''} kind="menu" onPress={navigation.openDrawer} />;
+  return (
+    <TopBar title={options.title ?? ''} kind="menu" onPress={navigation.openDrawer}>
+      {/* On whichever screen the app was left the night before. */}
+      {navigation.isFocused() && <RingingCard />}
+    </TopBar>
+  );
 }
 
 export function MainDrawer(): ReactElement {

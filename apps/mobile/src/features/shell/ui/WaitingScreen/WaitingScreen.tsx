@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
-import { SignOutButton } from '@/features/auth/ui/SignOutButton';
+import { SignOutButton } from '@/features/common/ui/SignOutButton';
 import { useReachability } from '@/hooks/useReachability';
 import { EmptyState } from '@/ui/EmptyState';
 import { Page } from '@/ui/Page';

@@ -1,16 +1,21 @@
 import type { PackedSession } from '@smart-mattress/contract';
-import { SHORT_SLEEP_MIN, stageRunsOf, STAGES, type LocalDate } from '@smart-mattress/domain';
-import { router } from 'expo-router';
+import {
+  isShortSleep,
+  SHORT_SLEEP_MIN,
+  stageRunsOf,
+  STAGES,
+  type LocalDate,
+} from '@smart-mattress/domain';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { useFormat, useTranslation } from '@/copy';
+import { openReport } from '@/features/common/lib/nightLinks';
 import { AppText } from '@/ui/AppText';
-import { Card } from '@/ui/Card';
+import { Card, useCardWidth } from '@/ui/Card';
 import { ScoreRing } from '@/ui/ScoreRing';
 
-import { useCardWidth } from '../../../lib/useCardWidth';
 import { useReportWords } from '../../../lib/useReportWords';
 import { StageLanes } from '../../StageLanes';
 import { styles } from './LastNightBlockCard.styles';
@@ -35,14 +40,13 @@ export const LastNightBlockCard = memo(function LastNightBlockCard({
   const notes = [
     nightOf !== lastNight && t('report.asleep', { duration: format.duration(asleepMin) }),
     score !== null &&
-      asleepMin > 0 &&
-      asleepMin < SHORT_SLEEP_MIN &&
+      isShortSleep(session) &&
       t('report.underHours', { duration: format.duration(SHORT_SLEEP_MIN) }),
     session.simulated && t('report.simulated'),
   ].filter(Boolean);
 
   return (
-    <Card onPress={() => router.navigate(`/report?night=${nightOf}`)}>
+    <Card onPress={() => openReport(nightOf)}>
       <View style={styles.row}>
         <ScoreRing score={score} />
         <View style={styles.words}>

@@ -4,6 +4,7 @@ import { router, type Href } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { commentLink } from '@/features/common/lib/nightLinks';
 import { useMissingEpochs, type NightWeek } from '@/hooks/useNights';
 import { phoneTimeZone } from '@/platform/phoneTimeZone';
 import { AppText } from '@/ui/AppText';
@@ -37,7 +38,7 @@ export const NightViewSessions = memo(function NightViewSessions({
 }: INightViewSessionsProps): ReactElement {
   const words = useReportWords();
   const { t } = useTranslation();
-  const [phoneZone] = useState(phoneTimeZone);
+
   const [chosenId, setChosenId] = useState<string>();
   const fetched = useMissingEpochs(week);
   const night = main.nightOf;
@@ -75,7 +76,7 @@ export const NightViewSessions = memo(function NightViewSessions({
         onOpenSavings={isReadOnly ? undefined : () => leaveFor('/savings')}
       />
       {graphs()}
-      {session.timeZone !== phoneZone && (
+      {session.timeZone !== phoneTimeZone() && (
         <AppText variant="caption" tone="soft">
           {t('report.zone', { zone: session.timeZone })}
         </AppText>
@@ -89,7 +90,7 @@ export const NightViewSessions = memo(function NightViewSessions({
             <ListRow
               icon="message-circle"
               title={t('report.comment')}
-              onPress={() => leaveFor(`/coach?night=${night}`)}
+              onPress={() => leaveFor(commentLink(night))}
             />
           </Card>
         )}

@@ -2,6 +2,7 @@ import { MAX_LEVEL, rearmed, SCHEDULE_TYPES, type ScheduleFields } from '@smart-
 import { useRef, useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { MattressTimeNote } from '@/features/common/ui/MattressTimeNote';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { ChipTabs } from '@/ui/ChipTabs';
@@ -15,15 +16,14 @@ import { TimeField } from '@/ui/TimeField';
 import { showToast } from '@/ui/Toast';
 import { Toggle } from '@/ui/Toggle';
 
+import { EditorDays } from '../-Days';
+import { EditorOutcome } from '../-Outcome';
+import { EditorSkips } from '../-Skips';
 import { useLeaveGuard } from '../../../lib/useLeaveGuard';
 import type { Plans } from '../../../lib/usePlans';
 import { useScheduleActions } from '../../../lib/useScheduleActions';
 import { useScheduleForm } from '../../../lib/useScheduleForm';
 import { useWording } from '../../../lib/useWording';
-import { MattressTimeNote } from '../../MattressTimeNote';
-import { EditorDays } from '../-Days';
-import { EditorOutcome } from '../-Outcome';
-import { EditorSkips } from '../-Skips';
 
 interface IEditorFormProps {
   /** Undefined for a new schedule. */
@@ -55,8 +55,18 @@ export function EditorForm({ id, plans }: IEditorFormProps): ReactElement {
 
   async function submit(values: ScheduleFields): Promise<void> {
     if (isPressed.current) return;
-    if (!refusal) return finish(() => actions.save(opened, rearmed(values)));
-    showToast({ message: t('schedules.editor.notSaved', { reason: words.refusal(refusal) }) });
+    if (refusal) {
+      return showToast({
+        message: t('schedules.editor.notSaved', { reason: words.refusal(refusal) }),
+      });
+    }
+    await finish(async () => {
+      const isStored = await actions.save(opened, rearmed(values));
+      // A wheel that was still turning, or a skip that still holds, shows here.
+      if (isStored)
+        showToast({ message: t('schedules.editor.saved', { outcome: words.outcome(draft) }) });
+      return isStored;
+    });
   }
 
   function switchRow(name: 'enabled' | 'skipHolidays'): ReactElement {
@@ -89,7 +99,7 @@ export function EditorForm({ id, plans }: IEditorFormProps): ReactElement {
         value={draft.time}
         onChange={(time) => set({ time })}
       />
-      <MattressTimeNote plans={plans} />
+      <MattressTimeNote />
       <EditorDays days={draft.days} onChange={(days) => set({ days })} />
       <EditorOutcome
         draft={draft}
@@ -129,7 +139,6 @@ export function EditorForm({ id, plans }: IEditorFormProps): ReactElement {
         message={t('schedules.editor.leaveMessage')}
         confirmLabel={t('schedules.refusal.discard')}
         cancelLabel={t('schedules.editor.stay')}
-        danger
         onConfirm={guard.leave}
         onCancel={guard.stay}
       />

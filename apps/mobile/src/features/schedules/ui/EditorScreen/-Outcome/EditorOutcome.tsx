@@ -1,4 +1,4 @@
-import { nearestFreeTime, nextOccurrence } from '@smart-mattress/domain';
+import { nearestFreeTime } from '@smart-mattress/domain';
 import type { IdentifiedSchedule, ScheduleRefusal, TimeOfDay } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 
@@ -32,21 +32,9 @@ export function EditorOutcome(props: IEditorOutcomeProps): ReactElement {
     return <Notice tone="problem" message={words.refusal(refusal)} action={action} />;
   }
 
-  function preview(): string {
-    const next = nextOccurrence([draft], wanted.calendar, now);
-    if (!next) return t(draft.enabled ? 'schedules.editor.paused' : 'schedules.editor.off');
-    if (next.type === 'heater') {
-      return t('schedules.editor.warms', { span: words.span(next), day: words.day(next.startsAt) });
-    }
-    const [when, duration] = [words.when(next.at), words.countdown(next.at)];
-    return duration
-      ? t('schedules.editor.ringsIn', { when, duration })
-      : t('schedules.editor.rings', { when });
-  }
-
   return (
     <Card variant="wash" aria-live="polite">
-      <AppText centered>{preview()}</AppText>
+      <AppText centered>{words.outcome(draft)}</AppText>
     </Card>
   );
 }

@@ -2,6 +2,7 @@ import { MAX_SCHEDULES_PER_TYPE, nextOfType, SCHEDULE_TYPES } from '@smart-mattr
 import { Fragment, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { MattressTimeNote } from '@/features/common/ui/MattressTimeNote';
 import { AppText } from '@/ui/AppText';
 import { EmptyState } from '@/ui/EmptyState';
 import { SectionHeader } from '@/ui/SectionHeader';
@@ -10,7 +11,6 @@ import { useMismatch } from '../../../lib/useMismatch';
 import type { Plans } from '../../../lib/usePlans';
 import { useWording } from '../../../lib/useWording';
 import { AwayCard } from '../../AwayCard';
-import { MattressTimeNote } from '../../MattressTimeNote';
 import { MismatchNotice } from '../../MismatchNotice';
 import { RefusedCard } from '../../RefusedCard';
 import { RunHistory } from '../../RunHistory';
@@ -51,7 +51,7 @@ export function SchedulesOverview({ plans }: { plans: Plans }): ReactElement {
       <AppText variant="headline" heading={2}>
         {headline()}
       </AppText>
-      <MattressTimeNote plans={plans} />
+      <MattressTimeNote />
       {notice}
       <WeekAhead plans={plans} />
       {SCHEDULE_TYPES.map((type) => {

@@ -1,10 +1,17 @@
-import { DAY_MS, DAYS_PER_WEEK, listOccurrences, nextOfType } from '@smart-mattress/domain';
+import {
+  DAY_MS,
+  DAYS_PER_WEEK,
+  listOccurrences,
+  nextOfType,
+  SECOND_MS,
+} from '@smart-mattress/domain';
 import type { Occurrence } from '@smart-mattress/domain';
 import { router } from 'expo-router';
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/copy';
+import { MattressTimeNote } from '@/features/common/ui/MattressTimeNote';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -17,14 +24,16 @@ import { openEditor } from '../../../lib/routes';
 import type { Plans } from '../../../lib/usePlans';
 import { useScheduleActions } from '../../../lib/useScheduleActions';
 import { useWording } from '../../../lib/useWording';
-import { MattressTimeNote } from '../../MattressTimeNote';
 import { SyncBadge } from '../../SyncBadge';
 import { styles } from './UpNextRuns.styles';
+
+const DOUBLE_TAP_MS = SECOND_MS;
 
 export function UpNextRuns({ plans }: { plans: Plans }): ReactElement {
   const { t } = useTranslation();
   const words = useWording(plans);
   const actions = useScheduleActions(plans);
+  const skippedAt = useRef(0);
   const { items, wanted, now } = plans;
   const alarm = nextOfType(wanted, 'alarm', now);
   const warmUp = nextOfType(wanted, 'heater', now);
@@ -35,6 +44,13 @@ export function UpNextRuns({ plans }: { plans: Plans }): ReactElement {
   const skipped = listOccurrences(wanted.schedules, wanted.calendar, now + 1, until).filter(
     (run) => run.type === 'alarm' && run.skip === 'date' && stateOf(run) !== 'refused',
   );
+
+  /** The next alarm moves in under the finger, and a double tap must not skip that one too. */
+  function skip(run: Occurrence): void {
+    if (Date.now() - skippedAt.current < DOUBLE_TAP_MS) return;
+    skippedAt.current = Date.now();
+    void actions.skip(run);
+  }
 
   function row(run: Occurrence): ReactElement {
     const state = stateOf(run);
@@ -57,11 +73,7 @@ export function UpNextRuns({ plans }: { plans: Plans }): ReactElement {
           </View>
         </Tappable>
         {run.type === 'alarm' && !isRefused && (
-          <Button
-            label={t('schedules.next.skip')}
-            variant="outline"
-            onPress={() => actions.skip(run)}
-          />
+          <Button label={t('schedules.next.skip')} variant="outline" onPress={() => skip(run)} />
         )}
       </View>
     );
@@ -97,7 +109,7 @@ export function UpNextRuns({ plans }: { plans: Plans }): ReactElement {
           </View>
         ))}
       </Card>
-      {runs.length > 0 && <MattressTimeNote plans={plans} />}
+      {runs.length > 0 && <MattressTimeNote />}
     </>
   );
 }

@@ -1,11 +1,11 @@
 import { MINUTES_PER_DAY, toTimeOfDay, weekdayOf } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
 
 import { useFormat, useTranslation } from '@/copy';
-import { COLUMN_WIDTH, SPACE, AXIS_FONT, usePalette } from '@/theme';
-import { useMeasuredWidth } from '@/ui/useMeasuredWidth';
+import { AXIS_FONT, usePalette } from '@/theme';
+import { useCardWidth } from '@/ui/Card';
 
 import { placeLabels } from '../../../lib/placeLabels';
 import type { WeekDay } from '../../../lib/weekAhead';
@@ -37,8 +37,7 @@ export function WeekAheadChart({ days, summary }: IWeekAheadChartProps): ReactEl
   const palette = usePalette();
   const format = useFormat();
   const { t } = useTranslation();
-  const column = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
-  const { width, onLayout } = useMeasuredWidth(column - 2 * (SPACE.gutter + SPACE.lg + 1));
+  const { width, onLayout } = useCardWidth();
   const right = width - RADIUS - 3;
   const bottom = days.length * ROW;
   const xOf = (minute: number): number => LEFT + (minute / MINUTES_PER_DAY) * (right - LEFT);

@@ -1,14 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTranslation } from '@/copy';
-import { IconButton } from '@/ui/IconButton';
+import { IconButton } from '../IconButton';
+import { styles } from './Stepper.styles';
 
-import type { ReportPlace } from '../../lib/useReportPlace';
-import { styles } from './PeriodStepper.styles';
-
-interface IPeriodStepperProps {
-  view: ReportPlace['view'];
+interface IStepperProps {
+  /** For screen readers. */
+  labels: { previous: string; next: string };
   hasPrevious: boolean;
   hasNext: boolean;
   onStep: (direction: -1 | 1) => void;
@@ -16,26 +14,25 @@ interface IPeriodStepperProps {
   children: ReactNode;
 }
 
-export function PeriodStepper({
-  view,
+export function Stepper({
+  labels,
   hasPrevious,
   hasNext,
   onStep,
   children,
-}: IPeriodStepperProps): ReactElement {
-  const { t } = useTranslation();
+}: IStepperProps): ReactElement {
   return (
     <View style={styles.row}>
       <IconButton
         icon="chevron-left"
-        label={t(`report.previous.${view}`)}
+        label={labels.previous}
         disabled={!hasPrevious}
         onPress={() => onStep(-1)}
       />
       <View style={styles.name}>{children}</View>
       <IconButton
         icon="chevron-right"
-        label={t(`report.next.${view}`)}
+        label={labels.next}
         disabled={!hasNext}
         onPress={() => onStep(1)}
       />

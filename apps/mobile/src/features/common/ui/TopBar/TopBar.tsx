@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/copy';
-import { useQueue } from '@/hooks/useQueue';
 import { useReachability } from '@/hooks/useReachability';
+import { useUnsentEdits } from '@/hooks/useUnsentEdits';
 import { AppText } from '@/ui/AppText';
 import { IconButton } from '@/ui/IconButton';
 import { Notice } from '@/ui/Notice';
@@ -20,15 +20,17 @@ interface ITopBarProps {
   title: string;
   kind: keyof typeof BUTTONS;
   onPress: () => void;
+  /** Goes under the title. */
+  children?: ReactNode;
 }
 
 /** The title of a signed-in screen, and under it the banner that says when data may be stale. */
-export function TopBar({ title, kind, onPress }: ITopBarProps): ReactElement {
+export function TopBar({ title, kind, onPress, children }: ITopBarProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const reachability = useReachability();
-  const unsent = useQueue('scheduleEdits').length;
+  const unsent = useUnsentEdits();
 
   return (
     <View role="banner" style={[styles.bar, { paddingTop: top }]}>
@@ -48,6 +50,7 @@ export function TopBar({ title, kind, onPress }: ITopBarProps): ReactElement {
             style={styles.banner}
           />
         )}
+        {children}
       </View>
     </View>
   );

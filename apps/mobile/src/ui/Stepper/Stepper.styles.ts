@@ -8,7 +8,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     marginVertical: -SPACE.sm,
-    marginHorizontal: -SPACE.xs,
+    marginHorizontal: -SPACE.md,
   },
   name: { flexShrink: 1 },
 });

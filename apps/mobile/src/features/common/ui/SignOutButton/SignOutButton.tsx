@@ -23,7 +23,6 @@ export function SignOutButton(): ReactElement {
         title={t('auth.signOutTitle')}
         message={t('auth.signOutUnsent', { count: unsent })}
         confirmLabel={t('auth.signOutAnyway')}
-        danger
         onConfirm={() => void signOut()}
         onCancel={() => setIsAsking(false)}
       />

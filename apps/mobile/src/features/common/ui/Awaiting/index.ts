@@ -1,0 +1,1 @@
+export { Awaiting } from './Awaiting';

@@ -1,1 +1,0 @@
-export { AwaitingNights } from './AwaitingNights';

@@ -1,1 +1,0 @@
-export { PeriodStepper } from './PeriodStepper';
