@@ -16,6 +16,8 @@ const ANDROID_PERMISSIONS = [
   'INTERNET',
   'POST_NOTIFICATIONS',
   'RECEIVE_BOOT_COMPLETED',
+  'SCHEDULE_EXACT_ALARM',
+  'USE_EXACT_ALARM',
   'VIBRATE',
 ].map((name) => `android.permission.${name}`);
 
@@ -71,7 +73,9 @@ function checkIos(project: string): void {
   const info = read(target, 'Info.plist');
   const keysOf = (plist: string): string[] => matches(plist, /<key>(.+?)<\/key>/g);
 
-  assert.deepEqual(keysOf(read(target, 'SmartMattress.entitlements')), []);
+  assert.deepEqual(keysOf(read(target, 'SmartMattress.entitlements')), [
+    'com.apple.developer.usernotifications.time-sensitive',
+  ]);
   assert.deepEqual(
     keysOf(info).filter((key) => /UsageDescription$|^UIBackgroundModes$/.test(key)),
     // The development client's, to find a bundler. A build phase strips it from releases.

@@ -26,6 +26,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
+    // Lets an alarm's notification through Sleep Focus.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     infoPlist: { CFBundleAllowMixedLocalizations: true },
   },
   android: {
@@ -36,6 +38,8 @@ const config: ExpoConfig = {
       monochromeImage: icon('adaptive'),
       backgroundColor: ACCENT,
     },
+    // Without these an alarm's notification may come an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
     // Expo's template and libraries ask for these; the app uses none of them.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',

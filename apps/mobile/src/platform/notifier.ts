@@ -44,7 +44,13 @@ export const notifier: Notifier = {
     await nameChannel(kind);
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data: { path }, sound: kind === 'alarm' },
+      content: {
+        title,
+        body,
+        data: { path },
+        sound: kind === 'alarm',
+        interruptionLevel: kind === 'alarm' ? 'timeSensitive' : 'active',
+      },
       trigger:
         at === undefined
           ? { channelId: kind }

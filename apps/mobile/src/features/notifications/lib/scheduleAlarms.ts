@@ -12,6 +12,8 @@ const TOO_CLOSE_MS = 10 * SECOND_MS;
 const ID_PREFIX = 'alarm-';
 
 const inTurn = pLimit(1);
+/** A force stop on Android disarms notifications yet still lists them, so each launch posts anew. */
+const posted = new Set<string>();
 
 async function reconcile(alarms: Instant[], clockSkew: number): Promise<void> {
   // The id holds all that the notification depends on, so a changed one is replaced.
@@ -28,8 +30,9 @@ async function reconcile(alarms: Instant[], clockSkew: number): Promise<void> {
     body: i18n.t('notifications.alarm.body'),
   };
   for (const [id, at] of wanted) {
-    if (scheduled.includes(id) || at < Date.now() + TOO_CLOSE_MS) continue;
+    if ((posted.has(id) && scheduled.includes(id)) || at < Date.now() + TOO_CLOSE_MS) continue;
     await notifier.post({ id, kind: 'alarm', ...words, path: '/', at });
+    posted.add(id);
   }
 }
 
