@@ -32,6 +32,31 @@ const layer = (files, ...patterns) => ({
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
 });
 
+/** A feature of the app may use those before it, and none after it. */
+const FEATURES = [
+  'common',
+  'checkIn',
+  'coach',
+  'report',
+  'savings',
+  'schedules',
+  'control',
+  'notifications',
+  'link',
+  'auth',
+  'settings',
+  'home',
+  'shell',
+].map((name) => `${MOBILE}/src/features/${name}`);
+const SHARED = ['api', 'copy', 'hooks', 'platform', 'storage', 'store', 'theme', 'ui'].map(
+  (name) => `${MOBILE}/src/${name}`,
+);
+const ONE_WAY = [SHARED, ...FEATURES.slice(0, -1)].map((target, index) => ({
+  target,
+  from: FEATURES.slice(index),
+  message: 'Imports run one way: see the order of the features in eslint.config.js.',
+}));
+
 const HERMES_LACKS = 'Hermes, the engine on the phone, lacks it.';
 const NOT_IN_HERMES = [
   { property: 'toSorted' },
@@ -96,6 +121,11 @@ export default defineConfig(
     NO_DATA,
   ),
 
+  {
+    files: [`${MOBILE}/src/**`],
+    ignores: TESTS,
+    rules: { 'import/no-restricted-paths': ['error', { zones: ONE_WAY }] },
+  },
   {
     files: [`${MOBILE}/{app,src}/**`, 'packages/*/src/**'],
     ignores: TESTS,
