@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 
 import type { Page } from '@playwright/test';
 
@@ -8,8 +9,8 @@ import { expect, test } from './support/fixtures';
 
 const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 const TAP_SIZE = 48;
-/** Seven day cells cannot each be 48 wide on a 320 px screen. They are still 48 high. */
-const NARROWEST_OF_SEVEN = 34;
+/** Where to keep a picture of each state. With it, every pairing of language and scheme is walked. */
+const { SCREENSHOT_DIR } = process.env;
 
 /** Each screen, and words that show once it has its data, in English or Japanese. */
 const SCREENS = {
@@ -17,13 +18,21 @@ const SCREENS = {
   schedules: /06:30/,
   schedule: /^(Save|保存)/,
   report: /adds up|内訳/,
-  savings: /History|履歴/,
+  savings: /^(History|履歴)$/,
   control: /Stopped|停止中/,
   coach: /10–11 Jan|1月10/,
   settings: /Asia\/Tokyo/,
 };
 
-function findFaults({ tapSize, narrowest }) {
+const EMPTY_SCREENS = {
+  '': /first report|最初のレポート/,
+  schedules: /keeps them itself|本体に保存/,
+  report: /first report|最初のレポート/,
+  savings: /first scored night|最初の夜から/,
+  coach: /No comments yet|まだありません/,
+};
+
+function findFaults(tapSize) {
   const roles = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'slider'];
   const controls = [
     ...document.querySelectorAll(`input, select, [role=${roles.join('], [role=')}]`),
@@ -31,8 +40,7 @@ function findFaults({ tapSize, narrowest }) {
   const small = controls.flatMap((control) => {
     const { width, height } = control.getBoundingClientRect();
     if (control.closest('[aria-hidden=true]') || width === 0) return [];
-    const isOneOfSeven = control.parentElement!.children.length === 7;
-    const fits = height >= tapSize - 0.5 && width >= (isOneOfSeven ? narrowest : tapSize) - 0.5;
+    const fits = Math.min(width, height) >= tapSize - 0.5;
     return fits ? [] : `${width}x${height}: ${control.ariaLabel ?? control.textContent}`;
   });
   const clipped = [...document.querySelectorAll('main [dir=auto]')]
@@ -53,19 +61,39 @@ function findFaults({ tapSize, narrowest }) {
 async function expectAccessible(page: Page, name: string) {
   await page.evaluate(AXE);
   await page.evaluate(() => Promise.allSettled(document.getAnimations().map((a) => a.finished)));
-  const limits = { tapSize: TAP_SIZE, narrowest: NARROWEST_OF_SEVEN };
-  expect.soft(await page.evaluate(findFaults, limits), name).toEqual([]);
+  expect.soft(await page.evaluate(findFaults, TAP_SIZE), name).toEqual([]);
+  if (SCREENSHOT_DIR) {
+    const variant = test.info().titlePath[1]!;
+    await page.screenshot({
+      path: join(SCREENSHOT_DIR, `${variant} ${name}.png`.replace(/[^\w.]+/g, '-')),
+    });
+  }
 }
 
-for (const [colorScheme, locale, width] of [
+const VARIANTS = [
   ['light', 'en', 320],
   ['dark', 'ja', 390],
-] as const) {
+  ['light', 'ja', 320],
+  ['dark', 'en', 820],
+] as const;
+
+/** Each sheet: its screen, and the button that opens it. */
+const SHEETS = [
+  ['report', /Falling asleep|^寝つき/],
+  ['schedules', /^(Away from home|不在期間)/],
+  ['savings', /^(Set a goal|目標を決める)/],
+  ['savings', /^(Longest|最長記録)/],
+  ['savings', /milestone|到達記録/i],
+  ['settings', /^(Name|名前)/],
+  ['settings', /^(Unlink|マットレスの連携を解除)/],
+] as const;
+
+for (const [colorScheme, locale, width] of VARIANTS.slice(0, SCREENSHOT_DIR ? undefined : 2)) {
   test.describe(`${colorScheme}, ${locale}, ${width} px`, () => {
     test.use({ colorScheme, locale, viewport: { width, height: 1600 }, reducedMotion: 'reduce' });
     test.slow();
 
-    test('the screens before the drawer are accessible', async ({ page, standIn }) => {
+    test('a new member’s screens are accessible', async ({ page, standIn }) => {
       const member = await standIn.addMember({ membershipActive: false });
       await page.goto('/app/');
       await page.getByRole('button', { name: /^(Sign in|ログイン)$/ }).click();
@@ -79,13 +107,21 @@ for (const [colorScheme, locale, width] of [
       await recheck.click();
       await expect(page.getByRole('textbox')).toHaveCount(2);
       await expectAccessible(page, 'link');
+
+      await standIn.call(member.token, 'POST', '/devices/claim', await standIn.addMattress());
+      await expect(page.getByRole('button', { name: /^(Control|操作)$/ })).toBeVisible();
+      for (const [route, words] of Object.entries(EMPTY_SCREENS)) {
+        await page.goto(`/app/${route}`);
+        await expect(page.getByRole('main').getByText(words)).toBeVisible();
+        await expectAccessible(page, `empty /${route}`);
+      }
     });
 
     test('the screens in the drawer are accessible, with no warning', async ({ page, standIn }) => {
       const warnings: string[] = [];
       page.on('console', (line) => line.type() === 'warning' && warnings.push(line.text()));
       const member = await standIn.addSleeper({ locale });
-      await standIn.addNights(member.serial, 45);
+      await standIn.addNights(member.serial, SCREENSHOT_DIR ? 365 : 45);
       for (const type of ['alarm', 'heater']) {
         const schedule = { type, time: '06:30', days: [1, 2, 3, 4, 5], level: 2, enabled: true };
         await standIn.call(member.token, 'POST', '/schedules', schedule);
@@ -95,13 +131,17 @@ for (const [colorScheme, locale, width] of [
         await page.goto(`/app/${route}`);
         await expect(page.getByRole('main').getByText(words).first()).toBeVisible();
         await expectAccessible(page, `/${route}`);
+        for (const [index, [screen, name]] of SHEETS.entries()) {
+          if (screen !== route) continue;
+          await page.getByRole('button', { name }).click();
+          await expect(page.getByRole('dialog')).toBeVisible();
+          await expectAccessible(page, `/${route}, sheet ${index}`);
+          await page.keyboard.press('Escape');
+          await expect(page.getByRole('dialog')).toBeHidden();
+        }
       }
 
       await page.goto('/app/report');
-      await page.getByRole('button', { name: /Falling asleep|寝つき/ }).click();
-      await expect(page.getByRole('dialog')).toBeVisible();
-      await expectAccessible(page, 'score sheet');
-      await page.keyboard.press('Escape');
       for (const period of [1, 2]) {
         await page.getByRole('tab').nth(period).click();
         await expect(page.getByText(/Average score|平均スコア/).first()).toBeVisible();
@@ -111,7 +151,19 @@ for (const [colorScheme, locale, width] of [
       await expect(page.getByRole('navigation')).toBeInViewport({ ratio: 1 });
       await expectAccessible(page, 'drawer');
 
+      await page.goto('/app/schedules');
+      await standIn.setNow('2027-01-12T06:30:01+09:00');
+      await expect(
+        page.getByRole('button', { name: /Stop the alarm|アラームを止める/ }),
+      ).toBeVisible();
+      await expectAccessible(page, 'ringing');
+
       await standIn.setNow('2027-01-12T07:00+09:00');
+      await standIn.setOnline(member.serial, false, { noticed: true });
+      await page.getByRole('switch').first().click();
+      await expect(page.getByRole('main').getByText(/back on Wi-Fi|Wi-Fiに再接続/)).toBeVisible();
+      await expectAccessible(page, 'mattress offline');
+
       await page.removeLocatorHandler(page.getByRole('dialog', { name: /on waking|目覚めの気分/ }));
       await page.goto('/app/');
       await expect(page.getByRole('dialog')).toBeVisible();

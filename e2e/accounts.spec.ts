@@ -28,7 +28,7 @@ test('acceptance check 2: link the mattress', async ({ page, standIn }) => {
   await link(page, serial.toLowerCase().replace(/(....)/g, '$1 '), pairingCode);
   await expect(page.getByText(/Mattress online/)).toBeVisible();
   await expect(
-    page.getByText('Sleep on your mattress tonight to see your first report'),
+    page.getByRole('main').getByText('Sleep on your mattress tonight to see your first report'),
   ).toBeVisible();
 });
 
@@ -65,9 +65,9 @@ test('the language is kept across a restart and told to the server', async ({ pa
 test('the banner comes and goes with the network', async ({ page, context, standIn }) => {
   await signIn(page, await standIn.addSleeper());
   await context.setOffline(true);
-  await expect(page.getByText('This phone is offline')).toBeVisible();
+  await expect(page.getByRole('banner').getByText('This phone is offline')).toBeVisible();
   await context.setOffline(false);
-  await expect(page.getByText('This phone is offline')).toBeHidden();
+  await expect(page.getByRole('banner').getByText('This phone is offline')).toBeHidden();
 });
 
 test('a second tab says why it cannot start', async ({ page, context, standIn, pageErrors }) => {

@@ -9,4 +9,12 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// The score ring takes one function from redash, whose index would bring in 70 KB more.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(
+    context,
+    name === 'react-native-redash' ? 'react-native-redash/lib/module/Animations' : name,
+    platform,
+  );
+
 module.exports = config;

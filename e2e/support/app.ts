@@ -25,7 +25,9 @@ export async function signIn(page: Page, member: Member, { skipCheckIns = true }
   const firstNews = page.waitForResponse((response) => response.url().endsWith('/changes'));
   await submitSignIn(page, member);
   await firstNews;
-  await expect(page.getByRole('button', { name: MENU, includeHidden: true })).toBeAttached();
+  await expect(
+    page.getByRole('button', { name: MENU, includeHidden: true }).first(),
+  ).toBeAttached();
 }
 
 /** Through the drawer, by the entry's visible name. */

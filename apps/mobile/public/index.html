@@ -35,9 +35,18 @@
       #root {
         display: flex;
       }
+      /* The router hides a screen by taking it out of the layout, where a list measures its rows as
+         empty and then draws them all. As on a phone, it keeps its layout instead. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
       :focus-visible {
         outline: 2px solid var(--accent);
         outline-offset: -2px;
+      }
+      [tabindex='-1']:focus-visible {
+        outline: none;
       }
       [role='button']:focus-visible {
         outline-offset: 2px;

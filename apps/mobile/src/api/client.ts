@@ -1,6 +1,12 @@
 import type { ErrorBody } from '@smart-mattress/contract';
 import { SECOND_MS } from '@smart-mattress/domain';
-import { create, isAxiosError, isCancel } from 'axios';
+import {
+  create,
+  isAxiosError,
+  isCancel,
+  type AxiosInstance,
+  type CreateAxiosDefaults,
+} from 'axios';
 
 import { ApiError } from './ApiError';
 
@@ -41,13 +47,15 @@ function toApiError(error: unknown): ApiError {
 
 export function createClient(options: ClientOptions): Client {
   const { baseUrl, token, lifetime, onOutcome, onError } = options;
-  const http = create({
+  const config: CreateAxiosDefaults = {
     baseURL: baseUrl,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     responseType: 'json',
     // Otherwise a portal's HTML page with status 200 would pass for an answer.
     transitional: { silentJSONParsing: false },
-  });
+  };
+  // Made at the first call, so that the first screen does not wait for axios to load.
+  let http: AxiosInstance | undefined;
 
   return async (method, url, { body, query, wait = 0, signal } = {}) => {
     const call = new AbortController();
@@ -57,6 +65,7 @@ export function createClient(options: ClientOptions): Client {
     if (signals.some((each) => each?.aborted)) abort();
     const slowTimer = setTimeout(() => onOutcome?.('slow'), SLOW_MS + wait * SECOND_MS);
     try {
+      http ??= create(config);
       const { data } = await http.request({
         method,
         url,

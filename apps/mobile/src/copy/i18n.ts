@@ -1,7 +1,8 @@
 import type { Locale } from '@smart-mattress/contract';
-import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+
+import { phoneLanguages } from '@/platform/phoneLanguages';
 
 import { en } from './en';
 import { ja } from './ja';
@@ -14,8 +15,7 @@ declare module 'i18next' {
 
 /** The first of the phone's preferred languages that the app speaks. */
 export function phoneLocale(): Locale {
-  const codes = getLocales().map(({ languageCode }) => languageCode);
-  return codes.find((code) => code === 'ja' || code === 'en') ?? 'en';
+  return phoneLanguages().find((code) => code === 'ja' || code === 'en') ?? 'en';
 }
 
 export const i18n = createInstance();

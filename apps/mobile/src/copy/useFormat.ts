@@ -1,11 +1,18 @@
 import type { Locale } from '@smart-mattress/contract';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 
 import { FORMATS, type IFormat } from './formats';
 import { i18n } from './i18n';
 
+function subscribe(onChange: () => void): () => void {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
+const readLocale = (): Locale => (i18n.language === 'ja' ? 'ja' : 'en');
+
 export function useLocale(): Locale {
-  return useTranslation(undefined, { i18n }).i18n.language === 'ja' ? 'ja' : 'en';
+  return useSyncExternalStore(subscribe, readLocale);
 }
 
 export function useFormat(): IFormat {

@@ -8,6 +8,7 @@ import { MattressContext } from '@/store/MattressContext';
 import { MemberContext } from '@/store/MemberContext';
 import { ACCOUNT_KEY, DEVICE_KEY } from '@/store/queryKeys';
 import { useSession } from '@/store/session';
+import { Deferred } from '@/ui/Deferred';
 
 import { LinkedWork } from './LinkedWork';
 import { MemberWork } from './MemberWork';
@@ -42,9 +43,17 @@ export function MemberScope({ children }: { children: ReactNode }): ReactElement
       <MemberContext value={member}>
         <MattressContext value={device ?? null}>
           <AccessContext value={access}>
-            {member && <MemberWork />}
+            {member && (
+              <Deferred>
+                <MemberWork />
+              </Deferred>
+            )}
             {children}
-            {access === 'linked' && <LinkedWork />}
+            {access === 'linked' && (
+              <Deferred>
+                <LinkedWork />
+              </Deferred>
+            )}
           </AccessContext>
         </MattressContext>
       </MemberContext>

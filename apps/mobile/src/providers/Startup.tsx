@@ -32,10 +32,7 @@ export function Startup({ children }: { children: ReactNode }): ReactElement {
   const language = usePreferences((preferences) => preferences.language);
   useAppFonts();
 
-  useEffect(() => {
-    // Storage stays open when the tree mounts again after a crash.
-    if (useSession.getState().phone === null) void startSession();
-  }, []);
+  useEffect(() => void startSession(), []);
   useEffect(() => setLanguage(language ?? phoneLocale()), [language]);
   useEffect(() => {
     if (isOpen || problem) SplashScreen.hide();

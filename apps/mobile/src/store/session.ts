@@ -1,4 +1,5 @@
 import type { LoginRequest } from '@smart-mattress/contract';
+import pLimit from 'p-limit';
 import { create } from 'zustand';
 
 import { logIn, logOut } from '@/api/account';
@@ -54,8 +55,9 @@ function refillCache(): void {
   if (member) void refresh(member.queries, []);
 }
 
-/** Opens storage and resumes the saved sign-in. It never waits for the network. */
-export async function startSession(): Promise<void> {
+async function openStorage(): Promise<void> {
+  const before = useSession.getState();
+  if (before.phone || before.problem) return;
   const baseUrl = serverUrl();
   try {
     const [credentials] = await Promise.all([
@@ -66,11 +68,18 @@ export async function startSession(): Promise<void> {
     const outbox = await openOutboxDatabase();
     const phone = { baseUrl, outbox, cache: await openCacheDatabase(refillCache) };
     const member = credentials && (await openMember(phone, credentials, expire));
-    useSession.setState({ phone, member, problem: null });
+    useSession.setState({ phone, member });
   } catch (error) {
     const problem = error instanceof NewerDatabaseError ? 'newerData' : storageProblem();
     useSession.setState({ problem });
   }
+}
+
+const inTurn = pLimit(1);
+
+/** Opens storage, the first time it is called, and resumes the saved sign-in. It never waits for the network. */
+export function startSession(): Promise<void> {
+  return inTurn(openStorage);
 }
 
 export async function signIn(request: LoginRequest): Promise<void> {

@@ -14,7 +14,7 @@ export const schedules = {
   levels: { gentle: 'Gentle', medium: 'Medium', strong: 'Strong' },
   heatLevel: 'Level {{level}}',
   headline: {
-    soon: 'Next alarm in {{duration}}',
+    soon: 'Next alarm in\n{{duration}}',
     later: 'Next alarm {{when}}',
     none: 'No alarm is set',
     noneHeld: 'The mattress has no alarm to ring',

@@ -6,7 +6,7 @@ export const home: Translated<typeof english> = {
   online: 'マットレスはオンライン',
   offline: 'マットレスはオフライン',
   unknown: 'マットレスの状態を確認できません',
-  seen: '{{status}}・最終通信 {{when}}',
+  seen: '{{status}}・最終通信\u00a0{{when}}',
   control: '操作',
   report: 'レポート',
   schedules: '予約',

@@ -19,7 +19,7 @@ export const savings: Translated<typeof english> = {
   span: '期間',
   best: '自己ベスト',
   month: {
-    tab: '月',
+    tab: '月別',
     earlier: '前の月',
     later: '次の月',
     ofGoal: '{{points}} / {{goal}}ポイント',
@@ -35,7 +35,7 @@ export const savings: Translated<typeof english> = {
     graph: '{{month}}の貯金：{{headline}}。{{verdict}}',
   },
   year: {
-    tab: '年',
+    tab: '年別',
     earlier: '前の1年',
     later: '次の1年',
     span: '{{to}}までの1年',
@@ -65,7 +65,7 @@ export const savings: Translated<typeof english> = {
   },
   milestones: {
     title: 'これまでの到達記録',
-    latest: '直近の到達ポイント',
+    latest: '直近の到達記録',
   },
   rule: {
     title: 'ポイントの貯まり方',

@@ -17,7 +17,7 @@ export const schedules: Translated<typeof english> = {
   levels: { gentle: '弱め', medium: 'ふつう', strong: '強め' },
   heatLevel: 'レベル{{level}}',
   headline: {
-    soon: '次のアラームまで{{duration}}',
+    soon: '次のアラームまで\n{{duration}}',
     later: '次のアラームは{{when}}',
     none: 'アラームの予定はありません',
     noneHeld: 'マットレスに反映済みのアラームはありません',

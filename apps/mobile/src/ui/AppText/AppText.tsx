@@ -28,6 +28,8 @@ export function AppText({
   return (
     <Text
       {...(heading && { role: 'heading', 'aria-level': heading })}
+      // Text, unlike View, does not pass aria-live on to Android.
+      accessibilityLiveRegion={text['aria-live'] && 'polite'}
       maxFontSizeMultiplier={MAX_GROWTH[variant]}
       lineBreakStrategyIOS="standard"
       style={[styles[variant], centered && styles.centered, { color }, style]}

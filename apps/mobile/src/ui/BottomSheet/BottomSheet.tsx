@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/copy';
@@ -7,6 +7,7 @@ import { SPACE } from '@/theme';
 
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
+import { KeyboardAvoidingView } from '../Keyboard';
 import { useStyles } from './BottomSheet.styles';
 
 interface IBottomSheetProps {

@@ -11,5 +11,4 @@ export const useStyles = themedStyles((palette) => ({
     borderColor: palette.controlEdge,
   },
   selected: { borderColor: palette.accent, backgroundColor: palette.accentWash },
-  compact: { flex: 1, minWidth: 0, paddingHorizontal: 0 },
 }));

@@ -6,18 +6,15 @@ import { useStyles } from './Chip.styles';
 
 interface IChipProps extends Omit<ITappableProps, 'children' | 'role'> {
   label: string;
-  selected?: boolean;
-  /** A checkbox when `selected` is given, and otherwise a button. */
-  role?: 'button' | 'checkbox' | 'radio' | 'tab';
-  /** No padding or least width, so that seven fit in a row. */
-  compact?: boolean;
+  selected: boolean;
+  role?: 'checkbox' | 'radio' | 'tab';
 }
 
 export function Chip({
   label,
   selected,
-  role = selected === undefined ? 'button' : 'checkbox',
-  compact,
+  role = 'checkbox',
+
   style,
   ...tappable
 }: IChipProps): ReactElement {
@@ -26,14 +23,14 @@ export function Chip({
     <Tappable
       role={role}
       aria-selected={role === 'tab' ? selected : undefined}
-      aria-checked={role === 'checkbox' || role === 'radio' ? selected : undefined}
-      style={[styles.chip, selected && styles.selected, compact && styles.compact, style]}
+      aria-checked={role === 'tab' ? undefined : selected}
+      style={[styles.chip, selected && styles.selected, style]}
       {...tappable}
     >
       <AppText
         variant={selected ? 'bodyStrong' : 'body'}
         tone={selected ? 'accent' : 'ink'}
-        maxFontSizeMultiplier={compact ? 1.5 : undefined}
+
         centered
       >
         {label}

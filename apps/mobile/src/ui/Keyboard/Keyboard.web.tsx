@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View, type ScrollViewProps, type ViewProps } from 'react-native';
 
 export { Fragment as KeyboardProvider } from 'react';
+export { KeyboardAvoidingView } from 'react-native';
 
 export function KeyboardAwareScrollView(props: ScrollViewProps): ReactElement {
   // Focusable, so that arrow keys can scroll a page that has no controls.

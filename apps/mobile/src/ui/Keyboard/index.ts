@@ -1,1 +1,6 @@
-export { KeyboardAwareScrollView, KeyboardProvider, KeyboardStickyView } from './Keyboard';
+export {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+  KeyboardStickyView,
+} from './Keyboard';

@@ -62,6 +62,9 @@ export function LevelSlider({
         />
         <View style={[styles.rail, disabled && styles.disabled]}>
           <Slider
+            // On a phone the slider hands its props on as they are, and there only these two count.
+            accessibilityLabel={label}
+            accessibilityValue={{ text: describe(shown) }}
             aria-label={label}
             aria-valuemin={MIN_LEVEL}
             aria-valuemax={max}

@@ -1,12 +1,10 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-
-import { FADE_MS } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Tappable } from '../Tappable';
+import { ToastFade } from './-Fade';
 import { useStyles } from './ToastHost.styles';
 import { hideToast, useToastStore } from './toastStore';
 
@@ -14,7 +12,6 @@ const SHOWN_MS = 5000;
 const SHOWN_WITH_ACTION_MS = 8000;
 /** Clears a page's pinned footer. */
 const LIFT = 88;
-const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: FADE_MS };
 
 /** Mounted once, at the root, after the screens. */
 export function ToastHost(): ReactElement {
@@ -37,7 +34,7 @@ export function ToastHost(): ReactElement {
   return (
     <View role="status" style={[styles.host, { bottom: insets.bottom + LIFT }]}>
       {toast && (
-        <Animated.View style={[styles.toast, FADE_IN]}>
+        <ToastFade style={styles.toast}>
           <AppText style={styles.message}>{toast.message}</AppText>
           {toast.action && (
             <Tappable onPress={act} style={styles.action}>
@@ -46,7 +43,7 @@ export function ToastHost(): ReactElement {
               </AppText>
             </Tappable>
           )}
-        </Animated.View>
+        </ToastFade>
       )}
     </View>
   );

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@smart-mattress/domain';
 import { useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 
 import { linkedDate } from '@/features/common/lib/nightLinks';
 
@@ -23,7 +23,8 @@ export function useReportPlace(): [
 ] {
   const link = linkedDate(useLocalSearchParams().night);
   const [moved, setMoved] = useState<(ReportPlace & { link: typeof link }) | null>(null);
-  useFocusEffect(useCallback(() => () => setMoved(null), []));
+  // As a transition, so that the screen being opened does not wait for this one to go back.
+  useFocusEffect(useCallback(() => () => startTransition(() => setMoved(null)), []));
   const move = useCallback((place: ReportPlace) => setMoved({ ...place, link }), [link]);
   return [moved && moved.link === link ? moved : { view: 'night', date: link }, move, link];
 }

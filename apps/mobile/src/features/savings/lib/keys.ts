@@ -7,5 +7,5 @@ export const TERMS_KEY = ['savings', 'terms'] as const;
 export const TALLY_KEY = ['savingsTally'] as const;
 export const SEEN_KEY = ['savingsSeen'] as const;
 
-/** Followed by the month whose entries it holds. */
-export const MONTH_KEY = [LOCAL, 'savingsMonth'] as const;
+/** Followed by the year whose entries it holds. */
+export const YEAR_KEY = [LOCAL, 'savingsYear'] as const;

@@ -1,9 +1,9 @@
-import { earningsOf, savingsMonthOf, tallyOf } from '@smart-mattress/domain';
+import { earningsOf, tallyOf } from '@smart-mattress/domain';
 import type { AwayRange, Tally } from '@smart-mattress/domain';
 
 import type { Member } from '@/store/member';
 
-import { MONTH_KEY, SEEN_KEY, TALLY_KEY } from './keys';
+import { SEEN_KEY, TALLY_KEY, YEAR_KEY } from './keys';
 import { seenOf } from './newPoints';
 
 export interface SavedTally extends Tally {
@@ -27,11 +27,11 @@ export async function retally(
 
   const tally = tallyOf(sessions, away);
   queries.setQueryData<SavedTally>(TALLY_KEY, { ...tally, source });
-  // Months already paged in change in the same frame as the totals, and are not read again.
-  for (const [key, entries] of queries.getQueriesData({ queryKey: MONTH_KEY })) {
+  // Years already paged in change in the same frame as the totals, and are not read again.
+  for (const [key, entries] of queries.getQueriesData({ queryKey: YEAR_KEY })) {
     if (!entries) continue;
-    const ofMonth = sessions.filter(({ nightOf }) => savingsMonthOf(nightOf) === key.at(-1));
-    queries.setQueryData(key, earningsOf(ofMonth));
+    const ofYear = sessions.filter(({ nightOf }) => nightOf.startsWith(key.at(-1) as string));
+    queries.setQueryData(key, earningsOf(ofYear));
   }
   // What a sleeper had before this phone knew them is not news.
   if (!queries.getQueryData(SEEN_KEY)) queries.setQueryData(SEEN_KEY, seenOf(tally));

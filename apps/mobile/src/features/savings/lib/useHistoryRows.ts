@@ -1,6 +1,6 @@
-import { savingsMonthOf, sumPoints } from '@smart-mattress/domain';
+import { MONTHS_PER_YEAR, sumPoints } from '@smart-mattress/domain';
 import type { Earning, MonthTotal, Tally } from '@smart-mattress/domain';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 
 import { useMonthEntries } from './useMonthEntries';
 
@@ -13,8 +13,6 @@ interface History {
   hasMore: boolean;
   showMore: () => void;
 }
-
-const MONTHS_PER_PAGE = 6;
 
 function nightRows(entries: readonly Earning[]): HistoryRow[] {
   return entries.map((entry, index) => ({
@@ -30,31 +28,26 @@ export function useHistoryRows(
   tally: Tally | undefined,
   newest: readonly Earning[] | undefined,
 ): History {
-  const [olderPages, setOlderPages] = useState(0);
-  const months = useMemo(() => {
-    const kept = new Set(tally?.recent.map(({ nightOf }) => savingsMonthOf(nightOf))).size;
-    const shown = tally?.months.slice(0, kept + olderPages * MONTHS_PER_PAGE) ?? [];
-    return shown.map(({ month }) => month);
-  }, [tally, olderPages]);
+  const [monthCount, setMonthCount] = useState(MONTHS_PER_YEAR);
+  const months = tally?.months.slice(0, monthCount).map(({ month }) => month) ?? [];
   const entries = useMonthEntries(tally, months);
   const isReading = entries.includes(undefined);
 
-  const rows = useMemo(() => {
-    if (!tally) return nightRows(newest ?? []);
-    return months.flatMap((month, index): HistoryRow[] => {
-      const nights = entries[index];
-      return nights
-        ? [{ kind: 'month', month, points: sumPoints(nights) }, ...nightRows(nights)]
-        : [];
-    });
-  }, [tally, newest, months, entries]);
+  const rows = tally
+    ? months.flatMap((month, index): HistoryRow[] => {
+        const nights = entries[index];
+        return nights
+          ? [{ kind: 'month', month, points: sumPoints(nights) }, ...nightRows(nights)]
+          : [];
+      })
+    : nightRows(newest ?? []);
 
   const hasOlder = months.length < (tally?.months.length ?? 0);
   return {
     rows,
     hasMore: hasOlder || isReading,
     showMore() {
-      if (hasOlder) setOlderPages(olderPages + 1);
+      if (hasOlder) setMonthCount(monthCount + MONTHS_PER_YEAR);
     },
   };
 }

@@ -25,8 +25,9 @@ export function useNewPoints(tally: Tally | undefined): NewPoints {
     if (beforeVisit && tally) queries.setQueryData(SEEN_KEY, seenOf(tally));
   }, [beforeVisit, tally, queries]);
 
-  return useMemo(
-    () => (beforeVisit && tally ? newSince(beforeVisit, tally) : NOTHING_NEW),
-    [beforeVisit, tally],
-  );
+  return useMemo(() => {
+    const news = beforeVisit && tally && newSince(beforeVisit, tally);
+    // The same value each time, so that coming and going does not draw the history again.
+    return news && news.points + news.nights.length > 0 ? news : NOTHING_NEW;
+  }, [beforeVisit, tally]);
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { closeEditor } from './routes';
 
@@ -15,16 +15,22 @@ interface LeaveGuard {
 export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
-  const [isLeaving, setIsLeaving] = useState(false);
-  usePreventRemove(hasChanges && !isLeaving, ({ data }) => setHeldBack(data.action));
-  useEffect(() => {
-    if (!isLeaving) return;
-    if (heldBack) navigation.dispatch(heldBack);
-    else closeEditor();
-  }, [isLeaving, heldBack, navigation]);
+  const isLeaving = useRef(false);
+
+  usePreventRemove(hasChanges, ({ data: { action } }) =>
+    isLeaving.current ? navigation.dispatch(action) : setHeldBack(action),
+  );
+
   return {
-    isAsking: heldBack !== null && !isLeaving,
+    isAsking: heldBack !== null,
     stay: () => setHeldBack(null),
-    leave: () => setIsLeaving(true),
+    leave() {
+      isLeaving.current = true;
+      setHeldBack(null);
+      if (heldBack) navigation.dispatch(heldBack);
+      // At once: the router would first wait for another render.
+      else if (navigation.canGoBack()) navigation.goBack();
+      else closeEditor();
+    },
   };
 }

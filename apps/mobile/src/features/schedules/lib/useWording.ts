@@ -8,8 +8,6 @@ import {
   toTimeOfDay,
   toWallTime,
   type IdentifiedSchedule,
-} from '@smart-mattress/domain';
-import type {
   Instant,
   Occurrence,
   ScheduleFields,

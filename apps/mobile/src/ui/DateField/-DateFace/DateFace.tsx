@@ -18,7 +18,8 @@ export function DateFace({ field, ...tappable }: IDateFaceProps): ReactElement {
   const styles = useStyles();
   const format = useFormat();
   const { t } = useTranslation();
-  const { label, value, text = format.dateWithWeekday(value), variant = 'field' } = field;
+  const { label, value, variant = 'field' } = field;
+  const text = field.text ?? format.dateWithWeekday(value);
   const isField = variant === 'field';
   return (
     <Tappable

@@ -1,55 +1,12 @@
 import { weekdayOf, type LocalDate } from '@smart-mattress/domain';
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { useFormat, useTranslation } from '@/copy';
-import { SPACE } from '@/theme';
+import { useFormat } from '@/copy';
 import { AppText } from '@/ui/AppText';
-import { Tappable } from '@/ui/Tappable';
+import { WeekRow } from '@/ui/WeekRow';
 
 import type { Slot } from '../../lib/slotsOf';
-import { useStyles } from './NightStrip.styles';
-
-interface ICellProps extends Slot {
-  isSelected: boolean;
-  isDisabled: boolean;
-  onSelect: (date: LocalDate) => void;
-}
-
-const Cell = memo(function Cell({
-  date,
-  session,
-  isSelected,
-  isDisabled,
-  onSelect,
-}: ICellProps): ReactElement {
-  const styles = useStyles();
-  const format = useFormat();
-  const { t } = useTranslation();
-  const score = session?.score ?? null;
-  const absence = t(session ? 'report.notScored' : 'report.noData');
-  const value = score === null ? absence : t('report.stripScore', { score });
-  const weekday = format.weekday(weekdayOf(date));
-  const tone = isSelected ? 'accent' : undefined;
-  return (
-    <Tappable
-      role="tab"
-      aria-selected={isSelected}
-      aria-label={t('report.stripCell', { date: format.dateShort(date), weekday, value })}
-      disabled={isDisabled}
-      hitSlop={SPACE.xxs}
-      onPress={() => onSelect(date)}
-      style={[styles.cell, isSelected && styles.selected]}
-    >
-      <AppText variant="axis" tone={tone ?? 'soft'} maxFontSizeMultiplier={1.2}>
-        {weekday}
-      </AppText>
-      <AppText variant="bodyStrong" tone={tone} maxFontSizeMultiplier={1.2}>
-        {score ?? (session ? '○' : '–')}
-      </AppText>
-    </Tappable>
-  );
-});
 
 interface INightStripProps {
   slots: readonly Slot[];
@@ -59,20 +16,47 @@ interface INightStripProps {
   onSelect: (date: LocalDate) => void;
 }
 
+const MAX_GROWTH = 1.2;
+
 export function NightStrip({ slots, selected, first, onSelect }: INightStripProps): ReactElement {
-  const styles = useStyles();
+  const format = useFormat();
   const { t } = useTranslation();
-  return (
-    <View role="tablist" aria-label={t('report.strip')} style={styles.row}>
-      {slots.map((slot, index) => (
-        <Cell
-          key={index}
-          {...slot}
-          isSelected={slot.date === selected}
-          isDisabled={slot.date < first}
-          onSelect={onSelect}
-        />
-      ))}
-    </View>
-  );
+
+  const days = slots.map(({ date, session }) => {
+    const score = session?.score ?? null;
+    const value =
+      score === null
+        ? t(session ? 'report.notScored' : 'report.noData')
+        : t('report.stripScore', { score });
+    const weekday = format.weekday(weekdayOf(date));
+    const isSelected = date === selected;
+    return {
+      role: 'tab' as const,
+      isSelected,
+      'aria-selected': isSelected,
+      'aria-label': t('report.stripCell', { date: format.dateShort(date), weekday, value }),
+      disabled: date < first,
+      onPress: () => onSelect(date),
+      content: (
+        <>
+          <AppText
+            variant="axis"
+            tone={isSelected ? 'accent' : 'soft'}
+            maxFontSizeMultiplier={MAX_GROWTH}
+          >
+            {weekday}
+          </AppText>
+          <AppText
+            variant="bodyStrong"
+            tone={isSelected ? 'accent' : 'ink'}
+            maxFontSizeMultiplier={MAX_GROWTH}
+          >
+            {score ?? (session ? '○' : '–')}
+          </AppText>
+        </>
+      ),
+    };
+  });
+
+  return <WeekRow role="tablist" aria-label={t('report.strip')} days={days} />;
 }

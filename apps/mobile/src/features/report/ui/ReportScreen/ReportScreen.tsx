@@ -64,11 +64,7 @@ export function ReportScreen({ isReadOnly = false }: IReportScreenProps): ReactE
   }
 
   return (
-    <Page
-      scrollRef={scroll}
-      onRefresh={isReadOnly ? undefined : refreshAll}
-      centered={range === null}
-    >
+    <Page scrollRef={scroll} onRefresh={isReadOnly ? undefined : refreshAll}>
       {content()}
     </Page>
   );

@@ -1,6 +1,6 @@
 import { goalIn, monthProgress, suggestGoal } from '@smart-mattress/domain';
 import type { LocalDate, SavingsMonth, Tally } from '@smart-mattress/domain';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useFormat, useTranslation } from '@/copy';
 import { useAccount } from '@/hooks/useAccount';
@@ -29,10 +29,7 @@ export function MonthSavings({
   const { t } = useTranslation();
   const format = useFormat();
   const [isEditing, setIsEditing] = useState(false);
-  const [entries] = useMonthEntries(
-    tally,
-    useMemo(() => [month], [month]),
-  );
+  const [entries] = useMonthEntries(tally, [month]);
   const currentGoal = useAccount().data?.monthlyGoal ?? null;
   const goals = useSavingsTerms().data?.goals ?? [];
   if (!entries) return <Skeleton height={230} />;

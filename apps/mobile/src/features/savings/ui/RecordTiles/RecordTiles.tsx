@@ -1,4 +1,4 @@
-import { streaksAt, type StreakMoment, type StreakRun, type Tally } from '@smart-mattress/domain';
+import { streaksAt, type LocalDate, type StreakRun, type Tally } from '@smart-mattress/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -9,9 +9,11 @@ import { BottomSheet } from '@/ui/BottomSheet';
 import { ListRow } from '@/ui/ListRow';
 import { StatGrid, StatTile } from '@/ui/StatTile';
 
+import type { SavingsClock } from '../../lib/useSavingsClock';
+
 interface IRecordTilesProps {
   tally: Tally;
-  clock: StreakMoment;
+  clock: SavingsClock;
 }
 
 export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
@@ -22,6 +24,7 @@ export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
   const { best, milestones } = tally;
   const [milestone] = milestones;
   const { current, longest } = streaksAt(tally.earlierStreaks, tally.recent[0], tally.away, clock);
+  const dateOf = (date: LocalDate): string => format.datesSeenFrom(date, date, clock.today);
   const lengthOf = (run: StreakRun | null): string =>
     t('savings.streak.nights', {
       count: run?.nights ?? 0,
@@ -36,7 +39,7 @@ export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
           value={lengthOf(current)}
           note={
             current
-              ? t('savings.streak.since', { date: format.dateLong(current.from) })
+              ? t('savings.streak.since', { date: dateOf(current.from) })
               : t('savings.streak.fresh')
           }
           onPress={() => setSheet('streak')}
@@ -45,7 +48,7 @@ export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
           <StatTile
             label={t('savings.streak.longest')}
             value={lengthOf(longest)}
-            note={t('savings.streak.until', { date: format.dateLong(longest.to) })}
+            note={t('savings.streak.until', { date: dateOf(longest.to) })}
             onPress={() => setSheet('streak')}
           />
         )}
@@ -53,7 +56,7 @@ export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
           <StatTile
             label={t('savings.best')}
             value={`+${best.points}`}
-            note={format.dateLong(best.nightOf)}
+            note={dateOf(best.nightOf)}
             onPress={() => openReport(best.nightOf)}
           />
         )}
@@ -61,7 +64,7 @@ export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
           <StatTile
             label={t('savings.milestones.latest')}
             value={format.number(milestone.points)}
-            note={format.dateLong(milestone.nightOf)}
+            note={dateOf(milestone.nightOf)}
             onPress={() => setSheet('milestones')}
           />
         )}
@@ -80,7 +83,7 @@ export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
                 key={points}
                 icon="flag"
                 title={t('savings.points', { count: points, points: format.number(points) })}
-                value={format.dateLong(nightOf)}
+                detail={format.dateLong(nightOf)}
               />
             ))}
           </View>

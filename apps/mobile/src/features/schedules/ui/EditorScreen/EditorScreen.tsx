@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { TopBar } from '@/features/common/ui/TopBar';
@@ -13,7 +13,8 @@ import { EditorForm } from './-Form';
 export function EditorScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id?: string }>();
-  const plans = usePlans();
+  // Saving changes the plans, and closing should not wait for the form to follow.
+  const plans = useDeferredValue(usePlans());
   return (
     <>
       <TopBar

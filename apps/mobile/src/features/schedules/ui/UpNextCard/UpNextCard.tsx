@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 
 import { usePlans } from '../../lib/usePlans';
 import { UnreadList } from '../UnreadList';
@@ -7,7 +7,8 @@ import { UpNextWarnings } from './-Warnings';
 
 /** Home's next warm-up and next alarm, with whatever stands in their way. */
 export function UpNextCard(): ReactElement {
-  const plans = usePlans();
+  // Home stays mounted behind Schedules, whose own list should show an edit first.
+  const plans = useDeferredValue(usePlans());
   if (!plans) return <UnreadList height={150} />;
   return (
     <>

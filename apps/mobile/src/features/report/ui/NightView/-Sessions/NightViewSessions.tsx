@@ -8,9 +8,9 @@ import { commentLink } from '@/features/common/lib/nightLinks';
 import { useMissingEpochs, type NightWeek } from '@/hooks/useNights';
 import { phoneTimeZone } from '@/platform/phoneTimeZone';
 import { AppText } from '@/ui/AppText';
-import { BelowTheFold } from '@/ui/BelowTheFold';
 import { Card } from '@/ui/Card';
 import { ChipTabs } from '@/ui/ChipTabs';
+import { Deferred } from '@/ui/Deferred';
 import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
 import { Skeleton } from '@/ui/Skeleton';
@@ -81,7 +81,7 @@ export const NightViewSessions = memo(function NightViewSessions({
           {t('report.zone', { zone: session.timeZone })}
         </AppText>
       )}
-      <BelowTheFold>
+      <Deferred>
         <NightTotals session={session} usual={usual} />
         {session.score !== null && <ScoreParts night={session} score={session.score} />}
         {packed && packed.cycles > 0 && <CycleList session={packed} />}
@@ -94,7 +94,7 @@ export const NightViewSessions = memo(function NightViewSessions({
             />
           </Card>
         )}
-      </BelowTheFold>
+      </Deferred>
     </>
   );
 });

@@ -69,7 +69,6 @@ export function AwayEditor({ plans, current, onClose }: IAwayEditorProps): React
           <DateField
             label={t('schedules.away.from')}
             value={range.from}
-            text={format.dateWithWeekday(range.from)}
             min={earliest}
             max={addDays(today, MAX_AWAY_DAYS)}
             onChange={leaveOn}
@@ -79,7 +78,6 @@ export function AwayEditor({ plans, current, onClose }: IAwayEditorProps): React
           <DateField
             label={t('schedules.away.to')}
             value={range.to}
-            text={format.dateWithWeekday(range.to)}
             min={addDays(range.from, 1)}
             max={addDays(range.from, MAX_AWAY_DAYS)}
             onChange={(to) => setRange({ ...range, to })}

@@ -4,7 +4,7 @@ import { SPACE } from '@/theme';
 
 export const styles = StyleSheet.create({
   block: { gap: SPACE.sm },
-  days: { flexDirection: 'row', gap: SPACE.xs },
+
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
   preset: { flexGrow: 1, paddingHorizontal: SPACE.xs },
 });

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFormat, useTranslation } from '@/copy';
+import { AppText } from '@/ui/AppText';
 import { Chip } from '@/ui/Chip';
+import { WeekRow } from '@/ui/WeekRow';
 
 import { EVERY_DAY, WEEKDAYS, WEEKENDS } from '../../../lib/daySets';
 import { styles } from './EditorDays.styles';
@@ -20,20 +22,28 @@ export function EditorDays({ days, onChange }: IEditorDaysProps): ReactElement {
   const format = useFormat();
   return (
     <View role="group" aria-label={t('schedules.editor.repeat')} style={styles.block}>
-      <View style={styles.days}>
-        {EVERY_DAY.map((day) => (
-          <Chip
-            key={day}
-            compact
-            label={format.weekday(day, 'narrow')}
-            aria-label={format.weekday(day, 'long')}
-            selected={days.includes(day)}
-            onPress={() =>
-              onChange(EVERY_DAY.filter((each) => days.includes(each) !== (each === day)))
-            }
-          />
-        ))}
-      </View>
+      <WeekRow
+        days={EVERY_DAY.map((day) => {
+          const isSelected = days.includes(day);
+          return {
+            role: 'checkbox',
+            isSelected,
+            'aria-checked': isSelected,
+            'aria-label': format.weekday(day, 'long'),
+            onPress: () =>
+              onChange(EVERY_DAY.filter((each) => days.includes(each) !== (each === day))),
+            content: (
+              <AppText
+                variant={isSelected ? 'bodyStrong' : 'body'}
+                tone={isSelected ? 'accent' : 'ink'}
+                maxFontSizeMultiplier={1.5}
+              >
+                {format.weekday(day, 'narrow')}
+              </AppText>
+            ),
+          };
+        })}
+      />
       <View role="radiogroup" aria-label={t('schedules.editor.repeat')} style={styles.presets}>
         {PRESETS.map((preset) => (
           <Chip

@@ -15,6 +15,7 @@ import { MattressTimeNote } from '@/features/common/ui/MattressTimeNote';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { Deferred } from '@/ui/Deferred';
 import { Divider } from '@/ui/Divider';
 import { ListRow } from '@/ui/ListRow';
 import { Tappable } from '@/ui/Tappable';
@@ -109,7 +110,11 @@ export function UpNextRuns({ plans }: { plans: Plans }): ReactElement {
           </View>
         ))}
       </Card>
-      {runs.length > 0 && <MattressTimeNote />}
+      {runs.length > 0 && (
+        <Deferred>
+          <MattressTimeNote />
+        </Deferred>
+      )}
     </>
   );
 }

@@ -11,7 +11,7 @@ import { placeLabels } from '../../../lib/placeLabels';
 import type { WeekDay } from '../../../lib/weekAhead';
 
 const ROW = 24;
-const LEFT = 56;
+const LEFT = 62;
 const RADIUS = 5;
 const BASELINE = 4;
 const HOURS = [0, 6, 12, 18];
@@ -44,11 +44,15 @@ export function WeekAheadChart({ days, summary }: IWeekAheadChartProps): ReactEl
   const yOf = (row: number): number => (row + 0.5) * ROW;
 
   const marks = days.flatMap(({ runs }, row) => {
-    const inRow = runs.map(({ type, skip, minute }) => {
-      const label = skip ? t(`schedules.week.skip.${skip}`) : toTimeOfDay(minute);
-      const series = skip ? 'skipped' : type;
-      return { type, series, label, labelWidth: widthOf(label), x: xOf(minute), y: yOf(row) };
-    });
+    const inRow = runs
+      .map(({ type, skip, minute }) => {
+        const label = skip ? t(`schedules.week.skip.${skip}`) : toTimeOfDay(minute);
+        const series = skip ? 'skipped' : type;
+        // A warm-up ends at its time, so it stands before it, clear of an alarm at the same minute.
+        const x = xOf(minute) - (type === 'heater' ? 2 * RADIUS : 0);
+        return { type, series, label, labelWidth: widthOf(label), x, y: yOf(row) };
+      })
+      .sort((a, b) => a.x - b.x);
     const starts = placeLabels(inRow, [LEFT, width], RADIUS + 4);
     return inRow.map((mark, index) => ({ ...mark, labelX: starts[index] ?? null }));
   });

@@ -1,0 +1,1 @@
+export { MainDrawerScene } from './MainDrawerScene';

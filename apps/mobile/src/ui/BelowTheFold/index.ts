@@ -1,1 +1,0 @@
-export { BelowTheFold } from './BelowTheFold';

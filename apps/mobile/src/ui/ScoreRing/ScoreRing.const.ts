@@ -1,0 +1,2 @@
+export const DIAMETER = 92;
+export const STROKE = 8;

@@ -1,0 +1,1 @@
+export { ToastFade } from './ToastFade';

@@ -1,0 +1,1 @@
+export { WeekRow } from './WeekRow';
