@@ -144,7 +144,7 @@ for (const [colorScheme, locale, width] of VARIANTS.slice(0, SCREENSHOT_DIR ? un
       await page.goto('/app/report');
       for (const period of [1, 2]) {
         await page.getByRole('tab').nth(period).click();
-        await expect(page.getByText(/Average score|平均スコア/).first()).toBeVisible();
+        await expect(page.getByText(/Nightly averages|1日あたりの平均/).first()).toBeVisible();
         await expectAccessible(page, `report, tab ${period}`);
       }
       await page.getByRole('button', { name: /Open the menu|メニューを開く/ }).click();

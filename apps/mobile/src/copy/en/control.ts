@@ -24,5 +24,5 @@ export const control = {
   ringing: 'Your alarm is ringing',
   snoozed: 'Snoozed until {{time}}',
   stopAlarm: 'Stop the alarm',
-  snooze: 'Snooze for {{minutes}} min',
+  snooze: 'Snooze for {{minutes}}\u00a0min',
 } as const;

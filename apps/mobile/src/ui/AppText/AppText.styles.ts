@@ -2,4 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { TYPE } from '@/theme';
 
-export const styles = StyleSheet.create({ ...TYPE, centered: { textAlign: 'center' } });
+export const styles = StyleSheet.create({
+  ...TYPE,
+  centered: { maxWidth: '100%', textAlign: 'center' },
+});

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+
+import { useIsLargeText } from '@/theme';
 
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -13,11 +15,8 @@ interface IStatTileProps {
   onPress?: () => void;
 }
 
-/** Beyond this text size a value no longer fits half of a small phone. */
-const TWO_COLUMN_FONT_SCALE = 1.3;
-
 export function StatTile({ label, value, note, onPress }: IStatTileProps): ReactElement {
-  const isWide = useWindowDimensions().fontScale > TWO_COLUMN_FONT_SCALE;
+  const isWide = useIsLargeText();
   return (
     <Card accessible onPress={onPress} style={[styles.tile, isWide && styles.wide]}>
       <AppText variant="caption" tone="soft">

@@ -8,11 +8,11 @@ import {
   toTimeOfDay,
   toWallTime,
   type IdentifiedSchedule,
-  Instant,
-  Occurrence,
-  ScheduleFields,
-  ScheduleRefusal,
-  ScheduleType,
+  type Instant,
+  type Occurrence,
+  type ScheduleFields,
+  type ScheduleRefusal,
+  type ScheduleType,
 } from '@smart-mattress/domain';
 
 import { useFormat, useTranslation } from '@/copy';

@@ -4,6 +4,7 @@ import { SPACE } from '@/theme';
 
 export const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  stack: { flexDirection: 'column-reverse', gap: SPACE.sm },
   words: { flex: 1 },
   // Thumb-high without pushing the graphs down.
   points: {

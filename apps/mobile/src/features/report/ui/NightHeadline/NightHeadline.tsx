@@ -9,6 +9,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFormat, useTranslation } from '@/copy';
+import { useIsLargeText } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Icon } from '@/ui/Icon';
 import { Notice } from '@/ui/Notice';
@@ -36,6 +37,7 @@ export function NightHeadline({
   const format = useFormat();
   const words = useReportWords();
   const { t } = useTranslation();
+  const isStacked = useIsLargeText();
   const { asleepMin, inBedMin, score, points } = session;
 
   function versus(usualMin: number): string {
@@ -63,8 +65,8 @@ export function NightHeadline({
 
   return (
     <>
-      <View style={styles.row}>
-        <View style={styles.words}>
+      <View style={isStacked ? styles.stack : styles.row}>
+        <View style={!isStacked && styles.words}>
           <AppText variant="caption" tone="soft">
             {words.span(session)}
             {session.simulated && t('common.separator') + t('report.simulated')}

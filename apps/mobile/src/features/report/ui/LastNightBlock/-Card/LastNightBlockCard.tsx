@@ -12,6 +12,7 @@ import Svg from 'react-native-svg';
 
 import { useFormat, useTranslation } from '@/copy';
 import { openReport } from '@/features/common/lib/nightLinks';
+import { useIsLargeText } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Card, useCardWidth } from '@/ui/Card';
 import { ScoreRing } from '@/ui/ScoreRing';
@@ -36,6 +37,7 @@ export const LastNightBlockCard = memo(function LastNightBlockCard({
   const words = useReportWords();
   const { t } = useTranslation();
   const { width, onLayout } = useCardWidth();
+  const isStacked = useIsLargeText();
   const { nightOf, asleepMin, score, points } = session;
   const notes = [
     nightOf !== lastNight && t('report.asleep', { duration: format.duration(asleepMin) }),
@@ -47,9 +49,9 @@ export const LastNightBlockCard = memo(function LastNightBlockCard({
 
   return (
     <Card onPress={() => openReport(nightOf)}>
-      <View style={styles.row}>
+      <View style={isStacked ? styles.stack : styles.row}>
         <ScoreRing score={score} />
-        <View style={styles.words}>
+        <View style={!isStacked && styles.words}>
           <AppText variant="caption" tone="soft">
             {words.night(nightOf, lastNight)}
           </AppText>

@@ -74,7 +74,12 @@ export function UpNextRuns({ plans }: { plans: Plans }): ReactElement {
           </View>
         </Tappable>
         {run.type === 'alarm' && !isRefused && (
-          <Button label={t('schedules.next.skip')} variant="outline" onPress={() => skip(run)} />
+          <Button
+            label={t('schedules.next.skip')}
+            variant="outline"
+            onPress={() => skip(run)}
+            style={styles.skip}
+          />
         )}
       </View>
     );
