@@ -114,4 +114,9 @@ test('a long history scrolls to its end offline, though never opened online', as
     await scrollBy(page, 0.9);
   }
   expect([...seen]).toEqual(nights);
+
+  // Hidden, the list must not take its rows for empty and draw them all.
+  await openScreen(page, 'Control');
+  await openScreen(page, 'Settings');
+  expect(await page.locator('[data-testid^="entry-"]').count()).toBeLessThan(60);
 });

@@ -41,6 +41,11 @@
         display: flex !important;
         content-visibility: hidden;
       }
+      @media (prefers-reduced-motion: reduce) {
+        [style*='transition'] {
+          transition-duration: 1ms !important;
+        }
+      }
       :focus-visible {
         outline: 2px solid var(--accent);
         outline-offset: -2px;
