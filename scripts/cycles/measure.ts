@@ -1,4 +1,4 @@
-import type { CycleBounds } from '@smart-mattress/domain';
+import type { CycleBounds } from '@smart-mattress/domain/cycles';
 import { TOLERANCE_EPOCHS } from '../../packages/domain/src/cycles/pickBoundaries';
 import type { ReferenceNight } from './readNights';
 

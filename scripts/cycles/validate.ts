@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
-import { totalsOf, type CycleBounds } from '@smart-mattress/domain';
+import { totalsOf } from '@smart-mattress/domain';
+import type { CycleBounds } from '@smart-mattress/domain/cycles';
 import { cycleEstimator } from '../../packages/domain/src/cycles/cycleEstimator';
 import { sleepEpochsOf } from '../../packages/domain/src/cycles/stepsOf';
 import { fitModel } from './fitModel';

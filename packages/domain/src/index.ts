@@ -1,5 +1,5 @@
+// The cycle model is imported as `/cycles`, which keeps it out of the app.
 export * from './checkIn';
-export * from './cycles';
 export * from './device';
 export * from './input';
 export * from './limits';

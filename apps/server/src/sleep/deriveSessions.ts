@@ -1,6 +1,5 @@
 import {
   EPOCH_MS,
-  estimateCycles,
   joinRecordings,
   JOIN_GAP_MS,
   MAX_EPOCHS,
@@ -8,6 +7,7 @@ import {
   outOfBedAt,
   totalsOf,
 } from '@smart-mattress/domain';
+import { estimateCycles } from '@smart-mattress/domain/cycles';
 import type { Instant, LocalDate, Recording } from '@smart-mattress/domain';
 
 import { offsetsBetween } from '../calendar/zones';
