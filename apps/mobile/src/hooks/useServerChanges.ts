@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
-import { SECOND_MS } from '@smart-mattress/domain';
-import { useEffect } from 'react';
+import { MAX_WAIT_SECONDS, SECOND_MS } from '@smart-mattress/domain';
+import { useEffect, useRef } from 'react';
 
 import { getHealth } from '@/api/health';
 import { serverUrl } from '@/api/serverUrl';
@@ -14,6 +14,7 @@ import { useIsForeground } from './useIsForeground';
 import { useMember } from './useMember';
 
 const SECOND_TRY_MS = 2 * SECOND_MS;
+const POLL_MS = MAX_WAIT_SECONDS * SECOND_MS;
 
 function watchPhoneConnection(): () => void {
   // Our own calls tell whether the server answers, so netinfo need not probe any address.
@@ -35,12 +36,18 @@ export function useServerChanges(): void {
 
   const isUnanswered = useNetwork((network) => network.lastOutcome === 'unanswered');
 
+  const askedAt = useRef(0);
+
   useEffect(watchPhoneConnection, []);
 
   // After one lost call, the held poll could take 25 s to show that the server is still there.
   useEffect(() => {
-    if (!isUnanswered || !isForeground) return;
-    const timer = setTimeout(() => getHealth(member.client).catch(() => undefined), SECOND_TRY_MS);
+    // Once in a poll's length, or its answer would cut short every wait of a call that keeps failing.
+    if (!isUnanswered || !isForeground || Date.now() - askedAt.current < POLL_MS) return;
+    const timer = setTimeout(() => {
+      askedAt.current = Date.now();
+      getHealth(member.client).catch(() => undefined);
+    }, SECOND_TRY_MS);
     return () => clearTimeout(timer);
   }, [member, isUnanswered, isForeground]);
 

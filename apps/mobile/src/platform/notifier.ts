@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { i18n } from '@/copy';
 
-import type { NotificationKind, NotificationPermission, Notifier } from './notifier.typings';
+import type { NotificationPermission, Notifier, PhoneNotification } from './notifier.typings';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -16,7 +16,7 @@ Notifications.setNotificationHandler({
 });
 
 /** Android lists each kind by name in its settings. On iOS this does nothing. */
-async function nameChannel(kind: NotificationKind): Promise<void> {
+async function nameChannel(kind: PhoneNotification['kind']): Promise<void> {
   const { HIGH, DEFAULT } = Notifications.AndroidImportance;
   await Notifications.setNotificationChannelAsync(kind, {
     name: i18n.t(`notifications.${kind}.label`),

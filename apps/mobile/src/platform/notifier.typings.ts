@@ -4,7 +4,8 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 export interface PhoneNotification {
   /** A second notification with this id takes the place of the first. */
   id: string;
-  kind: NotificationKind;
+  /** `unsent` has no toggle in Settings. */
+  kind: NotificationKind | 'unsent';
   title: string;
   body: string;
   /** The route that a tap opens. */

@@ -13,6 +13,7 @@ export const notifications = {
     body: 'See how you slept on {{night}}.',
   },
   unsent: {
+    label: 'Changes not sent',
     title: 'Your schedule change hasn’t been sent',
     body: 'The mattress doesn’t have it yet. Opening the app with a connection sends it.',
   },

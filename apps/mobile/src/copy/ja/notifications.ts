@@ -16,6 +16,7 @@ export const notifications: Translated<typeof english> = {
     body: '{{night}}の睡眠を確認できます。',
   },
   unsent: {
+    label: '未送信の変更',
     title: '予約の変更が送信されていません',
     body: 'マットレスにはまだ反映されていません。通信できる場所でアプリを開くと送信します。',
   },

@@ -29,7 +29,7 @@ export function useUnsentReminder(): void {
       isDue
         ? notifier.post({
             id: ID,
-            kind: 'alarm',
+            kind: 'unsent',
             ...words,
             path: '/schedules',
             at: Date.now() + DELAY_MS,

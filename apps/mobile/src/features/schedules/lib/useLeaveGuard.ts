@@ -25,6 +25,8 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
     isAsking: heldBack !== null,
     stay: () => setHeldBack(null),
     leave() {
+      // The sleeper may have gone back while the edit was being stored.
+      if (!navigation.isFocused()) return;
       isLeaving.current = true;
       setHeldBack(null);
       if (heldBack) navigation.dispatch(heldBack);

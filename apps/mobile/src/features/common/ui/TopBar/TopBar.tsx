@@ -41,6 +41,7 @@ export function TopBar({ title, kind, onPress, children }: ITopBarProps): ReactE
             {title}
           </AppText>
         </View>
+        {children}
         {reachability !== 'online' && (
           <Notice
             tone="caution"
@@ -50,7 +51,6 @@ export function TopBar({ title, kind, onPress, children }: ITopBarProps): ReactE
             style={styles.banner}
           />
         )}
-        {children}
       </View>
     </View>
   );

@@ -1,5 +1,7 @@
 import { DEFAULT_SNOOZE_MIN } from '@smart-mattress/domain';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { useTranslation } from '@/copy';
 import { MattressTimeNote } from '@/features/common/ui/MattressTimeNote';
@@ -13,6 +15,9 @@ import { useCommand } from '../../lib/useCommand';
 import { useMattressTime } from '../../lib/useMattressTime';
 import { styles } from './RingingCard.styles';
 
+/** It stands above the page, so with large text or a phone on its side it scrolls by itself. */
+const MOST_OF_SCREEN = 0.6;
+
 /** Shows while an alarm rings or is snoozed. */
 export function RingingCard(): ReactElement | null {
   const { t } = useTranslation();
@@ -20,32 +25,36 @@ export function RingingCard(): ReactElement | null {
   const { send, asked, isPending } = useCommand('stop');
   const alarm = useAlarmState();
   const timeOf = useMattressTime();
-  if (alarm === null) return null;
+  const isFocused = useIsFocused();
+  const { height } = useWindowDimensions();
+  if (alarm === null || !isFocused) return null;
 
   const isSnoozing = asked?.snoozeMin !== undefined;
   return (
-    <Card variant="wash" style={styles.card}>
-      <AppText variant="figure" role="alert">
-        {alarm === 'ringing'
-          ? t('control.ringing')
-          : t('control.snoozed', { time: timeOf(snoozedUntil!) })}
-      </AppText>
-      <Button
-        label={t('control.stopAlarm')}
-        busy={isPending && !isSnoozing}
-        disabled={isPending}
-        onPress={() => send({})}
-      />
-      {alarm === 'snoozed' && <MattressTimeNote />}
-      {alarm === 'ringing' && (
+    <ScrollView style={[styles.frame, { maxHeight: height * MOST_OF_SCREEN }]}>
+      <Card variant="wash">
+        <AppText variant="figure" role="alert">
+          {alarm === 'ringing'
+            ? t('control.ringing')
+            : t('control.snoozed', { time: timeOf(snoozedUntil!) })}
+        </AppText>
         <Button
-          label={t('control.snooze', { minutes: DEFAULT_SNOOZE_MIN })}
-          variant="outline"
-          busy={isSnoozing}
+          label={t('control.stopAlarm')}
+          busy={isPending && !isSnoozing}
           disabled={isPending}
-          onPress={() => send({ snoozeMin: DEFAULT_SNOOZE_MIN })}
+          onPress={() => send({})}
         />
-      )}
-    </Card>
+        {alarm === 'snoozed' && <MattressTimeNote />}
+        {alarm === 'ringing' && (
+          <Button
+            label={t('control.snooze', { minutes: DEFAULT_SNOOZE_MIN })}
+            variant="outline"
+            busy={isSnoozing}
+            disabled={isPending}
+            onPress={() => send({ snoozeMin: DEFAULT_SNOOZE_MIN })}
+          />
+        )}
+      </Card>
+    </ScrollView>
   );
 }

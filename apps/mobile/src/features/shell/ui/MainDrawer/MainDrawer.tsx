@@ -16,7 +16,7 @@ function header({ navigation, options }: DrawerHeaderProps): ReactElement {
   return (
     <TopBar title={options.title ?? ''} kind="menu" onPress={navigation.openDrawer}>
       {/* On whichever screen the app was left the night before. */}
-      {navigation.isFocused() && <RingingCard />}
+      <RingingCard />
     </TopBar>
   );
 }
