@@ -2,10 +2,10 @@
 import { fileURLToPath } from 'node:url';
 
 import { chromium } from '@playwright/test';
-import which from 'which';
 
 import { DARK, LIGHT } from '../apps/mobile/src/theme/palette';
 import mark from '../apps/mobile/src/ui/BrandMark/mark.json';
+import { CHROMIUM_LAUNCH } from '../e2e/support/chromium';
 
 interface Drawing {
   pixels: number;
@@ -36,9 +36,7 @@ function toSvg({ pixels, scale, color, ground = 'none', corner = 0 }: Drawing): 
   </svg>`;
 }
 
-const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-});
+const browser = await chromium.launch(CHROMIUM_LAUNCH);
 const page = await browser.newPage();
 for (const [name, drawing] of Object.entries(ICONS)) {
   const file = new URL(`../apps/mobile/assets/icons/${name}.png`, import.meta.url);
