@@ -306,3 +306,16 @@ test('an edit queued at sign-out is neither shown to nor sent as the next accoun
   member = next;
   expect(await saved()).toMatchObject([{ time: '08:00' }]);
 });
+
+test('signing out goes ahead once the edit that it warned of has been sent', async () => {
+  await openSchedules();
+  breakWrites(503);
+  await addAlarm('06:30');
+  await row('06:30');
+  await openScreen('Settings');
+  await press('Sign out');
+  await shown('Sign out anyway');
+  wire.mend();
+  await screen.findByLabelText('Email');
+  expect(await saved()).toMatchObject([{ time: '06:30' }]);
+});

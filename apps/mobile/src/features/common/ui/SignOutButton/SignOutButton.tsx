@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { useQueue } from '@/hooks/useQueue';
@@ -10,21 +10,23 @@ import { ConfirmSheet } from '@/ui/ConfirmSheet';
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const unsent = useQueue('scheduleEdits').length;
-  const [isAsking, setIsAsking] = useState(false);
+  const [isLeaving, setIsLeaving] = useState(false);
+
+  // The last edit may also be sent while the question is open.
+  useEffect(() => {
+    if (isLeaving && unsent === 0) void signOut();
+  }, [isLeaving, unsent]);
+
   return (
     <>
-      <Button
-        label={t('auth.signOut')}
-        variant="quiet"
-        onPress={() => (unsent > 0 ? setIsAsking(true) : void signOut())}
-      />
+      <Button label={t('auth.signOut')} variant="quiet" onPress={() => setIsLeaving(true)} />
       <ConfirmSheet
-        visible={isAsking && unsent > 0}
+        visible={isLeaving && unsent > 0}
         title={t('auth.signOutTitle')}
         message={t('auth.signOutUnsent', { count: unsent })}
         confirmLabel={t('auth.signOutAnyway')}
         onConfirm={() => void signOut()}
-        onCancel={() => setIsAsking(false)}
+        onCancel={() => setIsLeaving(false)}
       />
     </>
   );
