@@ -1,5 +1,6 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import imports from 'eslint-plugin-import';
 import typescript from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'simulation/**'];
@@ -32,8 +33,24 @@ const layer = (files, ...patterns) => ({
   rules: { '@typescript-eslint/no-restricted-imports': ['error', { patterns }] },
 });
 
-/** A feature of the app may use those before it, and none after it. */
-const FEATURES = [
+/** Each of `ordered` may import `shared` and those before it; `shared` may import none of them. */
+function oneWay(root, shared, ordered) {
+  const inRoot = (names) => names.map((name) => `${root}/${name}`);
+  const zones = [shared, ...ordered.slice(0, -1).map((name) => [name])].map((target, index) => ({
+    target: inRoot(target),
+    from: inRoot(ordered.slice(index)),
+    message: 'Imports run one way: see the order of the features in eslint.config.js.',
+  }));
+  return {
+    files: [`${root}/**`],
+    ignores: TESTS,
+    plugins: imports.flatConfigs.recommended.plugins,
+    rules: { 'import/no-restricted-paths': ['error', { zones }] },
+  };
+}
+
+const APP_SHARED = ['api', 'copy', 'hooks', 'platform', 'storage', 'store', 'theme', 'ui'];
+const APP_FEATURES = [
   'common',
   'checkIn',
   'coach',
@@ -47,15 +64,24 @@ const FEATURES = [
   'settings',
   'home',
   'shell',
-].map((name) => `${MOBILE}/src/features/${name}`);
-const SHARED = ['api', 'copy', 'hooks', 'platform', 'storage', 'store', 'theme', 'ui'].map(
-  (name) => `${MOBILE}/src/${name}`,
-);
-const ONE_WAY = [SHARED, ...FEATURES.slice(0, -1)].map((target, index) => ({
-  target,
-  from: FEATURES.slice(index),
-  message: 'Imports run one way: see the order of the features in eslint.config.js.',
-}));
+].map((name) => `features/${name}`);
+const SERVER_SHARED = ['calendar', 'db', 'http'];
+const SERVER_FEATURES = [
+  'attempts',
+  'changes',
+  'mattresses',
+  'accounts',
+  'access',
+  'notifications',
+  'commands',
+  'schedules',
+  'devices',
+  'controller',
+  'coach',
+  'savings',
+  'sleep',
+  'cli',
+];
 
 const HERMES_LACKS = 'Hermes, the engine on the phone, lacks it.';
 const NOT_IN_HERMES = [
@@ -121,11 +147,8 @@ export default defineConfig(
     NO_DATA,
   ),
 
-  {
-    files: [`${MOBILE}/src/**`],
-    ignores: TESTS,
-    rules: { 'import/no-restricted-paths': ['error', { zones: ONE_WAY }] },
-  },
+  oneWay(`${MOBILE}/src`, APP_SHARED, APP_FEATURES),
+  oneWay('apps/server/src', SERVER_SHARED, SERVER_FEATURES),
   {
     files: [`${MOBILE}/{app,src}/**`, 'packages/*/src/**'],
     ignores: TESTS,

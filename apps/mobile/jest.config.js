@@ -17,6 +17,12 @@ const REAL = [
   'clearTimeout',
 ];
 
+/** Through the React Compiler, as in the app. */
+const babel = (platform) => [
+  'babel-jest',
+  { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+];
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   displayName: platform,
@@ -30,15 +36,9 @@ const project = (platform) => ({
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^axios$': require.resolve('axios'),
   },
-  // Through the React Compiler, as in the app.
-  transform: {
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
-    ],
-  },
+  transform: { '\\.[jt]sx?$': babel(platform), '\\.mjs$': babel(platform) },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@shopify|standard-navigation|p-limit|yocto-queue))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@shopify|standard-navigation|d3-dsv|p-limit|yocto-queue))',
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
   ],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],

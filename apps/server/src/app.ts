@@ -8,6 +8,7 @@ import helmet from 'helmet';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
 
+import { guardRoutes, type AccessOptions } from './access/guardRoutes';
 import { accountRoutes } from './accounts/routes';
 import { ApiError, invalidField } from './ApiError';
 import { changeRoutes } from './changes/routes';
@@ -16,7 +17,6 @@ import { commandRoutes } from './commands/routes';
 import type { Context } from './context';
 import { controllerRoutes } from './controller/routes';
 import { deviceRoutes } from './devices/routes';
-import { guardRoutes, type AccessOptions } from './http/access';
 import { NO_CONTENT, type Api } from './http/api';
 import { MAX_BODY_KB, refuseConnection, sendError } from './http/errors';
 import { describeRoutes } from './http/openapi';

@@ -8,9 +8,9 @@ import {
 } from '@smart-mattress/contract';
 
 import type { Context } from '../context';
-import { tokenHashOf } from '../http/access';
 import { addressOf } from '../http/addressOf';
 import { NO_CONTENT, type Api } from '../http/api';
+import { tokenHashOf } from '../http/tokenHashOf';
 import { changeAccount, getAccount, saveMember, signIn, signOut } from './service';
 
 export function accountRoutes(app: Api, context: Context): void {

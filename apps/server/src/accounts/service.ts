@@ -17,7 +17,7 @@ import { announce } from '../changes/announce';
 import { insertVersions } from '../changes/queries';
 import type { Context } from '../context';
 import type { AccountRow, Db } from '../db/schema';
-import { latestZoneOf } from '../devices/history';
+import { latestZoneOf } from '../mattresses/history';
 import {
   findAccountByEmail,
   insertAccount,

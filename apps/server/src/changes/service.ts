@@ -1,9 +1,9 @@
 import { TOPICS, type ChangesAnswer } from '@smart-mattress/contract';
 import { isOnline, ONLINE_WINDOW_MS, toIso } from '@smart-mattress/domain';
 
-import { requireMembership } from '../accounts/requireMembership';
 import type { Context } from '../context';
 import type { Patience } from '../db/wakeups';
+import { requireMembership } from '../requireMembership';
 import { readVersions } from './queries';
 
 /** A cursor is a mark for each topic, then when the mattress was last seen. */

@@ -11,6 +11,7 @@ import {
   deleteNight,
   findJob,
   hasNewerNights,
+  insertComment,
   readBrief,
   updateJob,
   type NightKey,
@@ -35,20 +36,17 @@ async function finish(trx: Trx, { job, brief }: Lease, draft: Draft, now: Instan
   const { ownerId, nightOf, sessionId, sessionDigest } = job;
   const { tone, locale } = brief.facts;
   await deleteNight(trx, 'commentJobs', job);
-  await trx
-    .insertInto('comments')
-    .values({
-      ownerId,
-      nightOf,
-      sessionId,
-      sessionDigest,
-      tone,
-      locale,
-      ...draft,
-      topics: JSON.stringify(draft.topics),
-      createdAt: now,
-    })
-    .execute();
+  await insertComment(trx, {
+    ownerId,
+    nightOf,
+    sessionId,
+    sessionDigest,
+    tone,
+    locale,
+    ...draft,
+    topics: JSON.stringify(draft.topics),
+    createdAt: now,
+  });
   await announce(trx, ownerId, ['comments']);
 }
 

@@ -19,6 +19,21 @@ export function findJob(
     .executeTakeFirst();
 }
 
+export async function insertJob(trx: Trx, job: CommentJobRow): Promise<void> {
+  await trx.insertInto('commentJobs').values(job).execute();
+}
+
+/** Makes the owner's failed jobs due. A job that is leased, or not yet ready, is left. */
+export async function endPauses(trx: Trx, ownerId: string, now: Instant): Promise<void> {
+  await trx
+    .updateTable('commentJobs')
+    .set({ dueAt: now })
+    .where('ownerId', '=', ownerId)
+    .where('attempts', '>', 0)
+    .where('claim', 'is', null)
+    .execute();
+}
+
 export async function updateJob(
   trx: Trx,
   { ownerId, nightOf }: NightKey,
@@ -81,6 +96,10 @@ export function listJobs(db: Db, ownerId: string, limit: number): Promise<Commen
     .orderBy('nightOf', 'desc')
     .limit(limit)
     .execute();
+}
+
+export async function insertComment(trx: Trx, comment: CommentRow): Promise<void> {
+  await trx.insertInto('comments').values(comment).execute();
 }
 
 /** Newest night first. */

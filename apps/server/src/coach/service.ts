@@ -7,7 +7,15 @@ import type { CommentRow, SessionRow, Trx } from '../db/schema';
 import { wakeOnCommit } from '../db/store';
 import { digestOf } from '../hashing';
 import { requireDateCursor } from '../http/requireDateCursor';
-import { deleteNight, findSubject, listComments, listJobs, type NightKey } from './queries';
+import {
+  deleteNight,
+  endPauses,
+  findSubject,
+  insertJob,
+  listComments,
+  listJobs,
+  type NightKey,
+} from './queries';
 
 /** The wake-up key that every process's worker waits on. */
 export const COACH_KEY = 'coach';
@@ -28,18 +36,15 @@ export async function settleComment(
   }
   if (scored) {
     const readyAt = Math.max(now, closesAt(scored.outOfBedAt, JSON.parse(scored.utcOffsets)));
-    await trx
-      .insertInto('commentJobs')
-      .values({
-        ...night,
-        sessionId: scored.id,
-        sessionDigest: scored.digest,
-        readyAt,
-        dueAt: readyAt,
-        attempts: 0,
-        claim: null,
-      })
-      .execute();
+    await insertJob(trx, {
+      ...night,
+      sessionId: scored.id,
+      sessionDigest: scored.digest,
+      readyAt,
+      dueAt: readyAt,
+      attempts: 0,
+      claim: null,
+    });
     wakeOnCommit(trx, COACH_KEY);
   }
   await announce(trx, night.ownerId, ['comments']);
@@ -61,16 +66,9 @@ function toComment(row: CommentRow): CoachComment {
   };
 }
 
-/** Ends the pause of the owner's failed jobs. A job that is leased, or not yet ready, is left. */
 async function retryNow({ write, now }: Context, ownerId: string): Promise<void> {
   await write(async (trx) => {
-    await trx
-      .updateTable('commentJobs')
-      .set({ dueAt: now() })
-      .where('ownerId', '=', ownerId)
-      .where('attempts', '>', 0)
-      .where('claim', 'is', null)
-      .execute();
+    await endPauses(trx, ownerId, now());
     wakeOnCommit(trx, COACH_KEY);
   });
 }

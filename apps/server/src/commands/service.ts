@@ -13,8 +13,8 @@ import type { Context } from '../context';
 import type { CommandRow, Db, Trx } from '../db/schema';
 import { wakeOnCommit } from '../db/store';
 import type { Patience } from '../db/wakeups';
-import { requireLinked, type LinkedMattress } from '../devices/mattress';
-import { findMattress, lockMattress } from '../devices/queries';
+import { requireLinked, type LinkedMattress } from '../mattresses/mattress';
+import { findMattress, lockMattress } from '../mattresses/queries';
 import {
   deleteCommandsBefore,
   findCommand,

@@ -3,8 +3,8 @@ import { DEFAULT_TIME_ZONE, type Instant } from '@smart-mattress/domain';
 
 import { calendarAt } from '../calendar/calendar';
 import type { Db, MattressRow } from '../db/schema';
-import { awayOf, isLinked } from '../devices/mattress';
 import { digestOf } from '../hashing';
+import { awayOf, isLinked } from '../mattresses/mattress';
 import { itemsOf, listSchedules } from '../schedules/queries';
 
 /** The version is a digest of the content, so it is right even after a restore from backup. */

@@ -7,8 +7,8 @@ import { listUndelivered, storeAcks } from '../commands/service';
 import type { Context } from '../context';
 import type { MattressRow } from '../db/schema';
 import type { Patience } from '../db/wakeups';
-import { EMPTY_REPORT, isLinked, type PlanReport } from '../devices/mattress';
-import { findMattress, lockMattress, markSeen, updateMattress } from '../devices/queries';
+import { EMPTY_REPORT, isLinked, type PlanReport } from '../mattresses/mattress';
+import { findMattress, lockMattress, markSeen, updateMattress } from '../mattresses/queries';
 import { storeEvents } from '../schedules/history';
 import { isPlanOfLink, planOf } from './plan';
 

@@ -12,10 +12,15 @@ import { announce } from '../changes/announce';
 import type { Context } from '../context';
 import type { Trx } from '../db/schema';
 import { wakeOnCommit } from '../db/store';
+import { closeLink, noteAway, openLink } from '../mattresses/history';
+import {
+  isLinked,
+  ownerlessColumns,
+  requireLinked,
+  type LinkedMattress,
+} from '../mattresses/mattress';
+import { findMattress, lockMattress, updateMattress } from '../mattresses/queries';
 import { retireAllSchedules } from '../schedules/queries';
-import { closeLink, noteAway, openLink } from './history';
-import { isLinked, ownerlessColumns, requireLinked, type LinkedMattress } from './mattress';
-import { findMattress, lockMattress, updateMattress } from './queries';
 import { lockRegistered } from './registry';
 import { toDevice } from './service';
 

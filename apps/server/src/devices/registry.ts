@@ -6,8 +6,8 @@ import { ApiError } from '../ApiError';
 import type { Context } from '../context';
 import type { MattressRow, Trx } from '../db/schema';
 import { hashSecret, newSecret } from '../hashing';
-import { ownerlessColumns } from './mattress';
-import { insertMattress, lockMattress, updateMattress } from './queries';
+import { ownerlessColumns } from '../mattresses/mattress';
+import { insertMattress, lockMattress, updateMattress } from '../mattresses/queries';
 
 const AT_REST = deviceState.parse({
   motionProgram: 'none',

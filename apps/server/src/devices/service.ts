@@ -6,10 +6,10 @@ import { checkZone } from '../calendar/zones';
 import { announce } from '../changes/announce';
 import type { Context } from '../context';
 import { wakeOnCommit } from '../db/store';
+import { noteAway, noteZoneChange } from '../mattresses/history';
+import { awayOf, requireLinked, type LinkedMattress } from '../mattresses/mattress';
+import { findMattress, lockMattress, updateMattress } from '../mattresses/queries';
 import { followZoneChange } from '../schedules/followZoneChange';
-import { noteAway, noteZoneChange } from './history';
-import { awayOf, requireLinked, type LinkedMattress } from './mattress';
-import { findMattress, lockMattress, updateMattress } from './queries';
 
 export function toDevice(mattress: LinkedMattress, now: Instant): Device {
   const { id, serial, ownerId, linkId, name, firmware, timeZone, lastSeenAt } = mattress;

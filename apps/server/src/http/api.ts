@@ -12,6 +12,19 @@ import { z } from 'zod';
 
 import type { Patience } from '../db/wakeups';
 
+/** Who may call a route. `signedIn` lets a lapsed member in; `member` does not. */
+export type Access = 'public' | 'signedIn' | 'member' | 'controller' | 'backOffice';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+  interface FastifyRequest {
+    /** The account's id on a phone's route, and the mattress's on a controller's. */
+    callerId: string;
+  }
+}
+
 export type Api = FastifyInstance<
   RawServerDefault,
   RawRequestDefaultExpression,

@@ -3,8 +3,7 @@ import { errorBody } from '@smart-mattress/contract';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import type { Access } from './access';
-import type { Api } from './api';
+import type { Access, Api } from './api';
 
 const TOKENS: Record<Exclude<Access, 'public'>, string> = {
   signedIn: 'The token from POST /auth/login, also of a lapsed member',

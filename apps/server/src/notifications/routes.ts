@@ -1,9 +1,9 @@
 import { pushMessages, pushToken, pushTokenRequest } from '@smart-mattress/contract';
 
 import type { Context } from '../context';
-import { tokenHashOf } from '../http/access';
 import { NO_CONTENT, type Api } from '../http/api';
-import { collectMessages, deletePushToken, savePushToken } from './service';
+import { tokenHashOf } from '../http/tokenHashOf';
+import { collectMessages, endNotifications, savePushToken } from './service';
 
 export function notificationRoutes(app: Api, context: Context): void {
   app.put(
@@ -26,7 +26,7 @@ export function notificationRoutes(app: Api, context: Context): void {
       schema: { summary: 'End notifications for this sign-in', response: NO_CONTENT },
     },
     async (request, reply) => {
-      await deletePushToken(context, tokenHashOf(request));
+      await endNotifications(context, tokenHashOf(request));
       return reply.code(204).send();
     },
   );

@@ -4,6 +4,15 @@ import { DAY_MS, type Instant, type LocalDate } from '@smart-mattress/domain';
 import { announce } from '../changes/announce';
 import type { Context } from '../context';
 import type { Trx } from '../db/schema';
+import {
+  deletePushToken,
+  findWaitingNight,
+  markNotified,
+  readOutOfBedAt,
+  setWaitingNight,
+  takeWaitingNight,
+  upsertPushToken,
+} from './queries';
 
 /** A report is news for this long after getting up, so a backfill notifies of its last night only. */
 const NEWS_MS = DAY_MS;
@@ -15,18 +24,13 @@ export async function savePushToken(
   signInHash: string,
   { token, platform }: PushTokenRequest,
 ): Promise<PushToken> {
-  await write((trx) =>
-    trx
-      .insertInto('pushTokens')
-      .values({ signInHash, ownerId, token, platform })
-      .onConflict((conflict) => conflict.column('signInHash').doUpdateSet({ token, platform }))
-      .execute(),
-  );
-  return { ownerId, token, platform };
+  const saved = { ownerId, token, platform };
+  await write((trx) => upsertPushToken(trx, signInHash, saved));
+  return saved;
 }
 
-export async function deletePushToken({ write }: Context, signInHash: string): Promise<void> {
-  await write((trx) => trx.deleteFrom('pushTokens').where('signInHash', '=', signInHash).execute());
+export function endNotifications({ write }: Context, signInHash: string): Promise<void> {
+  return write((trx) => deletePushToken(trx, signInHash));
 }
 
 /** Leaves a message for each of the owner's phones, once per night. The account is locked. */
@@ -35,26 +39,9 @@ export async function notifyReportReady(
   { ownerId, nightOf, sessionId }: { ownerId: string; nightOf: LocalDate; sessionId: string },
   now: Instant,
 ): Promise<void> {
-  const { outOfBedAt } = await trx
-    .selectFrom('sessions')
-    .select('outOfBedAt')
-    .where('id', '=', sessionId)
-    .executeTakeFirstOrThrow();
-  const waitingUntil = outOfBedAt + NEWS_MS;
-  if (waitingUntil <= now) return;
-  const isFirst = await trx
-    .insertInto('notifiedNights')
-    .values({ ownerId, nightOf })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('nightOf')
-    .executeTakeFirst();
-  if (!isFirst) return;
-  await trx
-    .updateTable('pushTokens')
-    .set({ waitingNight: nightOf, waitingUntil })
-    .where('ownerId', '=', ownerId)
-    .where((eb) => eb('waitingNight', 'is', null).or('waitingNight', '<', nightOf))
-    .execute();
+  const waitingUntil = (await readOutOfBedAt(trx, sessionId)) + NEWS_MS;
+  if (waitingUntil <= now || !(await markNotified(trx, ownerId, nightOf))) return;
+  await setWaitingNight(trx, ownerId, nightOf, waitingUntil);
   await announce(trx, ownerId, ['notifications']);
 }
 
@@ -63,21 +50,8 @@ export async function collectMessages(
   { db, write, now }: Context,
   signInHash: string,
 ): Promise<PushMessages> {
-  const waiting = await db
-    .selectFrom('pushTokens')
-    .select('waitingNight')
-    .where('signInHash', '=', signInHash)
-    .where('waitingUntil', '>', now())
-    .executeTakeFirst();
-  const nightOf = waiting?.waitingNight;
+  const nightOf = await findWaitingNight(db, signInHash, now());
   if (!nightOf) return { messages: [] };
-  const taken = await write((trx) =>
-    trx
-      .updateTable('pushTokens')
-      .set({ waitingNight: null, waitingUntil: null })
-      .where((eb) => eb.and({ signInHash, waitingNight: nightOf }))
-      .returning('token')
-      .executeTakeFirst(),
-  );
-  return { messages: taken ? [{ kind: 'reportReady', nightOf }] : [] };
+  const isTaken = await write((trx) => takeWaitingNight(trx, signInHash, nightOf));
+  return { messages: isTaken ? [{ kind: 'reportReady', nightOf }] : [] };
 }

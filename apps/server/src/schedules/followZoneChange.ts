@@ -2,7 +2,7 @@ import { findRefusal, onceInNewZone, type Instant } from '@smart-mattress/domain
 
 import { calendarAt } from '../calendar/calendar';
 import type { Trx } from '../db/schema';
-import type { LinkedMattress } from '../devices/mattress';
+import type { LinkedMattress } from '../mattresses/mattress';
 import { itemsOf, listSchedules, upsertSchedule } from './queries';
 
 /** Saves again each one-off that the move to `timeZone` would revive or leave in the past. */

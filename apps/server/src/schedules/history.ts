@@ -3,8 +3,8 @@ import { startOf, toIso, type Instant, type ScheduleType } from '@smart-mattress
 
 import type { Context } from '../context';
 import type { Trx } from '../db/schema';
-import { requireLinked, type LinkedMattress } from '../devices/mattress';
-import { findMattress } from '../devices/queries';
+import { requireLinked, type LinkedMattress } from '../mattresses/mattress';
+import { findMattress } from '../mattresses/queries';
 
 const SHOWN_EVENTS = 100;
 /** Over a year at ten a day. Beyond it the oldest go, so that a controller cannot fill the disk. */

@@ -28,8 +28,13 @@ import { announce } from '../changes/announce';
 import type { Context } from '../context';
 import type { Trx } from '../db/schema';
 import { wakeOnCommit } from '../db/store';
-import { awayOf, requireLinked, type LinkedMattress, type PlanReport } from '../devices/mattress';
-import { findMattress, lockMattress } from '../devices/queries';
+import {
+  awayOf,
+  requireLinked,
+  type LinkedMattress,
+  type PlanReport,
+} from '../mattresses/mattress';
+import { findMattress, lockMattress } from '../mattresses/queries';
 import {
   isDeleted,
   itemsOf,

@@ -1,5 +1,6 @@
 import type { SessionSummary } from '@smart-mattress/contract';
 import { measureOf, toWallTime } from '@smart-mattress/domain';
+import { csvFormatRow } from 'd3-dsv';
 
 type Cell = string | number | null;
 
@@ -43,10 +44,9 @@ const COLUMNS = [
 ] as const;
 type CsvColumn = (typeof COLUMNS)[number];
 
-function fieldOf(cell: Cell): string {
+function asText(cell: Cell): string {
   if (typeof cell !== 'string') return String(cell ?? '');
-  const text = FORMULA_START.test(cell) ? `'${cell}` : cell;
-  return /[",\r\n]/.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+  return FORMULA_START.test(cell) ? `'${cell}` : cell;
 }
 
 export function nightsCsv(
@@ -54,6 +54,8 @@ export function nightsCsv(
   headingOf: (column: CsvColumn) => string,
 ): string {
   const rows = sessions.map(cellsOf).map((cells) => COLUMNS.map((column) => cells[column]));
-  const lines = [COLUMNS.map(headingOf), ...rows].map((row) => `${row.map(fieldOf).join(',')}\r\n`);
+  const lines = [COLUMNS.map(headingOf), ...rows].map(
+    (row) => `${csvFormatRow(row.map(asText))}\r\n`,
+  );
   return BYTE_ORDER_MARK + lines.join('');
 }

@@ -2,27 +2,15 @@ import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS } from '@smart-mattress/domain';
 import type { FastifyRequest } from 'fastify';
 
-import { requireMembership } from '../accounts/requireMembership';
 import { findTokenHolder } from '../accounts/tokens';
 import { ApiError } from '../ApiError';
 import type { Context } from '../context';
-import { findMattressId } from '../devices/queries';
 import { hashSecret } from '../hashing';
-import { addressOf } from './addressOf';
-import type { Api } from './api';
-
-/** Who may call a route. `signedIn` lets a lapsed member in; `member` does not. */
-export type Access = 'public' | 'signedIn' | 'member' | 'controller' | 'backOffice';
-
-declare module 'fastify' {
-  interface FastifyContextConfig {
-    access?: Access;
-  }
-  interface FastifyRequest {
-    /** The account's id on a phone's route, and the mattress's on a controller's. */
-    callerId: string;
-  }
-}
+import { addressOf } from '../http/addressOf';
+import type { Access, Api } from '../http/api';
+import { tokenHashOf } from '../http/tokenHashOf';
+import { findMattressId } from '../mattresses/queries';
+import { requireMembership } from '../requireMembership';
 
 export interface AccessOptions {
   /** The back office's token. Its routes are off without one. */
@@ -33,10 +21,6 @@ export interface AccessOptions {
 
 const DEFAULT_RATE_LIMIT = 1200;
 const TRACKED_CALLERS = 50_000;
-
-export function tokenHashOf(request: FastifyRequest): string {
-  return hashSecret(/^Bearer +(.+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
-}
 
 function unauthenticated(): ApiError {
   return new ApiError('unauthenticated', 'The token is missing, wrong or expired');

@@ -1,5 +1,5 @@
-import { ApiError } from '../ApiError';
-import type { AccountRow } from '../db/schema';
+import { ApiError } from './ApiError';
+import type { AccountRow } from './db/schema';
 
 export function requireMembership({
   membershipActive,

@@ -2,11 +2,11 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { buildApp } from '../app';
 import { openStore } from '../db/store';
+import type { Access } from '../http/api';
 import { callerOf, outcomeOf } from '../testing/client';
 import { listOperations } from '../testing/openapi';
 import { alarm, night } from '../testing/samples';
 import { shareTestServer, startTestServer } from '../testing/server';
-import type { Access } from './access';
 
 const server = shareTestServer();
 
