@@ -27,6 +27,16 @@ const PHONE = [
   ban('Private parts stay inside their block.', '@/**/-*'),
 ];
 
+const BEHIND_ONE_MODULE = [
+  ban('Use @/copy, which also sets it up.', 'i18next', 'react-i18next'),
+  typesOnly(
+    'Use @/ui/Lively, which keeps it out of the first download.',
+    'react-native-reanimated',
+    'react-native-gesture-handler',
+    'react-native-circular-progress-indicator',
+  ),
+];
+
 const layer = (files, ...patterns) => ({
   files,
   ignores: TESTS,
@@ -146,6 +156,12 @@ export default defineConfig(
     NO_SQLITE,
     NO_DATA,
   ),
+
+  {
+    files: [`${MOBILE}/{app,src}/**`],
+    ignores: [...TESTS, `${MOBILE}/src/{copy,ui/Lively}/**`],
+    rules: { 'no-restricted-imports': ['error', { patterns: BEHIND_ONE_MODULE }] },
+  },
 
   oneWay(`${MOBILE}/src`, APP_SHARED, APP_FEATURES),
   oneWay('apps/server/src', SERVER_SHARED, SERVER_FEATURES),

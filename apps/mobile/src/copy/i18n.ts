@@ -1,6 +1,5 @@
 import type { Locale } from '@smart-mattress/contract';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 
 import { phoneLanguages } from '@/platform/phoneLanguages';
 
@@ -25,7 +24,7 @@ i18n.on('languageChanged', (language) => {
   if (typeof document !== 'undefined') document.documentElement.lang = language;
 });
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   resources: { en: { translation: en }, ja: { translation: ja } },
   lng: phoneLocale(),
   fallbackLng: 'en',

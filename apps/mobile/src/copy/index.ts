@@ -1,5 +1,4 @@
-export { useTranslation } from 'react-i18next';
-
 export { FORMATS, type IFormat } from './formats';
 export { i18n, phoneLocale, setLanguage } from './i18n';
 export { useFormat, useLocale } from './useFormat';
+export { useTranslation } from './useTranslation';

@@ -1,8 +1,7 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useEffect, useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 
 import { phoneLocale, setLanguage } from '@/copy';
 import { StartProblemScreen } from '@/features/shell/ui/StartProblemScreen';
@@ -10,6 +9,7 @@ import { usePreferences } from '@/store/preferences';
 import { startSession, useSession } from '@/store/session';
 import { useAppFonts, useIsDark, usePalette } from '@/theme';
 import { KeyboardProvider } from '@/ui/Keyboard';
+import { GestureRoot } from '@/ui/Lively';
 import { ToastHost } from '@/ui/Toast';
 
 import { MemberScope } from './MemberScope';
@@ -33,13 +33,13 @@ export function Startup({ children }: { children: ReactNode }): ReactElement {
   useAppFonts();
 
   useEffect(() => void startSession(), []);
-  useEffect(() => setLanguage(language ?? phoneLocale()), [language]);
+  useLayoutEffect(() => setLanguage(language ?? phoneLocale()), [language]);
   useEffect(() => {
     if (isOpen || problem) SplashScreen.hide();
   }, [isOpen, problem]);
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <KeyboardProvider>
         <ThemeProvider value={useNavigationTheme()}>
           <StatusBar style="auto" />
@@ -48,6 +48,6 @@ export function Startup({ children }: { children: ReactNode }): ReactElement {
           <ToastHost />
         </ThemeProvider>
       </KeyboardProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -55,18 +55,24 @@ function refillCache(): void {
   if (member) void refresh(member.queries, []);
 }
 
+async function openPhone(baseUrl: string): Promise<Phone> {
+  // In turn: in a browser, two first openings would each set SQLite up.
+  const outbox = await openOutboxDatabase();
+  return { baseUrl, outbox, cache: await openCacheDatabase(refillCache) };
+}
+
 async function openStorage(): Promise<void> {
   const before = useSession.getState();
   if (before.phone || before.problem) return;
+  const preferences = usePreferences.persist.rehydrate();
   const baseUrl = serverUrl();
+  if (baseUrl === null) return useSession.setState({ problem: 'serverAddress' });
   try {
-    const [credentials] = await Promise.all([
+    const [phone, credentials] = await Promise.all([
+      openPhone(baseUrl),
       readCredentials(),
-      usePreferences.persist.rehydrate(),
+      preferences,
     ]);
-    if (baseUrl === null) return useSession.setState({ problem: 'serverAddress' });
-    const outbox = await openOutboxDatabase();
-    const phone = { baseUrl, outbox, cache: await openCacheDatabase(refillCache) };
     const member = credentials && (await openMember(phone, credentials, expire));
     useSession.setState({ phone, member });
   } catch (error) {

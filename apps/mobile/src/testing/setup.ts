@@ -1,3 +1,5 @@
+import 'react-native-gesture-handler/jestSetup';
+
 import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 

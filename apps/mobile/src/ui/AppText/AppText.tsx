@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { TONES, usePalette, type TextVariant, type Tone } from '@/theme';
+import type { TextVariant, Tone } from '@/theme';
 
-import { styles } from './AppText.styles';
+import { styles, useToneStyles } from './AppText.styles';
 
 interface IAppTextProps extends TextProps {
   variant?: TextVariant;
@@ -24,7 +24,7 @@ export function AppText({
   style,
   ...text
 }: IAppTextProps): ReactElement {
-  const color = usePalette()[TONES[tone]];
+  const tones = useToneStyles();
   return (
     <Text
       {...(heading && { role: 'heading', 'aria-level': heading })}
@@ -32,7 +32,7 @@ export function AppText({
       accessibilityLiveRegion={text['aria-live'] && 'polite'}
       maxFontSizeMultiplier={MAX_GROWTH[variant]}
       lineBreakStrategyIOS="standard"
-      style={[styles[variant], centered && styles.centered, { color }, style]}
+      style={[styles[variant], centered && styles.centered, tones[tone], style]}
       {...text}
     />
   );

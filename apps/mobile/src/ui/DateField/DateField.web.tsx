@@ -18,16 +18,22 @@ const UNSEEN: CSSProperties = {
 export function DateField(props: IDateFieldProps): ReactElement {
   const { value, min, max, onChange } = props;
   const input = useRef<HTMLInputElement>(null);
+
+  // The input gets the date only now, since the browser is slow to redraw it.
+  function open(): void {
+    input.current!.value = value;
+    input.current!.showPicker();
+  }
+
   return (
     <View>
-      <DateFace field={props} onPress={() => input.current?.showPicker()} />
+      <DateFace field={props} onPress={open} />
       <input
         ref={input}
         type="date"
         aria-hidden
         tabIndex={-1}
         required
-        value={value}
         min={min}
         max={max}
         onChange={({ target }) => target.validity.valid && onChange(target.value)}

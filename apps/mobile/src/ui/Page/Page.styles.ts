@@ -2,7 +2,6 @@ import { SPACE, themedStyles } from '@/theme';
 
 export const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
-  list: { flex: 1 },
   scrolled: { flexGrow: 1 },
   column: { flexGrow: 1, gap: SPACE.md },
   headerless: { paddingTop: SPACE.xl },

@@ -21,11 +21,8 @@ interface IPageProps {
   headerless?: boolean;
   /** Centres short content vertically. */
   centered?: boolean;
-  /** False when the child is a list that scrolls itself; give that `usePageContentStyle()`. */
-  scroll?: boolean;
   /** For a screen that must scroll itself. */
   scrollRef?: Ref<IPageScroll>;
-  testID?: string;
 }
 
 /** Keeps a focused field's error, and a footer, in view above the keyboard. */
@@ -37,9 +34,7 @@ export function Page({
   onRefresh,
   headerless = false,
   centered = false,
-  scroll = true,
   scrollRef,
-  testID,
 }: IPageProps): ReactElement {
   const styles = useStyles();
 
@@ -48,33 +43,25 @@ export function Page({
   const refreshControl = useRefreshControl(onRefresh);
 
   return (
-    <View
-      role="main"
-      testID={testID}
-      style={[styles.page, headerless && { paddingTop: insets.top }]}
-    >
-      {scroll ? (
-        <KeyboardAwareScrollView
-          ref={scrollRef}
-          bottomOffset={KEYBOARD_CLEARANCE}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrolled}
-          refreshControl={refreshControl}
+    <View role="main" style={[styles.page, headerless && { paddingTop: insets.top }]}>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrolled}
+        refreshControl={refreshControl}
+      >
+        <View
+          style={[
+            content,
+            styles.column,
+            headerless && styles.headerless,
+            centered && styles.centered,
+          ]}
         >
-          <View
-            style={[
-              content,
-              styles.column,
-              headerless && styles.headerless,
-              centered && styles.centered,
-            ]}
-          >
-            {children}
-          </View>
-        </KeyboardAwareScrollView>
-      ) : (
-        <View style={styles.list}>{children}</View>
-      )}
+          {children}
+        </View>
+      </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { DIAMETER } from './ScoreRing.const';
+export const DIAMETER = 92;
 
 export const styles = StyleSheet.create({
   ring: { width: DIAMETER, height: DIAMETER },

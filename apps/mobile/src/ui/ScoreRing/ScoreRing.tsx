@@ -1,10 +1,11 @@
 import { useDeferredValue, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useTranslation } from '@/copy';
+
 import { AppText } from '../AppText';
-import { ScoreRingArc } from './-Arc';
-import { styles } from './ScoreRing.styles';
+import { Arc } from '../Lively';
+import { DIAMETER, styles } from './ScoreRing.styles';
 
 /** `score` is null for a night that was not scored. The figure does not wait for the arc. */
 export function ScoreRing({ score }: { score: number | null }): ReactElement {
@@ -17,7 +18,7 @@ export function ScoreRing({ score }: { score: number | null }): ReactElement {
       aria-label={score === null ? t('common.noScore') : t('common.score', { score })}
       style={styles.ring}
     >
-      {arc !== null && <ScoreRingArc score={arc} />}
+      {arc !== null && <Arc percent={arc} diameter={DIAMETER} />}
       {/* Not the ring's child: it centres those with a style that React Native has removed. */}
       <View style={styles.centre}>
         <AppText

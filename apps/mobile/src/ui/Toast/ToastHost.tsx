@@ -3,8 +3,8 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../AppText';
+import { Fade } from '../Lively';
 import { Tappable } from '../Tappable';
-import { ToastFade } from './-Fade';
 import { useStyles } from './ToastHost.styles';
 import { hideToast, useToastStore } from './toastStore';
 
@@ -34,7 +34,7 @@ export function ToastHost(): ReactElement {
   return (
     <View role="status" style={[styles.host, { bottom: insets.bottom + LIFT }]}>
       {toast && (
-        <ToastFade style={styles.toast}>
+        <Fade style={styles.toast}>
           <AppText style={styles.message}>{toast.message}</AppText>
           {toast.action && (
             <Tappable onPress={act} style={styles.action}>
@@ -43,7 +43,7 @@ export function ToastHost(): ReactElement {
               </AppText>
             </Tappable>
           )}
-        </ToastFade>
+        </Fade>
       )}
     </View>
   );

@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@smart-mattress/domain';
 import pLimit from 'p-limit';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/copy';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useUnsentEdits } from '@/hooks/useUnsentEdits';
 import { notifier } from '@/platform/notifier';

@@ -12,19 +12,29 @@ export interface ReportPlace {
   date: LocalDate | undefined;
 }
 
+interface Moved extends ReportPlace {
+  /** The link that the visit began with. A new one starts over. */
+  link: LocalDate | undefined;
+}
+
+function placeOf(moved: Moved | null, link: LocalDate | undefined): ReportPlace {
+  return moved && moved.link === link ? moved : { view: 'night', date: link };
+}
+
 /**
  * Where the sleeper is in the report. Moving is local state, since a change of route would render
  * the whole navigator. Leaving forgets it, so the next visit starts from its own link.
  */
 export function useReportPlace(): [
   ReportPlace,
-  (place: ReportPlace) => void,
+  (change: Partial<ReportPlace>) => void,
   LocalDate | undefined,
 ] {
   const link = linkedDate(useLocalSearchParams().night);
-  const [moved, setMoved] = useState<(ReportPlace & { link: typeof link }) | null>(null);
+  const [moved, setMoved] = useState<Moved | null>(null);
   // As a transition, so that the screen being opened does not wait for this one to go back.
   useFocusEffect(useCallback(() => () => startTransition(() => setMoved(null)), []));
-  const move = useCallback((place: ReportPlace) => setMoved({ ...place, link }), [link]);
-  return [moved && moved.link === link ? moved : { view: 'night', date: link }, move, link];
+  const move = (change: Partial<ReportPlace>): void =>
+    setMoved((before) => ({ ...placeOf(before, link), ...change, link }));
+  return [placeOf(moved, link), move, link];
 }

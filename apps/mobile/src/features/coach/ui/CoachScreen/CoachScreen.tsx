@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { toWallTime } from '@smart-mattress/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -12,8 +11,8 @@ import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { ListPage } from '@/ui/ListPage';
 import { Notice } from '@/ui/Notice';
-import { Page, usePageContentStyle, useRefreshControl } from '@/ui/Page';
 import { Skeleton } from '@/ui/Skeleton';
 
 import { useCommentList, useLatestComments } from '../../lib/useComments';
@@ -24,8 +23,7 @@ export function CoachScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
-  const refreshControl = useRefreshControl(useRefreshAll());
-  const contentStyle = usePageContentStyle();
+  const refreshAll = useRefreshAll();
 
   const { date: today } = toWallTime(useMattress().utcOffsets, useNow());
   const night = linkedDate(useLocalSearchParams().night);
@@ -87,23 +85,17 @@ export function CoachScreen(): ReactElement {
   }
 
   return (
-    <Page scroll={false}>
-      <FlashList
-        key={night}
-        data={list.data}
-        keyExtractor={({ nightOf }) => nightOf}
-        renderItem={({ item }) => (
-          <CommentCard comment={item} isMarked={item.nightOf === night} today={today} />
-        )}
-        ListHeaderComponent={header}
-        ListFooterComponent={renderFooter()}
-        onEndReached={() => list.hasNextPage && !list.isFetching && void list.fetchNextPage()}
-        // Otherwise a new comment would arrive out of sight, above the first.
-        maintainVisibleContentPosition={{ disabled: true }}
-        refreshControl={refreshControl}
-        contentContainerStyle={contentStyle}
-        tabIndex={0}
-      />
-    </Page>
+    <ListPage
+      key={night}
+      data={list.data}
+      keyExtractor={({ nightOf }) => nightOf}
+      renderItem={({ item }) => (
+        <CommentCard comment={item} isMarked={item.nightOf === night} today={today} />
+      )}
+      ListHeaderComponent={header}
+      ListFooterComponent={renderFooter()}
+      onEndReached={() => list.hasNextPage && !list.isFetching && void list.fetchNextPage()}
+      onRefresh={refreshAll}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/copy';
 import { useErrorText } from '@/hooks/useErrorText';
 import { Notice } from '@/ui/Notice';
 import { Skeleton } from '@/ui/Skeleton';

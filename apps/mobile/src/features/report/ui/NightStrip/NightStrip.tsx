@@ -1,62 +1,46 @@
-import { weekdayOf, type LocalDate } from '@smart-mattress/domain';
+import { addDays, daysBetween, weekdayOf, type LocalDate } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { useFormat } from '@/copy';
-import { AppText } from '@/ui/AppText';
+import { useFormat, useTranslation } from '@/copy';
+import type { NightWeek } from '@/hooks/useNights';
 import { WeekRow } from '@/ui/WeekRow';
 
-import type { Slot } from '../../lib/slotsOf';
+import { slotsOf } from '../../lib/slotsOf';
 
 interface INightStripProps {
-  slots: readonly Slot[];
+  week: NightWeek;
   selected: LocalDate;
   /** Dates before this one cannot be chosen. */
   first: LocalDate;
   onSelect: (date: LocalDate) => void;
 }
 
-const MAX_GROWTH = 1.2;
-
-export function NightStrip({ slots, selected, first, onSelect }: INightStripProps): ReactElement {
+export function NightStrip({ week, selected, first, onSelect }: INightStripProps): ReactElement {
   const format = useFormat();
   const { t } = useTranslation();
 
-  const days = slots.map(({ date, session }) => {
+  const days = slotsOf(week, week.sessions).map(({ date, session }) => {
     const score = session?.score ?? null;
     const value =
       score === null
         ? t(session ? 'report.notScored' : 'report.noData')
         : t('report.stripScore', { score });
     const weekday = format.weekday(weekdayOf(date));
-    const isSelected = date === selected;
     return {
-      role: 'tab' as const,
-      isSelected,
-      'aria-selected': isSelected,
-      'aria-label': t('report.stripCell', { date: format.dateShort(date), weekday, value }),
+      label: t('report.stripCell', { date: format.dateShort(date), weekday, value }),
+      heading: weekday,
+      text: String(score ?? (session ? '○' : '–')),
       disabled: date < first,
-      onPress: () => onSelect(date),
-      content: (
-        <>
-          <AppText
-            variant="axis"
-            tone={isSelected ? 'accent' : 'soft'}
-            maxFontSizeMultiplier={MAX_GROWTH}
-          >
-            {weekday}
-          </AppText>
-          <AppText
-            variant="bodyStrong"
-            tone={isSelected ? 'accent' : 'ink'}
-            maxFontSizeMultiplier={MAX_GROWTH}
-          >
-            {score ?? (session ? '○' : '–')}
-          </AppText>
-        </>
-      ),
     };
   });
 
-  return <WeekRow role="tablist" aria-label={t('report.strip')} days={days} />;
+  return (
+    <WeekRow
+      label={t('report.strip')}
+      role="tab"
+      days={days}
+      selected={[daysBetween(week.from, selected)]}
+      onPress={(index) => onSelect(addDays(week.from, index))}
+    />
+  );
 }

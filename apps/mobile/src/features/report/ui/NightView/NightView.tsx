@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '@smart-mattress/domain';
+import { addDays, mainSession, type LocalDate } from '@smart-mattress/domain';
 import { useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
@@ -9,7 +9,6 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Stepper } from '@/ui/Stepper';
 
 import { clampDate, periodOf } from '../../lib/periods';
-import { slotsOf } from '../../lib/slotsOf';
 import type { ReportRange } from '../../lib/useReportRange';
 import { useReportWords } from '../../lib/useReportWords';
 import { NightPreloader } from '../NightPreloader';
@@ -36,8 +35,7 @@ export function NightView({ date, range, isReadOnly, onSelect }: INightViewProps
   if (!week) return <Awaiting query={query} title={t('report.unavailable')} height={520} />;
 
   const night = isAtHand ? date : clampDate(shown, week);
-  const slots = slotsOf(week, week.sessions);
-  const main = slots.find((slot) => slot.date === night)?.session;
+  const main = mainSession(week.sessions.filter(({ nightOf }) => nightOf === night));
   const openNewest = {
     label: t('report.openNewest', { dates: words.night(range.newestNight, range.lastNight) }),
     onPress: () => onSelect(range.newestNight),
@@ -61,7 +59,7 @@ export function NightView({ date, range, isReadOnly, onSelect }: INightViewProps
           onChange={onSelect}
         />
       </Stepper>
-      <NightStrip slots={slots} selected={night} first={range.from} onSelect={onSelect} />
+      <NightStrip week={week} selected={night} first={range.from} onSelect={onSelect} />
       {main ? (
         <NightViewSessions week={week} main={main} isReadOnly={isReadOnly} />
       ) : (

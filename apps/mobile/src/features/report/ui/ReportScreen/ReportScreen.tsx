@@ -34,6 +34,15 @@ export function ReportScreen({ isReadOnly = false }: IReportScreenProps): ReactE
   const select = useCallback((date: LocalDate) => move({ view: 'night', date }), [move]);
   useEffect(() => void scroll.current?.scrollTo(TO_TOP), [link, place.view]);
 
+  const tabs = (
+    <ChipTabs
+      label={t('report.views.label')}
+      options={VIEWS.map((value) => ({ value, label: t(`report.views.${value}`) }))}
+      value={place.view}
+      onChange={(view) => move({ view })}
+    />
+  );
+
   function content(): ReactElement {
     if (range === undefined)
       return <Awaiting query={index} title={t('report.unavailable')} height={520} />;
@@ -41,12 +50,7 @@ export function ReportScreen({ isReadOnly = false }: IReportScreenProps): ReactE
     const date = clampDate(place.date ?? (isReadOnly ? range.to : range.lastNight), range);
     return (
       <>
-        <ChipTabs
-          label={t('report.views.label')}
-          options={VIEWS.map((value) => ({ value, label: t(`report.views.${value}`) }))}
-          value={place.view}
-          onChange={(view) => move({ ...place, view })}
-        />
+        {tabs}
         {place.view === 'night' ? (
           <NightView date={date} range={range} isReadOnly={isReadOnly} onSelect={select} />
         ) : (

@@ -1,13 +1,13 @@
 import { DAYS_PER_WEEK, weekdayOf, type LocalDate } from '@smart-mattress/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { G, Path, Text } from 'react-native-svg';
 
 import { useFormat } from '@/copy';
 import { AXIS_FONT, usePalette } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Card, useCardWidth } from '@/ui/Card';
+import { TouchLayer } from '@/ui/Lively';
 
 import { BASELINE, LABEL_WIDTH } from '../../lib/chart';
 import type { Slot } from '../../lib/slotsOf';
@@ -15,7 +15,6 @@ import type { Slot } from '../../lib/slotsOf';
 const TOP = 20;
 const FLOOR = 150;
 const HEIGHT = FLOOR + 26;
-const TAP_SLOP = 8;
 
 interface IScales {
   xOf: (slot: number) => number;
@@ -52,43 +51,40 @@ export function TrendChart({
   const yOf = (value: number): number => TOP + ((value - top) / (bottom - top)) * (FLOOR - TOP);
   const isWeek = slots.length === DAYS_PER_WEEK;
 
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(TAP_SLOP)
-    .onStart(({ x }) => {
-      const slot = slots[Math.floor((x - LABEL_WIDTH) / slotWidth)];
-      if (slot?.session) onOpen(slot.date);
-    });
+  function openAt(x: number): void {
+    const slot = slots[Math.floor((x - LABEL_WIDTH) / slotWidth)];
+    if (slot?.session) onOpen(slot.date);
+  }
 
   return (
     <Card>
       <AppText>{takeaway}</AppText>
-      <GestureDetector gesture={tap} touchAction="pan-y">
-        <View accessible role="img" aria-label={summary} collapsable={false} onLayout={onLayout}>
-          <Svg width={width} height={HEIGHT}>
-            <Path
-              d={levels.map(({ value }) => `M${LABEL_WIDTH} ${yOf(value)}H${width}`).join('')}
-              stroke={palette.hairline}
-            />
-            <G {...AXIS_FONT} fill={palette.softInk}>
-              {levels.map(({ value, label }) => (
-                <Text key={value} y={yOf(value) + BASELINE}>
-                  {label}
-                </Text>
-              ))}
-              {slots.map(
-                ({ date }, index) =>
-                  (isWeek || index % DAYS_PER_WEEK === 0) && (
-                    <Text key={date} x={xOf(index)} y={HEIGHT - BASELINE} textAnchor="middle">
-                      {isWeek ? format.weekday(weekdayOf(date)) : String(index + 1)}
-                    </Text>
-                  ),
-              )}
-              {children({ xOf, yOf, slotWidth })}
-            </G>
-          </Svg>
-        </View>
-      </GestureDetector>
+
+      <View accessible role="img" aria-label={summary} onLayout={onLayout}>
+        <Svg width={width} height={HEIGHT}>
+          <Path
+            d={levels.map(({ value }) => `M${LABEL_WIDTH} ${yOf(value)}H${width}`).join('')}
+            stroke={palette.hairline}
+          />
+          <G {...AXIS_FONT} fill={palette.softInk}>
+            {levels.map(({ value, label }) => (
+              <Text key={value} y={yOf(value) + BASELINE}>
+                {label}
+              </Text>
+            ))}
+            {slots.map(
+              ({ date }, index) =>
+                (isWeek || index % DAYS_PER_WEEK === 0) && (
+                  <Text key={date} x={xOf(index)} y={HEIGHT - BASELINE} textAnchor="middle">
+                    {isWeek ? format.weekday(weekdayOf(date)) : String(index + 1)}
+                  </Text>
+                ),
+            )}
+            {children({ xOf, yOf, slotWidth })}
+          </G>
+        </Svg>
+        <TouchLayer onPoint={openAt} />
+      </View>
     </Card>
   );
 }

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, type ReactElement } from 'react';
 
 import { useRefreshAll } from '@/hooks/useRefreshAll';
-import { Page, usePageContentStyle, useRefreshControl } from '@/ui/Page';
+import { ListPage } from '@/ui/ListPage';
 import { Skeleton } from '@/ui/Skeleton';
 
 import { useHistoryRows, type HistoryRow } from '../../lib/useHistoryRows';
@@ -16,16 +15,13 @@ import { styles } from './SavingsScreen.styles';
 const keyOf = (row: HistoryRow): string => (row.kind === 'month' ? row.month : row.entry.nightOf);
 const kindOf = (row: HistoryRow): string => row.kind;
 
-/** Otherwise the list would follow its first row, and push the balance out of view as it loads. */
-const STAY_AT_TOP = { disabled: true };
 const SCREENS_READ_AHEAD = 2;
 
 export function SavingsScreen(): ReactElement {
-  const content = usePageContentStyle();
   const tally = useTally();
   const { rows, hasMore, showMore } = useHistoryRows(tally, usePoints().data?.entries);
   const news = useNewPoints(tally);
-  const refreshControl = useRefreshControl(useRefreshAll());
+  const refreshAll = useRefreshAll();
 
   const renderRow = useCallback(
     ({ item }: { item: HistoryRow }) =>
@@ -38,25 +34,18 @@ export function SavingsScreen(): ReactElement {
   );
 
   return (
-    <Page scroll={false} testID="savings">
-      <FlashList
-        testID="savings-list"
-        data={rows}
-        keyExtractor={keyOf}
-        getItemType={kindOf}
-        renderItem={renderRow}
-        onEndReached={showMore}
-        onEndReachedThreshold={SCREENS_READ_AHEAD}
-        maintainVisibleContentPosition={STAY_AT_TOP}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={content}
-        ListHeaderComponent={
-          <SavingsOverview newPoints={news.points} hasHistory={rows.length > 0} />
-        }
-        ListFooterComponent={hasMore ? <Skeleton height={52} /> : null}
-        ListFooterComponentStyle={styles.footer}
-        refreshControl={refreshControl}
-      />
-    </Page>
+    <ListPage
+      testID="savings"
+      data={rows}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={renderRow}
+      onEndReached={showMore}
+      onEndReachedThreshold={SCREENS_READ_AHEAD}
+      ListHeaderComponent={<SavingsOverview newPoints={news.points} hasHistory={rows.length > 0} />}
+      ListFooterComponent={hasMore ? <Skeleton height={52} /> : null}
+      ListFooterComponentStyle={styles.footer}
+      onRefresh={refreshAll}
+    />
   );
 }

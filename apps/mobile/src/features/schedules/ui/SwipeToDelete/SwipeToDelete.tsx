@@ -1,10 +1,11 @@
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useTranslation } from '@/copy';
 import { AppText } from '@/ui/AppText';
 import { Icon } from '@/ui/Icon';
+import { Swipeable } from '@/ui/Lively';
 
 import { DELETE_DISTANCE, useStyles } from './SwipeToDelete.styles';
 

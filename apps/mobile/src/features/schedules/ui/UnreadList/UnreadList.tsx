@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/copy';
 import { Awaiting } from '@/features/common/ui/Awaiting';
 
 import { useScheduleList } from '../../lib/useScheduleList';

@@ -1,11 +1,11 @@
 import { EPOCHS_PER_MINUTE } from '@smart-mattress/domain';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useFormat, useTranslation } from '@/copy';
 import { AppText } from '@/ui/AppText';
 import { IconButton } from '@/ui/IconButton';
+import { TouchLayer } from '@/ui/Lively';
 
 import { LABEL_WIDTH } from '../../../lib/chart';
 import { clockAt } from '../../../lib/nightClock';
@@ -13,9 +13,6 @@ import { epochAtX } from '../../../lib/nightGeometry';
 import { useReportWords } from '../../../lib/useReportWords';
 import type { INightPlotProps } from '../NightGraphs.typings';
 import { useStyles } from './NightGraphsScrubber.styles';
-
-/** A finger that goes this far sideways scrubs; one that first goes this far up or down scrolls. */
-const SLOP = 8;
 
 /** Holds the cursor. The drawing comes as `children`, so a moving finger does not render it again. */
 export function NightGraphsScrubber({
@@ -34,19 +31,8 @@ export function NightGraphsScrubber({
   const [cursor, setCursor] = useState({ night, epoch: -1 });
   const epoch = cursor.night === night ? cursor.epoch : -1;
 
-  const gesture = useMemo(() => {
-    const point = ({ x }: { x: number }): void =>
-      setCursor({ night, epoch: epochAtX(x - LABEL_WIDTH, stages.length, plot) });
-    return Gesture.Race(
-      Gesture.Pan()
-        .runOnJS(true)
-        .activeOffsetX([-SLOP, SLOP])
-        .failOffsetY([-SLOP, SLOP])
-        .onStart(point)
-        .onUpdate(point),
-      Gesture.Tap().runOnJS(true).maxDistance(SLOP).onStart(point),
-    );
-  }, [night, stages.length, plot]);
+  const pointAt = (left: number): void =>
+    setCursor({ night, epoch: epochAtX(left - LABEL_WIDTH, stages.length, plot) });
 
   function describeRun(index: number): string {
     const { stage, start, end } = runs[index]!;
@@ -67,29 +53,28 @@ export function NightGraphsScrubber({
 
   return (
     <>
-      <GestureDetector gesture={gesture} touchAction="pan-y">
-        <View collapsable={false}>
-          {children}
-          {run && (
-            <>
-              <View style={[styles.line, { left: x - 1 }]} />
-              <View style={styles.flagRow}>
-                <View style={{ flexGrow: x }} />
-                <View style={styles.flag}>
-                  <AppText variant="captionStrong" tone="onAccent" maxFontSizeMultiplier={1.2}>
-                    {t(run.stage ? 'report.graph.moment' : 'report.graph.missedMoment', {
-                      time: clockAt(session, epoch),
-                      stage: t(`report.graph.stages.${run.stage ?? 'missed'}`),
-                      movement: movement[epoch] ?? 0,
-                    })}
-                  </AppText>
-                </View>
-                <View style={{ flexGrow: width - x }} />
+      <View>
+        {children}
+        {run && (
+          <>
+            <View style={[styles.line, { left: x - 1 }]} />
+            <View style={styles.flagRow}>
+              <View style={{ flexGrow: x }} />
+              <View style={styles.flag}>
+                <AppText variant="captionStrong" tone="onAccent" maxFontSizeMultiplier={1.2}>
+                  {t(run.stage ? 'report.graph.moment' : 'report.graph.missedMoment', {
+                    time: clockAt(session, epoch),
+                    stage: t(`report.graph.stages.${run.stage ?? 'missed'}`),
+                    movement: movement[epoch] ?? 0,
+                  })}
+                </AppText>
               </View>
-            </>
-          )}
-        </View>
-      </GestureDetector>
+              <View style={{ flexGrow: width - x }} />
+            </View>
+          </>
+        )}
+        <TouchLayer onPoint={pointAt} followsDrag />
+      </View>
       <View style={styles.steps}>
         <IconButton
           icon="chevron-left"

@@ -5,23 +5,23 @@ import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-rean
 
 import { FADE_MS, usePalette } from '@/theme';
 
-import { DIAMETER, STROKE } from '../ScoreRing.const';
+const STROKE = 8;
 
 // On every render the ring's library makes a call that Reanimated 4 warns of, though it still works.
 if (__DEV__) LogBox.ignoreLogs(['createAnimatedPropAdapter']);
 else configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
-export function ScoreRingArc({ score }: { score: number }): ReactElement {
+export function Arc({ percent, diameter }: { percent: number; diameter: number }): ReactElement {
   const { accent, hairline } = usePalette();
   return (
     <CircularProgressBase
-      value={score}
-      initialValue={score}
+      value={percent}
+      initialValue={percent}
       duration={FADE_MS}
-      radius={DIAMETER / 2}
+      radius={diameter / 2}
       activeStrokeWidth={STROKE}
       inActiveStrokeWidth={STROKE}
-      activeStrokeColor={score > 0 ? accent : hairline}
+      activeStrokeColor={percent > 0 ? accent : hairline}
       inActiveStrokeColor={hairline}
     />
   );

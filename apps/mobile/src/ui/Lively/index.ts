@@ -1,0 +1,1 @@
+export { Arc, Fade, GestureRoot, Pulse, Swipeable, TouchLayer } from './Lively';

@@ -1,1 +1,0 @@
-export { ScoreRingArc } from './ScoreRingArc';

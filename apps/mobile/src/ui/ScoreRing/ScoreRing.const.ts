@@ -1,2 +1,0 @@
-export const DIAMETER = 92;
-export const STROKE = 8;

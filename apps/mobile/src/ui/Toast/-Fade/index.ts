@@ -1,1 +1,0 @@
-export { ToastFade } from './ToastFade';

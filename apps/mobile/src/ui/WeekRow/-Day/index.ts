@@ -1,0 +1,1 @@
+export { WeekRowDay } from './WeekRowDay';
