@@ -1,6 +1,6 @@
 import { toIso } from '@smart-mattress/domain';
 import { Controller, httpTransport, Runner } from '@smart-mattress/mattress';
-import { volatileMemory, volatileRecordings } from '@smart-mattress/mattress';
+import { volatileMemory, volatileRecordings } from '@smart-mattress/mattress/testing';
 
 import type { SharedClock } from './sharedClock';
 

@@ -1,5 +1,6 @@
 import { MINUTE_MS, toIso } from '@smart-mattress/domain';
-import { Controller, volatileMemory } from '@smart-mattress/mattress';
+import { Controller } from '@smart-mattress/mattress';
+import { volatileMemory } from '@smart-mattress/mattress/testing';
 import { expect } from 'vitest';
 
 import type { Client } from '@/api/client';

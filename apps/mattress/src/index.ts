@@ -12,7 +12,6 @@ export * from './storage/folder';
 export * from './storage/jsonFile';
 export * from './storage/lockFolder';
 export type { RecordingStore } from './storage/recordings';
-export * from './storage/volatile';
 export { describeNight, describePairing } from './terminal/describe';
 export * from './terminal/keys';
 export * from './terminal/startSimulator';

@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, toTimeOfDay } from '@smart-mattress/domain'
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { volatileMemory } from '../storage/volatile';
+import { volatileMemory } from '../testing/volatile';
 import { alarm, Bench, heater, jan, planOf } from '../testing/bench';
 
 const START = jan('10 21:00');
@@ -83,6 +83,23 @@ describe('the clock', () => {
     bench.clockError = 3 * MINUTE_MS;
     bench.runTo(jan('11 06:28')).sync();
     expect(bench.runTo(jan('11 12:00')).when('rang')).toEqual([jan('11 06:27')]);
+  });
+
+  it('set back by hours stops an alarm that it began, and rings it at the true time', () => {
+    const bench = new Bench(START).hold([alarm('06:30')]);
+    bench.clockError = 8 * HOUR_MS;
+    bench.runTo(jan('10 22:31')).sync();
+    expect(bench.state.ringing).toBe(false);
+    expect(bench.runTo(jan('11 12:00')).when('rang')).toEqual([jan('10 22:30'), jan('11 06:30')]);
+  });
+
+  it('set back by hours leaves the heater off until the true time', () => {
+    const bench = new Bench(jan('10 12:00')).hold([heater('22:30')]);
+    bench.clockError = 8 * HOUR_MS;
+    bench.runTo(jan('10 14:10')).sync();
+    expect(bench.state.heaterOn).toBe(false);
+    expect(bench.runTo(jan('10 22:10')).state.heaterOn).toBe(true);
+    expect(bench.runTo(jan('10 22:30')).state.heaterOn).toBe(false);
   });
 });
 

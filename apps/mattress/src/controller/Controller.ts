@@ -2,7 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { MAX_EVENTS_PER_SYNC } from '@smart-mattress/contract';
 import type { DeviceState, Plan, SyncAnswer, SyncRequest } from '@smart-mattress/contract';
-import { HOUR_MS, MAX_WAIT_SECONDS, SECOND_MS, type Instant } from '@smart-mattress/domain';
+import {
+  HOUR_MS,
+  MAX_WAIT_SECONDS,
+  RING_MS,
+  SECOND_MS,
+  type Instant,
+} from '@smart-mattress/domain';
 
 import { adoptPlan } from './adoptPlan';
 import { WELL_BEHAVED, type Behaviour } from './behaviour';
@@ -10,7 +16,7 @@ import { confirmAcks, receiveCommand, runDueCommands, unreportedAcks } from './c
 import { correctClock } from './correctClock';
 import { FACTORY_MEMORY, type Memory, type MemoryStore } from './memory';
 import { endFinished, outputDeadlines, shiftRunning, stateOf } from './outputs';
-import { nextStart, runTimetable, type Outcome, type Step } from './timetable';
+import { nextStart, runTimetable, undoEarlyStarts, type Outcome, type Step } from './timetable';
 
 const FIRMWARE = 'simulator-1.0.0';
 /** A larger correction means that the clock was wrong, not that it drifted. */
@@ -132,9 +138,11 @@ export class Controller {
     else if (call.waitSeconds === 0) this.clockCheckedAt = answeredAt;
 
     const setBackBy = Math.min(0, clockOffset - offset);
+    // An alarm that came a few minutes early has done its job; to ring it again would double it.
+    const kept = -setBackBy > RING_MS ? undoEarlyStarts(this.saved, now) : this.saved;
     const confirmed = new Set(call.request.events.map(({ id }) => id));
     const memory: Memory = {
-      ...confirmAcks(shiftRunning(this.saved, setBackBy), call.request.acks),
+      ...confirmAcks(shiftRunning(kept, setBackBy), call.request.acks),
       clockOffset,
       pairingCode: answer.pairingCode,
       checkedUntil: Math.min(this.saved.checkedUntil, now),

@@ -1,8 +1,9 @@
 import { hash } from 'node:crypto';
 
 import type { Plan, ScheduleEvent } from '@smart-mattress/contract';
-import { DAY_MS, HEATER_RUN_MIN, listOccurrences, MINUTE_MS, toIso } from '@smart-mattress/domain';
-import type { Instant, Occurrence } from '@smart-mattress/domain';
+import { DAY_MS, HEATER_RUN_MIN, listOccurrences, MINUTE_MS } from '@smart-mattress/domain';
+import { startOf, toIso } from '@smart-mattress/domain';
+import type { Instant, Occurrence, ScheduleType } from '@smart-mattress/domain';
 
 import type { Memory, Run } from './memory';
 
@@ -28,6 +29,10 @@ function keyOf({ scheduleId, at }: Run): string {
 /** With the type: a timer that has warmed and is then made an alarm for its end has yet to ring. */
 function markOf(occurrence: Occurrence): string {
   return `${occurrence.type} ${keyOf(occurrence)}`;
+}
+
+function startOfMark(mark: string): Instant {
+  return startOf(mark.split(' ')[0] as ScheduleType, Number(mark.split('@').at(-1)));
 }
 
 /** Occurrences that are not skipped and start in [from, to]. */
@@ -97,6 +102,16 @@ export function followPlanChange(memory: Memory, previous: Plan | null, now: Ins
       : start(step, run, now);
   }
   return step;
+}
+
+/** Takes back what a fast clock started ahead of `now`, so that it runs at its true time. */
+export function undoEarlyStarts(memory: Memory, now: Instant): Memory {
+  return {
+    ...memory,
+    started: memory.started.filter((mark) => startOfMark(mark) <= now),
+    rings: memory.rings.filter(({ at }) => at <= now),
+    timers: memory.timers.filter(({ at }) => startOf('heater', at) <= now),
+  };
 }
 
 /** The next start after `now`, or a day ahead when there is none by then. */

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { recordedSpans } from '../storage/recordings';
-import { volatileRecordings } from '../storage/volatile';
+import { volatileRecordings } from '../testing/volatile';
 import { jan, NEW_YORK, TOKYO } from '../testing/bench';
 import { generateNight } from './generateNight';
 import { placeOnFreeNight } from './placeNight';

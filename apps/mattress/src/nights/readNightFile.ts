@@ -1,7 +1,13 @@
 import { readFileSync, statSync } from 'node:fs';
 
 import { instant } from '@smart-mattress/contract';
-import { EPOCH_MS, MAX_EPOCHS, MAX_MOVEMENT, SECOND_MS } from '@smart-mattress/domain';
+import {
+  EPOCH_MS,
+  MAX_EPOCHS,
+  MAX_MOVEMENT,
+  SECOND_MS,
+  STAGES_PATTERN,
+} from '@smart-mattress/domain';
 import { z } from 'zod';
 
 import type { Night } from './night';
@@ -19,9 +25,10 @@ const nightFile = z.object(
       .min(1, 'is empty')
       .max(MAX_EPOCHS, `is longer than 24 hours (${MAX_EPOCHS} epochs)`)
       .superRefine((stages, context) => {
-        const stray = /[^ald-]/u.exec(stages);
-        if (!stray) return;
-        const found = `${JSON.stringify(stray[0])} at epoch ${stray.index + 1}`;
+        const codes = [...stages];
+        const stray = codes.findIndex((code) => !STAGES_PATTERN.test(code));
+        if (stray < 0) return;
+        const found = `${JSON.stringify(codes[stray])} at epoch ${stray + 1}`;
         context.addIssue(`has ${found}; only a, l, d and - are stages`);
       }),
     movement: z

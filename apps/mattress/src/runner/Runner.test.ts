@@ -1,7 +1,7 @@
 import { afterEach, expect, it, vi } from 'vitest';
 
 import { Controller } from '../controller/Controller';
-import { volatileMemory, volatileRecordings } from '../storage/volatile';
+import { volatileMemory, volatileRecordings } from '../testing/volatile';
 import { backoffMs } from './backoff';
 import { Runner } from './Runner';
 

@@ -4,7 +4,7 @@ import type { AddressInfo } from 'node:net';
 
 import { expect, it, onTestFinished } from 'vitest';
 
-import { volatileRecordings } from '../storage/volatile';
+import { volatileRecordings } from '../testing/volatile';
 import { httpTransport } from './transport';
 import { uploadRecordings, type UploadResult } from './uploadRecordings';
 

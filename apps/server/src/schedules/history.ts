@@ -1,5 +1,5 @@
 import type { ScheduleEvent, ScheduleHistory } from '@smart-mattress/contract';
-import { startOf, toIso, type Instant, type ScheduleType } from '@smart-mattress/domain';
+import { RING_MS, startOf, toIso, type Instant, type ScheduleType } from '@smart-mattress/domain';
 
 import type { Context } from '../context';
 import type { Trx } from '../db/schema';
@@ -55,11 +55,18 @@ export async function storeEvents(
   const types = await typesOf(trx, mattress, [...new Set(events.map((event) => event.scheduleId))]);
   const rows = events.flatMap(({ id, scheduleId, kind, at }) => {
     const type = types.get(scheduleId);
-    // A controller that starts with its clock ahead reports misses before it hears the time.
-    if (type && kind === 'missed' && startOf(type, Date.parse(at)) > now) return [];
-    return type
-      ? { linkId, id, scheduleId, kind, type: TYPE_OF_KIND[kind] ?? type, at: Date.parse(at) }
-      : [];
+    if (!type) return [];
+    const row = {
+      linkId,
+      id,
+      scheduleId,
+      kind,
+      type: TYPE_OF_KIND[kind] ?? type,
+      at: Date.parse(at),
+    };
+    // A controller with its clock ahead reports before it hears the time, and then runs these again.
+    const earlyBy = startOf(row.type, row.at) - now;
+    return earlyBy > (kind === 'missed' ? 0 : RING_MS) ? [] : row;
   });
   if (rows.length === 0) return false;
   const { numInsertedOrUpdatedRows } = await trx

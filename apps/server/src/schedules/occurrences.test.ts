@@ -120,6 +120,21 @@ describe('history', () => {
     expect((await member.read('/schedules/history')).events).toMatchObject([{ id: 'warm' }]);
   });
 
+  it('leaves out an alarm that rang far too early, but not one that was minutes early', async () => {
+    const { member, mattress } = await server.addSleeper();
+    await add(member, alarm('09:03', { id: 'soon' }));
+    await add(member, alarm('17:00', { id: 'later' }));
+    await mattress.report({
+      events: Object.entries({ soon: '09:03', later: '17:00' }).map(([id, time]) => ({
+        id,
+        scheduleId: id,
+        kind: 'rang',
+        at: `2027-01-11T${time}:00+09:00`,
+      })),
+    });
+    expect((await member.read('/schedules/history')).events).toMatchObject([{ id: 'soon' }]);
+  });
+
   it('keeps each event once, newest first, with the type of a deleted schedule', async () => {
     const { member, mattress } = await server.addSleeper();
     await add(member, alarm('06:30', { id: 'wake' }));

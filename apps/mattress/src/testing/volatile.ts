@@ -1,5 +1,5 @@
 import type { Memory, MemoryStore } from '../controller/memory';
-import { keyOfRecording, type RecordingStore, type Shelf } from './recordings';
+import { keyOfRecording, type RecordingStore, type Shelf } from '../storage/recordings';
 
 export function volatileMemory(): MemoryStore {
   let saved: Memory | null = null;
