@@ -227,8 +227,18 @@ describe('changes', () => {
   it('start over for a cursor that is ahead of the database', async () => {
     const { member, mattress } = await server.addSleeper();
     await mattress.upload(NIGHT);
-    expect(await member.read('/sessions/changes?cursor=99')).toEqual(
-      await member.read('/sessions/changes'),
+    const whole = await member.read('/sessions/changes');
+    expect(await member.read(`/sessions/changes?cursor=${+whole.cursor + 1}`)).toEqual(whole);
+  });
+
+  it('bring a night that comes between a restore from backup and the next call', async () => {
+    const [live, restored] = [await server.addSleeper(), await server.addSleeper()];
+    await live.mattress.upload(night(tokyo('09T23:00')));
+    const { cursor } = await live.member.read('/sessions/changes');
+    server.clock.advance(1000);
+    await restored.mattress.upload(NIGHT);
+    expect((await restored.member.read(`/sessions/changes?cursor=${cursor}`)).nights).toMatchObject(
+      [{ nightOf: '2027-01-10' }],
     );
   });
 });

@@ -22,7 +22,9 @@ export async function settleNights(
     const scored = pickScored(sessions);
     const { before, after } = await settleEntry(trx, { ownerId, nightOf, sessions, scored }, now);
     balance += (after?.points ?? 0) - (before?.points ?? 0);
-    await markNightChanged(trx, ownerId, nightOf, ++nightSeq);
+    // Following the clock, it passes the cursors that were given out before a restore from backup.
+    nightSeq = Math.max(nightSeq + 1, Math.floor(now));
+    await markNightChanged(trx, ownerId, nightOf, nightSeq);
     await settleComment(trx, { ownerId, nightOf }, scored, now);
   }
   await updateAccount(trx, ownerId, { balance, nightSeq });
