@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { email, id, instant, locale, name, serial } from './primitives';
 
 const password = z.string().min(1).max(1024);
-const monthlyGoal = z.int().min(1).max(MAX_MONTHLY_GOAL);
+const monthlyGoal = z.int().min(1);
 
 export const account = z.object({
   id,
@@ -26,7 +26,7 @@ export type LoginAnswer = z.infer<typeof loginAnswer>;
 
 export const accountPatch = z.object({
   locale: locale.optional(),
-  monthlyGoal: monthlyGoal.nullable().optional(),
+  monthlyGoal: monthlyGoal.max(MAX_MONTHLY_GOAL).nullable().optional(),
 });
 export type AccountPatch = z.input<typeof accountPatch>;
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { awayRange } from './devices';
 import { cursor, id, instant, localDate } from './primitives';
 
 export const pointsEntry = z.object({
@@ -27,6 +28,6 @@ export const savingsTerms = z.object({
   /** A goal holds from its month (`YYYY-MM`) until the next one's; null is no goal. */
   goals: z.array(z.object({ month: z.string(), points: z.int().nullable() })),
   /** Past and planned. A range holds the nights from `from` up to, but not with, `to`. */
-  away: z.array(z.object({ from: localDate, to: localDate })),
+  away: z.array(awayRange),
 });
 export type SavingsTerms = z.infer<typeof savingsTerms>;

@@ -55,15 +55,13 @@ function toSchedule(
   report: PlanReport = JSON.parse(mattress.report),
 ): Schedule {
   const { id: deviceId, timeZone } = mattress;
-  const refusal = report.refused.find(
-    ({ id, revision }) => id === item.id && revision === item.revision,
-  );
+  const { syncState, syncError } = syncStateOf(item, { timeZone, away: awayOf(mattress) }, report);
   // Not a spread: on Node 20, adding fields after one is the dearest step of a read.
   return Object.assign({}, item, {
     enabled: isActive(item, calendarAt(timeZone, now).utcOffsets, now),
     deviceId,
-    syncState: syncStateOf(item, { timeZone, away: awayOf(mattress) }, report),
-    syncError: refusal?.reason ?? null,
+    syncState,
+    syncError,
     updatedAt: toIso(updatedAt),
   });
 }

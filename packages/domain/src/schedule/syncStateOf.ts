@@ -16,7 +16,7 @@ interface PlanSettings {
 /** What the controller last said about its plan. */
 interface ControllerReport {
   held: (PlanSettings & { schedules: readonly Revision[] }) | null;
-  refused: readonly Revision[];
+  refused: readonly (Revision & { reason: string })[];
 }
 
 export function isSameAway(a: AwayRange | null, b: AwayRange | null): boolean {
@@ -27,14 +27,15 @@ export function syncStateOf(
   saved: Revision,
   settings: PlanSettings,
   { held, refused }: ControllerReport,
-): SyncState {
+): { syncState: SyncState; syncError: string | null } {
   const isThisRevision = ({ id, revision }: Revision): boolean =>
     id === saved.id && revision === saved.revision;
-  if (refused.some(isThisRevision)) return 'error';
+  const refusal = refused.find(isThisRevision);
+  if (refusal) return { syncState: 'error', syncError: refusal.reason };
   const isHeld =
     held !== null &&
     held.timeZone === settings.timeZone &&
     isSameAway(held.away, settings.away) &&
     held.schedules.some(isThisRevision);
-  return isHeld ? 'synced' : 'pending';
+  return { syncState: isHeld ? 'synced' : 'pending', syncError: null };
 }

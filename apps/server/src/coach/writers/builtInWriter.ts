@@ -5,7 +5,7 @@ import { PRAISE_SCORE } from '../facts';
 import { english } from './english';
 import { japanese } from './japanese';
 import { isConcern, isSameMatter, observe, type Observation, type Topic } from './observations';
-import { durationIn, type Phrasebook } from './phrasebook';
+import { durationIn, REMEDIES, type Phrasebook } from './phrasebook';
 import type { Brief, Draft } from './writer';
 
 const PHRASEBOOKS: Record<Locale, Phrasebook> = { en: english, ja: japanese };
@@ -53,7 +53,7 @@ export async function builtInWriter(brief: Brief): Promise<Draft> {
   // A suggestion comes straight after the concern that it answers.
   const sentences = [
     ...(isConcern(lead.topic) ? [totals, aside, summary] : [summary, totals, aside]),
-    say(concern ? book.suggestions[concern] : book.encouragements),
+    say(concern ? book.suggestions[REMEDIES[concern]] : book.encouragements),
   ];
   return { source: 'rules', summary, text: sentences.filter(Boolean).join(book.gap), topics };
 }

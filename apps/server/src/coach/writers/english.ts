@@ -1,36 +1,5 @@
 import type { Phrasebook } from './phrasebook';
 
-const WIND_DOWN = [
-  'Dim lights and no screens for the last half hour may help sleep come sooner.',
-  'The Sleep-onset motion could be worth a try as you settle in.',
-  'If sleep is slow to come, it can help to get up for a while and return once you feel drowsy.',
-];
-const DEEPEN = [
-  'A walk or some exercise earlier in the day often makes for deeper sleep.',
-  'Keeping coffee and tea to the first half of the day may help you sleep more deeply.',
-  'A warm bath an hour or two before bed may help you sleep more deeply.',
-];
-const SETTLE = [
-  'A dark, quiet and slightly cool room makes it easier to stay asleep.',
-  'Going easy on alcohol and large drinks in the evening may make for a calmer night.',
-  'If you wake in the night, leaving the clock and the phone alone can help you drift off again.',
-];
-const MAKE_ROOM = [
-  'If you can, leave a little more time for sleep tonight.',
-  'Starting to wind down half an hour earlier could win some of that time back.',
-  'An earlier bedtime is usually a gentler way to catch up than a late morning.',
-];
-const KEEP_RHYTHM = [
-  'Getting up at the same time each day is an easy way to steady your rhythm.',
-  'A heater timer set for your usual bedtime can be a gentle cue to turn in.',
-  'Some daylight soon after waking helps sleepiness arrive on time in the evening.',
-];
-const GO_GENTLY = [
-  'Opening the curtains as soon as you are up may make mornings feel easier.',
-  'A few minutes of the Stretch motion may ease you into the day.',
-  'How you feel matters more than any score, so take it gently where you can.',
-];
-
 export const english: Phrasebook = {
   gap: ' ',
   observations: {
@@ -163,26 +132,44 @@ export const english: Phrasebook = {
     ],
   },
   suggestions: {
-    noSleep: [
+    checkSensor: [
       'If you did sleep, check that the mattress lies flat and its controller is connected.',
       'If that seems wrong, check the connection between the mattress and its controller.',
     ],
-    missing: [
+    keepSignal: [
       'If this keeps happening, check that the mattress has power through the night.',
       'Lying near the middle of the mattress may help the sensor keep track.',
     ],
-    short: MAKE_ROOM,
-    shorter: MAKE_ROOM,
-    lighter: DEEPEN,
-    shallow: DEEPEN,
-    slower: WIND_DOWN,
-    slow: WIND_DOWN,
-    restless: SETTLE,
-    awake: SETTLE,
-    lateBedtime: KEEP_RHYTHM,
-    falling: KEEP_RHYTHM,
-    feltTired: GO_GENTLY,
-    tiredLately: GO_GENTLY,
+    windDown: [
+      'Dim lights and no screens for the last half hour may help sleep come sooner.',
+      'The Sleep-onset motion could be worth a try as you settle in.',
+      'If sleep is slow to come, it can help to get up for a while and return once you feel drowsy.',
+    ],
+    deepen: [
+      'A walk or some exercise earlier in the day often makes for deeper sleep.',
+      'Keeping coffee and tea to the first half of the day may help you sleep more deeply.',
+      'A warm bath an hour or two before bed may help you sleep more deeply.',
+    ],
+    settle: [
+      'A dark, quiet and slightly cool room makes it easier to stay asleep.',
+      'Going easy on alcohol and large drinks in the evening may make for a calmer night.',
+      'If you wake in the night, leaving the clock and the phone alone can help you drift off again.',
+    ],
+    makeRoom: [
+      'If you can, leave a little more time for sleep tonight.',
+      'Starting to wind down half an hour earlier could win some of that time back.',
+      'An earlier bedtime is usually a gentler way to catch up than a late morning.',
+    ],
+    keepRhythm: [
+      'Getting up at the same time each day is an easy way to steady your rhythm.',
+      'A heater timer set for your usual bedtime can be a gentle cue to turn in.',
+      'Some daylight soon after waking helps sleepiness arrive on time in the evening.',
+    ],
+    goGently: [
+      'Opening the curtains as soon as you are up may make mornings feel easier.',
+      'A few minutes of the Stretch motion may ease you into the day.',
+      'How you feel matters more than any score, so take it gently where you can.',
+    ],
   },
   totals: [
     'You scored {score}, with {asleep} asleep.',
