@@ -1,4 +1,4 @@
-import { addDays } from '@smart-mattress/domain';
+import { shiftDate } from '@smart-mattress/domain';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
@@ -11,10 +11,12 @@ test.each(['week', 'month'] as const)(
   (kind) => {
     fc.assert(
       fc.property(fc.nat(3650), (daysAgo) => {
-        const date = addDays(LAST, -daysAgo);
+        const date = shiftDate(LAST, -daysAgo);
         const period = periodOf(kind, date, LAST);
         expect(datesOf(period)).toContain(date);
-        expect(periodOf(kind, addDays(period.from, -1), LAST).to).toBe(addDays(period.from, -1));
+        expect(periodOf(kind, shiftDate(period.from, -1), LAST).to).toBe(
+          shiftDate(period.from, -1),
+        );
       }),
     );
   },

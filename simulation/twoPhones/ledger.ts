@@ -1,4 +1,4 @@
-import { addDays, findRefusal } from '@smart-mattress/domain';
+import { shiftDate, findRefusal } from '@smart-mattress/domain';
 import { expect } from 'vitest';
 
 interface Edit {
@@ -20,7 +20,7 @@ export function createLedger() {
   const gone = new Set<string>();
 
   return {
-    nextMark: () => addDays('2030-01-01', edits.size),
+    nextMark: () => shiftDate('2030-01-01', edits.size),
     noteEdit: (mark: string, edit: Omit<Edit, 'wasShownRefused'>) =>
       edits.set(mark, { ...edit, wasShownRefused: false }),
     noteDelete: (id: string) => deleted.add(id),

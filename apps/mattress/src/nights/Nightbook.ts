@@ -1,5 +1,5 @@
 import type { RecordingUpload } from '@smart-mattress/contract';
-import { addDays, lastNightAt, nightOf, toIso } from '@smart-mattress/domain';
+import { shiftDate, lastNightAt, nightOf, toIso } from '@smart-mattress/domain';
 import type { Instant, LocalDate } from '@smart-mattress/domain';
 
 import type { Memory } from '../controller/memory';
@@ -54,7 +54,7 @@ export class Nightbook {
     const { diary } = this;
     const used = new Set(this.usedDates);
     const made: Recorded[] = [];
-    for (let date = this.lastNight; made.length < count; date = addDays(date, -1)) {
+    for (let date = this.lastNight; made.length < count; date = shiftDate(date, -1)) {
       const recording = used.has(date) ? null : placeOn(generateNight(seed, date), date, diary);
       if (recording) made.push(this.add(recording));
     }

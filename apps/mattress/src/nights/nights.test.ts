@@ -1,5 +1,5 @@
 import { recordingUpload } from '@smart-mattress/contract';
-import { addDays, closesAt, DAY_MS, joinRecordings, lastNightAt } from '@smart-mattress/domain';
+import { shiftDate, closesAt, DAY_MS, joinRecordings, lastNightAt } from '@smart-mattress/domain';
 import { nightOf, outOfBedAt, scoreOf, totalsOf, weekdayOf } from '@smart-mattress/domain';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -13,7 +13,7 @@ import { placeOnFreeNight } from './placeNight';
 const mean = (values: number[]) => values.reduce((sum, value) => sum + value) / values.length;
 
 describe('a year of made-up nights', () => {
-  const dates = Array.from({ length: 365 }, (_, day) => addDays('2026-01-01', day));
+  const dates = Array.from({ length: 365 }, (_, day) => shiftDate('2026-01-01', day));
   const nights = dates.map((date) => generateNight(1, date));
 
   it('depends on the seed and the date alone', () => {

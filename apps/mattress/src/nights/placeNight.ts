@@ -1,5 +1,5 @@
 import type { RecordingUpload } from '@smart-mattress/contract';
-import { addDays, closesAt, EPOCH_MS, JOIN_GAP_MS, lastNightAt } from '@smart-mattress/domain';
+import { shiftDate, closesAt, EPOCH_MS, JOIN_GAP_MS, lastNightAt } from '@smart-mattress/domain';
 import { MINUTE_MS, MINUTES_PER_DAY, nightOf } from '@smart-mattress/domain';
 import { toInstant, toIso, toTimeOfDay } from '@smart-mattress/domain';
 import type { Instant, LocalDate, UtcOffsets } from '@smart-mattress/domain';
@@ -17,7 +17,7 @@ export interface Diary {
 /** At its bedtime, or as much earlier as it takes to be over, with its comment due, by now. */
 function spanOn(night: Night, date: LocalDate, { now, utcOffsets }: Diary): Span {
   const length = night.stages.length * EPOCH_MS;
-  const bedDate = addDays(date, Math.floor(night.bedtimeMin / MINUTES_PER_DAY));
+  const bedDate = shiftDate(date, Math.floor(night.bedtimeMin / MINUTES_PER_DAY));
   const bedtime = toInstant(utcOffsets, bedDate, toTimeOfDay(night.bedtimeMin));
   const thisMinute = now - (now % MINUTE_MS);
   const end = Math.min(bedtime + length, thisMinute);
@@ -38,7 +38,7 @@ export function placeOn(night: Night, date: LocalDate, diary: Diary): RecordingU
 
 /** On last night if that is free, otherwise on the latest free night, so it always adds points. */
 export function placeOnFreeNight(night: Night, diary: Diary): RecordingUpload {
-  for (let date = lastNightAt(diary.now, diary.utcOffsets, null); ; date = addDays(date, -1)) {
+  for (let date = lastNightAt(diary.now, diary.utcOffsets, null); ; date = shiftDate(date, -1)) {
     const recording = placeOn(night, date, diary);
     if (recording) return recording;
   }

@@ -1,4 +1,4 @@
-import { addDays } from '@smart-mattress/domain';
+import { shiftDate } from '@smart-mattress/domain';
 
 import { FORMATS } from './formats';
 
@@ -40,6 +40,6 @@ test.each([
   ['ja-JP', ja],
 ])('every date of a leap year reads as Intl has it in %s', (locale, format) => {
   const intl = new Intl.DateTimeFormat(locale, { dateStyle: 'long', timeZone: 'UTC' });
-  const dates = Array.from({ length: 366 }, (_, day) => addDays('2028-01-01', day));
+  const dates = Array.from({ length: 366 }, (_, day) => shiftDate('2028-01-01', day));
   expect(dates.map(format.dateLong)).toEqual(dates.map((date) => intl.format(new Date(date))));
 });

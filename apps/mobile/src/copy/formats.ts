@@ -1,6 +1,6 @@
 import type { Locale } from '@smart-mattress/contract';
 import {
-  addDays,
+  shiftDate,
   DAYS_PER_WEEK,
   daysBetween,
   weekdayOf,
@@ -96,7 +96,7 @@ function createFormat(notation: INotation): IFormat {
       if (year === partsOf(from).year) return notation.withYear(format.dateSpan(from, to), year);
       return format.dateLong(from) + notation.spanGap + format.dateLong(to);
     },
-    night: (nightOf) => format.dateSpan(nightOf, addDays(nightOf, 1)),
+    night: (nightOf) => format.dateSpan(nightOf, shiftDate(nightOf, 1)),
     month: (date) => notation.month(partsOf(date)),
     monthShort: (date) => notation.monthShort(partsOf(date)),
     relativeDay(date, today) {

@@ -1,6 +1,6 @@
 import type { PackedSession, SessionSummary } from '@smart-mattress/contract';
 import {
-  addDays,
+  shiftDate,
   DAYS_PER_WEEK,
   MINUTE_MS,
   USUAL_NIGHTS,
@@ -58,7 +58,7 @@ export function useNightWeek(from: LocalDate): UseQueryResult<NightWeek> {
   return useQuery({
     queryKey: [...CACHED_NIGHTS_KEY, 'week', from],
     async queryFn() {
-      const to = addDays(from, DAYS_PER_WEEK - 1);
+      const to = shiftDate(from, DAYS_PER_WEEK - 1);
       const [sessions, earlier] = await Promise.all([
         nights.readRange(from, to),
         nights.readScoredBefore(from, USUAL_NIGHTS),

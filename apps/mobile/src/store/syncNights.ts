@@ -1,5 +1,5 @@
 import type { PackedSession, SessionSummary } from '@smart-mattress/contract';
-import { addDays, mainSession, type LocalDate } from '@smart-mattress/domain';
+import { shiftDate, mainSession, type LocalDate } from '@smart-mattress/domain';
 
 import { getPackedSessions, getSessionChanges } from '@/api/sessions';
 
@@ -46,7 +46,7 @@ async function withEpochs(
 function mostRecent(dates: LocalDate[]): { nightOf: LocalDate }[] {
   const newest = dates.sort().at(-1);
   if (newest === undefined) return [];
-  const tooOld = addDays(newest, -NIGHTS_KEPT_READY);
+  const tooOld = shiftDate(newest, -NIGHTS_KEPT_READY);
   return dates.flatMap((nightOf) => (nightOf > tooOld ? { nightOf } : []));
 }
 

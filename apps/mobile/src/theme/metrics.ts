@@ -1,4 +1,13 @@
-export const SPACE = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, gutter: 20 } as const;
+export const SPACE = {
+  hair: 2,
+  tight: 4,
+  snug: 8,
+  block: 12,
+  roomy: 16,
+  gutter: 20,
+  wide: 24,
+  vast: 32,
+} as const;
 
 export const CORNER = { mark: 4, control: 14, card: 16, sheet: 24, round: 999 } as const;
 

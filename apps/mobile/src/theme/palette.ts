@@ -17,7 +17,7 @@ export const LIGHT = {
   awake: '#B0742A',
   lightSleep: '#6F8FB0',
   deepSleep: '#35456F',
-  scrim: '#2B262273',
+  veil: '#2B262273',
 };
 
 export type Palette = typeof LIGHT;
@@ -40,7 +40,7 @@ export const DARK: Palette = {
   awake: '#E0B068',
   lightSleep: '#8FB0D0',
   deepSleep: '#7480C8',
-  scrim: '#000000A6',
+  veil: '#000000A6',
 };
 
 /** The palette entry behind each tone that text and icons can take. */
@@ -48,7 +48,7 @@ export const TONES = {
   ink: 'ink',
   soft: 'softInk',
   accent: 'accent',
-  onAccent: 'inkOnAccent',
+  reversed: 'inkOnAccent',
   good: 'good',
   caution: 'caution',
   problem: 'problem',

@@ -15,11 +15,11 @@ export const TYPE = {
   headline: { ...HEADING, fontSize: 28, lineHeight: 36 },
   /** The value of a tile or a row. */
   figure: { ...HEADING, fontSize: 21, lineHeight: 28 },
-  title: { ...HEADING, fontSize: 17, lineHeight: 24 },
-  body: { fontSize: 16, lineHeight: 24 },
-  bodyStrong: { fontWeight: '700', fontSize: 16, lineHeight: 24 },
-  caption: { fontSize: 14, lineHeight: 20 },
-  captionStrong: { fontWeight: '700', fontSize: 14, lineHeight: 20 },
+  section: { ...HEADING, fontSize: 17, lineHeight: 24 },
+  sentence: { fontSize: 16, lineHeight: 24 },
+  sentenceStrong: { fontWeight: '700', fontSize: 16, lineHeight: 24 },
+  note: { fontSize: 14, lineHeight: 20 },
+  noteStrong: { fontWeight: '700', fontSize: 14, lineHeight: 20 },
   /** Chart axes only. */
   axis: { fontSize: 12, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;

@@ -1,6 +1,6 @@
 import type { CoachComment, Locale } from '@smart-mattress/contract';
 import {
-  addDays,
+  shiftDate,
   averagesOf,
   DAYS_PER_WEEK,
   minutesIntoNight,
@@ -64,7 +64,7 @@ function usualFacts(night: ScoredNight, earlier: ScoredNight[]): Facts['usual'] 
 }
 
 function weekScore(nights: ScoredNight[], last: LocalDate): number | null {
-  const before = addDays(last, -DAYS_PER_WEEK);
+  const before = shiftDate(last, -DAYS_PER_WEEK);
   const week = averagesOf(nights.filter(({ nightOf }) => nightOf > before && nightOf <= last));
   return week && week.nights >= MIN_NIGHTS_FOR_WEEK ? Math.round(week.score) : null;
 }
@@ -78,7 +78,7 @@ export function factsOf(
 ): Facts {
   const { nightOf, score, inBedMin, asleepMin, deepMin, onsetMin, awakenings, missingMin } = night;
   const thisWeek = weekScore([night, ...earlier], nightOf);
-  const weekBefore = weekScore(earlier, addDays(nightOf, -DAYS_PER_WEEK));
+  const weekBefore = weekScore(earlier, shiftDate(nightOf, -DAYS_PER_WEEK));
   const recent = ratings.filter(({ date }) => date <= nightOf);
   const recentSum = recent.reduce((sum, { rating }) => sum + rating, 0);
   return {

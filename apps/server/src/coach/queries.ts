@@ -1,5 +1,5 @@
 import type { Locale } from '@smart-mattress/contract';
-import { addDays, DAYS_PER_WEEK, USUAL_NIGHTS } from '@smart-mattress/domain';
+import { shiftDate, DAYS_PER_WEEK, USUAL_NIGHTS } from '@smart-mattress/domain';
 import type { Instant, LocalDate } from '@smart-mattress/domain';
 
 import type { CommentJobRow, CommentRow, Db, Trx } from '../db/schema';
@@ -156,19 +156,19 @@ async function listScoredNights(db: Db, { ownerId, nightOf }: NightKey): Promise
 
 export async function readBrief(db: Db, key: NightKey, locale: Locale): Promise<Brief> {
   const { ownerId, nightOf } = key;
-  const morning = addDays(nightOf, 1);
+  const morning = shiftDate(nightOf, 1);
   const [night, ...earlier] = await listScoredNights(db, key);
   const ratings = await db
     .selectFrom('checkIns')
     .select(['date', 'rating'])
     .where('ownerId', '=', ownerId)
-    .where((eb) => eb.between('date', addDays(morning, -DAYS_PER_WEEK), morning))
+    .where((eb) => eb.between('date', shiftDate(morning, -DAYS_PER_WEEK), morning))
     .execute();
   const nearby = await db
     .selectFrom('comments')
     .select('topics')
     .where('ownerId', '=', ownerId)
-    .where('nightOf', 'in', [addDays(nightOf, -1), morning])
+    .where('nightOf', 'in', [shiftDate(nightOf, -1), morning])
     .execute();
   return {
     facts: factsOf(locale, night!, earlier, ratings),

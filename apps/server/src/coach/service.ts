@@ -1,5 +1,5 @@
 import type { CoachComment, CommentsPage, CommentsQuery } from '@smart-mattress/contract';
-import { addDays, closesAt, toIso, type Instant } from '@smart-mattress/domain';
+import { shiftDate, closesAt, toIso, type Instant } from '@smart-mattress/domain';
 
 import { announce } from '../changes/announce';
 import type { Context } from '../context';
@@ -82,7 +82,7 @@ export async function getComments(
   requireDateCursor(cursor);
   // Jobs first: one that ends between the two reads is then in both lists, never in neither.
   const jobs = await listJobs(db, ownerId, MAX_PENDING_LISTED);
-  const rows = await listComments(db, ownerId, cursor ? addDays(cursor, -1) : until, limit + 1);
+  const rows = await listComments(db, ownerId, cursor ? shiftDate(cursor, -1) : until, limit + 1);
   const comments = rows.slice(0, limit).map(toComment);
   const pending = jobs.filter((job) => !rows.some(({ nightOf }) => nightOf === job.nightOf));
 

@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { addDays } from '@smart-mattress/domain';
+import { shiftDate } from '@smart-mattress/domain';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { startTestServer } from '../testing/server';
@@ -19,7 +19,7 @@ it.skipIf(!NIGHTS_DIR)('gives each night file in NIGHTS_DIR its expected totals'
     const { stages, movement, expected } = JSON.parse(
       readFileSync(join(NIGHTS_DIR!, name), 'utf8'),
     );
-    const date = addDays('2027-01-01', -index);
+    const date = shiftDate('2027-01-01', -index);
     await mattress.upload({
       inBedAt: `${date}T22:00:00+09:00`,
       stages,

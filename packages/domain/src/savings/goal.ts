@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '../time';
+import { shiftDate, type LocalDate } from '../time';
 import { awayRangeOn, MAX_NIGHT_POINTS, sumPoints } from './earnings';
 import { nightsOfMonth, type SavingsMonth } from './months';
 import { KEPT_NIGHTS, type Tally } from './tally';
@@ -31,7 +31,7 @@ export function isGoalNight(night: LocalDate, { firstNight, away }: History): bo
 export function suggestGoal(month: SavingsMonth, history: History): number | null {
   const newest = history.recent[0]?.nightOf;
   if (newest === undefined) return null;
-  const weeks = Array.from({ length: KEPT_NIGHTS }, (_, back) => addDays(newest, -back));
+  const weeks = Array.from({ length: KEPT_NIGHTS }, (_, back) => shiftDate(newest, -back));
   const entries = history.recent.filter(({ nightOf }) => weeks.includes(nightOf));
   const chances = weeks.filter(
     (night) => isGoalNight(night, history) || entries.some(({ nightOf }) => nightOf === night),

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { pointsFor, scoreOf } from '../sleep';
-import { addDays } from '../time';
+import { shiftDate } from '../time';
 import { earningsOf, sumPoints } from './earnings';
 import { goalIn, parseGoal, suggestGoal } from './goal';
 import { wayToMilestone } from './milestones';
@@ -13,7 +13,7 @@ import { streaksAt } from './streak';
 import { tallyOf } from './tally';
 
 const STANDARD = { inBedMin: 480, asleepMin: 432, deepMin: 108, onsetMin: 10 };
-const day = (index: number) => addDays('2027-01-01', index);
+const day = (index: number) => shiftDate('2027-01-01', index);
 const session = (index: number, points: number) => ({
   ...STANDARD,
   nightOf: day(index),

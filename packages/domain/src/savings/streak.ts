@@ -1,5 +1,5 @@
 import type { AwayRange } from '../schedule';
-import { addDays, type LocalDate } from '../time';
+import { shiftDate, type LocalDate } from '../time';
 import { awayRangeOn, type Earning } from './earnings';
 
 export interface StreakRun {
@@ -21,7 +21,7 @@ const DAYS_UNTIL_NIGHT_IS_OVER = 2;
 
 /** The night that has to earn for the run to go on. */
 function nextDueNight({ to }: StreakRun, away: readonly AwayRange[]): LocalDate {
-  let night = addDays(to, 1);
+  let night = shiftDate(to, 1);
   for (let range; (range = awayRangeOn(night, away));) night = range.to;
   return night;
 }
@@ -60,6 +60,6 @@ export function streaksAt(
   const hasLapsed =
     current !== null &&
     heardOn !== null &&
-    addDays(nextDueNight(current, away), DAYS_UNTIL_NIGHT_IS_OVER) <= heardOn;
+    shiftDate(nextDueNight(current, away), DAYS_UNTIL_NIGHT_IS_OVER) <= heardOn;
   return { current: hasLapsed ? null : current, longest };
 }

@@ -1,4 +1,4 @@
-import { addDays, toWallTime } from '../time';
+import { shiftDate, toWallTime } from '../time';
 import type { Instant, LocalDate, UtcOffsets } from '../time';
 import { onceOnOf } from './once';
 import type { ScheduleFields } from './schedule';
@@ -22,7 +22,7 @@ export function withDatesFixed(
   now: Instant,
 ): ScheduleFields {
   // Yesterday stays, since a mattress that still holds an earlier zone may not have left it.
-  const yesterday = addDays(toWallTime(offsets, now).date, -1);
+  const yesterday = shiftDate(toWallTime(offsets, now).date, -1);
   return fieldsOf({
     ...schedule,
     onceOn: onceOnOf(schedule, offsets, now),

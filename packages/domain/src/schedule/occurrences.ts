@@ -1,4 +1,4 @@
-import { addDays, DAY_MS, MINUTE_MS, toInstant, toWallTime, weekdayOf } from '../time';
+import { shiftDate, DAY_MS, MINUTE_MS, toInstant, toWallTime, weekdayOf } from '../time';
 import type { Instant, LocalDate } from '../time';
 import { HEATER_RUN_MIN } from './schedule';
 import type { Calendar, IdentifiedSchedule, ScheduleFields, ScheduleType } from './schedule';
@@ -54,9 +54,9 @@ export function listOccurrences(
 ): Occurrence[] {
   const occurrences: Occurrence[] = [];
   // A day either side, since a clock change at midnight moves a set time across dates.
-  const firstDate = addDays(toWallTime(calendar.utcOffsets, from).date, -1);
-  const lastDate = addDays(toWallTime(calendar.utcOffsets, to).date, 1);
-  for (let date = firstDate; date <= lastDate; date = addDays(date, 1)) {
+  const firstDate = shiftDate(toWallTime(calendar.utcOffsets, from).date, -1);
+  const lastDate = shiftDate(toWallTime(calendar.utcOffsets, to).date, 1);
+  for (let date = firstDate; date <= lastDate; date = shiftDate(date, 1)) {
     for (const schedule of schedules) {
       if (!schedule.enabled || !fallsOn(schedule, date)) continue;
       const at = toInstant(calendar.utcOffsets, date, schedule.time);

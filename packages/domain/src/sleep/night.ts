@@ -1,5 +1,5 @@
 import {
-  addDays,
+  shiftDate,
   MINUTE_MS,
   offsetAt,
   toWallTime,
@@ -17,7 +17,7 @@ const MORNING_STARTS_AT = '05:00';
 
 export function nightOf(inBedAt: Instant, offsets: UtcOffsets): LocalDate {
   const { date, time } = toWallTime(offsets, inBedAt);
-  return time < NOON ? addDays(date, -1) : date;
+  return time < NOON ? shiftDate(date, -1) : date;
 }
 
 /** The date that "last night" means now, whether or not it has a session. */
@@ -27,9 +27,9 @@ export function lastNightAt(
   newestNight: LocalDate | null,
 ): LocalDate {
   const { date, time } = toWallTime(offsets, now);
-  const yesterday = addDays(date, -1);
+  const yesterday = shiftDate(date, -1);
   const isStillThatNight = time < DAY_STARTS_AT && (newestNight ?? '') < yesterday;
-  return isStillThatNight ? addDays(date, -2) : yesterday;
+  return isStillThatNight ? shiftDate(date, -2) : yesterday;
 }
 
 /** Of the sessions on one night, the one that is scored: the longest, then the earliest. */

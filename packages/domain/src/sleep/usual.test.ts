@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { addDays } from '../time';
+import { shiftDate } from '../time';
 import { averagesOf, usualOf } from './usual';
 
 const TONIGHT = '2027-01-10';
@@ -16,7 +16,7 @@ const TOTALS = {
 };
 const night = (daysAgo: number, score: number | null) => ({
   ...TOTALS,
-  nightOf: addDays(TONIGHT, -daysAgo),
+  nightOf: shiftDate(TONIGHT, -daysAgo),
   score,
 });
 const nights = (from: number, count: number, score: number | null) =>

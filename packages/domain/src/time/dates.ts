@@ -10,7 +10,7 @@ export function toIso(instant: Instant): string {
   return new Date(instant).toISOString();
 }
 
-export function addDays(date: LocalDate, days: number): LocalDate {
+export function shiftDate(date: LocalDate, days: number): LocalDate {
   return toIso(Date.parse(date) + days * DAY_MS).slice(0, 10);
 }
 

@@ -17,7 +17,7 @@ interface IAppTextProps extends TextProps {
 const MAX_GROWTH: Partial<Record<TextVariant, number>> = { display: 1.4, headline: 1.7 };
 
 export function AppText({
-  variant = 'body',
+  variant = 'sentence',
   tone = 'ink',
   heading,
   centered,

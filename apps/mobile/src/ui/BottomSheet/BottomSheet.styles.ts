@@ -1,7 +1,7 @@
 import { COLUMN_WIDTH, CORNER, SPACE, themedStyles } from '@/theme';
 
 export const useStyles = themedStyles((palette) => ({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.scrim },
+  veil: { flex: 1, justifyContent: 'flex-end', backgroundColor: palette.veil },
   outside: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
   sheet: {
     flexShrink: 1,
@@ -15,10 +15,10 @@ export const useStyles = themedStyles((palette) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'flex-start',
-    paddingTop: SPACE.md,
+    paddingTop: SPACE.block,
     paddingLeft: SPACE.gutter,
-    paddingRight: SPACE.sm,
+    paddingRight: SPACE.snug,
   },
   title: { flex: 1, paddingVertical: 10 },
-  content: { gap: SPACE.md, paddingTop: SPACE.xs, paddingHorizontal: SPACE.gutter },
+  content: { gap: SPACE.block, paddingTop: SPACE.tight, paddingHorizontal: SPACE.gutter },
 }));

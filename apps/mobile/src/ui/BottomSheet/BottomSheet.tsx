@@ -39,7 +39,7 @@ export function BottomSheet({
     >
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + SPACE.xl }]}
+        style={[styles.veil, { paddingTop: insets.top + SPACE.wide }]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
         <View onAccessibilityEscape={onClose} style={styles.sheet}>
@@ -52,7 +52,7 @@ export function BottomSheet({
           <ScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.xl }]}
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.wide }]}
           >
             {children}
           </ScrollView>

@@ -9,7 +9,7 @@ import { Tappable, type ITappableProps } from '../Tappable';
 import { useStyles } from './Button.styles';
 
 const LABEL_TONES = {
-  primary: 'onAccent',
+  primary: 'reversed',
   outline: 'ink',
   quiet: 'accent',
   danger: 'problem',
@@ -45,7 +45,7 @@ export function Button({
       {busy && <ActivityIndicator aria-hidden color={color} />}
       {!busy && icon && <Icon name={icon} tone={tone} />}
       <AppText
-        variant={variant === 'outline' ? 'body' : 'bodyStrong'}
+        variant={variant === 'outline' ? 'sentence' : 'sentenceStrong'}
         tone={tone}
         centered
         style={styles.label}

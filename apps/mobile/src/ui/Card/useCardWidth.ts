@@ -9,7 +9,7 @@ import { COLUMN_WIDTH, SPACE } from '@/theme';
  */
 export function useCardWidth(): { width: number; onLayout: (event: LayoutChangeEvent) => void } {
   const column = Math.min(useWindowDimensions().width - 2 * SPACE.gutter, COLUMN_WIDTH);
-  const [width, setWidth] = useState(Math.round(column - 2 * (SPACE.lg + 1)));
+  const [width, setWidth] = useState(Math.round(column - 2 * (SPACE.roomy + 1)));
   return {
     width,
     onLayout({ nativeEvent: { layout } }) {

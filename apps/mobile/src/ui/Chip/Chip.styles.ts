@@ -4,8 +4,8 @@ export const useStyles = themedStyles((palette) => ({
   chip: {
     justifyContent: 'center',
     maxWidth: '100%',
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xs,
+    paddingHorizontal: SPACE.block,
+    paddingVertical: SPACE.tight,
     borderRadius: CORNER.control,
     borderWidth: 1,
     borderColor: palette.controlEdge,

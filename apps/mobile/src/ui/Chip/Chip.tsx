@@ -28,7 +28,7 @@ export function Chip({
       {...tappable}
     >
       <AppText
-        variant={selected ? 'bodyStrong' : 'body'}
+        variant={selected ? 'sentenceStrong' : 'sentence'}
         tone={selected ? 'accent' : 'ink'}
 
         centered

@@ -3,6 +3,6 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/theme';
 
 export const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  chip: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.snug },
+  chip: { flexGrow: 1, paddingHorizontal: SPACE.tight },
 });

@@ -1,10 +1,10 @@
 import { CORNER, SPACE, themedStyles } from '@/theme';
 
 export const useStyles = themedStyles((palette) => ({
-  block: { gap: SPACE.sm, paddingVertical: SPACE.xl, paddingHorizontal: SPACE.sm },
+  block: { gap: SPACE.snug, paddingVertical: SPACE.wide, paddingHorizontal: SPACE.snug },
   disc: {
     alignSelf: 'center',
-    marginBottom: SPACE.sm,
+    marginBottom: SPACE.snug,
     padding: SPACE.gutter,
     borderRadius: CORNER.round,
     backgroundColor: palette.accentWash,
@@ -12,7 +12,7 @@ export const useStyles = themedStyles((palette) => ({
   action: {
     alignSelf: 'center',
     maxWidth: '100%',
-    marginTop: SPACE.sm,
-    paddingHorizontal: SPACE.xl,
+    marginTop: SPACE.snug,
+    paddingHorizontal: SPACE.wide,
   },
 }));

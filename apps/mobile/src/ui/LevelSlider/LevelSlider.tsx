@@ -50,7 +50,7 @@ export function LevelSlider({
     <View style={styles.block}>
       <View style={styles.heading}>
         <AppText>{label}</AppText>
-        <AppText variant="bodyStrong">{describe(shown)}</AppText>
+        <AppText variant="sentenceStrong">{describe(shown)}</AppText>
       </View>
       <View style={styles.controls}>
         <IconButton

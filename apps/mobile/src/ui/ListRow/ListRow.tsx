@@ -42,14 +42,14 @@ export function ListRow({
         <View style={styles.names}>
           <AppText>{title}</AppText>
           {detail !== undefined && (
-            <AppText variant="caption" tone="soft">
+            <AppText variant="note" tone="soft">
               {detail}
             </AppText>
           )}
         </View>
         {value !== undefined && (
           <AppText
-            variant={valueTone === 'soft' ? 'body' : 'bodyStrong'}
+            variant={valueTone === 'soft' ? 'sentence' : 'sentenceStrong'}
             tone={valueTone}
             style={styles.value}
           >

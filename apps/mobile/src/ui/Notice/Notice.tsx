@@ -44,16 +44,16 @@ export function Notice({
       <Icon name={icon ?? kind.icon} tone={kind.tone} />
       <View style={styles.words}>
         {title !== undefined && (
-          <AppText variant="captionStrong" tone={kind.tone}>
+          <AppText variant="noteStrong" tone={kind.tone}>
             {title}
           </AppText>
         )}
-        <AppText variant="caption" tone={kind.tone}>
+        <AppText variant="note" tone={kind.tone}>
           {message}
         </AppText>
         {action && (
           <Tappable onPress={action.onPress} style={styles.action}>
-            <AppText variant="captionStrong" tone={kind.tone} style={styles.actionLabel}>
+            <AppText variant="noteStrong" tone={kind.tone} style={styles.actionLabel}>
               {action.label}
             </AppText>
           </Tappable>

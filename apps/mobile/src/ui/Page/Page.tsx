@@ -65,7 +65,7 @@ export function Page({
       {footer ? (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
-          style={[content, styles.footer, { paddingBottom: insets.bottom + SPACE.md }]}
+          style={[content, styles.footer, { paddingBottom: insets.bottom + SPACE.block }]}
         >
           {footer}
         </KeyboardStickyView>

@@ -10,7 +10,7 @@ export function usePageContentStyle(): ViewStyle {
   const { left, right, bottom } = useSafeAreaInsets();
   const side = Math.max(SPACE.gutter + Math.max(left, right), (width - COLUMN_WIDTH) / 2);
   return useMemo(
-    () => ({ paddingHorizontal: side, paddingTop: SPACE.sm, paddingBottom: bottom + SPACE.xl }),
+    () => ({ paddingHorizontal: side, paddingTop: SPACE.snug, paddingBottom: bottom + SPACE.wide }),
     [side, bottom],
   );
 }

@@ -8,8 +8,8 @@ export const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'baseline',
     justifyContent: 'space-between',
-    columnGap: SPACE.md,
+    columnGap: SPACE.block,
   },
-  apart: { marginTop: SPACE.sm },
+  apart: { marginTop: SPACE.snug },
   words: { flexShrink: 1 },
 });

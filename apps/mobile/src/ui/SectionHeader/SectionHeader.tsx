@@ -15,11 +15,11 @@ interface ISectionHeaderProps {
 export function SectionHeader({ title, note, inCard }: ISectionHeaderProps): ReactElement {
   return (
     <View style={[styles.row, !inCard && styles.apart]}>
-      <AppText variant="title" heading={2} style={styles.words}>
+      <AppText variant="section" heading={2} style={styles.words}>
         {title}
       </AppText>
       {note !== undefined && (
-        <AppText variant="caption" tone="soft" style={styles.words}>
+        <AppText variant="note" tone="soft" style={styles.words}>
           {note}
         </AppText>
       )}

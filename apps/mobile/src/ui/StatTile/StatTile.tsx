@@ -19,12 +19,12 @@ export function StatTile({ label, value, note, onPress }: IStatTileProps): React
   const isWide = useIsLargeText();
   return (
     <Card accessible onPress={onPress} style={[styles.tile, isWide && styles.wide]}>
-      <AppText variant="caption" tone="soft">
+      <AppText variant="note" tone="soft">
         {label}
       </AppText>
       <AppText variant="figure">{value}</AppText>
       {note !== undefined && (
-        <AppText variant="caption" tone="soft">
+        <AppText variant="note" tone="soft">
           {note}
         </AppText>
       )}

@@ -7,8 +7,8 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginVertical: -SPACE.sm,
-    marginHorizontal: -SPACE.md,
+    marginVertical: -SPACE.snug,
+    marginHorizontal: -SPACE.block,
   },
   name: { flexShrink: 1 },
 });

@@ -36,7 +36,7 @@ export function TextField({
 
   return (
     <View style={styles.field}>
-      <AppText variant="captionStrong" tone="soft" aria-hidden>
+      <AppText variant="noteStrong" tone="soft" aria-hidden>
         {label}
       </AppText>
       <View>
@@ -68,7 +68,7 @@ export function TextField({
           id={noteId}
           role={hasError ? 'alert' : undefined}
           aria-live="polite"
-          variant="caption"
+          variant="note"
           tone={hasError ? 'problem' : 'soft'}
         >
           {note}

@@ -1,9 +1,9 @@
 import { CORNER, SPACE, themedStyles } from '@/theme';
 
 export const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.sm },
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.snug },
   box: {
-    padding: SPACE.lg,
+    padding: SPACE.roomy,
     borderRadius: CORNER.card,
     borderWidth: 1,
     borderColor: palette.controlEdge,

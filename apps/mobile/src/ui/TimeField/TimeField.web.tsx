@@ -10,7 +10,7 @@ import type { ITimeFieldProps } from './TimeField.typings';
 
 function optionsBelow(limit: number): ReactElement[] {
   return Array.from({ length: limit }, (_, index) => (
-    <option key={index} style={{ fontSize: TYPE.title.fontSize }}>
+    <option key={index} style={{ fontSize: TYPE.section.fontSize }}>
       {String(index).padStart(2, '0')}
     </option>
   ));
@@ -27,7 +27,7 @@ export function TimeField({ label, value, onChange }: ITimeFieldProps): ReactEle
     lineHeight: 'normal',
     appearance: 'none',
     width: 112,
-    padding: SPACE.sm,
+    padding: SPACE.snug,
     border: `1px solid ${palette.controlEdge}`,
     borderRadius: CORNER.card,
     background: palette.card,

@@ -38,7 +38,7 @@ export function ToastHost(): ReactElement {
           <AppText style={styles.message}>{toast.message}</AppText>
           {toast.action && (
             <Tappable onPress={act} style={styles.action}>
-              <AppText variant="bodyStrong" tone="accent">
+              <AppText variant="sentenceStrong" tone="accent">
                 {toast.action.label}
               </AppText>
             </Tappable>

@@ -1,7 +1,7 @@
 import { CORNER, SPACE, themedStyles } from '@/theme';
 
 /** Half of the gap that shows between two days. It is part of each day's target. */
-export const INSET = SPACE.xxs;
+export const INSET = SPACE.hair;
 
 export const useStyles = themedStyles((palette) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 * INSET },
@@ -12,7 +12,7 @@ export const useStyles = themedStyles((palette) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingVertical: SPACE.xs + 2,
+    paddingVertical: SPACE.tight + 2,
     borderRadius: CORNER.control,
     borderWidth: 1,
     borderColor: palette.controlEdge,

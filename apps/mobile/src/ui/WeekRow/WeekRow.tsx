@@ -10,7 +10,7 @@ import type { IWeekDay } from './WeekRow.typings';
 
 const FULL_WIDTH = DAYS_PER_WEEK * TAP_SIZE;
 /** How far the row may reach into the gutter before it takes two lines instead. */
-const MOST_REACH = SPACE.md;
+const MOST_REACH = SPACE.block;
 
 interface IWeekRowProps {
   /** Names the row for screen readers. */

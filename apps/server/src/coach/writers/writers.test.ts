@@ -1,5 +1,5 @@
 import type { Locale } from '@smart-mattress/contract';
-import { addDays, HOUR_MS, scoreOf } from '@smart-mattress/domain';
+import { shiftDate, HOUR_MS, scoreOf } from '@smart-mattress/domain';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
@@ -35,7 +35,7 @@ async function commentOn(locale: Locale, nights: (typeof STANDARD)[]) {
   const ratings: { date: string; rating: number }[] = [];
   const drafts: Draft[] = [];
   for (const [index, { deepShare, awakeMin, lateHours, rating, ...given }] of nights.entries()) {
-    const nightOf = addDays('2027-01-01', index);
+    const nightOf = shiftDate('2027-01-01', index);
     const inBedMin = given.onsetMin + given.asleepMin + awakeMin + given.missingMin;
     const totals = { ...given, inBedMin, deepMin: Math.floor((given.asleepMin * deepShare) / 100) };
     const inBedAt = Date.parse(nightOf) + (22 + lateHours) * HOUR_MS;
@@ -47,7 +47,7 @@ async function commentOn(locale: Locale, nights: (typeof STANDARD)[]) {
       cycles: 4,
       score: scoreOf(totals),
     };
-    ratings.push({ date: addDays(nightOf, 1), rating });
+    ratings.push({ date: shiftDate(nightOf, 1), rating });
     const facts = factsOf(locale, night, earlier, ratings.slice(-8));
     drafts.push(await builtInWriter({ facts, nearbyTopics: drafts.at(-1)?.topics ?? [] }));
     earlier.push(night);

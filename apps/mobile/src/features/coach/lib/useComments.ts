@@ -1,5 +1,5 @@
 import type { CoachComment, CommentsPage } from '@smart-mattress/contract';
-import { addDays, MINUTE_MS, type LocalDate } from '@smart-mattress/domain';
+import { shiftDate, MINUTE_MS, type LocalDate } from '@smart-mattress/domain';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
 
@@ -36,7 +36,7 @@ export function useCommentList(
     queryFn: ({ pageParam }) => readPage(member, pageParam),
     initialPageParam: start,
     getNextPageParam: (page) =>
-      page.length < PAGE_SIZE ? undefined : addDays(page.at(-1)!.nightOf, -1),
+      page.length < PAGE_SIZE ? undefined : shiftDate(page.at(-1)!.nightOf, -1),
     select: ({ pages }) => pages.flat(),
     gcTime: MINUTE_MS,
   });

@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '@smart-mattress/domain';
+import { shiftDate, type LocalDate } from '@smart-mattress/domain';
 import { router } from 'expo-router';
 
 export function reportLink(night: LocalDate): string {
@@ -16,5 +16,5 @@ export function commentLink(night: LocalDate): string {
 /** Undefined unless a link's parameter is a real calendar date. */
 export function linkedDate(text: unknown): LocalDate | undefined {
   if (typeof text !== 'string' || Number.isNaN(Date.parse(text))) return undefined;
-  return /^\d{4}-\d\d-\d\d$/.test(text) && addDays(text, 0) === text ? text : undefined;
+  return /^\d{4}-\d\d-\d\d$/.test(text) && shiftDate(text, 0) === text ? text : undefined;
 }

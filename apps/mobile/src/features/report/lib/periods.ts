@@ -1,5 +1,5 @@
 import {
-  addDays,
+  shiftDate,
   DAYS_PER_WEEK,
   daysBetween,
   nightsOfMonth,
@@ -19,15 +19,15 @@ export interface Period {
 export function periodOf(kind: PeriodKind, date: LocalDate, lastDate: LocalDate): Period {
   if (kind === 'week') {
     const weeksBack = Math.floor(daysBetween(date, lastDate) / DAYS_PER_WEEK);
-    const to = addDays(lastDate, -weeksBack * DAYS_PER_WEEK);
-    return { from: addDays(to, 1 - DAYS_PER_WEEK), to };
+    const to = shiftDate(lastDate, -weeksBack * DAYS_PER_WEEK);
+    return { from: shiftDate(to, 1 - DAYS_PER_WEEK), to };
   }
   const nights = nightsOfMonth(savingsMonthOf(date));
   return { from: nights[0]!, to: nights.at(-1)! };
 }
 
 export function datesOf({ from, to }: Period): LocalDate[] {
-  return Array.from({ length: daysBetween(from, to) + 1 }, (_, day) => addDays(from, day));
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, day) => shiftDate(from, day));
 }
 
 export function clampDate(date: LocalDate, { from, to }: Period): LocalDate {

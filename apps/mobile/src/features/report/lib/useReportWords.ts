@@ -1,4 +1,4 @@
-import { addDays, type LocalDate, type Measure } from '@smart-mattress/domain';
+import { shiftDate, type LocalDate, type Measure } from '@smart-mattress/domain';
 
 import { useFormat, useTranslation } from '@/copy';
 
@@ -22,9 +22,9 @@ export function useReportWords(): ReportWords {
     measure: (measure, value, isAverage) =>
       measure.endsWith('Min') ? format.duration(value) : format.number(value, isAverage ? 1 : 0),
     span: (...span) => t('report.span', clockSpan(...span)),
-    dates: (from, to, lastNight) => format.datesSeenFrom(from, to, addDays(lastNight, 1)),
+    dates: (from, to, lastNight) => format.datesSeenFrom(from, to, shiftDate(lastNight, 1)),
     night(date, lastNight) {
-      const dates = words.dates(date, addDays(date, 1), lastNight);
+      const dates = words.dates(date, shiftDate(date, 1), lastNight);
       return date === lastNight ? t('report.lastNight', { dates }) : dates;
     },
     points(points) {

@@ -1,4 +1,4 @@
-import { addDays, nightOf, toWallTime } from '@smart-mattress/domain';
+import { shiftDate, nightOf, toWallTime } from '@smart-mattress/domain';
 import type { LocalDate, StreakMoment, WallTime } from '@smart-mattress/domain';
 
 import { useLastNight } from '@/hooks/useLastNight';
@@ -22,7 +22,7 @@ export function useSavingsClock(): SavingsClock {
   // A night can be waiting on the mattress, or on the server for a phone that is offline.
   const heard = index && lastSeenAt ? Math.min(Date.parse(lastSeenAt), refreshed) : null;
   const today = toWallTime(utcOffsets, now).date;
-  const lastNight = useLastNight()?.date ?? addDays(today, -1);
+  const lastNight = useLastNight()?.date ?? shiftDate(today, -1);
   return {
     today,
     lastNight,

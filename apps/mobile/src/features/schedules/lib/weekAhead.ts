@@ -1,5 +1,5 @@
 import {
-  addDays,
+  shiftDate,
   DAYS_PER_WEEK,
   listOccurrences,
   toInstant,
@@ -18,14 +18,14 @@ export interface WeekDay {
 export function weekAhead({ schedules, calendar }: SchedulePlan, now: Instant): WeekDay[] {
   const { utcOffsets } = calendar;
   const today = toWallTime(utcOffsets, now).date;
-  const end = toInstant(utcOffsets, addDays(today, DAYS_PER_WEEK + 1), '00:00');
+  const end = toInstant(utcOffsets, shiftDate(today, DAYS_PER_WEEK + 1), '00:00');
   const runs = listOccurrences(schedules, calendar, now + 1, end).map((run) => {
     const { date, time } = toWallTime(utcOffsets, run.at);
     return { ...run, date, minute: toMinutes(time) };
   });
   const first = runs[0]?.date === today ? 0 : 1;
   return Array.from({ length: DAYS_PER_WEEK }, (_, index) => {
-    const date = addDays(today, first + index);
+    const date = shiftDate(today, first + index);
     return { date, runs: runs.filter((run) => run.date === date) };
   });
 }

@@ -1,12 +1,12 @@
 import { CORNER, SPACE, themedStyles } from '@/theme';
 
 export const useStyles = themedStyles((palette) => ({
-  face: { justifyContent: 'center', gap: SPACE.xs },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  face: { justifyContent: 'center', gap: SPACE.tight },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tight },
   box: {
     justifyContent: 'space-between',
     minHeight: 52,
-    paddingHorizontal: SPACE.lg,
+    paddingHorizontal: SPACE.roomy,
     borderRadius: CORNER.control,
     borderWidth: 1,
     borderColor: palette.controlEdge,

@@ -28,7 +28,7 @@ export function DateFace({ field, ...tappable }: IDateFaceProps): ReactElement {
       {...tappable}
     >
       {isField && (
-        <AppText variant="captionStrong" tone="soft">
+        <AppText variant="noteStrong" tone="soft">
           {label}
         </AppText>
       )}

@@ -41,7 +41,7 @@ export const WeekRowDay = memo(function WeekRowDay(props: IWeekRowDayProps): Rea
           </AppText>
         )}
         <AppText
-          variant={isSelected || heading !== undefined ? 'bodyStrong' : 'body'}
+          variant={isSelected || heading !== undefined ? 'sentenceStrong' : 'sentence'}
           tone={isSelected ? 'accent' : 'ink'}
           maxFontSizeMultiplier={MAX_GROWTH.text}
         >

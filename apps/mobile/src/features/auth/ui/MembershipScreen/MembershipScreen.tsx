@@ -44,7 +44,7 @@ export function MembershipScreen(): ReactElement {
       <PastReportsButton label={t('auth.membership.savedReports')} />
       {device && (
         <Card>
-          <AppText variant="caption">{t('auth.membership.alarmsRunning')}</AppText>
+          <AppText variant="note">{t('auth.membership.alarmsRunning')}</AppText>
           <UnlinkButton device={device} label={t('auth.membership.stopAlarms')} />
         </Card>
       )}

@@ -64,7 +64,7 @@ export function SignInScreen(): ReactElement {
       />
       {error && <Notice tone="problem" message={errorText(error)} />}
       <Button label={t('auth.title')} busy={isPending} onPress={() => void submit()} />
-      <AppText variant="caption" tone="soft" centered style={styles.note}>
+      <AppText variant="note" tone="soft" centered style={styles.note}>
         {t('auth.joinNote')}
       </AppText>
       <LanguageChoice />

@@ -22,7 +22,7 @@ export function CoachCard(): ReactElement | null {
   return (
     <Card variant="wash" onPress={() => router.navigate(commentLink(date))} style={styles.card}>
       <View style={styles.words}>
-        <AppText variant="captionStrong" tone="accent">
+        <AppText variant="noteStrong" tone="accent">
           {t('coach.fromCoach')}
         </AppText>
         <AppText accessibilityLanguage={comment?.locale}>

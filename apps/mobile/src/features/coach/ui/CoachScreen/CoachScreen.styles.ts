@@ -2,4 +2,4 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/theme';
 
-export const styles = StyleSheet.create({ above: { marginBottom: SPACE.md } });
+export const styles = StyleSheet.create({ above: { marginBottom: SPACE.block } });

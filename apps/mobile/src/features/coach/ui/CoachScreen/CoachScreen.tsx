@@ -73,7 +73,7 @@ export function CoachScreen(): ReactElement {
     }
     if (list.data.length > 0) {
       return (
-        <AppText variant="caption" tone="soft">
+        <AppText variant="note" tone="soft">
           {t('coach.notMedical')}
         </AppText>
       );

@@ -1,5 +1,5 @@
 import type { CoachComment } from '@smart-mattress/contract';
-import { addDays, type LocalDate } from '@smart-mattress/domain';
+import { shiftDate, type LocalDate } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 
 import { useFormat, useTranslation } from '@/copy';
@@ -24,14 +24,14 @@ export function CommentCard({ comment, isMarked, today }: ICommentCardProps): Re
     <Card variant={isMarked ? 'wash' : 'plain'} style={styles.card}>
       <SectionHeader
         inCard
-        title={format.datesSeenFrom(nightOf, addDays(nightOf, 1), today)}
+        title={format.datesSeenFrom(nightOf, shiftDate(nightOf, 1), today)}
         note={t(`coach.tones.${tone}`)}
       />
       <AppText selectable accessibilityLanguage={locale}>
         {text}
       </AppText>
       {source === 'model' && (
-        <AppText variant="caption" tone="soft">
+        <AppText variant="note" tone="soft">
           {t('coach.byModel')}
         </AppText>
       )}

@@ -14,7 +14,7 @@ export function MattressTimeNote(): ReactElement | null {
   const now = useNow();
   if (phoneTimeZone() === zone) return null;
   return (
-    <AppText variant="caption" tone="soft">
+    <AppText variant="note" tone="soft">
       {t('common.mattressTime', { zone, time: toWallTime(utcOffsets, now).time })}
     </AppText>
   );

@@ -6,11 +6,11 @@ export const useStyles = themedStyles((palette) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.xs,
-    paddingVertical: SPACE.xs,
-    paddingLeft: SPACE.sm,
+    gap: SPACE.tight,
+    paddingVertical: SPACE.tight,
+    paddingLeft: SPACE.snug,
     paddingRight: SPACE.gutter,
   },
   title: { flexShrink: 1 },
-  banner: { marginHorizontal: SPACE.gutter, marginBottom: SPACE.sm },
+  banner: { marginHorizontal: SPACE.gutter, marginBottom: SPACE.snug },
 }));

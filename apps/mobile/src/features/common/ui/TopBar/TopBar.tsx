@@ -37,7 +37,7 @@ export function TopBar({ title, kind, onPress, children }: ITopBarProps): ReactE
       <View style={styles.column}>
         <View style={styles.row}>
           <IconButton icon={BUTTONS[kind].icon} label={t(BUTTONS[kind].label)} onPress={onPress} />
-          <AppText variant="title" heading={1} style={styles.title}>
+          <AppText variant="section" heading={1} style={styles.title}>
             {title}
           </AppText>
         </View>

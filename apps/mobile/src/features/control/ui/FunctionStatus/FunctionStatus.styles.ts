@@ -3,6 +3,6 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/theme';
 
 export const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.block },
   words: { flex: 1 },
 });

@@ -31,12 +31,12 @@ export function FunctionStatus({
   return (
     <View style={styles.row}>
       <View aria-live="polite" style={styles.words}>
-        <AppText variant="caption" tone="soft" heading={2}>
+        <AppText variant="note" tone="soft" heading={2}>
           {name}
         </AppText>
         <AppText variant="figure">{status}</AppText>
         {endsAt !== null && (
-          <AppText variant="caption" tone="soft">
+          <AppText variant="note" tone="soft">
             {t('control.endsAt', { time: timeOf(endsAt) })}
           </AppText>
         )}

@@ -3,5 +3,5 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/theme';
 
 export const styles = StyleSheet.create({
-  frame: { flexGrow: 0, marginHorizontal: SPACE.gutter, marginBottom: SPACE.sm },
+  frame: { flexGrow: 0, marginHorizontal: SPACE.gutter, marginBottom: SPACE.snug },
 });

@@ -36,7 +36,7 @@ export function MattressStatus({ device }: { device: Device }): ReactElement {
   return (
     <View style={styles.row}>
       <Icon name={icon} size={16} tone={tone} />
-      <AppText variant="caption" tone={tone} style={styles.words}>
+      <AppText variant="note" tone={tone} style={styles.words}>
         {withLastSeen(t(`home.${state}`))}
       </AppText>
     </View>

@@ -30,7 +30,7 @@ export function CycleList({ session }: { session: PackedSession }): ReactElement
           />
         ))}
       </View>
-      <AppText variant="caption" tone="soft">
+      <AppText variant="note" tone="soft">
         {t('report.cycles.about')}
       </AppText>
     </Card>

@@ -37,12 +37,12 @@ export const NightGraphs = memo(function NightGraphs({
         </NightGraphsScrubber>
       </View>
       {session.stages.includes(STAGE_CODES.missed) && (
-        <AppText variant="caption" tone="soft">
+        <AppText variant="note" tone="soft">
           {t('report.graph.gap', { duration: missed })}
         </AppText>
       )}
       {clockChange && (
-        <AppText variant="caption" tone="soft">
+        <AppText variant="note" tone="soft">
           {t('report.graph.clockChange', { from: clockChange.from, to: clockChange.to })}
         </AppText>
       )}

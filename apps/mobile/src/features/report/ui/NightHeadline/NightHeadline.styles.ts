@@ -3,16 +3,16 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/theme';
 
 export const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  stack: { flexDirection: 'column-reverse', gap: SPACE.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.snug },
+  stack: { flexDirection: 'column-reverse', gap: SPACE.snug },
   words: { flex: 1 },
   // Thumb-high without pushing the graphs down.
   points: {
     flexDirection: 'row',
     alignItems: 'center',
     alignSelf: 'flex-start',
-    paddingVertical: SPACE.md,
-    marginVertical: SPACE.xxs - SPACE.md,
+    paddingVertical: SPACE.block,
+    marginVertical: SPACE.hair - SPACE.block,
   },
   earned: { flexShrink: 1 },
 });

@@ -58,7 +58,7 @@ export function NightHeadline({
 
   const note = remark();
   const earned = (
-    <AppText variant="bodyStrong" tone={points ? 'accent' : 'soft'} style={styles.earned}>
+    <AppText variant="sentenceStrong" tone={points ? 'accent' : 'soft'} style={styles.earned}>
       {words.points(points)}
     </AppText>
   );
@@ -67,7 +67,7 @@ export function NightHeadline({
     <>
       <View style={isStacked ? styles.stack : styles.row}>
         <View style={!isStacked && styles.words}>
-          <AppText variant="caption" tone="soft">
+          <AppText variant="note" tone="soft">
             {words.span(session)}
             {session.simulated && t('common.separator') + t('report.simulated')}
           </AppText>
@@ -78,7 +78,7 @@ export function NightHeadline({
           >
             {format.duration(asleepMin)}
           </AppText>
-          <AppText variant="caption" tone="soft">
+          <AppText variant="note" tone="soft">
             {usual ? versus(usual.asleepMin) : t('report.measures.asleepMin')}
           </AppText>
           {onOpenSavings && points !== null ? (

@@ -1,4 +1,4 @@
-import { addDays, daysBetween, weekdayOf, type LocalDate } from '@smart-mattress/domain';
+import { shiftDate, daysBetween, weekdayOf, type LocalDate } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 
 import { useFormat, useTranslation } from '@/copy';
@@ -40,7 +40,7 @@ export function NightStrip({ week, selected, first, onSelect }: INightStripProps
       role="tab"
       days={days}
       selected={[daysBetween(week.from, selected)]}
-      onPress={(index) => onSelect(addDays(week.from, index))}
+      onPress={(index) => onSelect(shiftDate(week.from, index))}
     />
   );
 }

@@ -56,7 +56,7 @@ export function NightTotals({ session, usual }: INightTotalsProps): ReactElement
         ))}
       </Card>
       {session.score !== null && (
-        <AppText variant="caption" tone="soft">
+        <AppText variant="note" tone="soft">
           {usual
             ? t('report.usualFrom', { nights: usual.nights })
             : t('report.usualLater', { nights: MIN_USUAL_NIGHTS })}

@@ -1,4 +1,4 @@
-import { addDays, mainSession, type LocalDate } from '@smart-mattress/domain';
+import { shiftDate, mainSession, type LocalDate } from '@smart-mattress/domain';
 import { useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
@@ -47,7 +47,7 @@ export function NightView({ date, range, isReadOnly, onSelect }: INightViewProps
         labels={{ previous: t('report.previous.night'), next: t('report.next.night') }}
         hasPrevious={date > range.from}
         hasNext={date < range.to}
-        onStep={(direction) => onSelect(addDays(date, direction))}
+        onStep={(direction) => onSelect(shiftDate(date, direction))}
       >
         <DateField
           variant="inline"
@@ -70,8 +70,8 @@ export function NightView({ date, range, isReadOnly, onSelect }: INightViewProps
           action={night > range.newestNight ? openNewest : undefined}
         />
       )}
-      <NightPreloader date={addDays(date, -1)} range={range} />
-      <NightPreloader date={addDays(date, 1)} range={range} />
+      <NightPreloader date={shiftDate(date, -1)} range={range} />
+      <NightPreloader date={shiftDate(date, 1)} range={range} />
     </>
   );
 }

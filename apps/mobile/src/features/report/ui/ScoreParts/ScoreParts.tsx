@@ -32,7 +32,7 @@ export function ScoreParts({ night, score }: { night: ScoreInputs; score: number
         <Tappable key={part} onPress={() => setSheet({ part, isOpen: true })} style={styles.part}>
           <View style={styles.row}>
             <AppText style={styles.name}>{t(`report.score.${part}.name`)}</AppText>
-            <AppText variant="caption" tone="soft">
+            <AppText variant="note" tone="soft">
               {t('report.score.share', {
                 value: format.number(parts[part], 1),
                 most: SCORE_WEIGHTS[part],

@@ -1,5 +1,5 @@
 import {
-  addDays,
+  shiftDate,
   averagesOf,
   type Averages,
   type LocalDate,
@@ -41,7 +41,7 @@ export function TrendView({ kind, startDate, range, onOpen }: ITrendViewProps): 
   const { t } = useTranslation();
   const [steppedTo, setSteppedTo] = useState<LocalDate>();
   const wanted = periodOf(kind, clampDate(steppedTo ?? startDate, range), range.to);
-  const query = useNights(periodOf(kind, addDays(wanted.from, -1), range.to).from, wanted.to);
+  const query = useNights(periodOf(kind, shiftDate(wanted.from, -1), range.to).from, wanted.to);
   if (!query.data) return <Awaiting query={query} title={t('report.unavailable')} height={520} />;
 
   // By the answer's own dates, which stay those of the last period until the next is read.
@@ -65,7 +65,7 @@ export function TrendView({ kind, startDate, range, onOpen }: ITrendViewProps): 
         hasPrevious={wanted.from > range.from}
         hasNext={wanted.to < range.to}
         onStep={(direction) =>
-          setSteppedTo(addDays(direction < 0 ? wanted.from : wanted.to, direction))
+          setSteppedTo(shiftDate(direction < 0 ? wanted.from : wanted.to, direction))
         }
       >
         <AppText tone="soft" centered aria-live="polite">

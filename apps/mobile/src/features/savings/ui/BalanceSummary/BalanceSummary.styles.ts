@@ -1,12 +1,17 @@
 import { CORNER, SPACE, themedStyles } from '@/theme';
 
 export const useStyles = themedStyles((palette) => ({
-  block: { gap: SPACE.sm },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
+  block: { gap: SPACE.snug },
+  figures: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACE.snug,
+  },
   news: {
     marginLeft: 'auto',
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xs,
+    paddingHorizontal: SPACE.block,
+    paddingVertical: SPACE.tight,
     borderRadius: CORNER.round,
     backgroundColor: palette.accentWash,
   },

@@ -24,7 +24,7 @@ export function BalanceSummary({ balance, recent, newPoints }: IBalanceSummaryPr
   return (
     <View style={styles.block}>
       <View accessible>
-        <AppText variant="caption" tone="soft">
+        <AppText variant="note" tone="soft">
           {t('savings.balance')}
         </AppText>
         <View style={styles.figures}>
@@ -34,7 +34,7 @@ export function BalanceSummary({ balance, recent, newPoints }: IBalanceSummaryPr
           <AppText tone="soft">{t('savings.unit', { count: balance })}</AppText>
           {newPoints > 0 && (
             <View style={styles.news}>
-              <AppText variant="captionStrong" tone="accent">
+              <AppText variant="noteStrong" tone="accent">
                 {t('savings.newPoints', { points: format.number(newPoints) })}
               </AppText>
             </View>

@@ -28,7 +28,7 @@ export function EarningRule({ recent, lastNight }: IEarningRuleProps): ReactElem
       <SectionHeader inCard title={t('savings.rule.title')} />
       <AppText>{t('savings.rule.text', { threshold })}</AppText>
       {example && (
-        <AppText variant="bodyStrong">
+        <AppText variant="sentenceStrong">
           {t(example.points > 0 ? 'savings.rule.worked' : 'savings.rule.workedZero', {
             night: isLastNight ? t('savings.rule.lastNight') : format.night(example.nightOf),
             score: example.score,
@@ -38,11 +38,11 @@ export function EarningRule({ recent, lastNight }: IEarningRuleProps): ReactElem
         </AppText>
       )}
       {unscored && !isLastNight && (
-        <AppText variant="bodyStrong">
+        <AppText variant="sentenceStrong">
           {t('savings.rule.tooShort', { duration: format.duration(unscored.inBedMin) })}
         </AppText>
       )}
-      <AppText variant="caption" tone="soft">
+      <AppText variant="note" tone="soft">
         {t('savings.rule.smallPrint', { minutes: MIN_SCORED_MIN })}
       </AppText>
     </Card>

@@ -9,7 +9,7 @@ export const TICK_WIDTH = 44;
 export const MARGIN = 8;
 
 export const styles = StyleSheet.create({
-  frame: { height: HEIGHT + SPACE.lg },
-  level: { position: 'absolute', width: AXIS_WIDTH - SPACE.xs, textAlign: 'right' },
-  tick: { position: 'absolute', top: HEIGHT - SPACE.xxs, width: TICK_WIDTH, textAlign: 'center' },
+  frame: { height: HEIGHT + SPACE.roomy },
+  level: { position: 'absolute', width: AXIS_WIDTH - SPACE.tight, textAlign: 'right' },
+  tick: { position: 'absolute', top: HEIGHT - SPACE.hair, width: TICK_WIDTH, textAlign: 'center' },
 });

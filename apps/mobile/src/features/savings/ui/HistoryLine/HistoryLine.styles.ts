@@ -2,7 +2,7 @@ import { CORNER, SPACE, themedStyles } from '@/theme';
 
 export const useStyles = themedStyles((palette) => ({
   line: {
-    paddingHorizontal: SPACE.lg,
+    paddingHorizontal: SPACE.roomy,
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: palette.hairline,
@@ -10,7 +10,7 @@ export const useStyles = themedStyles((palette) => ({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: CORNER.card, borderTopRightRadius: CORNER.card },
   last: {
-    marginBottom: SPACE.sm,
+    marginBottom: SPACE.snug,
     borderBottomWidth: 1,
     borderBottomLeftRadius: CORNER.card,
     borderBottomRightRadius: CORNER.card,

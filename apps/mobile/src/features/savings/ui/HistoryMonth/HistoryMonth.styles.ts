@@ -7,7 +7,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: SPACE.md,
-    paddingVertical: SPACE.sm,
+    columnGap: SPACE.block,
+    paddingVertical: SPACE.snug,
   },
 });

@@ -12,10 +12,10 @@ export function HistoryMonth({ month, points }: MonthTotal): ReactElement {
   const format = useFormat();
   return (
     <View style={styles.row} testID={`subtotal-${month}`}>
-      <AppText variant="captionStrong" tone="soft" heading={3}>
+      <AppText variant="noteStrong" tone="soft" heading={3}>
         {format.month(month)}
       </AppText>
-      <AppText variant="captionStrong" tone="soft">
+      <AppText variant="noteStrong" tone="soft">
         {t('savings.points', { count: points, points: format.number(points) })}
       </AppText>
     </View>

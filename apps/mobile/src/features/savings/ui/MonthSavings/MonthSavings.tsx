@@ -51,7 +51,7 @@ export function MonthSavings({
   return (
     <>
       <AppText variant="figure">{headline}</AppText>
-      <AppText variant="caption" tone="soft">
+      <AppText variant="note" tone="soft">
         {verdict}
       </AppText>
       <MonthGraph

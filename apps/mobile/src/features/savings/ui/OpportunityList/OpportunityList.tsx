@@ -19,14 +19,14 @@ export function OpportunityList({ recent }: IOpportunityListProps): ReactElement
     <Card>
       <SectionHeader inCard title={t('savings.more.title')} />
       {opportunities.map(({ change, minutes, points }, rank) => (
-        <AppText key={change} variant={rank === 0 ? 'bodyStrong' : 'body'}>
+        <AppText key={change} variant={rank === 0 ? 'sentenceStrong' : 'sentence'}>
           {t('savings.more.gain', {
             change: t(`savings.more.${change}`, { minutes }),
             count: points,
           })}
         </AppText>
       ))}
-      <AppText variant="caption" tone="soft">
+      <AppText variant="note" tone="soft">
         {t('savings.more.basis', { count: Math.min(recent.length, RECENT_NIGHTS) })}
       </AppText>
     </Card>

@@ -3,5 +3,5 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/theme';
 
 export const styles = StyleSheet.create({
-  stepper: { marginVertical: SPACE.sm },
+  stepper: { marginVertical: SPACE.snug },
 });

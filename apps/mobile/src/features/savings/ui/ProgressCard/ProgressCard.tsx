@@ -50,7 +50,7 @@ export function ProgressCard({ tally, clock }: IProgressCardProps): ReactElement
           hasNext={stepsBack > 0}
           onStep={(direction) => setStepsBack(stepsBack - direction)}
         >
-          <AppText variant="title" heading={2} centered aria-live="polite">
+          <AppText variant="section" heading={2} centered aria-live="polite">
             {title}
           </AppText>
         </Stepper>

@@ -3,5 +3,5 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/theme';
 
 export const styles = StyleSheet.create({
-  column: { gap: SPACE.md },
+  column: { gap: SPACE.block },
 });

@@ -59,7 +59,7 @@ export const SavingsOverview = memo(function SavingsOverview({
         <Awaiting query={{ error, refetch: refreshAll }} height={280} />
       )}
       {refreshed && (
-        <AppText variant="caption" tone="soft" centered={balance === 0}>
+        <AppText variant="note" tone="soft" centered={balance === 0}>
           {t(isBehind ? 'savings.refreshedBehind' : 'savings.refreshed', refreshed)}
         </AppText>
       )}

@@ -3,5 +3,5 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/theme';
 
 export const styles = StyleSheet.create({
-  footer: { paddingTop: SPACE.md },
+  footer: { paddingTop: SPACE.block },
 });

@@ -38,7 +38,7 @@ export function YearSavings({ totals, from }: IYearSavingsProps): ReactElement {
     <>
       <AppText variant="figure">{pointsText(sumPoints(bars))}</AppText>
       {best.points > 0 && (
-        <AppText variant="caption" tone="soft">
+        <AppText variant="note" tone="soft">
           {t('savings.year.best', {
             month: format.month(best.month),
             points: format.number(best.points),

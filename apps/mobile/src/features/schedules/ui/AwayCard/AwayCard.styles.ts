@@ -2,4 +2,4 @@ import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/theme';
 
-export const styles = StyleSheet.create({ card: { marginTop: SPACE.md } });
+export const styles = StyleSheet.create({ card: { marginTop: SPACE.block } });

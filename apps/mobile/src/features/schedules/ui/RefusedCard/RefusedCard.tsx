@@ -71,13 +71,13 @@ export function RefusedCard({ item, refusal, plans }: IRefusedCardProps): ReactE
       <View>
         <SyncBadge state="refused" />
         <AppText variant="figure">{words.name(item)}</AppText>
-        <AppText variant="caption" tone="soft">
+        <AppText variant="note" tone="soft">
           {summary(item)}
         </AppText>
       </View>
       <AppText tone="problem">{reason()}</AppText>
       {saved && (
-        <AppText variant="caption">
+        <AppText variant="note">
           {t('schedules.refusal.stands', {
             summary: words.list([words.name(saved), summary(saved)]),
           })}

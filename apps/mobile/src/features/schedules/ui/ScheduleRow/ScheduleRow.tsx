@@ -47,12 +47,12 @@ export function ScheduleRow({ item, plans }: IScheduleRowProps): ReactElement {
           <AppText variant="headline" tone={isOn ? 'ink' : 'soft'}>
             {item.time}
           </AppText>
-          <AppText variant="caption" tone="soft">
+          <AppText variant="note" tone="soft">
             {words.details(item)}
           </AppText>
           <SyncBadge state={item.state} />
           {item.state === 'pending' && !mattress.online && (
-            <AppText variant="caption" tone="caution">
+            <AppText variant="note" tone="caution">
               {t('schedules.state.wifiNote')}
             </AppText>
           )}

@@ -8,7 +8,7 @@ export const useStyles = themedStyles((palette) => ({
   action: {
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.xs,
-    width: DELETE_DISTANCE + SPACE.lg,
+    gap: SPACE.tight,
+    width: DELETE_DISTANCE + SPACE.roomy,
   },
 }));

@@ -41,7 +41,7 @@ export function SwipeToDelete({
       renderRightActions={() => (
         <View aria-hidden style={styles.action}>
           <Icon name="trash-2" tone="problem" />
-          <AppText variant="captionStrong" tone="problem">
+          <AppText variant="noteStrong" tone="problem">
             {t('common.delete')}
           </AppText>
         </View>

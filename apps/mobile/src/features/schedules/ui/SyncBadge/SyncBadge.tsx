@@ -22,7 +22,7 @@ export function SyncBadge({ state }: { state: ItemState }): ReactElement {
   return (
     <View style={styles.badge}>
       <Icon name={icon} size={14} tone={tone} />
-      <AppText variant="caption" tone={tone} style={styles.word}>
+      <AppText variant="note" tone={tone} style={styles.word}>
         {t(`schedules.state.${state}`)}
       </AppText>
     </View>

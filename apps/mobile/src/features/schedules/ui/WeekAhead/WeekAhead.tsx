@@ -49,7 +49,7 @@ export function WeekAhead({ plans }: { plans: Plans }): ReactElement | null {
             count > 0 && (
               <View key={key} style={styles.entry}>
                 <View style={[styles.mark, styles[key]]} />
-                <AppText variant="caption">{t(`schedules.week.${key}`, { count })}</AppText>
+                <AppText variant="note">{t(`schedules.week.${key}`, { count })}</AppText>
               </View>
             ),
         )}

@@ -23,7 +23,7 @@ function header({ navigation, options }: DrawerHeaderProps): ReactElement {
 
 export function MainDrawer(): ReactElement {
   const { t } = useTranslation();
-  const { scrim } = usePalette();
+  const { veil } = usePalette();
   return (
     <Drawer
       backBehavior="history"
@@ -39,7 +39,7 @@ export function MainDrawer(): ReactElement {
         header,
         drawerType: 'front',
         drawerStyle: styles.drawer,
-        overlayColor: scrim,
+        overlayColor: veil,
         overlayAccessibilityLabel: t('shell.closeMenu'),
         // Narrower than the gutter, so that it never takes a swipe from a row or a graph.
         swipeEdgeWidth: 18,

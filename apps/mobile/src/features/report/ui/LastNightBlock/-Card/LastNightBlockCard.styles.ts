@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/theme';
 
 export const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
-  stack: { gap: SPACE.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.roomy },
+  stack: { gap: SPACE.snug },
   words: { flex: 1 },
 });

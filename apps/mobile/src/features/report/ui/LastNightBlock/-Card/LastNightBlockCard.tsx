@@ -52,15 +52,15 @@ export const LastNightBlockCard = memo(function LastNightBlockCard({
       <View style={isStacked ? styles.stack : styles.row}>
         <ScoreRing score={score} />
         <View style={!isStacked && styles.words}>
-          <AppText variant="caption" tone="soft">
+          <AppText variant="note" tone="soft">
             {words.night(nightOf, lastNight)}
           </AppText>
-          <AppText variant="title">{words.span(session)}</AppText>
-          <AppText variant="bodyStrong" tone={points ? 'accent' : 'soft'}>
+          <AppText variant="section">{words.span(session)}</AppText>
+          <AppText variant="sentenceStrong" tone={points ? 'accent' : 'soft'}>
             {words.points(points)}
           </AppText>
           {notes.length > 0 && (
-            <AppText variant="caption" tone="soft">
+            <AppText variant="note" tone="soft">
               {notes.join('\n')}
             </AppText>
           )}

@@ -61,7 +61,7 @@ export function NightGraphsScrubber({
             <View style={styles.flagRow}>
               <View style={{ flexGrow: x }} />
               <View style={styles.flag}>
-                <AppText variant="captionStrong" tone="onAccent" maxFontSizeMultiplier={1.2}>
+                <AppText variant="noteStrong" tone="reversed" maxFontSizeMultiplier={1.2}>
                   {t(run.stage ? 'report.graph.moment' : 'report.graph.missedMoment', {
                     time: clockAt(session, epoch),
                     stage: t(`report.graph.stages.${run.stage ?? 'missed'}`),
@@ -84,7 +84,7 @@ export function NightGraphsScrubber({
         />
         <AppText
           role="status"
-          variant="caption"
+          variant="note"
           tone={run ? 'ink' : 'soft'}
           centered
           style={styles.reading}

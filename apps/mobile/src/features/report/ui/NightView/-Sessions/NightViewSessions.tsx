@@ -77,7 +77,7 @@ export const NightViewSessions = memo(function NightViewSessions({
       />
       {graphs()}
       {session.timeZone !== phoneTimeZone() && (
-        <AppText variant="caption" tone="soft">
+        <AppText variant="note" tone="soft">
           {t('report.zone', { zone: session.timeZone })}
         </AppText>
       )}

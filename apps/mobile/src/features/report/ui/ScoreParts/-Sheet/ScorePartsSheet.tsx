@@ -52,7 +52,7 @@ export function ScorePartsSheet({
     <BottomSheet visible={isOpen} title={t(`report.score.${part}.name`)} onClose={onClose}>
       <AppText>{t(`report.score.${part}.rule`, rule)}</AppText>
       <Card variant="wash">
-        <AppText variant="caption" tone="soft">
+        <AppText variant="note" tone="soft">
           {t('report.score.thisNight')}
         </AppText>
         <AppText>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/theme';
 
 export const styles = StyleSheet.create({
-  dates: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+  dates: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.block },
   date: { flexGrow: 1, flexBasis: 160 },
-  effect: { gap: SPACE.xs },
+  effect: { gap: SPACE.tight },
 });

@@ -1,4 +1,4 @@
-import { addDays, effectOfAway, MAX_AWAY_DAYS, toWallTime } from '@smart-mattress/domain';
+import { shiftDate, effectOfAway, MAX_AWAY_DAYS, toWallTime } from '@smart-mattress/domain';
 import type { AwayRange, LocalDate, Occurrence } from '@smart-mattress/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -31,7 +31,7 @@ export function AwayEditor({ plans, current, onClose }: IAwayEditorProps): React
   const errorText = useErrorText();
   const patch = useDevicePatch();
   const today = toWallTime(plans.mattress.utcOffsets, plans.now).date;
-  const [range, setRange] = useState(current ?? { from: today, to: addDays(today, 1) });
+  const [range, setRange] = useState(current ?? { from: today, to: shiftDate(today, 1) });
   const { skipped, resumesWith } = effectOfAway(plans.wanted, range, plans.now);
   const alarms = skipped.filter(({ type }) => type === 'alarm').length;
   const warmUps = skipped.length - alarms;
@@ -39,15 +39,15 @@ export function AwayEditor({ plans, current, onClose }: IAwayEditorProps): React
   const save = (away: AwayRange | null): void => patch.mutate({ away }, { onSuccess: onClose });
 
   function leaveOn(from: LocalDate): void {
-    const fits = from < range.to && range.to <= addDays(from, MAX_AWAY_DAYS);
-    setRange({ from, to: fits ? range.to : addDays(from, 1) });
+    const fits = from < range.to && range.to <= shiftDate(from, MAX_AWAY_DAYS);
+    setRange({ from, to: fits ? range.to : shiftDate(from, 1) });
   }
 
   function line(key: 'first' | 'last' | 'resumes', run?: Occurrence | null): ReactElement | null {
     if (!run) return null;
     const value = `${format.dateWithWeekday(run.date)} ${words.time(run.at)}`;
     return (
-      <AppText variant="caption">
+      <AppText variant="note">
         {t('common.labelled', {
           label: t(`schedules.away.${key}`),
           value: words.list([value, t(`schedules.week.mark.${run.type}`)]),
@@ -70,7 +70,7 @@ export function AwayEditor({ plans, current, onClose }: IAwayEditorProps): React
             label={t('schedules.away.from')}
             value={range.from}
             min={earliest}
-            max={addDays(today, MAX_AWAY_DAYS)}
+            max={shiftDate(today, MAX_AWAY_DAYS)}
             onChange={leaveOn}
           />
         </View>
@@ -78,14 +78,14 @@ export function AwayEditor({ plans, current, onClose }: IAwayEditorProps): React
           <DateField
             label={t('schedules.away.to')}
             value={range.to}
-            min={addDays(range.from, 1)}
-            max={addDays(range.from, MAX_AWAY_DAYS)}
+            min={shiftDate(range.from, 1)}
+            max={shiftDate(range.from, MAX_AWAY_DAYS)}
             onChange={(to) => setRange({ ...range, to })}
           />
         </View>
       </View>
       <Card variant="wash" aria-live="polite" style={styles.effect}>
-        <AppText variant="bodyStrong">
+        <AppText variant="sentenceStrong">
           {counts
             ? t('common.labelled', { label: t('schedules.away.skipped'), value: counts })
             : t('schedules.away.nothing')}

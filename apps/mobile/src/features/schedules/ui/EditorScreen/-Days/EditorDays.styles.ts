@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/theme';
 
 export const styles = StyleSheet.create({
-  block: { gap: SPACE.sm },
+  block: { gap: SPACE.snug },
 
-  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs },
-  preset: { flexGrow: 1, paddingHorizontal: SPACE.xs },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.tight },
+  preset: { flexGrow: 1, paddingHorizontal: SPACE.tight },
 });

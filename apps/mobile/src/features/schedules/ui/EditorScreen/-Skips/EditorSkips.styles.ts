@@ -3,6 +3,6 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/theme';
 
 export const styles = StyleSheet.create({
-  dates: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  dates: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.snug },
   date: { flexGrow: 1, minWidth: '45%' },
 });

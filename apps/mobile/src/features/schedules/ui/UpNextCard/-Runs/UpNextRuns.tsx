@@ -63,7 +63,7 @@ export function UpNextRuns({ plans }: { plans: Plans }): ReactElement {
           onPress={() => (isRefused ? router.navigate('/schedules') : openEditor(run.scheduleId))}
           style={styles.run}
         >
-          <AppText variant="caption" tone="soft">
+          <AppText variant="note" tone="soft">
             {words.list([t(`schedules.next.${run.type}`), words.day(run.startsAt)])}
           </AppText>
           <View style={styles.figures}>
@@ -104,7 +104,7 @@ export function UpNextRuns({ plans }: { plans: Plans }): ReactElement {
         )}
         {skipped.map((run) => (
           <View key={run.scheduleId + run.date} style={styles.row}>
-            <AppText variant="caption" tone="soft" style={styles.run}>
+            <AppText variant="note" tone="soft" style={styles.run}>
               {t('schedules.next.skipping', { when: words.when(run.at) })}
             </AppText>
             <Button

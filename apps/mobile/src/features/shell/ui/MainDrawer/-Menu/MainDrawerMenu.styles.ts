@@ -1,14 +1,14 @@
 import { CORNER, SPACE, themedStyles } from '@/theme';
 
 export const useStyles = themedStyles((palette) => ({
-  menu: { gap: SPACE.xs },
-  member: { padding: SPACE.md, paddingBottom: SPACE.lg, gap: SPACE.xxs },
+  menu: { gap: SPACE.tight },
+  member: { padding: SPACE.block, paddingBottom: SPACE.roomy, gap: SPACE.hair },
   item: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-start',
-    gap: SPACE.md,
-    padding: SPACE.md,
+    gap: SPACE.block,
+    padding: SPACE.block,
     borderRadius: CORNER.control,
   },
   current: { backgroundColor: palette.accentWash },

@@ -30,8 +30,8 @@ export function MainDrawerMenu({ state, navigation }: DrawerContentComponentProp
       <View role="navigation" style={styles.menu}>
         <View style={styles.member}>
           <BrandMark size={44} />
-          <AppText variant="title">{account?.displayName}</AppText>
-          <AppText variant="caption" tone="soft">
+          <AppText variant="section">{account?.displayName}</AppText>
+          <AppText variant="note" tone="soft">
             {account?.email}
           </AppText>
         </View>
@@ -48,7 +48,11 @@ export function MainDrawerMenu({ state, navigation }: DrawerContentComponentProp
               style={[styles.item, isCurrent && styles.current]}
             >
               <Icon name={icon} tone={tone} />
-              <AppText variant={isCurrent ? 'bodyStrong' : 'body'} tone={tone} style={styles.label}>
+              <AppText
+                variant={isCurrent ? 'sentenceStrong' : 'sentence'}
+                tone={tone}
+                style={styles.label}
+              >
                 {t(`${area}.title`)}
               </AppText>
             </Tappable>
