@@ -30,6 +30,10 @@
         /* The shipped font is bold already. */
         font-synthesis: none;
         line-break: strict;
+      }
+      /* Running Japanese breaks anywhere; by phrase, a narrow paragraph is ragged. */
+      [role='heading'],
+      [role='button'] {
         word-break: auto-phrase;
       }
       #root {

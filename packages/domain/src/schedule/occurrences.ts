@@ -67,7 +67,7 @@ export function listOccurrences(
       occurrences.push({ scheduleId, type, level, date, at, startsAt, skip });
     }
   }
-  return occurrences.sort((a, b) => a.at - b.at);
+  return occurrences.sort((a, b) => a.at - b.at || a.startsAt - b.startsAt);
 }
 
 /** The first occurrence after `now` that will really run. A heater mid-run counts. */

@@ -8,7 +8,11 @@ import { WeekRow } from '@/ui/WeekRow';
 import { EVERY_DAY, WEEKDAYS, WEEKENDS } from '../../../lib/daySets';
 import { styles } from './EditorDays.styles';
 
-const DAY_SETS = [WEEKDAYS, WEEKENDS, EVERY_DAY, []];
+/** In pairs, so that a narrow phone shows two and two. */
+const DAY_SETS = [
+  [WEEKDAYS, WEEKENDS],
+  [EVERY_DAY, []],
+];
 
 interface IEditorDaysProps {
   /** In order; 0 is Sunday. */
@@ -34,15 +38,19 @@ export function EditorDays({ days, onChange }: IEditorDaysProps): ReactElement {
         }
       />
       <View role="radiogroup" aria-label={t('schedules.editor.repeat')} style={styles.presets}>
-        {DAY_SETS.map((preset) => (
-          <Chip
-            key={preset.join()}
-            role="radio"
-            label={format.weekdays(preset)}
-            selected={preset.join() === days.join()}
-            onPress={() => onChange(preset)}
-            style={styles.preset}
-          />
+        {DAY_SETS.map((pair, index) => (
+          <View key={index} style={styles.presets}>
+            {pair.map((preset) => (
+              <Chip
+                key={preset.join()}
+                role="radio"
+                label={format.weekdays(preset)}
+                selected={preset.join() === days.join()}
+                onPress={() => onChange(preset)}
+                style={styles.preset}
+              />
+            ))}
+          </View>
         ))}
       </View>
     </View>

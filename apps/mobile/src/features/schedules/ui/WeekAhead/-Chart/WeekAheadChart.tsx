@@ -50,11 +50,15 @@ export function WeekAheadChart({ days, summary }: IWeekAheadChartProps): ReactEl
         const series = skip ? 'skipped' : type;
         // A warm-up ends at its time, so it stands before it, clear of an alarm at the same minute.
         const x = xOf(minute) - (type === 'heater' ? 2 * RADIUS : 0);
-        return { type, series, label, labelWidth: widthOf(label), x, y: yOf(row) };
+        return { type, series, minute, label, labelWidth: widthOf(label), x, y: yOf(row) };
       })
       .sort((a, b) => a.x - b.x);
     const starts = placeLabels(inRow, [LEFT, width], RADIUS + 4);
-    return inRow.map((mark, index) => ({ ...mark, labelX: starts[index] ?? null }));
+    return inRow.map((mark, index) => {
+      const next = inRow[index + 1];
+      const isSaidNext = next?.minute === mark.minute && next.label === mark.label;
+      return { ...mark, labelX: isSaidNext ? null : (starts[index] ?? null) };
+    });
   });
   const pathOf = (series: string): string =>
     marks.map((m) => (m.series === series ? `M${m.x} ${m.y}${SHAPES[m.type]}` : '')).join('');
