@@ -224,21 +224,35 @@ describe('changes', () => {
     expect((await member.read('/points')).entries).toMatchObject([{ nightOf: '2027-01-09' }]);
   });
 
-  it('start over for a cursor that is ahead of the database', async () => {
-    const { member, mattress } = await server.addSleeper();
-    await mattress.upload(NIGHT);
-    const whole = await member.read('/sessions/changes');
-    expect(await member.read(`/sessions/changes?cursor=${+whole.cursor + 1}`)).toEqual(whole);
+  describe('after a restore from a backup that lacks the last night seen', () => {
+    async function changesAfter(...uploads) {
+      const [live, restored] = [await server.addSleeper(), await server.addSleeper()];
+      for (const { mattress } of [live, restored]) await mattress.upload(night(tokyo('08T23:00')));
+      await live.mattress.upload(night(tokyo('09T23:00')));
+      const { cursor } = await live.member.read('/sessions/changes');
+      server.clock.advance(1000);
+      for (const upload of uploads) await restored.mattress.upload(upload);
+      const { nights, fromStart } = await restored.member.read(
+        `/sessions/changes?cursor=${cursor}`,
+      );
+      return { days: nights.map(({ nightOf }) => nightOf.slice(-2)), fromStart };
+    }
+
+    it('start over, also when another night has come since', async () => {
+      expect(await changesAfter()).toEqual({ days: ['08'], fromStart: true });
+      expect(await changesAfter(NIGHT)).toEqual({ days: ['08', '10'], fromStart: true });
+    });
+
+    it('bring that night if it has come anew', async () => {
+      expect((await changesAfter(night(tokyo('09T22:00')))).days).toEqual(['09']);
+    });
   });
 
-  it('bring a night that comes between a restore from backup and the next call', async () => {
-    const [live, restored] = [await server.addSleeper(), await server.addSleeper()];
-    await live.mattress.upload(night(tokyo('09T23:00')));
-    const { cursor } = await live.member.read('/sessions/changes');
-    server.clock.advance(1000);
-    await restored.mattress.upload(NIGHT);
-    expect((await restored.member.read(`/sessions/changes?cursor=${cursor}`)).nights).toMatchObject(
-      [{ nightOf: '2027-01-10' }],
+  it('start over for a cursor that names no night', async () => {
+    const { member, mattress } = await server.addSleeper();
+    await mattress.upload(NIGHT);
+    expect(await member.read('/sessions/changes?cursor=1')).toEqual(
+      await member.read('/sessions/changes'),
     );
   });
 });

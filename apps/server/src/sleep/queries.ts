@@ -160,11 +160,18 @@ export function listNightChanges(
     .execute();
 }
 
-export async function lastNightChange(db: Db, ownerId: string): Promise<number> {
-  const { nightSeq } = await db
-    .selectFrom('accounts')
-    .select('nightSeq')
-    .where('id', '=', ownerId)
-    .executeTakeFirstOrThrow();
-  return nightSeq;
+/** Whether the night has had this change, or a later one. */
+export async function hasNightChange(
+  db: Db,
+  ownerId: string,
+  nightOf: LocalDate,
+  seq: number,
+): Promise<boolean> {
+  const change = await db
+    .selectFrom('nightChanges')
+    .select('seq')
+    .where('ownerId', '=', ownerId)
+    .where('nightOf', '=', nightOf)
+    .executeTakeFirst();
+  return change !== undefined && change.seq >= seq;
 }

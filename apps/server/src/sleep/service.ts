@@ -11,7 +11,7 @@ import type { z } from 'zod';
 
 import { invalidField } from '../ApiError';
 import type { Context } from '../context';
-import { lastNightChange, listNightChanges, listSessions, type ScoredSessionRow } from './queries';
+import { hasNightChange, listNightChanges, listSessions, type ScoredSessionRow } from './queries';
 
 type SessionsQuery = z.output<typeof sessionsQuery>;
 
@@ -68,23 +68,28 @@ export async function getSessions(
   return { sessions: rows.map((row) => toSession(row, epochs)) };
 }
 
+/** The last change seen: its number and its night. */
+const CURSOR = /^\d{0,15}(_[\d-]*)?$/;
+
 export async function getSessionChanges(
   { db }: Context,
   ownerId: string,
   { cursor = '', limit }: PageQuery,
 ): Promise<SessionChanges> {
-  if (!/^\d*$/.test(cursor)) throw invalidField('cursor', 'must come from an earlier answer');
-  // A cursor can be ahead of the database only after a restore from backup.
-  const after = Number(cursor) > (await lastNightChange(db, ownerId)) ? 0 : Number(cursor);
+  if (!CURSOR.test(cursor)) throw invalidField('cursor', 'must come from an earlier answer');
+  const [seq, seenNight = ''] = cursor.split('_');
+  // A restore from backup may have taken away the change that the caller saw last.
+  const after = (await hasNightChange(db, ownerId, seenNight, Number(seq))) ? Number(seq) : 0;
   const found = await listNightChanges(db, ownerId, after, limit + 1);
   const changes = found.slice(0, limit);
+  const last = changes.at(-1) ?? { seq: after, nightOf: seenNight };
   const nights = new Map(changes.map(({ nightOf }) => [nightOf, [] as SessionSummary[]]));
   for (const row of nights.size > 0 ? await listSessions(db, ownerId, [...nights.keys()]) : []) {
     nights.get(row.nightOf)!.push(toSummary(row));
   }
   return {
     nights: Array.from(nights, ([nightOf, sessions]) => ({ nightOf, sessions })),
-    cursor: String(changes.at(-1)?.seq ?? after),
+    cursor: `${last.seq}_${last.nightOf}`,
     more: found.length > limit,
     fromStart: after === 0,
   };
