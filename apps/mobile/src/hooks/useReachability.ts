@@ -4,8 +4,8 @@ export type Reachability = 'online' | 'slow' | 'phoneOffline' | 'serverUnreachab
 
 /** Whether the phone reaches the server. The mattress's own connection is `device.online`. */
 export function useReachability(): Reachability {
-  return useNetwork(({ lastOutcome, isPhoneConnected }) => {
-    if (lastOutcome === 'answered') return 'online';
+  return useNetwork(({ lastOutcome, isPhoneConnected, isFeedBroken }) => {
+    if (lastOutcome === 'answered' && !isFeedBroken) return 'online';
     if (!isPhoneConnected) return 'phoneOffline';
     return lastOutcome === 'slow' ? 'slow' : 'serverUnreachable';
   });

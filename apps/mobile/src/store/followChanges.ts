@@ -1,7 +1,9 @@
+import { hasCode } from '@/api/ApiError';
 import { getChanges } from '@/api/changes';
 import { retryDelay } from '@/api/retryDelay';
 
 import type { Member } from './member';
+import { useNetwork } from './network';
 import { refresh } from './refresh';
 import { setServerTime } from './serverClock';
 
@@ -13,6 +15,7 @@ export function followChanges({ client, queries }: Member): () => void {
   async function poll(cursor: string | undefined, failures: number): Promise<void> {
     try {
       const answer = await getChanges(client, cursor, following.signal);
+      useNetwork.setState({ isFeedBroken: false });
       setServerTime(Date.parse(answer.serverTime));
       for (const topic of answer.topics) void refresh(queries, [topic]);
       void queries.refetchQueries(
@@ -20,8 +23,9 @@ export function followChanges({ client, queries }: Member): () => void {
         { cancelRefetch: false },
       );
       void poll(answer.cursor, 0);
-    } catch {
+    } catch (error) {
       if (following.signal.aborted) return;
+      useNetwork.setState({ isFeedBroken: hasCode(error, 'internal') });
       // Without a cursor the server answers at once, which is how the banner learns to leave.
       retryTimer = setTimeout(() => void poll(undefined, failures + 1), retryDelay(failures));
     }
@@ -31,5 +35,6 @@ export function followChanges({ client, queries }: Member): () => void {
   return () => {
     following.abort();
     clearTimeout(retryTimer);
+    useNetwork.setState({ isFeedBroken: false });
   };
 }

@@ -6,11 +6,14 @@ interface Network {
   lastOutcome: CallOutcome;
   /** What the system says. It can be wrong, so it only explains a call that failed. */
   isPhoneConnected: boolean;
+  /** The server answers, but its change feed fails, so what is shown may be stale. */
+  isFeedBroken: boolean;
 }
 
 export const useNetwork = create<Network>(() => ({
   lastOutcome: 'answered',
   isPhoneConnected: true,
+  isFeedBroken: false,
 }));
 
 export function noteOutcome(lastOutcome: CallOutcome): void {

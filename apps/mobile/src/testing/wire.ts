@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, request, type IncomingMessage, type ServerResponse } from 'node:http';
 
 /** What the wire does with one call. A number answers with that status in the server's place. */
-export type Fate = 'pass' | 'drop' | 'hang' | 'loseAnswer' | number;
+export type Fate = 'pass' | 'drop' | 'hang' | 'loseAnswer' | 'serverFault' | number;
 
 export interface Call {
   method: string;
@@ -37,6 +37,9 @@ export async function startWire(target: string) {
     if (fate === 'hang') return;
     if (fate === 'drop') return void outgoing.destroy();
     if (typeof fate === 'number') return void outgoing.writeHead(fate).end();
+    if (fate === 'serverFault') {
+      return void outgoing.writeHead(500).end(JSON.stringify({ code: 'internal', message: '' }));
+    }
     const onward = request(target + url, { method, headers, agent: false }, (answer) => {
       if (fate === 'loseAnswer') return void outgoing.destroy();
       answer.pipe(outgoing.writeHead(answer.statusCode!, answer.headers));

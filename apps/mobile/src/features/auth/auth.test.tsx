@@ -169,6 +169,15 @@ test('a 503 never signs out, and a 401 leads to Sign-in', async () => {
   expect(await AsyncStorage.getItem('credentials')).toBeNull();
 });
 
+test('a change feed that fails shows the banner, though other routes answer', async () => {
+  await launchSignedIn(await standIn.addSleeper());
+  wire.fate = ({ path }) => (path === '/changes' ? 'serverFault' : 'pass');
+  returnToApp();
+  await screen.findByText('The server can’t be reached');
+  wire.mend();
+  await screen.findByText(/Mattress online/);
+});
+
 test('signing out with a fetch in flight leaves nothing for the next account', async () => {
   const [first, second] = [await standIn.addSleeper(), await standIn.addSleeper()];
   await standIn.upload(first.serial, standardNight());

@@ -1,20 +1,31 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { useErrorText } from '@/hooks/useErrorText';
 import { useQueue } from '@/hooks/useQueue';
 import { signOut } from '@/store/session';
 import { Button } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
+import { showToast } from '@/ui/Toast';
 
 /** Asks first only when signing out would lose something. */
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
   const unsent = useQueue('scheduleEdits').length;
   const [isLeaving, setIsLeaving] = useState(false);
+  const errorText = useErrorText();
+
+  function leave(): void {
+    signOut().catch((error: unknown) => {
+      setIsLeaving(false);
+      showToast({ message: errorText(error) });
+    });
+  }
+  const leaveUnasked = useEffectEvent(leave);
 
   // The last edit may also be sent while the question is open.
   useEffect(() => {
-    if (isLeaving && unsent === 0) void signOut();
+    if (isLeaving && unsent === 0) leaveUnasked();
   }, [isLeaving, unsent]);
 
   return (
@@ -25,7 +36,7 @@ export function SignOutButton(): ReactElement {
         title={t('auth.signOutTitle')}
         message={t('auth.signOutUnsent', { count: unsent })}
         confirmLabel={t('auth.signOutAnyway')}
-        onConfirm={() => void signOut()}
+        onConfirm={leave}
         onCancel={() => setIsLeaving(false)}
       />
     </>
