@@ -15,12 +15,15 @@ Notifications.setNotificationHandler({
   }),
 });
 
+/** These pass Sleep Focus: by morning it is too late to hear that an alarm was not sent. */
+const isUrgent = (kind: PhoneNotification['kind']): boolean => kind !== 'report';
+
 /** Android lists each kind by name in its settings. On iOS this does nothing. */
 async function nameChannel(kind: PhoneNotification['kind']): Promise<void> {
   const { HIGH, DEFAULT } = Notifications.AndroidImportance;
   await Notifications.setNotificationChannelAsync(kind, {
     name: i18n.t(`notifications.${kind}.label`),
-    importance: kind === 'alarm' ? HIGH : DEFAULT,
+    importance: isUrgent(kind) ? HIGH : DEFAULT,
   });
 }
 
@@ -48,8 +51,8 @@ export const notifier: Notifier = {
         title,
         body,
         data: { path },
-        sound: kind === 'alarm',
-        interruptionLevel: kind === 'alarm' ? 'timeSensitive' : 'active',
+        sound: isUrgent(kind),
+        interruptionLevel: isUrgent(kind) ? 'timeSensitive' : 'active',
       },
       trigger:
         at === undefined
@@ -59,7 +62,10 @@ export const notifier: Notifier = {
   },
   listScheduled: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
-  cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  async cancel(id) {
+    await Notifications.cancelScheduledNotificationAsync(id);
+    await Notifications.dismissNotificationAsync(id);
+  },
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
   onOpen(listener) {
     function open(response: Notifications.NotificationResponse | null): void {

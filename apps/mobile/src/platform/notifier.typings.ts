@@ -22,6 +22,7 @@ export interface Notifier {
   openSystemSettings: (() => Promise<void>) | null;
   post(notification: PhoneNotification): Promise<void>;
   listScheduled(): Promise<string[]>;
+  /** Also removes it once shown. */
   cancel(id: string): Promise<void>;
   /** Removes those already shown. */
   dismissAll(): Promise<void>;

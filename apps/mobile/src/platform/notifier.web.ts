@@ -2,7 +2,7 @@ import type { NotificationPermission, Notifier, PhoneNotification } from './noti
 
 // A page cannot schedule a notification, so these are timers that last while it is open.
 const timers = new Map<string, ReturnType<typeof setTimeout>>();
-const shown = new Set<Notification>();
+const shown = new Map<string, Notification>();
 const listeners = new Set<(path: string) => void>();
 
 async function readPermission(): Promise<NotificationPermission> {
@@ -17,12 +17,13 @@ function show({ id, title, body, path }: PhoneNotification): void {
     window.focus();
     listeners.forEach((listener) => listener(path));
   };
-  shown.add(notification);
+  shown.set(id, notification);
 }
 
 async function cancel(id: string): Promise<void> {
   clearTimeout(timers.get(id));
   timers.delete(id);
+  shown.get(id)?.close();
 }
 
 export const notifier: Notifier = {

@@ -134,6 +134,7 @@ export const schedules = {
     off: 'Switched off, so it won’t run',
     paused: 'It falls within your away dates, so it won’t run',
     saved: 'Saved. {{outcome}}',
+    notThereYet: 'The mattress doesn’t have it yet.',
     notSaved: 'Not saved. {{reason}}',
     gone: 'This schedule no longer exists',
     leaveTitle: 'Discard your changes?',

@@ -11,6 +11,8 @@ import {
   wire,
 } from '@/testing/app';
 
+const ALARM = { type: 'alarm', time: '09:30', days: [1], level: 1, enabled: true };
+
 async function openControl() {
   const member = await standIn.addSleeper();
   await launchSignedIn(member);
@@ -83,8 +85,7 @@ test('the controls are disabled, with the reason, when either end is offline', a
 
 test('a ringing alarm is snoozed and stopped from Home', async () => {
   const member = await standIn.addSleeper();
-  const alarm = { type: 'alarm', time: '09:30', days: [1], level: 1, enabled: true };
-  await standIn.call(member.token, 'POST', '/schedules', alarm);
+  await standIn.call(member.token, 'POST', '/schedules', ALARM);
   await launchSignedIn(member);
   await standIn.setNow('2027-01-11T09:30:01+09:00');
   await press('Snooze for 9 min');
@@ -94,10 +95,20 @@ test('a ringing alarm is snoozed and stopped from Home', async () => {
   expect(await stateOf(member.serial)).toMatchObject({ ringing: false, snoozedUntil: null });
 });
 
+test('an alarm is stopped from the editor', async () => {
+  const member = await standIn.addSleeper();
+  await standIn.call(member.token, 'POST', '/schedules', ALARM);
+  await launchSignedIn(member);
+  await press(/^Next alarm/);
+  await screen.findByText('Edit schedule');
+  await standIn.setNow('2027-01-11T09:30:01+09:00');
+  await press('Stop the alarm');
+  await waitFor(async () => expect(await stateOf(member.serial)).toMatchObject({ ringing: false }));
+});
+
 test('an alarm is stopped from the screen that was left open, also after a lost call', async () => {
   const member = await standIn.addSleeper();
-  const alarm = { type: 'alarm', time: '09:30', days: [1], level: 1, enabled: true };
-  await standIn.call(member.token, 'POST', '/schedules', alarm);
+  await standIn.call(member.token, 'POST', '/schedules', ALARM);
   await launchSignedIn(member);
   await press('Schedules');
   await standIn.setNow('2027-01-11T09:30:01+09:00');

@@ -93,6 +93,22 @@ test('leaving the app with an edit unsent brings a reminder, which sending it ta
       { content: { title: 'Your schedule change hasn’t been sent' } },
     ]),
   );
+  // Whether it has come by now or not.
+  system.shown = [...system.scheduled];
+  wire.mend();
+  await waitFor(() => expect(system).toMatchObject({ scheduled: [], shown: [] }));
+});
+
+test('an alarm keeps its notifications until the edit that ends it has left the phone', async () => {
+  await openSettings();
+  await openScreen('Schedules');
+  await screen.findByText('Synced');
+  wire.cut();
+  await press('06:30 alarm', 'switch');
+  await screen.findAllByText('Waiting on this phone');
+  await openScreen('Settings');
+  await press('Alarm', 'switch');
+  await untilMondaysAt('06:30');
   wire.mend();
   await waitFor(() => expect(system.scheduled).toEqual([]));
 });

@@ -48,6 +48,7 @@ test('acceptance check 6: schedule while the device is offline', async () => {
   await standIn.setOnline(member.serial, false, { noticed: true });
   await openSchedules();
   await addAlarm('06:30');
+  await shown('Saved. The mattress doesn’t have it yet.');
   await row('06:30', 'Weekdays.*Pending.*back on Wi-Fi');
   await shown(/tomorrow at 06:30 hasn’t reached the mattress.*no alarm will ring/);
   await standIn.setOnline(member.serial, true);

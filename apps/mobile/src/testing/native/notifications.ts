@@ -55,6 +55,9 @@ export const expoNotifications = {
   async cancelScheduledNotificationAsync(id: string) {
     system.scheduled = system.scheduled.filter(({ identifier }) => identifier !== id);
   },
+  async dismissNotificationAsync(id: string) {
+    system.shown = system.shown.filter(({ identifier }) => identifier !== id);
+  },
   dismissAllNotificationsAsync: async () => void (system.shown = []),
   getLastNotificationResponse: () => system.lastTap,
   clearLastNotificationResponse: () => void (system.lastTap = null),

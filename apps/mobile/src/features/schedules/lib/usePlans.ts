@@ -15,10 +15,11 @@ export interface Plans {
   items: ScheduleItem[];
   /** What the sleeper has asked for, unsent edits included. */
   wanted: SchedulePlan;
+  /** What the server has. */
+  saved: SchedulePlan;
   /** What will really happen. */
   held: SchedulePlan;
   heldSettings: ScheduleList['heldSettings'];
-
   mattress: Device;
   now: Instant;
 }
@@ -35,9 +36,9 @@ export function usePlans(): Plans | null {
     return {
       items,
       wanted: { schedules: intendedSchedules(items), calendar: mattress },
+      saved: { schedules: list.schedules, calendar: mattress },
       held: heldPlan(list, mattress),
       heldSettings: list.heldSettings,
-
       mattress,
       now,
     };

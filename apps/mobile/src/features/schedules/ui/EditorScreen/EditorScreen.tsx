@@ -3,6 +3,7 @@ import { useDeferredValue, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { TopBar } from '@/features/common/ui/TopBar';
+import { RingingCard } from '@/features/control/ui/RingingCard';
 import { Page } from '@/ui/Page';
 
 import { closeEditor } from '../../lib/routes';
@@ -21,7 +22,9 @@ export function EditorScreen(): ReactElement {
         title={t(id ? 'schedules.editor.editTitle' : 'schedules.editor.addTitle')}
         kind="back"
         onPress={closeEditor}
-      />
+      >
+        <RingingCard />
+      </TopBar>
       {plans ? (
         <EditorForm key={id} id={id} plans={plans} />
       ) : (

@@ -3,6 +3,7 @@ import { useRef, useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { MattressTimeNote } from '@/features/common/ui/MattressTimeNote';
+import { useReachability } from '@/hooks/useReachability';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { ChipTabs } from '@/ui/ChipTabs';
@@ -41,6 +42,7 @@ export function EditorForm({ id, plans }: IEditorFormProps): ReactElement {
   const guard = useLeaveGuard(isChanged);
   const [isClosing, setIsClosing] = useState(false);
   const isPressed = useRef(false);
+  const canReachMattress = useReachability() === 'online' && plans.mattress.online;
   const repeats = draft.days.length > 0;
 
   /** A second tap can come before the next render, and must not add a second schedule. */
@@ -63,8 +65,8 @@ export function EditorForm({ id, plans }: IEditorFormProps): ReactElement {
     await finish(async () => {
       const isStored = await actions.save(opened, rearmed(values));
       // A wheel that was still turning, or a skip that still holds, shows here.
-      if (isStored)
-        showToast({ message: t('schedules.editor.saved', { outcome: words.outcome(draft) }) });
+      const outcome = canReachMattress ? words.outcome(draft) : t('schedules.editor.notThereYet');
+      if (isStored) showToast({ message: t('schedules.editor.saved', { outcome }) });
       return isStored;
     });
   }
