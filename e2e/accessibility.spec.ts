@@ -83,7 +83,7 @@ const SHEETS = [
   ['schedules', /^(Away from home|不在期間)/],
   ['savings', /^(Set a goal|目標を決める)/],
   ['savings', /^(Longest|最長記録)/],
-  ['savings', /milestone|到達記録/i],
+  ['savings', /milestone|達成記録/i],
   ['settings', /^(Name|名前)/],
   ['settings', /^(Unlink|マットレスの連携を解除)/],
 ] as const;

@@ -54,7 +54,7 @@
         outline: 2px solid var(--accent);
         outline-offset: -2px;
       }
-      [tabindex='-1']:focus-visible {
+      [tabindex='-1']:not([aria-disabled='true']):focus-visible {
         outline: none;
       }
       [role='button']:focus-visible {

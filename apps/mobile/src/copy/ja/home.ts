@@ -3,8 +3,8 @@ import type { Translated } from '../translated';
 
 export const home: Translated<typeof english> = {
   title: 'ホーム',
-  online: 'マットレスはオンライン',
-  offline: 'マットレスはオフライン',
+  online: 'マットレス：オンライン',
+  offline: 'マットレス：オフライン',
   unknown: 'マットレスの状態を確認できません',
   seen: '{{status}}・最終通信\u00a0{{when}}',
   control: '操作',

@@ -11,7 +11,7 @@ export const notifications: Translated<typeof english> = {
   },
   report: {
     label: '新しいレポート',
-    detail: 'アプリを開いている間に届くとお知らせします',
+    detail: 'アプリの使用中にレポートが届いたら、お知らせします',
     title: '睡眠レポートができました',
     body: '{{night}}の睡眠を確認できます。',
   },

@@ -12,8 +12,9 @@ export const savings: Translated<typeof english> = {
   points_other: '{{points}}ポイント',
   newPoints: '新着 +{{points}}',
   way: '{{next}}ポイントまで、あと{{left}}ポイントです',
-  wayAtPace_one: '{{next}}ポイントまであと{{left}}。今のペースなら約1日で届きます',
-  wayAtPace_other: '{{next}}ポイントまであと{{left}}。今のペースなら約{{count}}日で届きます',
+  wayAtPace_one: '{{next}}ポイントまで、あと{{left}}ポイント。今のペースなら約1日で届きます',
+  wayAtPace_other:
+    '{{next}}ポイントまで、あと{{left}}ポイント。今のペースなら約{{count}}日で届きます',
   refreshed: '最終更新：{{day}} {{time}}',
   refreshedBehind: '最終更新：{{day}} {{time}}（新しい記録を受信しています）',
   span: '期間',
@@ -31,7 +32,7 @@ export const savings: Translated<typeof english> = {
     reached: '目標を達成しました。',
     ended: 'この月のポイントは、すべて残高に加算済みです。',
     outOfReach: 'ポイントは毎晩貯まっていきます。今月は目標を少し下げてもよさそうです。',
-    legend: '点線は{{goal}}ポイントまでの目安のペースです',
+    legend: '点線は{{goal}}ポイントに届くペースの目安です',
     graph: '{{month}}の貯金：{{headline}}。{{verdict}}',
   },
   year: {
@@ -61,11 +62,11 @@ export const savings: Translated<typeof english> = {
     fresh: '今夜から始められます',
     help: 'ポイントを続けて獲得した日数です。途切れても、残高には影響しません。',
     helpPauses:
-      '睡眠データが届いていない間と不在期間中は、連続記録は途切れません。あとから届いた分も連続記録に含めます。',
+      'マットレスに未送信の記録がある間と不在期間中は、途切れません。あとから届いた分も日数に含めます。',
   },
   milestones: {
-    title: 'これまでの到達記録',
-    latest: '直近の到達記録',
+    title: 'これまでの達成記録',
+    latest: '最新の達成記録',
   },
   rule: {
     title: 'ポイントの貯まり方',

@@ -7,8 +7,9 @@ export const shell: Translated<typeof english> = {
   serverUnreachable: 'サーバーに接続できません',
   slow: '通信に時間がかかっています',
   showingSaved: '保存済みの内容を表示しています。',
-  editsQueued: '予約の変更はまだ送信されていません。通信できる場所でアプリを開くと送信します。',
-  waiting: '接続できしだい、アプリが開きます。',
+  editsQueued:
+    '予約の変更は保存済みですが、まだ送信されていません。アプリの使用中に接続が戻ると、自動で送信します。',
+  waiting: '接続できると、自動で次の画面に進みます。',
   crashed: 'この画面で問題が起きました',
   crashedHelp: 'アラームや記録に影響はありません。',
   cannotStart: 'アプリを起動できません',
