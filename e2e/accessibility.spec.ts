@@ -6,6 +6,7 @@ import type { Page } from '@playwright/test';
 
 import { signIn, submitSignIn } from './support/app';
 import { expect, test } from './support/fixtures';
+import { restartAt } from './support/restart';
 
 const AXE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 const TAP_SIZE = 48;
@@ -111,7 +112,7 @@ for (const [colorScheme, locale, width] of VARIANTS.slice(0, SCREENSHOT_DIR ? un
       await standIn.call(member.token, 'POST', '/devices/claim', await standIn.addMattress());
       await expect(page.getByRole('button', { name: /^(Control|操作)$/ })).toBeVisible();
       for (const [route, words] of Object.entries(EMPTY_SCREENS)) {
-        await page.goto(`/app/${route}`);
+        await restartAt(page, route);
         await expect(page.getByRole('main').getByText(words)).toBeVisible();
         await expectAccessible(page, `empty /${route}`);
       }
@@ -128,7 +129,7 @@ for (const [colorScheme, locale, width] of VARIANTS.slice(0, SCREENSHOT_DIR ? un
       }
       await signIn(page, member);
       for (const [route, words] of Object.entries(SCREENS)) {
-        await page.goto(`/app/${route}`);
+        await restartAt(page, route);
         await expect(page.getByRole('main').getByText(words).first()).toBeVisible();
         await expectAccessible(page, `/${route}`);
         for (const [index, [screen, name]] of SHEETS.entries()) {
@@ -141,7 +142,7 @@ for (const [colorScheme, locale, width] of VARIANTS.slice(0, SCREENSHOT_DIR ? un
         }
       }
 
-      await page.goto('/app/report');
+      await restartAt(page, 'report');
       for (const period of [1, 2]) {
         await page.getByRole('tab').nth(period).click();
         await expect(page.getByText(/Nightly averages|1日あたりの平均/).first()).toBeVisible();
@@ -151,12 +152,19 @@ for (const [colorScheme, locale, width] of VARIANTS.slice(0, SCREENSHOT_DIR ? un
       await expect(page.getByRole('navigation')).toBeInViewport({ ratio: 1 });
       await expectAccessible(page, 'drawer');
 
-      await page.goto('/app/schedules');
+      await restartAt(page, 'schedules');
       await standIn.setNow('2027-01-12T06:30:01+09:00');
       await expect(
         page.getByRole('button', { name: /Stop the alarm|アラームを止める/ }),
       ).toBeVisible();
       await expectAccessible(page, 'ringing');
+      await page
+        .getByRole('button', { name: /^06:30/ })
+        .first()
+        .click();
+      await expect(page.getByRole('main').getByText(SCREENS.schedule)).toBeVisible();
+      await expectAccessible(page, 'editor, ringing');
+      await page.goBack();
 
       await standIn.setNow('2027-01-12T07:00+09:00');
       await standIn.setOnline(member.serial, false, { noticed: true });

@@ -1,5 +1,6 @@
 import { openScreen, signIn, submitSignIn } from './support/app';
 import { expect, test } from './support/fixtures';
+import { restartAt } from './support/restart';
 
 const MENU = { name: 'Open the menu' };
 
@@ -46,7 +47,7 @@ test('a deep link waits behind Sign-in, and opens once signed in', async ({ page
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   const member = await standIn.addSleeper();
   await signIn(page, member);
-  await page.goto('/app/settings');
+  await restartAt(page, 'settings');
   await expect(page.getByText(member.serial)).toBeVisible();
 });
 
@@ -58,7 +59,7 @@ test('the language is kept across a restart and told to the server', async ({ pa
   await expect
     .poll(async () => (await standIn.call(member.token, 'GET', '/account')).body.locale)
     .toBe('ja');
-  await page.reload();
+  await restartAt(page, 'settings');
   await expect(page.getByRole('heading', { name: '設定' })).toBeVisible();
 });
 

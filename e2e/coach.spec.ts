@@ -2,6 +2,7 @@ import { standardNight } from '../testing/nights';
 import type { StandIn } from '../testing/standIn';
 import { openScreen, signIn } from './support/app';
 import { expect, test } from './support/fixtures';
+import { restartAt } from './support/restart';
 
 async function commentsOf(standIn: StandIn, token: string) {
   const read = () => standIn.call(token, 'GET', '/comments');
@@ -30,7 +31,7 @@ test('comments lead from Home back to the oldest, and a link to any one', async 
     await expect(card(69)).toBeInViewport({ timeout: 300 });
   }).toPass({ intervals: [0] });
 
-  await page.goto(`/app/coach?night=${comments[50].nightOf}`);
+  await restartAt(page, `coach?night=${comments[50].nightOf}`);
   await expect(card(50)).toBeInViewport();
   await openScreen(page, 'Home');
   await openScreen(page, 'Coach comments');

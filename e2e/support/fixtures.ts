@@ -2,6 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { PREVIEW_DIR } from '../../scripts/lib/project.js';
 import { DEFAULT_NOW, startStandIn, type StandIn } from '../../testing/standIn';
+import { watchStorage } from './restart';
 
 interface Fixtures {
   /** Where the stand-in's clock starts. Set it with `test.use({ now })`. */
@@ -25,6 +26,11 @@ export const test = base.extend<Fixtures>({
   },
 
   baseURL: ({ standIn }, use) => use(standIn.url),
+
+  context: async ({ context }, use) => {
+    await watchStorage(context);
+    await use(context);
+  },
 
   pageErrors: [
     async ({ context }, use) => {
