@@ -6,7 +6,7 @@ export const home: Translated<typeof english> = {
   online: 'マットレス：オンライン',
   offline: 'マットレス：オフライン',
   unknown: 'マットレスの状態を確認できません',
-  seen: '{{status}}・最終通信\u00a0{{when}}',
+  seen: '{{status}}・最終接続\u00a0{{when}}',
   control: '操作',
   report: 'レポート',
   schedules: '予約',
