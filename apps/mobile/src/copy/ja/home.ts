@@ -6,7 +6,8 @@ export const home: Translated<typeof english> = {
   online: 'マットレス：オンライン',
   offline: 'マットレス：オフライン',
   unknown: 'マットレスの状態を確認できません',
-  seen: '{{status}}・最終接続\u00a0{{when}}',
+  // Word joiners keep the label with its time when the line wraps.
+  seen: '{{status}}・最\u2060終\u2060通\u2060信\u00a0{{when}}',
   control: '操作',
   report: 'レポート',
   schedules: '予約',

@@ -20,7 +20,7 @@ export function EmptyState({ icon, title, message, action }: IEmptyStateProps): 
       <View style={styles.disc}>
         <Icon name={icon} size={28} tone="accent" />
       </View>
-      <AppText variant="section" centered>
+      <AppText variant="section" heading={2} centered>
         {title}
       </AppText>
       {message !== undefined && (
