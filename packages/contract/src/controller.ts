@@ -59,7 +59,12 @@ export const syncRequest = z.object({
 });
 export type SyncRequest = z.infer<typeof syncRequest>;
 
-export const deliveredCommand = commandWith({ id: field.id, expiresAt: field.instant });
+export const deliveredCommand = commandWith({
+  id: field.id,
+  /** When the server took it. Without it, a `stop` counts as sent at the moment that it runs. */
+  sentAt: field.instant.optional(),
+  expiresAt: field.instant,
+});
 export type DeliveredCommand = z.infer<typeof deliveredCommand>;
 
 export const syncAnswer = z.object({

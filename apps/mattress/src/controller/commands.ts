@@ -3,7 +3,7 @@ import { MAX_REPORTED_ITEMS, type Instant } from '@smart-mattress/domain';
 
 import type { Behaviour } from './behaviour';
 import type { Memory } from './memory';
-import { applyAction } from './outputs';
+import { applyCommand } from './outputs';
 
 type Entry = Memory['commands'][number];
 
@@ -37,7 +37,7 @@ export function runDueCommands(memory: Memory, now: Instant): Memory {
   const commands = memory.commands.map((entry): Entry => {
     if (entry.runsAt === null || entry.runsAt > now) return entry;
     if (now >= Date.parse(entry.command.expiresAt)) return { ...entry, runsAt: null };
-    next = applyAction(next, entry.command, now);
+    next = applyCommand(next, entry.command, now);
     return { ...entry, runsAt: null, status: 'acked', isReported: false };
   });
   return { ...next, commands };

@@ -1,4 +1,4 @@
-import type { CommandAction, DeviceState } from '@smart-mattress/contract';
+import type { CommandAction, DeliveredCommand, DeviceState } from '@smart-mattress/contract';
 import { MANUAL_HEAT_MS, MINUTE_MS, MOTION_RUN_MS, RING_MS, toIso } from '@smart-mattress/domain';
 import type { Instant } from '@smart-mattress/domain';
 
@@ -79,20 +79,29 @@ function setHeater(memory: Memory, { on, level }: Payload<'setHeater'>, now: Ins
   };
 }
 
-function stop(memory: Memory, { snoozeMin }: Payload<'stop'>, now: Instant): Memory {
-  if (snoozeMin === undefined) return { ...memory, motion: null, rings: [] };
-  const from = now + snoozeMin * MINUTE_MS;
-  const rings = memory.rings.map((ring) => (ring.from <= now ? { ...ring, from } : ring));
+function stop(
+  memory: Memory,
+  { snoozeMin }: Payload<'stop'>,
+  sentAt: Instant,
+  now: Instant,
+): Memory {
+  const rings = memory.rings.flatMap((ring) => {
+    const isRinging = ring.from <= now;
+    // Nobody meant to silence an alarm that first rang while the stop was on its way.
+    if (isRinging && Math.min(ring.at, ring.from) > sentAt) return ring;
+    if (snoozeMin === undefined) return [];
+    return isRinging ? { ...ring, from: now + snoozeMin * MINUTE_MS } : ring;
+  });
   return { ...memory, motion: null, rings };
 }
 
-export function applyAction(memory: Memory, action: CommandAction, now: Instant): Memory {
-  switch (action.kind) {
+export function applyCommand(memory: Memory, command: DeliveredCommand, now: Instant): Memory {
+  switch (command.kind) {
     case 'setMotion':
-      return setMotion(memory, action.payload, now);
+      return setMotion(memory, command.payload, now);
     case 'setHeater':
-      return setHeater(memory, action.payload, now);
+      return setHeater(memory, command.payload, now);
     case 'stop':
-      return stop(memory, action.payload, now);
+      return stop(memory, command.payload, command.sentAt ? Date.parse(command.sentAt) : now, now);
   }
 }

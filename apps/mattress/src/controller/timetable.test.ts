@@ -106,6 +106,47 @@ describe('a snooze', () => {
   });
 });
 
+describe('a stop that takes 3 seconds to run', () => {
+  const slow = (...times: string[]) =>
+    new Bench(jan('11 06:00'), { ack: 3000 }).hold(times.map((time) => alarm(time)));
+
+  it('ends the motion, and leaves an alarm that began meanwhile ringing', () => {
+    const bench = slow('06:30').runTo(jan('11 06:20')).send('setMotion', { program: 'relax' });
+    bench.runTo(jan('11 06:29:59')).send('stop').runTo(jan('11 06:30:10'));
+    expect(bench.state).toMatchObject({ ringing: true, motionProgram: 'none' });
+  });
+
+  it('snoozes the alarm that was ringing, and not the next one', () => {
+    const bench = slow('06:30', '06:31').runTo(jan('11 06:30:59'));
+    bench.send('stop', { snoozeMin: 9 }).runTo(jan('11 06:31:10'));
+    expect(bench.state).toMatchObject({ ringing: true, snoozedUntil: toIso(jan('11 06:40:02')) });
+  });
+
+  it('cancels a snooze that ran out meanwhile', () => {
+    const bench = slow('06:30').runTo(jan('11 06:30:57')).send('stop', { snoozeMin: 9 });
+    bench.runTo(jan('11 06:39:59')).send('stop');
+    expect(bench.runTo(jan('11 06:40:01')).state.ringing).toBe(true);
+    expect(bench.runTo(jan('11 06:40:02')).state.ringing).toBe(false);
+  });
+
+  it('ends an alarm that a fast clock began early, ringing or snoozed', () => {
+    for (const stops of [[{}], [{ snoozeMin: 9 }, {}]]) {
+      const bench = slow('06:30');
+      bench.clockError = 120_000;
+      expect(bench.runTo(jan('11 06:28:10')).sync().state.ringing).toBe(true);
+      for (const payload of stops) bench.send('stop', payload).runTo(bench.time + 5000);
+      expect(bench.state).toMatchObject({ ringing: false, snoozedUntil: null });
+    }
+  });
+
+  it('ends whatever rings when it does not say when it was sent', () => {
+    const bench = slow('06:30').runTo(jan('11 06:29:59'));
+    const command = { ...bench.command({ kind: 'stop', payload: {} }), sentAt: undefined };
+    bench.sync({ commands: [command] });
+    expect(bench.runTo(jan('11 06:30:10')).state.ringing).toBe(false);
+  });
+});
+
 describe('a heater timer', () => {
   it('ends on time, and the alarm rings, with the cloud down', () => {
     const bench = evening().hold([heater('22:30'), alarm('06:30')]);

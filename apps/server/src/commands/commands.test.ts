@@ -22,7 +22,12 @@ describe('a command', () => {
     const sent = await send(member, HEAT);
     expect(command.parse(sent)).toMatchObject({ ...HEAT, status: 'pending', ackedAt: null });
     expect((await pull.answer).commands).toEqual([
-      { ...HEAT, id: sent.id, expiresAt: '2027-01-11T00:00:10.000Z' },
+      {
+        ...HEAT,
+        id: sent.id,
+        sentAt: '2027-01-11T00:00:00.000Z',
+        expiresAt: '2027-01-11T00:00:10.000Z',
+      },
     ]);
     const poll = await parked(() => member.read(`/device/commands/${sent.id}?wait=1`));
     await mattress.report({ acks: [{ id: sent.id, status: 'acked' }] });

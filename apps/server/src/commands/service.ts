@@ -23,8 +23,15 @@ import {
   updateCommand,
 } from './queries';
 
-function toDelivered({ id, kind, payload, expiresAt }: CommandRow): DeliveredCommand {
-  return { id, kind, payload: JSON.parse(payload), expiresAt: toIso(expiresAt) };
+function toDelivered(row: CommandRow): Required<DeliveredCommand> {
+  const { id, kind, payload, sentAt, expiresAt } = row;
+  return {
+    id,
+    kind,
+    payload: JSON.parse(payload),
+    sentAt: toIso(sentAt),
+    expiresAt: toIso(expiresAt),
+  };
 }
 
 function statusOf({ progress, expiresAt }: CommandRow, now: Instant): Command['status'] {
@@ -37,7 +44,6 @@ function toCommand(row: CommandRow, deviceId: string, now: Instant): Command {
     ...toDelivered(row),
     deviceId,
     status: statusOf(row, now),
-    sentAt: toIso(row.sentAt),
     ackedAt: row.ackedAt === null ? null : toIso(row.ackedAt),
   };
 }
