@@ -1,7 +1,8 @@
 import { toIso } from '@smart-mattress/domain';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { Bench, jan } from '../testing/bench';
+import { alarm, Bench, jan } from '../testing/bench';
 
 const START = jan('10 23:00');
 const HEAT_ON = { kind: 'setHeater', payload: { on: true, level: 3 } } as const;
@@ -70,5 +71,18 @@ describe('commands', () => {
     bench.runTo(START + 1000).send('stop');
     expect(bench.runTo(START + 5000).when('state')).toEqual([]);
     expect(bench.sync().acks.map(({ status }) => status)).toEqual(['failed', 'acked']);
+  });
+
+  it('stop silences an alarm only if sent once it had begun, however late it runs', () => {
+    const due = jan('11 06:30');
+    const sentAfter = fc.integer({ min: -12_000, max: 12_000 });
+    const payloads = fc.constantFrom({}, { snoozeMin: 9 });
+    fc.assert(
+      fc.property(sentAfter, fc.nat(9999), payloads, (ms, ack, payload) => {
+        const bench = new Bench(START, { ack }).hold([alarm('06:30')]);
+        bench.runTo(due + ms).send('stop', payload);
+        expect(bench.runTo(due + 30_000).state.ringing).toBe(ms < 0);
+      }),
+    );
   });
 });
