@@ -40,7 +40,8 @@
         display: flex;
       }
       /* The router hides a screen by taking it out of the layout, where a list measures its rows as
-         empty and then draws them all. As on a phone, it keeps its layout instead. */
+         empty and then draws them all. As on a phone, it keeps its layout instead. Chromium notes
+         such measuring in its verbose log; `visibility` is the alternative, but slower to switch. */
       #root div[style*='display: none'] {
         display: flex !important;
         content-visibility: hidden;
