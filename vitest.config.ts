@@ -11,7 +11,7 @@ export default defineConfig(({ mode }) => ({
     ...(mode === 'faults'
       ? { include: [FAULTS], fileParallelism: false, testTimeout: 240_000 }
       : {
-          include: ['{packages,apps/server,apps/mattress,scripts,simulation,testing}/**/*.test.ts'],
+          include: ['{packages,apps,scripts,simulation,testing}/**/*.test.ts'],
           exclude: [...configDefaults.exclude, FAULTS],
           testTimeout: 60_000,
           // By default a two-core machine would get one.

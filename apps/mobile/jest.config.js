@@ -23,7 +23,8 @@ const babel = (platform) => [
   { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
 ];
 
-const project = (platform) => ({
+const project = (platform, files) => ({
+  testMatch: [`**/${files}`],
   preset: `jest-expo/${platform}`,
   displayName: platform,
   rootDir: dirname(require.resolve('./package.json')),
@@ -46,4 +47,8 @@ const project = (platform) => ({
   fakeTimers: { doNotFake: REAL },
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), testTimeout: 90_000, maxWorkers: 2 };
+module.exports = {
+  projects: [project('ios', '*.test.tsx'), project('android', '*.platforms.test.tsx')],
+  testTimeout: 90_000,
+  maxWorkers: 2,
+};

@@ -1,10 +1,11 @@
 import { getLocales } from 'expo-localization';
+import { expect, test, vi, type Mock } from 'vitest';
 
 import { en } from './en';
 import { i18n, phoneLocale, setLanguage } from './i18n';
 import { ja } from './ja';
 
-jest.mock('expo-localization', () => ({ getLocales: jest.fn(() => [{ languageCode: 'ja' }]) }));
+vi.mock('expo-localization', () => ({ getLocales: vi.fn(() => [{ languageCode: 'ja' }]) }));
 
 function flatten(area, path = '') {
   return Object.entries(area).flatMap(([key, value]) =>
@@ -50,6 +51,6 @@ test.each([
   [['en', 'ja'], 'en'],
   [['fr'], 'en'],
 ])('a phone that prefers %j gets %s', (codes, locale) => {
-  (getLocales as jest.Mock).mockReturnValueOnce(codes.map((languageCode) => ({ languageCode })));
+  (getLocales as Mock).mockReturnValueOnce(codes.map((languageCode) => ({ languageCode })));
   expect(phoneLocale()).toBe(locale);
 });

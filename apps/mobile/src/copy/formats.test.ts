@@ -1,4 +1,5 @@
 import { shiftDate } from '@smart-mattress/domain';
+import { expect, test } from 'vitest';
 
 import { FORMATS } from './formats';
 

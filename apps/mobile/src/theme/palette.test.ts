@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { describe, expect, test } from 'vitest';
+
 import { DARK, LIGHT } from './palette';
 
 // WCAG 2's relative luminance and contrast ratio.

@@ -1,4 +1,8 @@
+import { expect, test, vi } from 'vitest';
+
 import { linkedDate } from './nightLinks';
+
+vi.mock('expo-router', () => ({}));
 
 test('a link opens only a real date', () => {
   expect(linkedDate('2027-01-10')).toBe('2027-01-10');
