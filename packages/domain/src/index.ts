@@ -7,3 +7,4 @@ export * from './savings';
 export * from './schedule';
 export * from './sleep';
 export * from './time';
+export * from './wake';
