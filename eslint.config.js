@@ -18,6 +18,7 @@ const NO_UI = ban('This layer draws nothing.', '@/ui/**');
 const NO_DATA = typesOnly('Go through a hook.', '@/api/**', '@/storage/**');
 const NO_AXIOS = ban('Only src/api talks HTTP.', 'axios');
 const NO_SQLITE = ban('Only src/storage opens the database.', 'expo-sqlite');
+const NO_I18NEXT = ban('Use @/copy, which also sets it up.', 'i18next', 'react-i18next');
 const PHONE = [
   NO_NODE,
   NO_SERVER,
@@ -25,16 +26,6 @@ const PHONE = [
   typesOnly('Keep zod out of the app; its rules are in the domain.', '@smart-mattress/contract'),
   ban('expo-router is the only navigation library.', '@react-navigation/*'),
   ban('Private parts stay inside their block.', '@/**/-*'),
-];
-
-const BEHIND_ONE_MODULE = [
-  ban('Use @/copy, which also sets it up.', 'i18next', 'react-i18next'),
-  typesOnly(
-    'Use @/ui/Lively, which keeps it out of the first download.',
-    'react-native-reanimated',
-    'react-native-gesture-handler',
-    'react-native-circular-progress-indicator',
-  ),
 ];
 
 const layer = (files, ...patterns) => ({
@@ -159,8 +150,8 @@ export default defineConfig(
 
   {
     files: [`${MOBILE}/{app,src}/**`],
-    ignores: [...TESTS, `${MOBILE}/src/{copy,ui/Lively}/**`],
-    rules: { 'no-restricted-imports': ['error', { patterns: BEHIND_ONE_MODULE }] },
+    ignores: [...TESTS, `${MOBILE}/src/copy/**`],
+    rules: { 'no-restricted-imports': ['error', { patterns: [NO_I18NEXT] }] },
   },
 
   oneWay(`${MOBILE}/src`, APP_SHARED, APP_FEATURES),

@@ -1,6 +1,6 @@
 import type { Account, Device } from '@smart-mattress/contract';
 import { QueryClient, QueryClientProvider, type QueryKey } from '@tanstack/react-query';
-import { useCallback, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
 
 import { useNotificationCleanup } from '@/features/notifications/lib/useNotificationCleanup';
 import { AccessContext, memberAccess } from '@/store/access';
@@ -8,7 +8,6 @@ import { MattressContext } from '@/store/MattressContext';
 import { MemberContext } from '@/store/MemberContext';
 import { ACCOUNT_KEY, DEVICE_KEY } from '@/store/queryKeys';
 import { useSession } from '@/store/session';
-import { Deferred } from '@/ui/Deferred';
 
 import { LinkedWork } from './LinkedWork';
 import { MemberWork } from './MemberWork';
@@ -20,11 +19,7 @@ const SIGNED_OUT_QUERIES = new QueryClient({
 /** Unlike `useQuery`, this follows a change of client, which comes with each sign-in. */
 function useQueryData<T>(queries: QueryClient, key: QueryKey): T | undefined {
   return useSyncExternalStore(
-    useCallback(
-      (onChange) =>
-        queries.getQueryCache().subscribe(({ type }) => type === 'updated' && onChange()),
-      [queries],
-    ),
+    (onChange) => queries.getQueryCache().subscribe(({ type }) => type === 'updated' && onChange()),
     () => queries.getQueryData<T>(key),
   );
 }
@@ -43,17 +38,9 @@ export function MemberScope({ children }: { children: ReactNode }): ReactElement
       <MemberContext value={member}>
         <MattressContext value={device ?? null}>
           <AccessContext value={access}>
-            {member && (
-              <Deferred>
-                <MemberWork />
-              </Deferred>
-            )}
+            {member && <MemberWork />}
             {children}
-            {access === 'linked' && (
-              <Deferred>
-                <LinkedWork />
-              </Deferred>
-            )}
+            {access === 'linked' && <LinkedWork />}
           </AccessContext>
         </MattressContext>
       </MemberContext>

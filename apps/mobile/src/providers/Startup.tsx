@@ -1,7 +1,8 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useLayoutEffect, useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { phoneLocale, setLanguage } from '@/copy';
 import { StartProblemScreen } from '@/features/shell/ui/StartProblemScreen';
@@ -9,7 +10,6 @@ import { usePreferences } from '@/store/preferences';
 import { startSession, useSession } from '@/store/session';
 import { useAppFonts, useIsDark, usePalette } from '@/theme';
 import { KeyboardProvider } from '@/ui/Keyboard';
-import { GestureRoot } from '@/ui/Lively';
 import { ToastHost } from '@/ui/Toast';
 
 import { MemberScope } from './MemberScope';
@@ -19,10 +19,7 @@ void SplashScreen.preventAutoHideAsync();
 function useNavigationTheme(): typeof DefaultTheme {
   const palette = usePalette();
   const base = useIsDark() ? DarkTheme : DefaultTheme;
-  return useMemo(
-    () => ({ ...base, colors: { ...base.colors, background: palette.page, card: palette.page } }),
-    [base, palette],
-  );
+  return { ...base, colors: { ...base.colors, background: palette.page, card: palette.page } };
 }
 
 /** Holds the routes back until storage says who is signed in, so that no wrong screen flashes. */
@@ -39,7 +36,7 @@ export function Startup({ children }: { children: ReactNode }): ReactElement {
   }, [isOpen, problem]);
 
   return (
-    <GestureRoot>
+    <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider value={useNavigationTheme()}>
           <StatusBar style="auto" />
@@ -48,6 +45,6 @@ export function Startup({ children }: { children: ReactNode }): ReactElement {
           <ToastHost />
         </ThemeProvider>
       </KeyboardProvider>
-    </GestureRoot>
+    </GestureHandlerRootView>
   );
 }

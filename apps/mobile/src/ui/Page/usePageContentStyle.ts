@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,8 +8,5 @@ export function usePageContentStyle(): ViewStyle {
   const { width } = useWindowDimensions();
   const { left, right, bottom } = useSafeAreaInsets();
   const side = Math.max(SPACE.gutter + Math.max(left, right), (width - COLUMN_WIDTH) / 2);
-  return useMemo(
-    () => ({ paddingHorizontal: side, paddingTop: SPACE.snug, paddingBottom: bottom + SPACE.wide }),
-    [side, bottom],
-  );
+  return { paddingHorizontal: side, paddingTop: SPACE.snug, paddingBottom: bottom + SPACE.wide };
 }

@@ -1,16 +1,15 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/copy';
 
 import { AppText } from '../AppText';
-import { Arc } from '../Lively';
+import { ScoreRingArc } from './-Arc';
 import { DIAMETER, styles } from './ScoreRing.styles';
 
-/** `score` is null for a night that was not scored. The figure does not wait for the arc. */
+/** `score` is null for a night that was not scored. */
 export function ScoreRing({ score }: { score: number | null }): ReactElement {
   const { t } = useTranslation();
-  const arc = useDeferredValue<number | null>(score ?? 0, null);
   return (
     <View
       accessible
@@ -18,8 +17,8 @@ export function ScoreRing({ score }: { score: number | null }): ReactElement {
       aria-label={score === null ? t('common.noScore') : t('common.score', { score })}
       style={styles.ring}
     >
-      {arc !== null && <Arc percent={arc} diameter={DIAMETER} />}
-      {/* Not the ring's child: it centres those with a style that React Native has removed. */}
+      <ScoreRingArc percent={score ?? 0} diameter={DIAMETER} />
+      {/* The ring's library centres its children with a style that React Native has removed. */}
       <View style={styles.centre}>
         <AppText
           variant="headline"

@@ -1,4 +1,6 @@
-import { COLUMN_WIDTH, CORNER, SPACE, themedStyles } from '@/theme';
+import { COLUMN_WIDTH, CORNER, FADE_MS, SPACE, themedStyles } from '@/theme';
+
+export const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: FADE_MS };
 
 export const useStyles = themedStyles((palette) => ({
   host: {

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@smart-mattress/domain';
-import { useFocusEffect, useLocalSearchParams } from 'expo-router';
-import { startTransition, useCallback, useState } from 'react';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 
 import { linkedDate } from '@/features/common/lib/nightLinks';
 
@@ -32,8 +32,8 @@ export function useReportPlace(): [
 ] {
   const link = linkedDate(useLocalSearchParams().night);
   const [moved, setMoved] = useState<Moved | null>(null);
-  // As a transition, so that the screen being opened does not wait for this one to go back.
-  useFocusEffect(useCallback(() => () => startTransition(() => setMoved(null)), []));
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('blur', () => setMoved(null)), [navigation]);
   const move = (change: Partial<ReportPlace>): void =>
     setMoved((before) => ({ ...placeOf(before, link), ...change, link }));
   return [placeOf(moved, link), move, link];

@@ -1,6 +1,6 @@
 import { comparePlans, isSameAway, nextOfType, SECOND_MS } from '@smart-mattress/domain';
 import type { Occurrence } from '@smart-mattress/domain';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useReachability } from '@/hooks/useReachability';
 import { useUnsentEdits } from '@/hooks/useUnsentEdits';
@@ -53,9 +53,7 @@ function useHasLasted(isTrue: boolean): boolean {
 
 /** How what the mattress will do differs from what the sleeper asked for; null when it does not. */
 export function useMismatch(plans: Plans): Mismatch | null {
-  // Comparing five weeks of both plans need not hold up the edit that was just made.
-  const compared = useDeferredValue(plans);
-  const differences = useMemo(() => differencesOf(compared), [compared]);
+  const differences = differencesOf(plans);
   const hasLasted = useHasLasted(differences !== null);
   const isPhoneOnline = useReachability() === 'online';
   const hasUnsentEdits = useUnsentEdits() > 0;

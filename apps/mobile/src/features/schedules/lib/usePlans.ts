@@ -1,6 +1,5 @@
 import type { Device, ScheduleList } from '@smart-mattress/contract';
 import type { Instant, SchedulePlan } from '@smart-mattress/domain';
-import { useMemo } from 'react';
 
 import { useMattress } from '@/hooks/useMattress';
 import { useNow } from '@/hooks/useNow';
@@ -30,17 +29,15 @@ export function usePlans(): Plans | null {
   const list = useScheduleList().data;
   const edits = useQueue<ScheduleEdit>('scheduleEdits');
   const now = useNow();
-  return useMemo(() => {
-    if (!list) return null;
-    const items = scheduleItems(list.schedules, edits, mattress.linkId);
-    return {
-      items,
-      wanted: { schedules: intendedSchedules(items), calendar: mattress },
-      saved: { schedules: list.schedules, calendar: mattress },
-      held: heldPlan(list, mattress),
-      heldSettings: list.heldSettings,
-      mattress,
-      now,
-    };
-  }, [list, edits, mattress, now]);
+  if (!list) return null;
+  const items = scheduleItems(list.schedules, edits, mattress.linkId);
+  return {
+    items,
+    wanted: { schedules: intendedSchedules(items), calendar: mattress },
+    saved: { schedules: list.schedules, calendar: mattress },
+    held: heldPlan(list, mattress),
+    heldSettings: list.heldSettings,
+    mattress,
+    now,
+  };
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../AppText';
@@ -17,7 +17,7 @@ interface IWeekRowDayProps extends IWeekDay {
 /** The cell is no wider with large text. */
 const MAX_GROWTH = { heading: 1.2, text: 1.4 };
 
-export const WeekRowDay = memo(function WeekRowDay(props: IWeekRowDayProps): ReactElement {
+export function WeekRowDay(props: IWeekRowDayProps): ReactElement {
   const { role, label, heading, text, disabled, index, isSelected, isOnOneLine, onPress } = props;
   const styles = useStyles();
   return (
@@ -50,4 +50,4 @@ export const WeekRowDay = memo(function WeekRowDay(props: IWeekRowDayProps): Rea
       </View>
     </Tappable>
   );
-});
+}

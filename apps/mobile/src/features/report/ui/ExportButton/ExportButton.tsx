@@ -1,11 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { Button } from '@/ui/Button';
 
 import { useCsvExport } from '../../lib/useCsvExport';
 
-export const ExportButton = memo(function ExportButton(): ReactElement {
+export function ExportButton(): ReactElement {
   const { t } = useTranslation();
   const { start, isBusy } = useCsvExport();
   return (
@@ -17,4 +17,4 @@ export const ExportButton = memo(function ExportButton(): ReactElement {
       onPress={start}
     />
   );
-});
+}

@@ -8,8 +8,6 @@ import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 
-import { useReportRange } from '../../lib/useReportRange';
-import { NightPreloader } from '../NightPreloader';
 import { LastNightBlockCard } from './-Card';
 
 /** Home's opening sentence and card. */
@@ -18,7 +16,6 @@ export function LastNightBlock(): ReactElement {
   const { t } = useTranslation();
   const index = useNightIndex();
   const lastNight = useLastNight();
-  const range = useReportRange();
   if (!lastNight) return <Awaiting query={index} title={t('report.unavailable')} height={216} />;
 
   const { date, session, fallback } = lastNight;
@@ -43,7 +40,6 @@ export function LastNightBlock(): ReactElement {
         {headline()}
       </AppText>
       <LastNightBlockCard session={shown} lastNight={date} />
-      {range && <NightPreloader date={date} range={range} />}
     </>
   );
 }

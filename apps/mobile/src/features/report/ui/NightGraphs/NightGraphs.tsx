@@ -1,6 +1,6 @@
 import type { PackedSession } from '@smart-mattress/contract';
 import { EPOCHS_PER_MINUTE, stageRunsOf, STAGE_CODES, takeawayOf } from '@smart-mattress/domain';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFormat, useTranslation } from '@/copy';
@@ -11,11 +11,7 @@ import { clockChangeOf, clockSpan } from '../../lib/nightClock';
 import { NightGraphsDrawing } from './-Drawing';
 import { NightGraphsScrubber } from './-Scrubber';
 
-export const NightGraphs = memo(function NightGraphs({
-  session,
-}: {
-  session: PackedSession;
-}): ReactElement {
+export function NightGraphs({ session }: { session: PackedSession }): ReactElement {
   const format = useFormat();
   const { t } = useTranslation();
   const { width, onLayout } = useCardWidth();
@@ -48,4 +44,4 @@ export const NightGraphs = memo(function NightGraphs({
       )}
     </Card>
   );
-});
+}

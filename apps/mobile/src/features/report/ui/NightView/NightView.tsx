@@ -11,7 +11,6 @@ import { Stepper } from '@/ui/Stepper';
 import { clampDate, periodOf } from '../../lib/periods';
 import type { ReportRange } from '../../lib/useReportRange';
 import { useReportWords } from '../../lib/useReportWords';
-import { NightPreloader } from '../NightPreloader';
 import { NightStrip } from '../NightStrip';
 import { NightViewSessions } from './-Sessions';
 
@@ -70,8 +69,6 @@ export function NightView({ date, range, isReadOnly, onSelect }: INightViewProps
           action={night > range.newestNight ? openNewest : undefined}
         />
       )}
-      <NightPreloader date={shiftDate(date, -1)} range={range} />
-      <NightPreloader date={shiftDate(date, 1)} range={range} />
     </>
   );
 }

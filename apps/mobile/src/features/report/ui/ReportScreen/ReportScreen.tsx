@@ -1,5 +1,5 @@
 import type { LocalDate } from '@smart-mattress/domain';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { Awaiting } from '@/features/common/ui/Awaiting';
@@ -31,7 +31,7 @@ export function ReportScreen({ isReadOnly = false }: IReportScreenProps): ReactE
   const refreshAll = useRefreshAll();
   const [place, move, link] = useReportPlace();
   const scroll = useRef<IPageScroll>(null);
-  const select = useCallback((date: LocalDate) => move({ view: 'night', date }), [move]);
+  const select = (date: LocalDate): void => move({ view: 'night', date });
   useEffect(() => void scroll.current?.scrollTo(TO_TOP), [link, place.view]);
 
   const tabs = (

@@ -7,7 +7,7 @@ import { useFormat } from '@/copy';
 import { AXIS_FONT, usePalette } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Card, useCardWidth } from '@/ui/Card';
-import { TouchLayer } from '@/ui/Lively';
+import { TouchLayer } from '@/ui/TouchLayer';
 
 import { BASELINE, LABEL_WIDTH } from '../../lib/chart';
 import type { Slot } from '../../lib/slotsOf';

@@ -11,7 +11,6 @@ import { useFormat, useTranslation } from '@/copy';
 import { Awaiting } from '@/features/common/ui/Awaiting';
 import { useNights } from '@/hooks/useNights';
 import { AppText } from '@/ui/AppText';
-import { Deferred } from '@/ui/Deferred';
 import { EmptyState } from '@/ui/EmptyState';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { StatGrid, StatTile } from '@/ui/StatTile';
@@ -83,35 +82,31 @@ export function TrendView({ kind, startDate, range, onOpen }: ITrendViewProps): 
             onOpen={onOpen}
           />
           <BedtimeBars slots={slots} onOpen={onOpen} />
-          <Deferred>
-            <SectionHeader
-              title={t('report.trend.averages')}
-              note={t('report.trend.nights', { count: now.nights })}
-            />
-            <StatGrid>
-              {MEASURES.map((measure) => (
-                <StatTile
-                  key={measure}
-                  label={t(`report.measures.${measure}`)}
-                  value={words.measure(measure, now[measure], true)}
-                  note={
-                    before
-                      ? t(`report.trend.was.${kind}`, {
-                          value: words.measure(measure, before[measure], true),
-                        })
-                      : undefined
-                  }
-                />
-              ))}
-            </StatGrid>
-          </Deferred>
+          <SectionHeader
+            title={t('report.trend.averages')}
+            note={t('report.trend.nights', { count: now.nights })}
+          />
+          <StatGrid>
+            {MEASURES.map((measure) => (
+              <StatTile
+                key={measure}
+                label={t(`report.measures.${measure}`)}
+                value={words.measure(measure, now[measure], true)}
+                note={
+                  before
+                    ? t(`report.trend.was.${kind}`, {
+                        value: words.measure(measure, before[measure], true),
+                      })
+                    : undefined
+                }
+              />
+            ))}
+          </StatGrid>
         </>
       ) : (
         <EmptyState icon="moon" title={t('report.trend.none')} />
       )}
-      <Deferred>
-        <TrendViewNights slots={slots} onOpen={onOpen} />
-      </Deferred>
+      <TrendViewNights slots={slots} onOpen={onOpen} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFormat, useTranslation } from '@/copy';
@@ -24,10 +24,7 @@ interface ISavingsOverviewProps {
 }
 
 /** All that stands above the history. */
-export const SavingsOverview = memo(function SavingsOverview({
-  newPoints,
-  hasHistory,
-}: ISavingsOverviewProps): ReactElement {
+export function SavingsOverview({ newPoints, hasHistory }: ISavingsOverviewProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -74,4 +71,4 @@ export const SavingsOverview = memo(function SavingsOverview({
       {hasHistory && <SectionHeader title={t('savings.history.title')} />}
     </View>
   );
-});
+}

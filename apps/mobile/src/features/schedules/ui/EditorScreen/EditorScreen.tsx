@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { TopBar } from '@/features/common/ui/TopBar';
@@ -14,8 +14,7 @@ import { EditorForm } from './-Form';
 export function EditorScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id?: string }>();
-  // Saving changes the plans, and closing should not wait for the form to follow.
-  const plans = useDeferredValue(usePlans());
+  const plans = usePlans();
   return (
     <>
       <TopBar

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { usePlans } from '../../lib/usePlans';
 import { UnreadList } from '../UnreadList';
@@ -7,8 +7,7 @@ import { UpNextWarnings } from './-Warnings';
 
 /** Home's next warm-up and next alarm, with whatever stands in their way. */
 export function UpNextCard(): ReactElement {
-  // Home stays mounted behind Schedules, whose own list should show an edit first.
-  const plans = useDeferredValue(usePlans());
+  const plans = usePlans();
   if (!plans) return <UnreadList height={150} />;
   return (
     <>

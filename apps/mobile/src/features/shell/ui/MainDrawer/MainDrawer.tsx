@@ -5,11 +5,9 @@ import { useTranslation } from '@/copy';
 import { TopBar } from '@/features/common/ui/TopBar';
 import { RingingCard } from '@/features/control/ui/RingingCard';
 import { usePalette } from '@/theme';
-import { Deferred } from '@/ui/Deferred';
 
 import { DESTINATIONS } from '../../lib/destinations';
 import { MainDrawerMenu } from './-Menu';
-import { MainDrawerScene } from './-Scene';
 import { styles } from './MainDrawer.styles';
 
 function header({ navigation, options }: DrawerHeaderProps): ReactElement {
@@ -27,14 +25,7 @@ export function MainDrawer(): ReactElement {
   return (
     <Drawer
       backBehavior="history"
-      drawerContent={(props) => (
-        <Deferred>
-          <MainDrawerMenu {...props} />
-        </Deferred>
-      )}
-      screenLayout={({ navigation, children }) => (
-        <MainDrawerScene isFocused={navigation.isFocused()}>{children}</MainDrawerScene>
-      )}
+      drawerContent={(props) => <MainDrawerMenu {...props} />}
       screenOptions={{
         header,
         drawerType: 'front',

@@ -6,7 +6,7 @@ import {
   STAGES,
   type LocalDate,
 } from '@smart-mattress/domain';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
@@ -29,10 +29,7 @@ interface ILastNightBlockCardProps {
   lastNight: LocalDate;
 }
 
-export const LastNightBlockCard = memo(function LastNightBlockCard({
-  session,
-  lastNight,
-}: ILastNightBlockCardProps): ReactElement {
+export function LastNightBlockCard({ session, lastNight }: ILastNightBlockCardProps): ReactElement {
   const format = useFormat();
   const words = useReportWords();
   const { t } = useTranslation();
@@ -79,4 +76,4 @@ export const LastNightBlockCard = memo(function LastNightBlockCard({
       </View>
     </Card>
   );
-});
+}

@@ -5,7 +5,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { useFormat, useTranslation } from '@/copy';
 import { AppText } from '@/ui/AppText';
 import { IconButton } from '@/ui/IconButton';
-import { TouchLayer } from '@/ui/Lively';
+import { TouchLayer } from '@/ui/TouchLayer';
 
 import { LABEL_WIDTH } from '../../../lib/chart';
 import { clockAt } from '../../../lib/nightClock';

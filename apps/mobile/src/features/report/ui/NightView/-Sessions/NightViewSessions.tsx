@@ -1,7 +1,7 @@
 import type { SessionSummary } from '@smart-mattress/contract';
 import { usualOf } from '@smart-mattress/domain';
 import { router, type Href } from 'expo-router';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { commentLink } from '@/features/common/lib/nightLinks';
@@ -10,7 +10,6 @@ import { phoneTimeZone } from '@/platform/phoneTimeZone';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { ChipTabs } from '@/ui/ChipTabs';
-import { Deferred } from '@/ui/Deferred';
 import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
 import { Skeleton } from '@/ui/Skeleton';
@@ -31,7 +30,7 @@ interface INightViewSessionsProps {
   isReadOnly: boolean;
 }
 
-export const NightViewSessions = memo(function NightViewSessions({
+export function NightViewSessions({
   week,
   main,
   isReadOnly,
@@ -81,20 +80,18 @@ export const NightViewSessions = memo(function NightViewSessions({
           {t('report.zone', { zone: session.timeZone })}
         </AppText>
       )}
-      <Deferred>
-        <NightTotals session={session} usual={usual} />
-        {session.score !== null && <ScoreParts night={session} score={session.score} />}
-        {packed && packed.cycles > 0 && <CycleList session={packed} />}
-        {session.score !== null && !isReadOnly && (
-          <Card rows variant="wash">
-            <ListRow
-              icon="message-circle"
-              title={t('report.comment')}
-              onPress={() => leaveFor(commentLink(night))}
-            />
-          </Card>
-        )}
-      </Deferred>
+      <NightTotals session={session} usual={usual} />
+      {session.score !== null && <ScoreParts night={session} score={session.score} />}
+      {packed && packed.cycles > 0 && <CycleList session={packed} />}
+      {session.score !== null && !isReadOnly && (
+        <Card rows variant="wash">
+          <ListRow
+            icon="message-circle"
+            title={t('report.comment')}
+            onPress={() => leaveFor(commentLink(night))}
+          />
+        </Card>
+      )}
     </>
   );
-});
+}

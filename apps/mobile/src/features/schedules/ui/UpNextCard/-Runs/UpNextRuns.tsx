@@ -15,7 +15,6 @@ import { MattressTimeNote } from '@/features/common/ui/MattressTimeNote';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { Deferred } from '@/ui/Deferred';
 import { Divider } from '@/ui/Divider';
 import { ListRow } from '@/ui/ListRow';
 import { Tappable } from '@/ui/Tappable';
@@ -115,11 +114,7 @@ export function UpNextRuns({ plans }: { plans: Plans }): ReactElement {
           </View>
         ))}
       </Card>
-      {runs.length > 0 && (
-        <Deferred>
-          <MattressTimeNote />
-        </Deferred>
-      )}
+      {runs.length > 0 && <MattressTimeNote />}
     </>
   );
 }

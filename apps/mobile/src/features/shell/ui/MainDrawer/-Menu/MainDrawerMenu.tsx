@@ -14,7 +14,6 @@ import { Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
 
 import { DESTINATIONS } from '../../../lib/destinations';
-import { useDrawAhead } from '../../../lib/useDrawAhead';
 import { useStyles } from './MainDrawerMenu.styles';
 
 export function MainDrawerMenu({ state, navigation }: DrawerContentComponentProps): ReactElement {
@@ -23,7 +22,6 @@ export function MainDrawerMenu({ state, navigation }: DrawerContentComponentProp
   const account = useAccount().data;
   const isOpen = useDrawerStatus() === 'open';
   const current = state.routes[state.index]?.name;
-  useDrawAhead(navigation);
 
   return (
     <DrawerContentScrollView aria-hidden={!isOpen}>

@@ -11,7 +11,13 @@ const STROKE = 8;
 if (__DEV__) LogBox.ignoreLogs(['createAnimatedPropAdapter']);
 else configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
-export function Arc({ percent, diameter }: { percent: number; diameter: number }): ReactElement {
+export function ScoreRingArc({
+  percent,
+  diameter,
+}: {
+  percent: number;
+  diameter: number;
+}): ReactElement {
   const { accent, hairline } = usePalette();
   return (
     <CircularProgressBase

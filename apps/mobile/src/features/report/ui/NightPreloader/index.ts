@@ -1,1 +1,0 @@
-export { NightPreloader } from './NightPreloader';

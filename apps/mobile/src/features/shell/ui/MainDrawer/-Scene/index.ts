@@ -1,1 +1,0 @@
-export { MainDrawerScene } from './MainDrawerScene';

@@ -1,1 +1,0 @@
-export { Arc } from './Arc';

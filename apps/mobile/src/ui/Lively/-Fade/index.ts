@@ -1,1 +1,0 @@
-export { Fade } from './Fade';

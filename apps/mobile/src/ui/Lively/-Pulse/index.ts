@@ -1,1 +1,0 @@
-export { Pulse } from './Pulse';

@@ -1,1 +1,0 @@
-export { Arc, Fade, GestureRoot, Pulse, Swipeable, TouchLayer } from './Lively';

@@ -1,0 +1,1 @@
+export { ScoreRingArc } from './ScoreRingArc';
