@@ -76,11 +76,13 @@ const SERVER_FEATURES = [
   'notifications',
   'commands',
   'schedules',
+  'history',
   'devices',
   'controller',
   'coach',
   'savings',
   'sleep',
+  'backOffice',
   'cli',
 ];
 
@@ -156,6 +158,20 @@ export default defineConfig(
 
   oneWay(`${MOBILE}/src`, APP_SHARED, APP_FEATURES),
   oneWay('apps/server/src', SERVER_SHARED, SERVER_FEATURES),
+  {
+    files: ['apps/server/src/**'],
+    ignores: [...TESTS, 'apps/server/src/db/**', '**/{queries,*Queries}.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'MemberExpression[property.name=/^(selectFrom|insertInto|updateTable|deleteFrom)$/]',
+          message: "A feature's SQL goes in its queries.ts, or in a *Queries.ts beside it.",
+        },
+      ],
+    },
+  },
   {
     files: [`${MOBILE}/{app,src}/**`, 'packages/*/src/**'],
     ignores: TESTS,

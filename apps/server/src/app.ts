@@ -2,30 +2,32 @@ import type { SecureContextOptions } from 'node:tls';
 
 import compress from '@fastify/compress';
 import { SECOND_MS } from '@smart-mattress/domain';
-import fastify, { LogController, type FastifyError } from 'fastify';
+import fastify, { LogController, type FastifyError, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
+import type { z } from 'zod';
 
 import { guardRoutes, type AccessOptions } from './access/guardRoutes';
-import { accountRoutes } from './accounts/routes';
+import { accountHandlers } from './accounts/routes';
 import { ApiError, invalidField } from './ApiError';
-import { changeRoutes } from './changes/routes';
-import { coachRoutes } from './coach/routes';
-import { commandRoutes } from './commands/routes';
+import { changeHandlers } from './changes/routes';
+import { coachHandlers } from './coach/routes';
+import { commandHandlers } from './commands/routes';
 import type { Context } from './context';
-import { controllerRoutes } from './controller/routes';
-import { deviceRoutes } from './devices/routes';
-import { NO_CONTENT, type Api } from './http/api';
+import { controllerHandlers } from './controller/routes';
+import { deviceHandlers } from './devices/routes';
+import { historyHandlers } from './history/routes';
+import { addRoutes, type Handlers } from './http/addRoutes';
 import { MAX_BODY_KB, refuseConnection, sendError } from './http/errors';
 import { describeRoutes } from './http/openapi';
 import { servePreview } from './http/preview';
-import { notificationRoutes } from './notifications/routes';
-import { savingsRoutes } from './savings/routes';
-import { savingsTermsRoutes } from './savings/termsRoutes';
-import { scheduleRoutes } from './schedules/routes';
-import { sleepRoutes } from './sleep/routes';
+import { serializerFor } from './http/serializerFor';
+import { notificationHandlers } from './notifications/routes';
+import { savingsHandlers } from './savings/routes';
+import { scheduleHandlers } from './schedules/routes';
+import { sleepHandlers } from './sleep/routes';
 
 export interface AppOptions extends AccessOptions {
   /** The app's web export, to serve at /app/. */
@@ -38,19 +40,20 @@ export interface AppOptions extends AccessOptions {
   logger?: Logger;
 }
 
-const FEATURES = [
-  accountRoutes,
-  deviceRoutes,
-  commandRoutes,
-  scheduleRoutes,
-  controllerRoutes,
-  sleepRoutes,
-  savingsRoutes,
-  savingsTermsRoutes,
-  coachRoutes,
-  notificationRoutes,
-  changeRoutes,
-];
+const HANDLERS: Handlers = {
+  'GET /health': async ({ db }) => void (await sql`select 1`.execute(db)),
+  ...accountHandlers,
+  ...changeHandlers,
+  ...coachHandlers,
+  ...commandHandlers,
+  ...controllerHandlers,
+  ...deviceHandlers,
+  ...historyHandlers,
+  ...notificationHandlers,
+  ...savingsHandlers,
+  ...scheduleHandlers,
+  ...sleepHandlers,
+};
 
 /** Compressing an answer costs more than making it, so only long lists and nights are. */
 const COMPRESS_FROM_BYTES = 32 * 1024;
@@ -64,10 +67,9 @@ const setSecurityHeaders = helmet({
   },
 });
 
-function speakJson(app: Api): void {
+function setUpJson(app: FastifyInstance): void {
   app.setValidatorCompiler(validatorCompiler);
-  // Answers are typed by their schemas. Checking them again at run time would double their cost.
-  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => serializerFor(schema));
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   // Many clients give a content type, JSON or a form's, also to a request with no body.
@@ -78,7 +80,7 @@ function speakJson(app: Api): void {
   });
 }
 
-export async function buildApp(context: Context, options: AppOptions): Promise<Api> {
+export async function buildApp(context: Context, options: AppOptions): Promise<FastifyInstance> {
   const app = fastify({
     https: options.tls ?? null,
     trustProxy: options.trustedProxies,
@@ -91,9 +93,9 @@ export async function buildApp(context: Context, options: AppOptions): Promise<A
     routerOptions: { maxParamLength: 1024 },
     clientErrorHandler: refuseConnection,
     frameworkErrors: (error, _, reply) => sendError(error, reply, context),
-  }) as unknown as Api;
+  }) as unknown as FastifyInstance;
 
-  speakJson(app);
+  setUpJson(app);
   app.setErrorHandler<FastifyError>((error, _, reply) => sendError(error, reply, context));
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found', 'No such route');
@@ -130,19 +132,7 @@ export async function buildApp(context: Context, options: AppOptions): Promise<A
   });
   await guardRoutes(app, context, options);
   await describeRoutes(app);
-
-  app.get(
-    '/health',
-    {
-      config: { access: 'public' },
-      schema: { summary: 'Whether the server reaches its database', response: NO_CONTENT },
-    },
-    async (_, reply) => {
-      await sql`select 1`.execute(context.db);
-      return reply.code(204).send();
-    },
-  );
-  for (const addRoutes of FEATURES) addRoutes(app, context);
+  addRoutes(app, context, HANDLERS);
   if (options.previewDir) await servePreview(app, options.previewDir);
   return app;
 }

@@ -1,4 +1,5 @@
 import { HOUR_MS, type Instant } from '@smart-mattress/domain';
+import type { FastifyInstance } from 'fastify';
 
 import { deleteExpiredTokens } from './accounts/tokens';
 import { buildApp, type AppOptions } from './app';
@@ -7,7 +8,6 @@ import { startCoach } from './coach/worker';
 import type { ModelOptions } from './coach/writers/modelWriter';
 import type { Context } from './context';
 import { openStore } from './db/store';
-import type { Api } from './http/api';
 
 export interface ServerOptions extends AppOptions {
   /** A SQLite file, `:memory:`, or a `postgres://` URL. */
@@ -24,16 +24,18 @@ export interface ServerOptions extends AppOptions {
 
 export interface RunningServer {
   url: string;
-  app: Api;
+  app: FastifyInstance;
   /** Answers the open long polls, finishes other requests, then closes the database. */
   close(): Promise<void>;
 }
 
-function tidyHourly(app: Api, { write, now }: Context): void {
+function deleteExpiredHourly(app: FastifyInstance, { write, now }: Context): void {
   const timer = setInterval(() => {
     write((trx) => deleteExpiredTokens(trx, now()))
       .then(() => write((trx) => deleteOldAttempts(trx, now())))
-      .catch((error: Error) => app.log.warn({ stack: error.stack }, 'tidying failed'));
+      .catch((error: Error) =>
+        app.log.warn({ stack: error.stack }, 'deleting expired rows failed'),
+      );
   }, HOUR_MS).unref();
   app.addHook('onClose', async () => clearInterval(timer));
 }
@@ -41,13 +43,13 @@ function tidyHourly(app: Api, { write, now }: Context): void {
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { database, port = 0, host = '127.0.0.1', now = Date.now } = options;
   const context: Context = { ...(await openStore(database)), now };
-  let app: Api | undefined;
+  let app: FastifyInstance | undefined;
   let closing: Promise<void> | undefined;
   const close = (): Promise<void> =>
     (closing ??= Promise.resolve(app?.close()).then(context.close));
   try {
     app = await buildApp(context, options);
-    tidyHourly(app, context);
+    deleteExpiredHourly(app, context);
     app.addHook('onClose', await startCoach(context, app.log, options.coachModel));
     return { url: await app.listen({ port, host, backlog: 4096 }), app, close };
   } catch (error) {

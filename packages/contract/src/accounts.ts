@@ -1,9 +1,9 @@
 import { MAX_MONTHLY_GOAL } from '@smart-mattress/domain';
 import { z } from 'zod';
 
-import { email, id, instant, locale, name, serial } from './primitives';
+import { email, id, instant, locale, password } from './primitives';
+import type { RouteTable } from './route';
 
-const password = z.string().min(1).max(1024);
 const monthlyGoal = z.int().min(1);
 
 export const account = z.object({
@@ -30,15 +30,23 @@ export const accountPatch = z.object({
 });
 export type AccountPatch = z.input<typeof accountPatch>;
 
-export const memberParams = z.object({ email });
-export const memberRequest = z.object({
-  password: password.optional(),
-  displayName: name.optional(),
-  membershipActive: z.boolean().optional(),
-  locale: locale.optional(),
-});
-export type MemberRequest = z.input<typeof memberRequest>;
-
-export const serialRequest = z.object({ serial });
-export const mattressCredentials = z.object({ serial: z.string(), secret: z.string() });
-export type MattressCredentials = z.infer<typeof mattressCredentials>;
+export const ACCOUNT_ROUTES = {
+  'POST /auth/login': {
+    summary: 'Sign in',
+    access: 'public',
+    body: loginRequest,
+    answer: loginAnswer,
+  },
+  'POST /auth/logout': { summary: 'End this token', access: 'signedIn' },
+  'GET /account': {
+    summary: 'The account, with its membership',
+    access: 'signedIn',
+    answer: account,
+  },
+  'PATCH /account': {
+    summary: 'Set the language or the monthly goal',
+    access: 'member',
+    body: accountPatch,
+    answer: account,
+  },
+} satisfies RouteTable;

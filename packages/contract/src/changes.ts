@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { cursor, instant, waitSeconds } from './primitives';
+import type { RouteTable } from './route';
 
 export const TOPICS = [
   'account',
@@ -23,3 +24,12 @@ export const changesAnswer = z.object({
   serverTime: instant,
 });
 export type ChangesAnswer = z.infer<typeof changesAnswer>;
+
+export const CHANGE_ROUTES = {
+  'GET /changes': {
+    summary: 'Wait until there is something to read again',
+    access: 'member',
+    query: changesQuery,
+    answer: changesAnswer,
+  },
+} satisfies RouteTable;

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { motionProgram } from './devices';
-import { id, instant, intensity, level } from './primitives';
+import { id, idParams, instant, intensity, level } from './primitives';
+import type { RouteTable } from './route';
 
 const setMotion = z.object({
   kind: z.literal('setMotion'),
@@ -46,4 +47,20 @@ export const command = commandWith({
 });
 export type Command = z.infer<typeof command>;
 
-export const commandQuery = z.object({ wait: z.coerce.number().min(0).max(1).default(0) });
+export const commandQuery = z.object({ wait: z.coerce.number<number>().min(0).max(1).default(0) });
+
+export const COMMAND_ROUTES = {
+  'POST /device/commands': {
+    summary: 'Send a command to the mattress',
+    access: 'member',
+    body: commandRequest,
+    answer: command,
+  },
+  'GET /device/commands/:id': {
+    summary: 'A command and its status',
+    access: 'member',
+    params: idParams,
+    query: commandQuery,
+    answer: command,
+  },
+} satisfies RouteTable;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { cursor, id, instant, locale, localDate, pageQuery } from './primitives';
+import type { RouteTable } from './route';
 
 export const coachComment = z.object({
   id,
@@ -29,3 +30,13 @@ export const commentsPage = z.object({
   next: cursor.nullable(),
 });
 export type CommentsPage = z.infer<typeof commentsPage>;
+
+export const COMMENT_ROUTES = {
+  'GET /comments': {
+    summary: "The coach's comments, newest night first; 202 while any is on its way",
+    access: 'member',
+    query: commentsQuery,
+    answer: commentsPage,
+    otherStatus: 202,
+  },
+} satisfies RouteTable;

@@ -8,8 +8,10 @@ import { z } from 'zod';
 
 import { commandWith } from './commands';
 import { awayRange, deviceState } from './devices';
+import { scheduleEvent } from './history';
 import * as field from './primitives';
-import { plannedSchedule, scheduleEvent } from './schedules';
+import type { RouteTable } from './route';
+import { plannedSchedule } from './schedules';
 
 const MAX_REASON_LENGTH = 200;
 export const MAX_EVENTS_PER_SYNC = 500;
@@ -92,3 +94,19 @@ export type RecordingUpload = z.input<typeof recordingUpload>;
 /** Whatever the outcome, the controller may drop its copy. `ownerless`: made between two links. */
 export const recordingReceipt = z.object({ outcome: z.enum(['stored', 'known', 'ownerless']) });
 export type RecordingReceipt = z.infer<typeof recordingReceipt>;
+
+export const CONTROLLER_ROUTES = {
+  'POST /controller/sync': {
+    summary: 'Report, then wait for commands or a new plan',
+    access: 'controller',
+    query: syncQuery,
+    body: syncRequest,
+    answer: syncAnswer,
+  },
+  'POST /controller/recordings': {
+    summary: 'Upload a recording',
+    access: 'controller',
+    body: recordingUpload,
+    answer: recordingReceipt,
+  },
+} satisfies RouteTable;

@@ -8,6 +8,7 @@ import {
 import { z } from 'zod';
 
 import * as field from './primitives';
+import type { RouteTable } from './route';
 
 export const awayRange = z.object({ from: field.localDate, to: field.localDate });
 
@@ -52,6 +53,8 @@ export const claimRequest = z.object({
 export type ClaimRequest = z.input<typeof claimRequest>;
 
 export const devicePatch = z.object({
+  /** An edit queued for an earlier link gets `no_mattress`, and reaches no other. */
+  linkId: field.id.optional(),
   name: field.name.optional(),
   timeZone: field.timeZone.optional(),
   away: awayRange
@@ -64,3 +67,20 @@ export const devicePatch = z.object({
     .optional(),
 });
 export type DevicePatch = z.input<typeof devicePatch>;
+
+export const DEVICE_ROUTES = {
+  'POST /devices/claim': {
+    summary: 'Link a mattress',
+    access: 'member',
+    body: claimRequest,
+    answer: device,
+  },
+  'GET /device': { summary: 'The linked mattress', access: 'signedIn', answer: device },
+  'PATCH /device': {
+    summary: 'Set the name, time zone or away range',
+    access: 'member',
+    body: devicePatch,
+    answer: device,
+  },
+  'DELETE /device': { summary: 'Unlink the mattress', access: 'signedIn' },
+} satisfies RouteTable;

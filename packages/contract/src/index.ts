@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './backOffice';
 export * from './changes';
 export * from './checkIns';
 export * from './commands';
@@ -6,8 +7,11 @@ export * from './comments';
 export * from './controller';
 export * from './devices';
 export * from './errors';
+export * from './history';
 export * from './notifications';
 export * from './primitives';
+export * from './route';
+export * from './routes';
 export * from './savings';
 export * from './schedules';
 export * from './sessions';

@@ -60,6 +60,8 @@ export const email = plainText(MAX_EMAIL_LENGTH)
   .overwrite(normalizeEmail)
   .regex(EMAIL_PATTERN, 'must be an email address');
 
+export const password = z.string().min(1).max(1024);
+
 export function typedCode(pattern: RegExp, message: string): z.ZodString {
   return z.string().max(100).overwrite(normalizeCode).regex(pattern, message);
 }
@@ -69,9 +71,9 @@ export const serial = typedCode(SERIAL_PATTERN, 'must be 12 letters or digits');
 export const cursor = z.string().max(400);
 export const pageQuery = z.object({
   cursor: cursor.optional(),
-  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(100),
+  limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(100),
 });
 export type PageQuery = z.infer<typeof pageQuery>;
 
 /** How long the server may hold the answer while it has no news. */
-export const waitSeconds = z.coerce.number().min(0).max(MAX_WAIT_SECONDS).default(0);
+export const waitSeconds = z.coerce.number<number>().min(0).max(MAX_WAIT_SECONDS).default(0);

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import { awayRange } from './devices';
-import { cursor, id, instant, localDate } from './primitives';
+import { cursor, id, instant, localDate, pageQuery } from './primitives';
+import type { RouteTable } from './route';
 
 export const pointsEntry = z.object({
   id,
@@ -31,3 +32,17 @@ export const savingsTerms = z.object({
   away: z.array(awayRange),
 });
 export type SavingsTerms = z.infer<typeof savingsTerms>;
+
+export const SAVINGS_ROUTES = {
+  'GET /points': {
+    summary: 'The balance and its entries, newest night first',
+    access: 'member',
+    query: pageQuery,
+    answer: pointsPage,
+  },
+  'GET /savings': {
+    summary: 'The monthly goals and away ranges that savings are measured against',
+    access: 'member',
+    answer: savingsTerms,
+  },
+} satisfies RouteTable;

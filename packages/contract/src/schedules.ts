@@ -2,10 +2,11 @@ import { SCHEDULE_TYPES, SYNC_STATES, TIME_OF_DAY_PATTERN } from '@smart-mattres
 import { z } from 'zod';
 
 import { awayRange } from './devices';
-import { id, instant, level, localDate, revision, utcOffsets, plainText } from './primitives';
+import { id, idParams, instant, level, localDate, revision, utcOffsets } from './primitives';
+import type { RouteTable } from './route';
 
 const MAX_SKIP_DATES = 400;
-const scheduleType = z.enum(SCHEDULE_TYPES);
+export const scheduleType = z.enum(SCHEDULE_TYPES);
 
 function sortedUnique<T>(values: T[]): T[] {
   return [...new Set(values)].sort();
@@ -65,18 +66,35 @@ export const upcomingAnswer = z.object({
   ),
 });
 
-export const scheduleEvent = z.object({
-  /** The controller's own, in any form. */
-  id: plainText(200).min(1),
-  scheduleId: id,
-  kind: z.enum(['rang', 'warmed', 'missed']),
-  /** The occurrence's set time. */
-  at: instant,
-});
-export type ScheduleEvent = z.infer<typeof scheduleEvent>;
-
-/** Newest first. */
-export const scheduleHistory = z.object({
-  events: z.array(scheduleEvent.extend({ type: scheduleType })),
-});
-export type ScheduleHistory = z.infer<typeof scheduleHistory>;
+export const SCHEDULE_ROUTES = {
+  'GET /schedules': {
+    summary: 'What is saved, and what the mattress holds',
+    access: 'member',
+    answer: scheduleList,
+  },
+  'POST /schedules': {
+    summary: 'Add an alarm or heater timer',
+    access: 'member',
+    body: scheduleCreate,
+    answer: schedule,
+    otherStatus: 201,
+  },
+  'PUT /schedules/:id': {
+    summary: 'Change a schedule',
+    access: 'member',
+    params: idParams,
+    body: scheduleUpdate,
+    answer: schedule,
+  },
+  'DELETE /schedules/:id': {
+    summary: 'Delete a schedule for good',
+    access: 'member',
+    params: idParams,
+  },
+  'GET /schedules/upcoming': {
+    summary: 'When the saved schedules run',
+    access: 'member',
+    query: upcomingQuery,
+    answer: upcomingAnswer,
+  },
+} satisfies RouteTable;

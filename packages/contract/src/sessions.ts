@@ -1,7 +1,8 @@
 import { STAGES } from '@smart-mattress/domain';
 import { z } from 'zod';
 
-import { cursor, id, instant, localDate, utcOffsets } from './primitives';
+import { cursor, id, instant, localDate, pageQuery, utcOffsets } from './primitives';
+import type { RouteTable } from './route';
 
 export const sessionSummary = z.object({
   id,
@@ -57,5 +58,24 @@ export const sessionChanges = z.object({
   more: z.boolean(),
   /** This page starts the history over, so whatever the caller held before it is void. */
   fromStart: z.boolean(),
+  /** As of this page. When `more` is false, it is the sum of the points of all the nights given. */
+  balance: z.int(),
 });
 export type SessionChanges = z.infer<typeof sessionChanges>;
+
+export const SESSION_ROUTES = {
+  'GET /sessions': {
+    summary: 'The sessions of a range of nights',
+    access: 'member',
+    query: sessionsQuery,
+    answer: sessionList,
+    isCompressed: true,
+  },
+  'GET /sessions/changes': {
+    summary: 'The nights that changed since a cursor, and the balance',
+    access: 'member',
+    query: pageQuery,
+    answer: sessionChanges,
+    isCompressed: true,
+  },
+} satisfies RouteTable;

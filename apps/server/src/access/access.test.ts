@@ -1,8 +1,8 @@
+import type { Access } from '@smart-mattress/contract';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { buildApp } from '../app';
 import { openStore } from '../db/store';
-import type { Access } from '../http/api';
 import { callerOf, outcomeOf } from '../testing/client';
 import { listOperations } from '../testing/openapi';
 import { alarm, night } from '../testing/samples';

@@ -1,15 +1,15 @@
 import rateLimit from '@fastify/rate-limit';
+import type { Access } from '@smart-mattress/contract';
 import { MINUTE_MS } from '@smart-mattress/domain';
-import type { FastifyRequest } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 
 import { findTokenHolder } from '../accounts/tokens';
 import { ApiError } from '../ApiError';
 import type { Context } from '../context';
 import { hashSecret } from '../hashing';
 import { addressOf } from '../http/addressOf';
-import type { Access, Api } from '../http/api';
 import { tokenHashOf } from '../http/tokenHashOf';
-import { findMattressId } from '../mattresses/queries';
+import { findMattress } from '../mattresses/queries';
 import { requireMembership } from '../requireMembership';
 
 export interface AccessOptions {
@@ -28,7 +28,7 @@ function unauthenticated(): ApiError {
 
 /** Checks each route's `config.access` before its body is read. A route without one stops the start. */
 export async function guardRoutes(
-  app: Api,
+  app: FastifyInstance,
   context: Context,
   { adminToken, rateLimitPerMinute = DEFAULT_RATE_LIMIT }: AccessOptions,
 ): Promise<void> {
@@ -64,7 +64,10 @@ export async function guardRoutes(
       requireMembership(holder!);
     },
     async controller(request) {
-      await admit(request, await findMattressId(context.db, tokenHashOf(request)));
+      await admit(
+        request,
+        (await findMattress(context.db, 'secretHash', tokenHashOf(request)))?.id,
+      );
     },
     async backOffice(request) {
       if (!adminToken) throw new ApiError('not_found', 'The back office is off: set ADMIN_TOKEN');

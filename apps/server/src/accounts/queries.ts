@@ -1,4 +1,6 @@
-import type { AccountRow, Db, Trx } from '../db/schema';
+import type { Instant } from '@smart-mattress/domain';
+
+import type { AccountRow, Db, Schema, Trx } from '../db/schema';
 
 export function findAccountByEmail(db: Db, email: string): Promise<AccountRow | undefined> {
   return db.selectFrom('accounts').selectAll().where('email', '=', email).executeTakeFirst();
@@ -34,15 +36,13 @@ export function lockAccount(trx: Trx, id: string): Promise<AccountRow> {
     .executeTakeFirstOrThrow();
 }
 
-/** False when the email already has an account. */
-export async function insertAccount(trx: Trx, row: AccountRow): Promise<boolean> {
-  const inserted = await trx
+/** Does nothing when the email already has an account. */
+export async function insertAccount(trx: Trx, row: AccountRow): Promise<void> {
+  await trx
     .insertInto('accounts')
     .values(row)
     .onConflict((conflict) => conflict.column('email').doNothing())
-    .returning('id')
     .execute();
-  return inserted.length > 0;
 }
 
 export async function updateAccount(
@@ -67,4 +67,44 @@ export async function setGoalFrom(
     .where('month', '>=', month)
     .execute();
   await trx.insertInto('monthlyGoals').values({ ownerId, month, points }).execute();
+}
+
+/** Keeps the account to `max` tokens, by deleting those that have been unused longest. */
+export async function insertToken(trx: Trx, row: Schema['tokens'], max: number): Promise<void> {
+  const surplus = trx
+    .selectFrom('tokens')
+    .select('hash')
+    .where('accountId', '=', row.accountId)
+    .orderBy('lastUsedAt', 'desc')
+    .limit(max)
+    .offset(max - 1);
+  await trx.deleteFrom('tokens').where('hash', 'in', surplus).execute();
+  await trx.insertInto('tokens').values(row).execute();
+}
+
+export type TokenHolder = Pick<AccountRow, 'id' | 'membershipActive'> & { lastUsedAt: Instant };
+
+export function findAccountByToken(db: Db, hash: string): Promise<TokenHolder | undefined> {
+  return db
+    .selectFrom('tokens')
+    .innerJoin('accounts', 'accounts.id', 'tokens.accountId')
+    .select(['id', 'membershipActive', 'lastUsedAt'])
+    .where('hash', '=', hash)
+    .executeTakeFirst();
+}
+
+export async function markTokenUsed(trx: Trx, hash: string, lastUsedAt: Instant): Promise<void> {
+  await trx.updateTable('tokens').set({ lastUsedAt }).where('hash', '=', hash).execute();
+}
+
+export async function deleteTokens(
+  trx: Trx,
+  by: 'hash' | 'accountId',
+  value: string,
+): Promise<void> {
+  await trx.deleteFrom('tokens').where(by, '=', value).execute();
+}
+
+export async function deleteTokensUnusedSince(trx: Trx, instant: Instant): Promise<void> {
+  await trx.deleteFrom('tokens').where('lastUsedAt', '<=', instant).execute();
 }

@@ -11,14 +11,19 @@ import type {
 import { MAX_NAME_LENGTH, savingsMonthOf, toIso } from '@smart-mattress/domain';
 
 import { ApiError } from '../ApiError';
-import { attempt, refuseIfSpent, rememberAddress, signInLimits } from '../attempts/service';
+import {
+  limitAttempts,
+  refuseIfLockedOut,
+  rememberAddress,
+  signInLimits,
+} from '../attempts/service';
 import { todayIn } from '../calendar/calendar';
 import { announce } from '../changes/announce';
-import { insertVersions } from '../changes/queries';
 import type { Context } from '../context';
 import type { AccountRow, Db } from '../db/schema';
-import { latestZoneOf } from '../mattresses/history';
+import { latestZoneOf } from '../mattresses/queries';
 import {
+  deleteTokens,
   findAccountByEmail,
   insertAccount,
   lockAccount,
@@ -26,7 +31,7 @@ import {
   setGoalFrom,
   updateAccount,
 } from './queries';
-import { deleteTokens, issueToken } from './tokens';
+import { issueToken } from './tokens';
 
 export async function getAccount(db: Db, id: string): Promise<Account> {
   const { email, displayName, membershipActive, locale, monthlyGoal, createdAt } =
@@ -55,10 +60,10 @@ export async function signIn(
   address: string,
 ): Promise<LoginAnswer> {
   const limits = await signInLimits(context, email, address);
-  await refuseIfSpent(context, limits);
+  await refuseIfLockedOut(context, limits);
   const account = await findAccountByEmail(context.db, email);
   const isRight = await isPasswordOf(account, password);
-  const answer = await attempt(context, limits, async (trx) => {
+  const answer = await limitAttempts(context, limits, async (trx) => {
     if (!account || !isRight) return null;
     // The password may have been replaced while it was being checked.
     if ((await lockAccount(trx, account.id)).passwordHash !== account.passwordHash) return null;
@@ -100,7 +105,7 @@ export async function saveMember(
 ): Promise<Account> {
   const passwordHash = password === undefined ? undefined : await argon2.hash(password);
   return write(async (trx) => {
-    const isNew = await insertAccount(trx, {
+    await insertAccount(trx, {
       id: randomUUID(),
       email,
       passwordHash: null,
@@ -112,7 +117,6 @@ export async function saveMember(
       nightSeq: 0,
     });
     const { id } = (await findAccountByEmail(trx, email))!;
-    if (isNew) await insertVersions(trx, id);
     await updateAccount(trx, id, {
       passwordHash,
       displayName,

@@ -27,8 +27,8 @@ function limit(max: number, windowMs: number, ...subject: string[]): Limit {
 }
 
 /**
- * A stranger at one address runs out long before the account does. Strangers at many can spend the
- * account's limit, so it does not hold at an address from which the member has signed in before.
+ * Strangers at many addresses could use up the account's limit and lock its member out. So that
+ * limit does not apply at an address from which the member has signed in before.
  */
 export async function signInLimits(
   { db, now }: Context,
@@ -60,30 +60,30 @@ export function pairingLimits(accountId: string, serial: string, address: string
   ];
 }
 
-function tooMany({ expiresAt }: Failures, now: Instant): ApiError {
+function lockedOutError({ expiresAt }: Failures, now: Instant): ApiError {
   const retryAfterMs = expiresAt - now;
   const message = `Too many failed attempts. Try again in ${Math.ceil(retryAfterMs / MINUTE_MS)} min`;
   return new ApiError('too_many_attempts', message, { retryAfterMs });
 }
 
-/** A cheap look before costly work. `attempt` has the last word. */
-export async function refuseIfSpent({ db, now }: Context, limits: Limit[]): Promise<void> {
+/** An early check that spares the password hash. `limitAttempts` checks again under a lock. */
+export async function refuseIfLockedOut({ db, now }: Context, limits: Limit[]): Promise<void> {
   const failures = await listFailures(
     db,
     limits.map(({ key }) => key),
     now(),
   );
-  const spent = failures.find(({ key, count }) =>
+  const exceeded = failures.find(({ key, count }) =>
     limits.some((one) => one.key === key && count >= one.max),
   );
-  if (spent) throw tooMany(spent, now());
+  if (exceeded) throw lockedOutError(exceeded, now());
 }
 
 /**
  * Runs a guess, which gives null when it is wrong. The failure is counted first and taken back on
  * success, so that guesses made at once, through any number of processes, cannot outrun a limit.
  */
-export function attempt<T>(
+export function limitAttempts<T>(
   { write, now }: Context,
   limits: Limit[],
   guess: (trx: Trx) => Promise<T | null>,
@@ -91,7 +91,7 @@ export function attempt<T>(
   return write(async (trx) => {
     for (const { key, max, windowMs } of limits) {
       const failures = await addFailure(trx, key, now(), windowMs);
-      if (failures.count > max) throw tooMany(failures, now());
+      if (failures.count > max) throw lockedOutError(failures, now());
     }
     const result = await guess(trx);
     if (result !== null)

@@ -1,37 +1,34 @@
-import { TOPICS, type Topic } from '@smart-mattress/contract';
+import type { Topic } from '@smart-mattress/contract';
 import type { Instant } from '@smart-mattress/domain';
 
-import { prepared } from '../db/prepared';
 import type { Db, Trx } from '../db/schema';
 
-type Versions = Record<Topic, number>;
-
-export async function insertVersions(trx: Trx, ownerId: string): Promise<void> {
-  const zeros = Object.fromEntries(TOPICS.map((topic) => [topic, 0])) as Versions;
+export async function raiseVersion(trx: Trx, ownerId: string, topic: Topic): Promise<void> {
   await trx
-    .insertInto('topicVersions')
-    .values({ ownerId, ...zeros })
+    .insertInto('topics')
+    .values({ ownerId, topic, version: 1 })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['ownerId', 'topic'])
+        .doUpdateSet((eb) => ({ version: eb('topics.version', '+', 1) })),
+    )
     .execute();
 }
 
-/** Takes a step of 0 or 1 for each of `TOPICS`, so that one statement serves every write. */
-export const raiseVersions = prepared((db, ownerId: string, ...steps: number[]) =>
-  db
-    .updateTable('topicVersions')
-    .set((eb) => Object.fromEntries(TOPICS.map((topic, n) => [topic, eb(topic, '+', steps[n]!)])))
-    .where('ownerId', '=', ownerId),
-);
+interface VersionRow {
+  topic: Topic | null;
+  version: number | null;
+  membershipActive: number;
+  lastSeenAt: Instant | null;
+}
 
-export function readVersions(
-  db: Db,
-  ownerId: string,
-): Promise<Versions & { membershipActive: number; lastSeenAt: Instant | null }> {
+/** Each row also has the membership and the last heartbeat, which spares a poll two queries. */
+export function listVersions(db: Db, ownerId: string): Promise<VersionRow[]> {
   return db
-    .selectFrom('topicVersions')
-    .innerJoin('accounts', 'accounts.id', 'topicVersions.ownerId')
-    .leftJoin('mattresses', 'mattresses.ownerId', 'topicVersions.ownerId')
-    .selectAll('topicVersions')
-    .select(['membershipActive', 'lastSeenAt'])
-    .where('topicVersions.ownerId', '=', ownerId)
-    .executeTakeFirstOrThrow();
+    .selectFrom('accounts')
+    .leftJoin('topics', 'topics.ownerId', 'accounts.id')
+    .leftJoin('mattresses', 'mattresses.ownerId', 'accounts.id')
+    .select(['topic', 'version', 'membershipActive', 'lastSeenAt'])
+    .where('accounts.id', '=', ownerId)
+    .execute();
 }

@@ -4,7 +4,7 @@ import { DAY_MS, MINUTE_MS } from '@smart-mattress/domain';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { callerOf } from '../testing/client';
-import { PATIENCE, settledComments } from '../testing/comments';
+import { WAIT_OPTIONS, settledComments } from '../testing/comments';
 import { createTestDatabase } from '../testing/database';
 import { GOOD_ANSWER, startMockModel } from '../testing/mockModel';
 import { night } from '../testing/samples';
@@ -65,7 +65,7 @@ it('tries again by the clock, with no fetch', async () => {
   const model = await startMockModel(503, GOOD_ANSWER);
   const server = await start({ coachModel: { url: model.url } });
   await sleepOneNight(server);
-  await expect.poll(() => (server.clock.advance(500), model.requests.length), PATIENCE).toBe(2);
+  await expect.poll(() => (server.clock.advance(500), model.requests.length), WAIT_OPTIONS).toBe(2);
 });
 
 it.each([
@@ -90,7 +90,7 @@ it('drops an answer about a session that has grown meanwhile', async () => {
     text: 'You slept longer.',
   });
   const { member, mattress } = await sleepOneNight(await start({ coachModel: { url: model.url } }));
-  await expect.poll(() => model.requests, PATIENCE).toHaveLength(1);
+  await expect.poll(() => model.requests, WAIT_OPTIONS).toHaveLength(1);
   await mattress.upload(night(LAST_NIGHT, { inBed: 540, asleep: 500 }));
   model.release(GOOD_ANSWER);
   expect(await settledComments(member)).toMatchObject([{ text: 'You slept longer.' }]);
@@ -101,7 +101,7 @@ it('finishes after a restart what was under way', async () => {
   const options = { database: await lastingDatabase(), coachModel: { url: model.url } };
   const first = await start(options);
   const { member } = await sleepOneNight(first);
-  await expect.poll(() => model.requests, PATIENCE).toHaveLength(1);
+  await expect.poll(() => model.requests, WAIT_OPTIONS).toHaveLength(1);
   await first.close();
   const second = await start(options);
   expect(await settledComments(callerOf(second.url, member.token))).toMatchObject([
@@ -113,7 +113,7 @@ it('leaves a leased job to its server until the lease ends', async () => {
   const database = await lastingDatabase();
   const stuck = await startMockModel('hold');
   const { member } = await sleepOneNight(await start({ database, coachModel: { url: stuck.url } }));
-  await expect.poll(() => stuck.requests, PATIENCE).toHaveLength(1);
+  await expect.poll(() => stuck.requests, WAIT_OPTIONS).toHaveLength(1);
   const other = await start({ database });
   const phone = callerOf(other.url, member.token);
   expect((await phone.call('GET', '/comments')).status).toBe(202);

@@ -2,7 +2,7 @@ import type { Locale } from '@smart-mattress/contract';
 import { shiftDate, DAYS_PER_WEEK, USUAL_NIGHTS } from '@smart-mattress/domain';
 import type { Instant, LocalDate } from '@smart-mattress/domain';
 
-import type { CommentJobRow, CommentRow, Db, Trx } from '../db/schema';
+import type { CommentJobRow, CommentRow, Db, Schema, Trx } from '../db/schema';
 import { factsOf, type ScoredNight } from './facts';
 import type { Brief } from './writers/writer';
 
@@ -174,4 +174,12 @@ export async function readBrief(db: Db, key: NightKey, locale: Locale): Promise<
     facts: factsOf(locale, night!, earlier, ratings),
     nearbyTopics: nearby.flatMap(({ topics }) => JSON.parse(topics)),
   };
+}
+
+export async function upsertCheckIn(trx: Trx, row: Schema['checkIns']): Promise<void> {
+  await trx
+    .insertInto('checkIns')
+    .values(row)
+    .onConflict((conflict) => conflict.columns(['ownerId', 'date']).doUpdateSet(row))
+    .execute();
 }

@@ -22,7 +22,7 @@ export const COACH_KEY = 'coach';
 const MAX_PENDING_LISTED = 100;
 
 /** Asks for a new comment if the night's scored session is not the one commented on. The account is locked. */
-export async function settleComment(
+export async function requestComment(
   trx: Trx,
   night: NightKey,
   scored: Pick<SessionRow, 'id' | 'digest' | 'outOfBedAt' | 'utcOffsets'> | null,

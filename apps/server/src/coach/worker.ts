@@ -25,7 +25,8 @@ export async function startCoach(
   const modelWriter = model && (await import('./writers/modelWriter')).createModelWriter(model);
   const timeoutMs = model?.timeoutMs ?? MODEL_TIMEOUT_MS;
   const calls = new Map<AbortController, Promise<void>>();
-  const complain = (error: Error): void => log.warn({ stack: error.stack }, 'a comment job failed');
+  const logFailure = (error: Error): void =>
+    log.warn({ stack: error.stack }, 'a comment job failed');
 
   async function askModel(writer: Writer, lease: Lease, call: AbortController): Promise<void> {
     const timer = setTimeout(() => call.abort(), timeoutMs);
@@ -41,7 +42,7 @@ export async function startCoach(
       return 'failed' as const;
     });
     clearTimeout(timer);
-    await endLease(context, lease, outcome).catch(complain);
+    await endLease(context, lease, outcome).catch(logFailure);
     calls.delete(call);
     wakeups.wake(COACH_KEY);
   }
@@ -64,7 +65,7 @@ export async function startCoach(
       if (wakeups.isClosing) return;
       await work(night).catch((error: Error) => {
         if (context.isOutage(error)) throw error;
-        complain(error);
+        logFailure(error);
         return postponeJob(context, night);
       });
     }
@@ -73,7 +74,7 @@ export async function startCoach(
   async function run(): Promise<void> {
     while (!wakeups.isClosing) {
       await workOnDueJobs().catch((error: Error) => {
-        complain(error);
+        logFailure(error);
         return wakeups.waitForNews(COACH_KEY, LOOK_EVERY, async () => ({
           answer: null,
           isNews: false,

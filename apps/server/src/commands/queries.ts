@@ -1,6 +1,5 @@
 import type { Instant } from '@smart-mattress/domain';
 
-import { prepared } from '../db/prepared';
 import type { CommandRow, Db, Trx } from '../db/schema';
 
 export function findCommand(db: Db, linkId: string, id: string): Promise<CommandRow | undefined> {
@@ -13,15 +12,16 @@ export function findCommand(db: Db, linkId: string, id: string): Promise<Command
 }
 
 /** Neither answered nor expired, in the order sent. */
-export const listInFlight = prepared((db, linkId: string, now: Instant) =>
-  db
+export function listInFlight(db: Db, linkId: string, now: Instant): Promise<CommandRow[]> {
+  return db
     .selectFrom('commands')
     .selectAll()
     .where('linkId', '=', linkId)
     .where('expiresAt', '>', now)
     .where('progress', 'in', ['sent', 'received'])
-    .orderBy('ordinal'),
-);
+    .orderBy('ordinal')
+    .execute();
+}
 
 export async function insertCommand(trx: Trx, row: CommandRow): Promise<void> {
   await trx.insertInto('commands').values(row).execute();

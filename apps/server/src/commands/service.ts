@@ -12,7 +12,7 @@ import { ApiError } from '../ApiError';
 import type { Context } from '../context';
 import type { CommandRow, Db, Trx } from '../db/schema';
 import { wakeOnCommit } from '../db/store';
-import type { Patience } from '../db/wakeups';
+import type { WaitLimit } from '../db/wakeups';
 import { requireLinked, type LinkedMattress } from '../mattresses/mattress';
 import { findMattress, lockMattress } from '../mattresses/queries';
 import {
@@ -97,10 +97,10 @@ export async function waitForCommand(
   { db, wakeups, now }: Context,
   ownerId: string,
   id: string,
-  patience: Patience,
+  waitLimit: WaitLimit,
 ): Promise<Command> {
   const mattress = requireLinked(await findMattress(db, 'ownerId', ownerId));
-  return wakeups.waitForNews(ownerId, patience, async () => {
+  return wakeups.waitForNews(ownerId, waitLimit, async () => {
     const row = await findCommand(db, mattress.linkId, id);
     if (!row) throw new ApiError('not_found', 'No such command');
     const answer = toCommand(row, mattress.id, now());

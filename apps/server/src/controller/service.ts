@@ -6,10 +6,10 @@ import { announce } from '../changes/announce';
 import { listUndelivered, storeAcks } from '../commands/service';
 import type { Context } from '../context';
 import type { MattressRow } from '../db/schema';
-import type { Patience } from '../db/wakeups';
+import type { WaitLimit } from '../db/wakeups';
+import { storeEvents } from '../history/service';
 import { EMPTY_REPORT, isLinked, type PlanReport } from '../mattresses/mattress';
 import { findMattress, lockMattress, markSeen, updateMattress } from '../mattresses/queries';
-import { storeEvents } from '../schedules/history';
 import { isPlanOfLink, planOf } from './plan';
 
 type Reported = Pick<MattressRow, 'firmware' | 'seq' | 'state' | 'report'>;
@@ -18,7 +18,7 @@ function inUtc(instant: string | null): string | null {
   return instant && toIso(Date.parse(instant));
 }
 
-/** A call that a later one has overtaken tells nothing new. */
+/** The columns to store. A call that arrives after a later one is ignored. */
 function reportedBy(
   { firmware, seq, state, held, refused }: SyncRequest,
   stored: MattressRow,
@@ -40,7 +40,7 @@ function reportedBy(
   };
 }
 
-function topicsMoved(
+function listChangedTopics(
   stored: MattressRow,
   { firmware, state, report }: Reported,
   now: Instant,
@@ -57,16 +57,15 @@ function topicsMoved(
  * and the next call replaces a lost one. False when the call says more.
  */
 async function storeIfHeartbeat(
-  { db, jot, now }: Context,
+  { db, writeWithoutSync, now }: Context,
   mattressId: string,
   request: SyncRequest,
 ): Promise<boolean> {
   if (request.acks.length > 0 || request.events.length > 0) return false;
   const stored = (await findMattress(db, 'id', mattressId))!;
   const reported = reportedBy(request, stored);
-  if (topicsMoved(stored, reported, now()).length > 0) return false;
-  const { state, report, seq } = reported;
-  return (await jot((one) => markSeen(one, mattressId, state, report, seq, now()))).length > 0;
+  if (listChangedTopics(stored, reported, now()).length > 0) return false;
+  return writeWithoutSync((connection) => markSeen(connection, mattressId, reported, now()));
 }
 
 function storeReport(context: Context, mattressId: string, request: SyncRequest): Promise<void> {
@@ -79,7 +78,7 @@ function storeReport(context: Context, mattressId: string, request: SyncRequest)
     if (!isLinked(stored)) return;
 
     await storeAcks(trx, stored, request.acks, now);
-    const topics = topicsMoved(stored, reported, now);
+    const topics = listChangedTopics(stored, reported, now);
     if (await storeEvents(trx, stored, request.events, now)) topics.push('history');
     await announce(trx, stored.ownerId, topics);
   });
@@ -89,14 +88,14 @@ export async function sync(
   context: Context,
   mattressId: string,
   request: SyncRequest,
-  patience: Patience,
+  waitLimit: WaitLimit,
 ): Promise<SyncAnswer> {
   const { db, wakeups } = context;
   if (request.held) checkZone(request.held.timeZone, 'held.timeZone');
   if (!(await storeIfHeartbeat(context, mattressId, request)))
     await storeReport(context, mattressId, request);
   const heldVersion = request.held?.version;
-  return wakeups.waitForNews(mattressId, patience, async () => {
+  return wakeups.waitForNews(mattressId, waitLimit, async () => {
     const mattress = (await findMattress(db, 'id', mattressId))!;
     const now = context.now();
     const plan = await planOf(db, mattress, now);

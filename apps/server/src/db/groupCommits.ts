@@ -19,20 +19,20 @@ const GROUP_MS = 10;
  * so that a refusal undoes only its own work. None is answered before the commit.
  */
 export function groupCommits(db: Db, file: Sqlite.Database): Engine['transact'] {
-  const mark = file.prepare('savepoint write');
-  const undo = file.prepare('rollback to write');
-  const keep = file.prepare('release write');
+  const savepoint = file.prepare('savepoint write');
+  const rollBack = file.prepare('rollback to write');
+  const release = file.prepare('release write');
   const queue: Write[] = [];
   let isDraining = false;
 
-  async function runAlone(write: Write, trx: Trx): Promise<() => void> {
-    mark.run();
+  async function runInSavepoint(write: Write, trx: Trx): Promise<() => void> {
+    savepoint.run();
     const answer = await write.run(trx).catch((error) => {
       if (!file.inTransaction) throw error;
-      undo.run();
+      rollBack.run();
       return () => write.reject(error);
     });
-    keep.run();
+    release.run();
     return answer;
   }
 
@@ -43,7 +43,7 @@ export function groupCommits(db: Db, file: Sqlite.Database): Engine['transact'] 
         const deadline = performance.now() + GROUP_MS;
         const held = [];
         for (const write of group) {
-          held.push(await runAlone(write, trx));
+          held.push(await runInSavepoint(write, trx));
           if (performance.now() < deadline) group.push(...queue.splice(0, 1));
         }
         return held;

@@ -65,7 +65,9 @@ export function openSqlite(path: string): Engine {
   return {
     db,
     transact: groupCommits(db, file),
-    jot: (statement) =>
+    // There is one connection, so no write can start while it is held.
+    readSnapshot: (read) => db.connection().execute(read),
+    writeWithoutSync: (statement) =>
       db.connection().execute(async (connection) => {
         file.pragma('synchronous = NORMAL');
         try {

@@ -55,7 +55,7 @@ describe('opening a database', () => {
 it('syncs each SQLite commit, also after an unsynced statement has failed', async () => {
   const store = await openStore(scratch('synced.db'));
   onTestFinished(store.close);
-  await expect(store.jot((db) => sql`nonsense`.execute(db))).rejects.toThrow('syntax');
+  await expect(store.writeWithoutSync((db) => sql`nonsense`.execute(db))).rejects.toThrow('syntax');
   const FULL = 2;
   const { rows } = await store.write((trx) => sql`pragma synchronous`.execute(trx));
   expect(rows).toEqual([{ synchronous: FULL }]);

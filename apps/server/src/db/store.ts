@@ -3,22 +3,35 @@ import { migrate } from './migrate';
 import type { Db, Trx } from './schema';
 import { Wakeups } from './wakeups';
 
-export interface Store extends Pick<Engine, 'jot' | 'isOutage' | 'close'> {
+export interface Store extends Pick<
+  Engine,
+  'readSnapshot' | 'writeWithoutSync' | 'isOutage' | 'close'
+> {
   /** For reads outside a transaction. Inside `write` it would hang on SQLite: use the `trx`. */
   db: Db;
   wakeups: Wakeups;
   /**
    * One durable transaction, undone if `work` throws. Await nothing but queries in it.
-   * Take locks in this order: failed attempts, mattress, account, then `announce`.
+   * Take locks in this order: failed attempts, mattress, account.
    */
   write<T>(work: (trx: Trx) => Promise<T>): Promise<T>;
 }
 
-const keysToWake = new WeakMap<Trx, Set<string>>();
+interface Pending {
+  statements: Map<string, () => Promise<void>>;
+  keysToWake: Set<string>;
+}
+
+const pending = new WeakMap<Trx, Pending>();
+
+/** Runs one statement for each key, in the keys' order, so that two commits cannot deadlock. */
+export function runBeforeCommit(trx: Trx, key: string, statement: () => Promise<void>): void {
+  pending.get(trx)!.statements.set(key, statement);
+}
 
 /** Wakes the long polls on an account or mattress id, in every process, once `trx` commits. */
 export function wakeOnCommit(trx: Trx, key: string): void {
-  keysToWake.get(trx)!.add(key);
+  pending.get(trx)!.keysToWake.add(key);
 }
 
 export function isPostgresUrl(database: string): boolean {
@@ -48,17 +61,18 @@ export async function openStore(database: string): Promise<Store> {
   const engine = opened;
 
   async function write<T>(work: (trx: Trx) => Promise<T>): Promise<T> {
-    const keys = new Set<string>();
+    const { statements, keysToWake }: Pending = { statements: new Map(), keysToWake: new Set() };
     const result = await engine.transact(async (trx) => {
-      keysToWake.set(trx, keys);
+      pending.set(trx, { statements, keysToWake });
       const value = await work(trx);
-      if (keys.size > 0) await engine.broadcast(trx, [...keys]);
+      for (const key of [...statements.keys()].sort()) await statements.get(key)!();
+      if (keysToWake.size > 0) await engine.broadcast(trx, [...keysToWake]);
       return value;
     });
-    keys.forEach((key) => wakeups.wake(key));
+    keysToWake.forEach((key) => wakeups.wake(key));
     return result;
   }
 
-  const { db, jot, isOutage, close } = engine;
-  return { db, wakeups, write, jot, isOutage, close };
+  const { db, readSnapshot, writeWithoutSync, isOutage, close } = engine;
+  return { db, wakeups, write, readSnapshot, writeWithoutSync, isOutage, close };
 }

@@ -1,25 +1,25 @@
 /** How long a caller will wait, and how to hear that it has hung up. */
-export interface Patience {
+export interface WaitLimit {
   ms: number;
   onHangUp(listener: () => void): void;
 }
 
-export interface Look<T> {
+export interface PollResult<T> {
   answer: T;
   isNews: boolean;
-  /** When the answer will change with nothing written, so with no wake-up. */
+  /** When time alone will change the answer. No write, and so no wake-up, marks that. */
   staleInMs?: number;
 }
 
 interface Waiter {
   wake(): void;
-  dismiss(): void;
+  endWait(): void;
 }
 
 /** Far more phones than a member has. Beyond it the oldest poll is answered early. */
 const MAX_WAITERS_PER_KEY = 16;
-/** Keeps a clock that stands still from turning a wait into a spin. */
-const MIN_NAP_MS = 20;
+/** Without a minimum, a clock that stands still would make the poll loop without pause. */
+const MIN_RECHECK_MS = 20;
 
 /** The long polls of this process, by the id of the account or mattress that they wait on. */
 export class Wakeups {
@@ -44,20 +44,24 @@ export class Wakeups {
     this.wakeAll();
   }
 
-  /** Looks again at each wake-up of `key`, until there is news or the caller's patience ends. */
-  async waitForNews<T>(key: string, patience: Patience, look: () => Promise<Look<T>>): Promise<T> {
-    if (patience.ms === 0) return (await look()).answer;
+  /** Looks again at each wake-up of `key`, until there is news or the wait is over. */
+  async waitForNews<T>(
+    key: string,
+    waitLimit: WaitLimit,
+    look: () => Promise<PollResult<T>>,
+  ): Promise<T> {
+    if (waitLimit.ms === 0) return (await look()).answer;
     let isOver = false;
     let wake = (): void => {};
     const waiter: Waiter = {
       wake: () => wake(),
-      dismiss: () => {
+      endWait: () => {
         isOver = true;
         wake();
       },
     };
-    const deadline = setTimeout(waiter.dismiss, patience.ms);
-    patience.onHangUp(waiter.dismiss);
+    const deadline = setTimeout(waiter.endWait, waitLimit.ms);
+    waitLimit.onHangUp(waiter.endWait);
     const leave = this.#join(key, waiter);
     try {
       for (;;) {
@@ -66,10 +70,12 @@ export class Wakeups {
         const isLast = isOver || this.#isClosing;
         const { answer, isNews, staleInMs } = await look();
         if (isNews || isLast) return answer;
-        const nap =
-          staleInMs === undefined ? undefined : setTimeout(wake, Math.max(staleInMs, MIN_NAP_MS));
+        const recheck =
+          staleInMs === undefined
+            ? undefined
+            : setTimeout(wake, Math.max(staleInMs, MIN_RECHECK_MS));
         await woken;
-        clearTimeout(nap);
+        clearTimeout(recheck);
       }
     } finally {
       clearTimeout(deadline);
@@ -80,7 +86,7 @@ export class Wakeups {
   #join(key: string, waiter: Waiter): () => void {
     const waiters = this.#waiters.get(key) ?? new Set();
     this.#waiters.set(key, waiters.add(waiter));
-    [...waiters].slice(0, -MAX_WAITERS_PER_KEY).forEach((oldest) => oldest.dismiss());
+    [...waiters].slice(0, -MAX_WAITERS_PER_KEY).forEach((oldest) => oldest.endWait());
     return () => {
       waiters.delete(waiter);
       if (waiters.size === 0) this.#waiters.delete(key);

@@ -97,6 +97,16 @@ describe('unlinking', () => {
     expect((await first.read('/points')).balance).toBe(45);
   });
 
+  it('keeps a change that was queued for the old link from the new one', async () => {
+    const { member, mattress, device: old } = await server.addSleeper();
+    await member.ok('DELETE', '/device');
+    const current = await link(member, mattress);
+    const rename = async ({ linkId }) =>
+      outcomeOf(await member.call('PATCH', '/device', { name: 'Ours', linkId }));
+    expect(await rename(old)).toBe('404 no_mattress');
+    expect(await rename(current)).toBe('200');
+  });
+
   it('can be done by the back office, again and again', async () => {
     const { member, mattress } = await server.addSleeper();
     const release = () =>

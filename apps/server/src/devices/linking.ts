@@ -5,22 +5,28 @@ import type { Instant } from '@smart-mattress/domain';
 
 import { lockAccount } from '../accounts/queries';
 import { ApiError } from '../ApiError';
-import { attempt, pairingLimits } from '../attempts/service';
+import { limitAttempts, pairingLimits } from '../attempts/service';
 import { todayIn } from '../calendar/calendar';
 import { checkZone } from '../calendar/zones';
 import { announce } from '../changes/announce';
 import type { Context } from '../context';
 import type { Trx } from '../db/schema';
 import { wakeOnCommit } from '../db/store';
-import { closeLink, noteAway, openLink } from '../mattresses/history';
 import {
   isLinked,
   ownerlessColumns,
   requireLinked,
   type LinkedMattress,
 } from '../mattresses/mattress';
-import { findMattress, lockMattress, updateMattress } from '../mattresses/queries';
-import { retireAllSchedules } from '../schedules/queries';
+import {
+  closeLink,
+  findMattress,
+  lockMattress,
+  openLink,
+  replaceAwayRange,
+  updateMattress,
+} from '../mattresses/queries';
+import { deleteAllSchedules } from '../schedules/queries';
 import { lockRegistered } from './registry';
 import { toDevice } from './service';
 
@@ -34,7 +40,7 @@ export async function claimMattress(
   address: string,
 ): Promise<Device> {
   const timeZone = checkZone(claim.timeZone, 'timeZone');
-  const claimed = await attempt(
+  const claimed = await limitAttempts(
     context,
     pairingLimits(ownerId, claim.serial, address),
     async (trx) => {
@@ -73,8 +79,8 @@ async function unlink(trx: Trx, mattress: LinkedMattress, now: Instant): Promise
   const { id, ownerId, linkId, timeZone } = mattress;
   await updateMattress(trx, id, ownerlessColumns());
   await closeLink(trx, linkId, now);
-  await retireAllSchedules(trx, mattress);
-  await noteAway(trx, ownerId, null, todayIn(timeZone, now));
+  await deleteAllSchedules(trx, mattress);
+  await replaceAwayRange(trx, ownerId, null, todayIn(timeZone, now));
   await announce(trx, ownerId, LINK_TOPICS);
   wakeOnCommit(trx, id);
 }

@@ -6,9 +6,14 @@ import { checkZone } from '../calendar/zones';
 import { announce } from '../changes/announce';
 import type { Context } from '../context';
 import { wakeOnCommit } from '../db/store';
-import { noteAway, noteZoneChange } from '../mattresses/history';
 import { awayOf, requireLinked, type LinkedMattress } from '../mattresses/mattress';
-import { findMattress, lockMattress, updateMattress } from '../mattresses/queries';
+import {
+  findMattress,
+  insertZoneChange,
+  lockMattress,
+  replaceAwayRange,
+  updateMattress,
+} from '../mattresses/queries';
 import { followZoneChange } from '../schedules/followZoneChange';
 
 export function toDevice(mattress: LinkedMattress, now: Instant): Device {
@@ -40,7 +45,7 @@ export function changeDevice(
   patch: DevicePatch,
 ): Promise<Device> {
   return write(async (trx) => {
-    const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId));
+    const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId), patch.linkId);
     const { name = mattress.name, away = awayOf(mattress) } = patch;
     const timeZone = checkZone(patch.timeZone ?? mattress.timeZone, 'timeZone');
     const changes = { name, timeZone, awayFrom: away?.from ?? null, awayTo: away?.to ?? null };
@@ -49,10 +54,10 @@ export function changeDevice(
     const isNewZone = timeZone !== mattress.timeZone;
     const isNewAway = !isSameAway(away, awayOf(mattress));
     if (isNewZone) {
-      await noteZoneChange(trx, mattress.linkId, now(), timeZone);
+      await insertZoneChange(trx, mattress.linkId, now(), timeZone);
       await followZoneChange(trx, mattress, timeZone, now());
     }
-    if (isNewAway) await noteAway(trx, ownerId, away, todayIn(timeZone, now()));
+    if (isNewAway) await replaceAwayRange(trx, ownerId, away, todayIn(timeZone, now()));
     const isNewPlan = isNewZone || isNewAway;
     if (isNewPlan) wakeOnCommit(trx, mattress.id);
     await announce(trx, ownerId, isNewPlan ? ['device', 'schedules', 'savings'] : ['device']);

@@ -1,19 +1,8 @@
+import type { Access } from '@smart-mattress/contract';
 import { SECOND_MS } from '@smart-mattress/domain';
-import type {
-  FastifyBaseLogger,
-  FastifyInstance,
-  FastifyReply,
-  RawReplyDefaultExpression,
-  RawRequestDefaultExpression,
-  RawServerDefault,
-} from 'fastify';
-import type { ZodTypeProvider } from 'fastify-type-provider-zod';
-import { z } from 'zod';
+import type { FastifyReply } from 'fastify';
 
-import type { Patience } from '../db/wakeups';
-
-/** Who may call a route. `signedIn` lets a lapsed member in; `member` does not. */
-export type Access = 'public' | 'signedIn' | 'member' | 'controller' | 'backOffice';
+import type { WaitLimit } from '../db/wakeups';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -25,16 +14,6 @@ declare module 'fastify' {
   }
 }
 
-export type Api = FastifyInstance<
-  RawServerDefault,
-  RawRequestDefaultExpression,
-  RawReplyDefaultExpression,
-  FastifyBaseLogger,
-  ZodTypeProvider
->;
-
-export const NO_CONTENT = { 204: z.undefined().describe('Done') };
-
-export function patienceOf(reply: FastifyReply, seconds: number): Patience {
+export function waitLimitOf(reply: FastifyReply, seconds: number): WaitLimit {
   return { ms: seconds * SECOND_MS, onHangUp: (listener) => reply.raw.once('close', listener) };
 }

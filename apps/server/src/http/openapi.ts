@@ -1,9 +1,8 @@
 import swagger from '@fastify/swagger';
-import { errorBody } from '@smart-mattress/contract';
+import { errorBody, type Access } from '@smart-mattress/contract';
+import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { z } from 'zod';
-
-import type { Access, Api } from './api';
 
 const TOKENS: Record<Exclude<Access, 'public'>, string> = {
   signedIn: 'The token from POST /auth/login, also of a lapsed member',
@@ -12,7 +11,7 @@ const TOKENS: Record<Exclude<Access, 'public'>, string> = {
   backOffice: 'ADMIN_TOKEN',
 };
 
-export async function describeRoutes(app: Api): Promise<void> {
+export async function describeRoutes(app: FastifyInstance): Promise<void> {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

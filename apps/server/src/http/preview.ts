@@ -2,8 +2,7 @@ import { existsSync } from 'node:fs';
 import { extname, join, resolve } from 'node:path';
 
 import fastifyStatic from '@fastify/static';
-
-import type { Api } from './api';
+import type { FastifyInstance } from 'fastify';
 
 const PUBLIC = { config: { access: 'public' }, schema: { hide: true } } as const;
 const HASHED_NAME = /[.-][0-9a-f]{32}[.@]/;
@@ -25,7 +24,7 @@ const CONTENT_POLICY = [
 ].join('; ');
 
 /** Serves the app's web export at /app/. */
-export async function servePreview(app: Api, directory: string): Promise<void> {
+export async function servePreview(app: FastifyInstance, directory: string): Promise<void> {
   const root = resolve(directory);
   if (!existsSync(join(root, 'index.html'))) throw new Error(`No index.html in ${root}`);
   await app.register(fastifyStatic, {

@@ -1,10 +1,10 @@
 import { randomInt } from 'node:crypto';
 
 import type { HeldPlan, RefusedItem } from '@smart-mattress/contract';
-import type { AwayRange } from '@smart-mattress/domain';
+import type { AwayRange, Instant } from '@smart-mattress/domain';
 
 import { ApiError } from '../ApiError';
-import type { LinkColumns, MattressRow } from '../db/schema';
+import type { LinkColumns, LinkRow, MattressRow } from '../db/schema';
 
 export type LinkedMattress = MattressRow & LinkColumns;
 
@@ -47,4 +47,12 @@ export function ownerlessColumns(): Pick<
     report: EMPTY_REPORT,
     pairingCode: String(randomInt(1_000_000)).padStart(6, '0'),
   };
+}
+
+/** Time before the first link is the first owner's; time between two owners is nobody's. */
+export function linkAt(links: LinkRow[], instant: Instant): LinkRow | undefined {
+  return links.find(
+    ({ ordinal, linkedAt, unlinkedAt }) =>
+      (ordinal === 0 || linkedAt <= instant) && instant < (unlinkedAt ?? Infinity),
+  );
 }

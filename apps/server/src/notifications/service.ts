@@ -14,8 +14,8 @@ import {
   upsertPushToken,
 } from './queries';
 
-/** A report is news for this long after getting up, so a backfill notifies of its last night only. */
-const NEWS_MS = DAY_MS;
+/** Older nights get no notification, so that a batch of old uploads sends at most one. */
+const NOTIFY_WITHIN_MS = DAY_MS;
 
 /** Each sign-in has at most one push token, which ends with it. */
 export async function savePushToken(
@@ -39,7 +39,7 @@ export async function notifyReportReady(
   { ownerId, nightOf, sessionId }: { ownerId: string; nightOf: LocalDate; sessionId: string },
   now: Instant,
 ): Promise<void> {
-  const waitingUntil = (await readOutOfBedAt(trx, sessionId)) + NEWS_MS;
+  const waitingUntil = (await readOutOfBedAt(trx, sessionId)) + NOTIFY_WITHIN_MS;
   if (waitingUntil <= now || !(await markNotified(trx, ownerId, nightOf))) return;
   await setWaitingNight(trx, ownerId, nightOf, waitingUntil);
   await announce(trx, ownerId, ['notifications']);

@@ -1,8 +1,9 @@
+import type { SavingsTerms } from '@smart-mattress/contract';
 import type { LocalDate } from '@smart-mattress/domain';
 
 import type { Db, PointsEntryRow, Trx } from '../db/schema';
 
-export function takeEntry(
+export function deleteEntry(
   trx: Trx,
   ownerId: string,
   nightOf: LocalDate,
@@ -45,4 +46,22 @@ export async function readLedger(
     balance: rows[0]!.balance,
     rows: rows.filter(({ id }) => id !== null) as PointsEntryRow[],
   };
+}
+
+export async function readTerms(db: Db, ownerId: string): Promise<SavingsTerms> {
+  const [goals, away] = await Promise.all([
+    db
+      .selectFrom('monthlyGoals')
+      .select(['month', 'points'])
+      .where('ownerId', '=', ownerId)
+      .orderBy('month')
+      .execute(),
+    db
+      .selectFrom('awayRanges')
+      .select(['fromDate as from', 'toDate as to'])
+      .where('ownerId', '=', ownerId)
+      .orderBy('fromDate')
+      .execute(),
+  ]);
+  return { goals, away };
 }

@@ -1,20 +1,8 @@
-import { pageQuery, pointsPage } from '@smart-mattress/contract';
-
-import type { Context } from '../context';
-import type { Api } from '../http/api';
+import type { Handlers } from '../http/addRoutes';
+import { readTerms } from './queries';
 import { getPoints } from './service';
 
-export function savingsRoutes(app: Api, context: Context): void {
-  app.get(
-    '/points',
-    {
-      config: { access: 'member' },
-      schema: {
-        summary: 'The balance and its entries, newest night first',
-        querystring: pageQuery,
-        response: { 200: pointsPage },
-      },
-    },
-    ({ callerId, query }) => getPoints(context, callerId, query),
-  );
-}
+export const savingsHandlers = {
+  'GET /points': (context, { callerId, query }) => getPoints(context, callerId, query),
+  'GET /savings': ({ db }, { callerId }) => readTerms(db, callerId),
+} satisfies Partial<Handlers>;

@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import type { PointsEntryRow, Trx } from '../db/schema';
 import { digestOf } from '../hashing';
 import { requireDateCursor } from '../http/requireDateCursor';
-import { insertEntry, readLedger, takeEntry } from './queries';
+import { insertEntry, readLedger, deleteEntry } from './queries';
 
 interface Night {
   ownerId: string;
@@ -16,12 +16,12 @@ interface Night {
 }
 
 /** Makes the night's entry that of its scored session. The caller moves the balance. */
-export async function settleEntry(
+export async function replaceEntry(
   trx: Trx,
   { ownerId, nightOf, sessions, scored }: Night,
   now: Instant,
 ): Promise<{ before?: PointsEntryRow; after?: PointsEntryRow }> {
-  const before = await takeEntry(trx, ownerId, nightOf);
+  const before = await deleteEntry(trx, ownerId, nightOf);
   if (!scored) return { before };
   const score = scoreOf(scored);
   const after = {

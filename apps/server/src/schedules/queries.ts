@@ -1,7 +1,6 @@
 import type { PlannedSchedule } from '@smart-mattress/contract';
-import type { Instant, ScheduleType } from '@smart-mattress/domain';
+import type { Instant } from '@smart-mattress/domain';
 
-import { prepared } from '../db/prepared';
 import type { Db, LinkColumns, Trx } from '../db/schema';
 
 export interface SavedSchedule {
@@ -19,13 +18,14 @@ function compare(a: string, b: string): number {
   return Number(a > b) - Number(a < b);
 }
 
-const selectSchedules = prepared((db, ownerId: string) =>
-  db.selectFrom('schedules').select(['item', 'updatedAt']).where('ownerId', '=', ownerId),
-);
-
 /** Alarms first, each type by time. */
 export async function listSchedules(db: Db, ownerId: string): Promise<SavedSchedule[]> {
-  return (await selectSchedules(db, ownerId))
+  const rows = await db
+    .selectFrom('schedules')
+    .select(['item', 'updatedAt'])
+    .where('ownerId', '=', ownerId)
+    .execute();
+  return rows
     .map(({ item, updatedAt }): SavedSchedule => ({ item: JSON.parse(item), updatedAt }))
     .sort(
       ({ item: a }, { item: b }) =>
@@ -33,22 +33,17 @@ export async function listSchedules(db: Db, ownerId: string): Promise<SavedSched
     );
 }
 
-const upsert = prepared(
-  (db, ownerId: string, id: string, type: ScheduleType, item: string, updatedAt: Instant) =>
-    db
-      .insertInto('schedules')
-      .values({ ownerId, id, type, item, updatedAt })
-      .onConflict((conflict) =>
-        conflict.columns(['ownerId', 'id']).doUpdateSet({ type, item, updatedAt }),
-      ),
-);
-
 export async function upsertSchedule(
   trx: Trx,
   ownerId: string,
   { item, updatedAt }: SavedSchedule,
 ): Promise<void> {
-  await upsert(trx, ownerId, item.id, item.type, JSON.stringify(item), updatedAt);
+  const columns = { type: item.type, item: JSON.stringify(item), updatedAt };
+  await trx
+    .insertInto('schedules')
+    .values({ ownerId, id: item.id, ...columns })
+    .onConflict((conflict) => conflict.columns(['ownerId', 'id']).doUpdateSet(columns))
+    .execute();
 }
 
 export async function isDeleted(db: Db, ownerId: string, id: string): Promise<boolean> {
@@ -62,7 +57,7 @@ export async function isDeleted(db: Db, ownerId: string, id: string): Promise<bo
 }
 
 /** Deletes the schedule and keeps its id from ever being used again. False if there was none. */
-export async function retireSchedule(
+export async function deleteForGood(
   trx: Trx,
   { ownerId, linkId }: Link,
   id: string,
@@ -86,25 +81,23 @@ export async function retireSchedule(
   return deleted !== undefined;
 }
 
-export async function retireAllSchedules(trx: Trx, link: Link): Promise<void> {
+export async function deleteAllSchedules(trx: Trx, link: Link): Promise<void> {
   for (const { item } of await listSchedules(trx, link.ownerId))
-    await retireSchedule(trx, link, item.id);
+    await deleteForGood(trx, link, item.id);
 }
 
-const insertEdit = prepared((db, ownerId: string, scheduleId: string, editId: string) =>
-  db
-    .insertInto('scheduleEdits')
-    .values({ ownerId, scheduleId, editId })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('editId'),
-);
-
 /** False when this edit has been applied before. */
-export async function noteEdit(
+export async function insertEditId(
   trx: Trx,
   ownerId: string,
   scheduleId: string,
   editId: string,
 ): Promise<boolean> {
-  return (await insertEdit(trx, ownerId, scheduleId, editId)).length > 0;
+  const inserted = await trx
+    .insertInto('scheduleEdits')
+    .values({ ownerId, scheduleId, editId })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('editId')
+    .execute();
+  return inserted.length > 0;
 }

@@ -39,8 +39,8 @@ import {
   isDeleted,
   itemsOf,
   listSchedules,
-  noteEdit,
-  retireSchedule,
+  insertEditId,
+  deleteForGood,
   upsertSchedule,
   type SavedSchedule,
 } from './queries';
@@ -56,7 +56,7 @@ function toSchedule(
 ): Schedule {
   const { id: deviceId, timeZone } = mattress;
   const { syncState, syncError } = syncStateOf(item, { timeZone, away: awayOf(mattress) }, report);
-  // Not a spread: on Node 20, adding fields after one is the dearest step of a read.
+  // Not a spread: on Node 20, adding fields after one is the slowest step of a read.
   return Object.assign({}, item, {
     enabled: isActive(item, calendarAt(timeZone, now).utcOffsets, now),
     deviceId,
@@ -85,7 +85,7 @@ function toError(refusal: ScheduleRefusal, { type }: ScheduleFields): ApiError {
   );
 }
 
-async function publish(trx: Trx, mattress: LinkedMattress): Promise<void> {
+async function announcePlanChange(trx: Trx, mattress: LinkedMattress): Promise<void> {
   await announce(trx, mattress.ownerId, ['schedules']);
   wakeOnCommit(trx, mattress.id);
 }
@@ -104,7 +104,7 @@ async function save(
   const refusal = findRefusal(saved.item, itemsOf(all), utcOffsets, now);
   if (refusal) throw toError(refusal, draft);
   await upsertSchedule(trx, mattress.ownerId, saved);
-  await publish(trx, mattress);
+  await announcePlanChange(trx, mattress);
   return toSchedule(saved, mattress, now);
 }
 
@@ -159,7 +159,7 @@ export function updateSchedule(
       await refuseIfDeleted(trx, ownerId, id);
       throw new ApiError('not_found', 'No such schedule');
     }
-    if (editId && !(await noteEdit(trx, ownerId, id, editId)))
+    if (editId && !(await insertEditId(trx, ownerId, id, editId)))
       return toSchedule(stored, mattress, now());
     if (revision !== undefined && revision !== stored.item.revision) {
       throw new ApiError('stale_edit', 'This schedule was changed elsewhere');
@@ -181,7 +181,7 @@ export function updateSchedule(
 export function deleteSchedule({ write }: Context, ownerId: string, id: string): Promise<void> {
   return write(async (trx) => {
     const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId));
-    if (await retireSchedule(trx, mattress, id)) await publish(trx, mattress);
+    if (await deleteForGood(trx, mattress, id)) await announcePlanChange(trx, mattress);
   });
 }
 

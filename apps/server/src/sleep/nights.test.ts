@@ -212,6 +212,18 @@ describe('changes', () => {
     expect((await member.read('/points')).balance).toBe(45 + 135);
   });
 
+  it('carry a balance that equals the points of the nights given, also during uploads', async () => {
+    const { member, mattress } = await server.addSleeper();
+    const days = ['01', '02', '03', '04', '05', '06', '07', '08', '09'];
+    const uploads = Promise.all(days.map((day) => mattress.upload(night(tokyo(`${day}T23:00`)))));
+    for (let count = 0; count < days.length;) {
+      const { nights, balance } = await member.read('/sessions/changes');
+      count = nights.length;
+      expect(balance).toBe(count * 45);
+    }
+    await uploads;
+  });
+
   it('bring a night empty when its session joined the night before', async () => {
     const { member, mattress } = await server.addSleeper();
     await mattress.upload(recordingOf(tokyo('10T12:10'), 'l'.repeat(200)));

@@ -9,8 +9,10 @@ import type {
 import { daysBetween, EPOCH_MS, stageOf, toIso } from '@smart-mattress/domain';
 import type { z } from 'zod';
 
+import { readAccountWithGoal } from '../accounts/queries';
 import { invalidField } from '../ApiError';
 import type { Context } from '../context';
+import type { Db } from '../db/schema';
 import { hasNightChange, listNightChanges, listSessions, type ScoredSessionRow } from './queries';
 
 type SessionsQuery = z.output<typeof sessionsQuery>;
@@ -71,8 +73,9 @@ export async function getSessions(
 /** The last change seen: its number and its night. */
 const CURSOR = /^\d{0,15}(_[\d-]*)?$/;
 
+/** `db` must be one snapshot, so that the balance agrees with the nights. */
 export async function getSessionChanges(
-  { db }: Context,
+  db: Db,
   ownerId: string,
   { cursor = '', limit }: PageQuery,
 ): Promise<SessionChanges> {
@@ -92,5 +95,6 @@ export async function getSessionChanges(
     cursor: `${last.seq}_${last.nightOf}`,
     more: found.length > limit,
     fromStart: after === 0,
+    balance: (await readAccountWithGoal(db, ownerId)).balance,
   };
 }

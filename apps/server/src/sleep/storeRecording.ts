@@ -6,18 +6,18 @@ import { lockAccount } from '../accounts/queries';
 import { ApiError, invalidField } from '../ApiError';
 import type { Context } from '../context';
 import type { MattressRow, Trx } from '../db/schema';
-import { linkAt, listLinks, zoneAt } from '../mattresses/history';
-import { lockMattress, updateMattress } from '../mattresses/queries';
+import { linkAt } from '../mattresses/mattress';
+import { listLinks, lockMattress, updateMattress, zoneAt } from '../mattresses/queries';
 import { deriveSessions, toRecording } from './deriveSessions';
 import { countRecordings, listRecordings, upsertRecording } from './queries';
-import { settleNights } from './settleNights';
+import { rescoreNights } from './rescoreNights';
 
 const CLOCK_SLACK_MIN = 5;
 const MAX_RECORDINGS_PER_DAY = 200;
 /** What one mattress may store: decades of nights at once, and far more each day than it makes. */
-const ALLOWANCE = { atFirst: 10_000, perDay: 20 };
+const QUOTA = { atFirst: 10_000, perDay: 20 };
 
-async function spendAllowance(
+async function countAgainstQuota(
   trx: Trx,
   mattress: MattressRow,
   ownerId: string,
@@ -25,7 +25,7 @@ async function spendAllowance(
   now: Instant,
 ): Promise<void> {
   const days = Math.max(0, Math.floor((now - mattress.registeredAt) / DAY_MS));
-  if (mattress.recordingCount >= ALLOWANCE.atFirst + days * ALLOWANCE.perDay) {
+  if (mattress.recordingCount >= QUOTA.atFirst + days * QUOTA.perDay) {
     throw new ApiError(
       'too_many_attempts',
       'This mattress has stored all the recordings that it may for now',
@@ -64,9 +64,9 @@ export async function storeRecording(
 
     const { ownerId } = link;
     const account = await lockAccount(trx, ownerId);
-    const [rival] = await listRecordings(trx, ownerId, inBedAt, inBedAt);
-    if (rival && !supersedes(recording, toRecording(rival))) return { outcome: 'known' };
-    if (!rival) await spendAllowance(trx, mattress, ownerId, inBedAt, now());
+    const [stored] = await listRecordings(trx, ownerId, inBedAt, inBedAt);
+    if (stored && !supersedes(recording, toRecording(stored))) return { outcome: 'known' };
+    if (!stored) await countAgainstQuota(trx, mattress, ownerId, inBedAt, now());
     await upsertRecording(trx, {
       ownerId,
       inBedAt,
@@ -76,7 +76,7 @@ export async function storeRecording(
       stages,
       movement: Buffer.from(movement),
     });
-    await settleNights(trx, account, await deriveSessions(trx, ownerId, inBedAt), now());
+    await rescoreNights(trx, account, await deriveSessions(trx, ownerId, inBedAt), now());
     return { outcome: 'stored' };
   });
 }

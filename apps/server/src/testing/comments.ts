@@ -2,7 +2,7 @@ import { vi } from 'vitest';
 
 import type { Caller } from './client';
 
-export const PATIENCE = { timeout: 20_000, interval: 20 };
+export const WAIT_OPTIONS = { timeout: 20_000, interval: 20 };
 
 /** The member's comments, once none is on its way. */
 export function settledComments(member: Caller) {
@@ -10,5 +10,5 @@ export function settledComments(member: Caller) {
     const { status, body } = await member.call('GET', '/comments?limit=1000');
     if (status !== 200) throw new Error(`GET /comments still answers ${status}`);
     return body.comments as any[];
-  }, PATIENCE);
+  }, WAIT_OPTIONS);
 }

@@ -12,10 +12,10 @@ export async function parked<T>(startPoll: () => Promise<T>) {
   let looks = 0;
   await new Promise<void>((resolve, reject) => {
     const spy = vi.spyOn(Wakeups.prototype, 'waitForNews');
-    spy.mockImplementation(function (this: Wakeups, key, patience, look) {
+    spy.mockImplementation(function (this: Wakeups, key, waitLimit, look) {
       spy.mockRestore();
       // Longer than a test may take, so that a missed wake-up fails it.
-      return waitForNews.call(this, key, { ...patience, ms: 600_000 }, async () => {
+      return waitForNews.call(this, key, { ...waitLimit, ms: 600_000 }, async () => {
         const seen = await look();
         if (++looks === 1 && !seen.isNews) resolve();
         return seen;

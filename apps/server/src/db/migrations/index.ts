@@ -2,9 +2,11 @@ import type { Kysely } from 'kysely';
 
 import { createCoachTables } from './createCoachTables';
 import { createCoreTables } from './createCoreTables';
+import { makeTopicsRows } from './makeTopicsRows';
 
 /** Applied in this order. A released migration is never edited or renamed: add another. */
 export const MIGRATIONS: Record<string, (db: Kysely<unknown>) => Promise<void>> = {
   core: createCoreTables,
   coach: createCoachTables,
+  topics: makeTopicsRows,
 };

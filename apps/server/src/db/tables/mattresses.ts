@@ -1,0 +1,49 @@
+import type { Instant, LocalDate } from '@smart-mattress/domain';
+
+import type { Json } from './columns';
+
+/** The settings of the current link. All are null while the mattress has no owner. */
+export interface LinkColumns {
+  ownerId: string;
+  linkId: string;
+  linkedAt: Instant;
+  name: string;
+  timeZone: string;
+}
+
+export type MattressRow = { [Column in keyof LinkColumns]: LinkColumns[Column] | null } & {
+  id: string;
+  serial: string;
+  secretHash: string;
+  registeredAt: Instant;
+  pairingCode: string | null;
+  awayFrom: LocalDate | null;
+  awayTo: LocalDate | null;
+  firmware: string;
+  lastSeenAt: Instant | null;
+  seq: number;
+  state: Json;
+  /** What the controller holds and refuses of the current link's plan. */
+  report: Json;
+  recordingCount: number;
+};
+
+export interface LinkRow {
+  id: string;
+  mattressId: string;
+  /** 0 for the mattress's first link. */
+  ordinal: number;
+  ownerId: string;
+  /** The zone at link time; `zoneChanges` has the later ones. */
+  timeZone: string;
+  linkedAt: Instant;
+  unlinkedAt: Instant | null;
+}
+
+export interface MattressTables {
+  mattresses: MattressRow;
+  links: LinkRow;
+  zoneChanges: { linkId: string; since: Instant; timeZone: string };
+  /** Past and current ranges. One covers the nights from `fromDate` up to, not with, `toDate`. */
+  awayRanges: { ownerId: string; fromDate: LocalDate; toDate: LocalDate };
+}
