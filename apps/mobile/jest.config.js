@@ -1,34 +1,13 @@
 const { dirname } = require('node:path');
 
-const REAL = [
-  'Date',
-  'nextTick',
-  'performance',
-  'queueMicrotask',
-  'requestAnimationFrame',
-  'cancelAnimationFrame',
-  'requestIdleCallback',
-  'cancelIdleCallback',
-  'setImmediate',
-  'clearImmediate',
-  'setInterval',
-  'clearInterval',
-  'setTimeout',
-  'clearTimeout',
-];
-
-/** Through the React Compiler, as in the app. */
-const babel = (platform) => [
-  'babel-jest',
-  { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
-];
+const transformer = (platform) => ['<rootDir>/src/testing/jest/transformer.js', { platform }];
 
 const project = (platform, files) => ({
-  testMatch: [`**/${files}`],
   preset: `jest-expo/${platform}`,
   displayName: platform,
   rootDir: dirname(require.resolve('./package.json')),
   roots: ['<rootDir>/src'],
+  testMatch: [`**/${files}`],
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
@@ -37,18 +16,33 @@ const project = (platform, files) => ({
       'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^axios$': require.resolve('axios'),
   },
-  transform: { '\\.[jt]sx?$': babel(platform), '\\.mjs$': babel(platform) },
+  transform: { '\\.[jt]sx?$': transformer(platform), '\\.[cm]js$': transformer(platform) },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@shopify|standard-navigation|d3-dsv|p-limit|yocto-queue))',
-    '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@shopify|@tanstack|standard-navigation|d3-dsv|p-limit|yocto-queue))',
+    '/node_modules/(expo-router/build|react-native-reanimated/plugin|@react-native/babel-preset)/',
+    '/testing/jest/',
   ],
+  globalSetup: '<rootDir>/src/testing/jest/startStandInHost.js',
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
-  // renderRouter turns fake timers on, and these tests talk to a real server in real time.
-  fakeTimers: { doNotFake: REAL },
+  // Timers run by themselves, since the server is real. They are Jest's so that a test can skip a
+  // wait, and so that a killed app's can be cleared.
+  fakeTimers: {
+    advanceTimers: 4,
+    doNotFake: [
+      'Date',
+      'hrtime',
+      'nextTick',
+      'performance',
+      'queueMicrotask',
+      'setImmediate',
+      'clearImmediate',
+    ],
+  },
 });
 
 module.exports = {
   projects: [project('ios', '*.test.tsx'), project('android', '*.platforms.test.tsx')],
   testTimeout: 90_000,
-  maxWorkers: 2,
+  // Much of a screen test is waiting for the server.
+  maxWorkers: '100%',
 };

@@ -1,38 +1,42 @@
 // Importing this gives each test of the file a new phone, a stand-in, and the wire between them.
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, fireEvent, screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
 import { relative, resolve } from 'node:path';
 
-import { i18n } from '@/copy';
-import { closeCheckIn } from '@/features/checkIn/lib/openCheckIn';
-import { useNetwork } from '@/store/network';
-import { usePreferences } from '@/store/preferences';
-import { useSession } from '@/store/session';
+import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import axios, { getAdapter } from 'axios';
+import { renderRouter } from 'expo-router/testing-library';
 
-import type { StandIn } from '../../../../testing/standIn';
+import { i18n } from '@/copy';
+
+import { forgetAppModules, loadAppModule } from './appModules';
+import { bridge, endProcess, whileAlive } from './native/appProcess';
+import { storedValues } from './native/asyncStorage';
+import { textFiles } from './native/fileSystem';
 import { resetNotifications } from './native/notifications';
-import { resetPhone } from './native/phone';
-import { files } from './native/sqlite';
-import { forkStandIn } from './remoteStandIn';
+import { phone, resetPhone } from './native/phone';
+import { files, rollBackOpenTransactions } from './native/sqlite';
+import { standIn, startRemoteStandIn } from './remoteStandIn';
 import { startWire, type Wire } from './wire';
 
 export { phone, setAppState, setConnected } from './native/phone';
+export { bridge, standIn };
 
 const ROUTES = relative(process.cwd(), resolve(__dirname, '../../app'));
-const remote = forkStandIn();
 
-export const standIn = new Proxy({} as Omit<StandIn, 'url'>, {
-  get:
-    (_, method) =>
-    (...args: unknown[]) =>
-      remote.ask(method as keyof StandIn, ...args),
-});
+// `renderRouter` takes its place.
+jest.mock('expo-router/entry', () => ({}));
+
+// Otherwise `waitFor` would race through its time limit before the server could answer.
+process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
+
+const sendOverHttp = getAdapter('http');
+axios.defaults.adapter = (config) => whileAlive(() => sendOverHttp(config));
 
 export let wire: Wire;
 
 beforeEach(async () => {
-  wire = await startWire(await remote.start({}));
+  forgetAppModules();
+  bridge.delayMs = 1;
+  wire = await startWire(await startRemoteStandIn());
   process.env.EXPO_PUBLIC_SERVER_URL = wire.url;
 });
 
@@ -40,30 +44,32 @@ afterEach(async () => {
   await killApp();
   wire.close();
   await standIn.close();
-  await AsyncStorage.clear();
-  files.clear();
+  for (const store of [storedValues, files, textFiles]) store.clear();
   resetPhone();
   resetNotifications();
 });
 
-afterAll(remote.stop);
-
 export function launchApp(initialUrl = '/') {
-  return renderRouter(ROUTES, { initialUrl });
+  const app = renderRouter(ROUTES, { initialUrl });
+  // After the router, which starts the launch's timers.
+  loadAppModule(require('../../index'));
+  return app;
 }
 
-/** Loses all that is in memory, and keeps all that is on disk. */
+/** Loses the app's modules, timers, listeners and unfinished calls. Keeps what reached the disk. */
 export async function killApp() {
-  cleanup();
-  const { member, phone } = useSession.getState();
-  member?.close();
-  await Promise.all([phone?.cache.close(), phone?.outbox.close()]);
-  useSession.setState(useSession.getInitialState());
-  closeCheckIn();
-  useNetwork.setState(useNetwork.getInitialState());
-  const saved = await AsyncStorage.getItem('preferences');
-  usePreferences.setState(usePreferences.getInitialState());
-  if (saved) await AsyncStorage.setItem('preferences', saved);
+  await endProcess(cleanupAsync);
+  jest.useRealTimers();
+  wire.hangUp();
+  rollBackOpenTransactions();
+  forgetAppModules();
+}
+
+/** Lets time pass at once for the server, the mattresses, the phone's clock and the app's timers. */
+export async function passTime(ms: number) {
+  await standIn.setNow(new Date(Date.parse(await standIn.now()) + ms).toISOString());
+  phone.clockAheadMs += ms;
+  act(() => jest.advanceTimersByTime(ms));
 }
 
 export async function press(name: string | RegExp, role = 'button') {
@@ -83,15 +89,12 @@ export async function submitSignIn({ email, password }: { email: string; passwor
 
 /** Launches the app as a member with a mattress, and waits until Home has the server's time. */
 export async function launchSignedIn(member: { email: string; password: string }) {
+  const earlierPolls = wire.callsTo('/changes').length;
   launchApp();
   await submitSignIn(member);
   await screen.findByRole('button', { name: i18n.t('common.openMenu') });
-  await untilClockIsSet();
-}
-
-async function untilClockIsSet() {
-  if (usePreferences.getState().clockSkew !== 0) return;
-  await new Promise((done) => usePreferences.subscribe(done));
+  // The first answer brings the time, and the second poll shows that the app has read it.
+  await waitFor(() => expect(wire.callsTo('/changes').length).toBeGreaterThan(earlierPolls + 1));
 }
 
 /** Through the drawer, by the entry's visible name. */

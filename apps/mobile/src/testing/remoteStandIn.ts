@@ -1,34 +1,27 @@
-import { fork } from 'node:child_process';
-import { resolve } from 'node:path';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { text } from 'node:stream/consumers';
+import { serialize } from 'node:v8';
 
-import type { StandIn, StandInOptions } from '../../../../testing/standIn';
+import type { StandIn } from '../../../../testing/standIn';
 
-const ROOT = resolve(__dirname, '../../../..');
+let url: string;
 
-export function forkStandIn() {
-  const child = fork(resolve(ROOT, 'testing/standInProcess.ts'), {
-    cwd: ROOT,
-    execArgv: ['--import', 'tsx'],
-    serialization: 'advanced',
-  });
-  const waiting = new Map<number, (answer: any) => void>();
-  let calls = 0;
-  child.on('message', (answer: any) => waiting.get(answer.id)?.(answer));
-  child.on('exit', () => waiting.forEach((answer) => answer({ error: 'The stand-in has exited' })));
-
-  function ask(method: string, ...args: unknown[]) {
-    return new Promise<any>((succeed, fail) => {
-      // Through JSON, so that the objects belong to Jest's realm and compare as equal.
-      waiting.set(++calls, ({ result, error }) =>
-        error ? fail(new Error(error)) : succeed(result && JSON.parse(JSON.stringify(result))),
-      );
-      child.send({ id: calls, method, args });
-    });
-  }
-
-  return {
-    start: (options: StandInOptions): Promise<string> => ask('start', options),
-    ask: ask as (method: keyof StandIn, ...args: unknown[]) => Promise<any>,
-    stop: () => child.disconnect(),
-  };
+async function askHost(method: string, ...args: unknown[]) {
+  const call = request(process.env.STAND_IN_HOST!, { method: 'POST', agent: false });
+  const [response] = await once(call.end(serialize({ url, method, args })), 'response');
+  // Parsed here, so that the objects belong to Jest's realm and compare as equal.
+  const { result, error } = JSON.parse(await text(response));
+  if (error) throw new Error(error);
+  return result;
 }
+
+/** Starts an empty one, which `standIn` then means, and gives its server's address. */
+export async function startRemoteStandIn(): Promise<string> {
+  url = await askHost('start');
+  return url;
+}
+
+export const standIn = new Proxy({} as Omit<StandIn, 'url'>, {
+  get: (_, method: string) => askHost.bind(null, method),
+});

@@ -1,4 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
+import './failOnWarnings';
+
+import { setMaxListeners } from 'node:events';
 
 import { configure } from '@testing-library/react-native';
 import { AppState } from 'react-native';
@@ -7,18 +10,8 @@ import { appStateChanges, phone } from './native/phone';
 
 jest.mock('expo-file-system', () => require('./native/fileSystem'));
 jest.mock('expo-sqlite', () => require('./native/sqlite'));
-
-jest.mock('@react-native-async-storage/async-storage', () =>
-  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
-);
-
-jest.mock('expo-secure-store', () => {
-  const { keychain } = require('./native/phone');
-  return {
-    getItemAsync: async (key: string) => keychain.get(key) ?? null,
-    setItemAsync: async (key: string, value: string) => void keychain.set(key, value),
-  };
-});
+jest.mock('expo-secure-store', () => require('./native/secureStore'));
+jest.mock('@react-native-async-storage/async-storage', () => require('./native/asyncStorage'));
 
 // Expo's own web versions of these two native modules run on Node's WebCrypto.
 jest.mock('expo-crypto/build/ExpoCrypto', () => ({
@@ -90,6 +83,19 @@ Object.defineProperty(AppState, 'currentState', { get: () => phone.appState });
 AppState.addEventListener = ((type: string, listener: (state: string) => void) => ({
   remove: type === 'change' ? appStateChanges.add(listener) : () => undefined,
 })) as any;
+
+// A phone's signals take any number of listeners. Node 20's warn of a leak at the eleventh.
+globalThis.AbortController = class extends AbortController {
+  constructor() {
+    super();
+    setMaxListeners(0, this.signal);
+  }
+};
+
+const realNow = Date.now;
+Date.now = () => realNow() + phone.clockAheadMs;
+// The preset's is a jest.fn, which would record a call for every component that React renders.
+performance.now = realNow;
 
 configure({ asyncUtilTimeout: 20_000 });
 

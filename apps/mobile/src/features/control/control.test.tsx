@@ -5,6 +5,7 @@ import {
   killApp,
   launchApp,
   launchSignedIn,
+  passTime,
   press,
   setConnected,
   standIn,
@@ -47,6 +48,7 @@ test('acceptance check 5: control timeout', async () => {
   await standIn.setAck(serial, 'never');
   await press('Heater', 'switch');
   await screen.findByLabelText('Waiting for the mattress');
+  await passTime(10_000);
   await screen.findByText('The mattress didn’t respond');
   await waitFor(() => expect(heater()).not.toBeChecked());
   expect(screen.getByText('Off')).toBeOnTheScreen();
@@ -180,6 +182,7 @@ describe('the morning check-in', () => {
     await press('4 · Rested');
     await waitFor(() => expect(unsentCheckIns()).toEqual([{ date: '2027-01-12', rating: 4 }]));
     await relaunch();
+    await screen.findByText('The server can’t be reached');
     wire.mend();
     wire.calls.length = 0;
     await waitFor(() => expect(unsentCheckIns()).toEqual([]));

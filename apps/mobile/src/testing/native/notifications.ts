@@ -1,4 +1,5 @@
 // Stands in for expo-notifications, by its documented calls.
+import { nativeCall, systemEvent } from './appProcess';
 
 interface Request {
   identifier: string;
@@ -11,58 +12,59 @@ const initial = () => ({
   /** What the sleeper answers to the system's prompt. */
   answer: 'granted',
   prompts: 0,
-  /** A list, so that a request made twice shows as two. */
   scheduled: [] as Request[],
   shown: [] as Request[],
   lastTap: null as object | null,
 });
 
 export const system = initial();
-const listeners = new Set<(response: object) => void>();
+const taps = systemEvent<object>();
 
 export function resetNotifications() {
   Object.assign(system, initial());
 }
 
 export function tapNotification(request: Request) {
-  const response = (system.lastTap = { notification: { request } });
-  listeners.forEach((listener) => listener(response));
+  system.lastTap = { notification: { request } };
+  taps.emit(system.lastTap);
 }
 
-const getPermissionsAsync = async () => ({
+const readPermissions = () => ({
   granted: system.permission === 'granted',
   canAskAgain: system.permission !== 'denied',
 });
+
+function remove(list: 'scheduled' | 'shown', id: string) {
+  system[list] = system[list].filter(({ identifier }) => identifier !== id);
+}
 
 export const expoNotifications = {
   AndroidImportance: { DEFAULT: 5, HIGH: 6 },
   SchedulableTriggerInputTypes: { DATE: 'date' },
   setNotificationHandler: () => undefined,
-  setNotificationChannelAsync: async () => null,
-  getPermissionsAsync,
-  requestPermissionsAsync() {
+  setNotificationChannelAsync: nativeCall(() => null),
+  getPermissionsAsync: nativeCall(readPermissions),
+  requestPermissionsAsync: nativeCall(() => {
     if (system.permission === 'undetermined') {
       system.prompts++;
       system.permission = system.answer;
     }
-    return getPermissionsAsync();
-  },
-  async scheduleNotificationAsync(request: Request) {
-    (request.trigger.date === undefined ? system.shown : system.scheduled).push(request);
+    return readPermissions();
+  }),
+  // On both systems a request takes the place of an earlier one with its identifier.
+  scheduleNotificationAsync: nativeCall((request: Request) => {
+    const list = request.trigger.date === undefined ? 'shown' : 'scheduled';
+    remove(list, request.identifier);
+    system[list].push(request);
     return request.identifier;
-  },
-  getAllScheduledNotificationsAsync: async () => [...system.scheduled],
-  async cancelScheduledNotificationAsync(id: string) {
-    system.scheduled = system.scheduled.filter(({ identifier }) => identifier !== id);
-  },
-  async dismissNotificationAsync(id: string) {
-    system.shown = system.shown.filter(({ identifier }) => identifier !== id);
-  },
-  dismissAllNotificationsAsync: async () => void (system.shown = []),
+  }),
+  getAllScheduledNotificationsAsync: nativeCall(() => [...system.scheduled]),
+  cancelScheduledNotificationAsync: nativeCall((id: string) => remove('scheduled', id)),
+  dismissNotificationAsync: nativeCall((id: string) => remove('shown', id)),
+  dismissAllNotificationsAsync: nativeCall(() => void (system.shown = [])),
   getLastNotificationResponse: () => system.lastTap,
   clearLastNotificationResponse: () => void (system.lastTap = null),
-  addNotificationResponseReceivedListener(listener: (response: object) => void) {
-    listeners.add(listener);
-    return { remove: () => listeners.delete(listener) };
-  },
+  addNotificationResponseReceivedListener: (listener: (response: object) => void) => ({
+    remove: taps.add(listener),
+  }),
 };

@@ -1,27 +1,20 @@
+import { systemEvent } from './appProcess';
+
 const DEFAULTS = {
   language: 'en',
   timeZone: 'Asia/Tokyo',
   isConnected: true,
   appState: 'active',
+  /** How far `Date.now()` is ahead of the real time. */
+  clockAheadMs: 0,
 };
 
 /** The system settings that tests change. Set `language` and `timeZone` before launching. */
 export const phone = { ...DEFAULTS };
 export const keychain = new Map<string, string>();
 
-function channel<T>() {
-  const listeners = new Set<(value: T) => void>();
-  return {
-    add(listener: (value: T) => void) {
-      listeners.add(listener);
-      return () => void listeners.delete(listener);
-    },
-    emit: (value: T) => [...listeners].forEach((listener) => listener(value)),
-  };
-}
-
-export const connectionChanges = channel<{ isConnected: boolean }>();
-export const appStateChanges = channel<string>();
+export const connectionChanges = systemEvent<{ isConnected: boolean }>();
+export const appStateChanges = systemEvent<string>();
 
 /** Changes what netinfo says. It does not stop any call; `wire.cut()` does. */
 export function setConnected(isConnected: boolean) {
@@ -36,6 +29,5 @@ export function setAppState(appState: 'active' | 'background') {
 
 export function resetPhone() {
   Object.assign(phone, DEFAULTS);
-  setAppState('active');
   keychain.clear();
 }
