@@ -7,7 +7,7 @@ import {
 } from '../../packages/domain/src/cycles/periods';
 import type { RemBelief } from '../../packages/domain/src/cycles/remInference';
 import { sleepEpochsOf, STEP_EPOCHS, stepsOf } from '../../packages/domain/src/cycles/stepsOf';
-import type { ReferenceNight } from './readNights';
+import type { ReferenceNight } from '../referenceNights/readNights';
 
 export type Division = Omit<RemBelief, 'logTotal'>;
 

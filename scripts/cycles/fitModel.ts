@@ -3,7 +3,7 @@ import { byPeriod, LENGTH_KNOTS_MIN, lengthCurve } from '../../packages/domain/s
 import { remInference, type CycleModel } from '../../packages/domain/src/cycles/remInference';
 import { exampleOf, type Division } from './exampleOf';
 import { dot, minimise, plus } from './minimise';
-import type { ReferenceNight } from './readNights';
+import type { ReferenceNight } from '../referenceNights/readNights';
 
 /** Standard deviations of the weights' normal priors, which hold back overfitting. */
 const PRIOR = { edge: 1, during: 0.25, length: 3 };

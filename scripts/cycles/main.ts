@@ -3,7 +3,7 @@ import { FITTED_MODEL } from '../../packages/domain/src/cycles/fittedModel';
 import { exampleOf } from './exampleOf';
 import { fitModel } from './fitModel';
 import { isSameModel, writeModel } from './modelFile';
-import { readNights } from './readNights';
+import { readNights } from '../referenceNights/readNights';
 import { printReport } from './report';
 
 const USAGE = `Usage: npm run cycles -- DIR [--check | --write]

@@ -1,6 +1,5 @@
 import { expect, it } from 'vitest';
 import { measure } from './measure';
-import { foldsByPerson } from './validate';
 
 const bounds = (ends) => ends.map((end, index) => [ends[index - 1] ?? 0, end]);
 const outcome = (reference, estimate): any => ({
@@ -12,11 +11,4 @@ it('matches boundaries once each, within 15 minutes, leaving out the last end', 
   expect(
     measure([outcome([200, 400, 900], [230, 431, 900]), outcome([200, 900], [190, 210, 600, 900])]),
   ).toEqual({ exact: 0.5, withinOne: 0.5, boundaryF1: 0.5 });
-});
-
-it("keeps a person's nights in one of five folds", () => {
-  const nights: any[] = Array.from({ length: 20 }, (_, index) => ({ person: `p${index % 10}` }));
-  const folds = nights.map(foldsByPerson(nights, 1));
-  expect(folds.slice(10)).toEqual(folds.slice(0, 10));
-  expect(new Set(folds).size).toBe(5);
 });

@@ -1,6 +1,6 @@
 import type { CycleBounds } from '@smart-mattress/domain/cycles';
 import { TOLERANCE_EPOCHS } from '../../packages/domain/src/cycles/pickBoundaries';
-import type { ReferenceNight } from './readNights';
+import type { ReferenceNight } from '../referenceNights/readNights';
 
 export interface Outcome {
   night: ReferenceNight;

@@ -1,9 +1,9 @@
 import { measure, type Measures, type Outcome } from './measure';
-import type { ReferenceNight } from './readNights';
-import { crossValidate, draw, foldsByPerson, usualRule } from './validate';
+import type { ReferenceNight } from '../referenceNights/readNights';
+import { assignFoldsByPerson, bootstrapIntervals } from '../referenceNights/people';
+import { crossValidate, usualRule } from './validate';
 
 const FOLD_SEEDS = [1, 2, 3];
-const RESAMPLES = 1000;
 
 type Runs = Outcome[][];
 
@@ -31,26 +31,21 @@ function printSpan(label: string, runs: Runs, trim = 0): void {
   });
 }
 
-/** What other samples of as many people might have given. */
-function resamplePeople(outcomes: Outcome[]): Runs {
-  const people = [...new Set(outcomes.map(({ night }) => night.person))].map((person) =>
-    outcomes.filter(({ night }) => night.person === person),
-  );
-  return Array.from({ length: RESAMPLES }, (_, sample) =>
-    people.flatMap((__, place) => people[draw(sample, place) % people.length]!),
-  );
-}
-
 export function printReport(nights: readonly ReferenceNight[]): void {
   const headings = { exact: 'Exact count', withinOne: 'Within 1', boundaryF1: 'Boundary F1' };
   printRow('', (name) => headings[name]);
   const baseline = nights.map((night) => ({ night, estimate: usualRule(night.stages) }));
   printPooled('Time asleep / 90', baseline);
 
-  const runs = FOLD_SEEDS.map((seed) => crossValidate(nights, foldsByPerson(nights, seed)));
+  const runs = FOLD_SEEDS.map((seed) => crossValidate(nights, assignFoldsByPerson(nights, seed)));
   printPooled('Model, cross-validated by person', runs.flat());
   printSpan(`  range over ${FOLD_SEEDS.length} fold seeds`, runs);
-  printSpan('  95% interval over people', resamplePeople(runs.flat()), 0.025);
+  const intervalOf = bootstrapIntervals(runs.flat(), measure);
+  printRow('  95% interval over people', (name) =>
+    intervalOf(name)
+      .map((value) => show(name, value))
+      .join('-'),
+  );
 
   const sources = [...new Set(nights.map(({ source }) => source))];
   if (sources.length < 2) return;

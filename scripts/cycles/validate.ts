@@ -1,28 +1,14 @@
-import { hash } from 'node:crypto';
 import { totalsOf } from '@smart-mattress/domain';
 import type { CycleBounds } from '@smart-mattress/domain/cycles';
 import { cycleEstimator } from '../../packages/domain/src/cycles/cycleEstimator';
 import { sleepEpochsOf } from '../../packages/domain/src/cycles/stepsOf';
 import { fitModel } from './fitModel';
 import type { Outcome } from './measure';
-import type { ReferenceNight } from './readNights';
+import type { ReferenceNight } from '../referenceNights/readNights';
 
-const FOLDS = 5;
 const USUAL_CYCLE_MIN = 90;
 
 type FoldOf = (night: ReferenceNight) => string | number;
-
-/** Repeatable dice. */
-export function draw(...seed: (string | number)[]): number {
-  return hash('sha256', seed.join(), 'buffer').readUInt32BE();
-}
-
-/** Deals people into folds, so that nobody is both learnt from and tested on. */
-export function foldsByPerson(nights: readonly ReferenceNight[], seed: number): FoldOf {
-  const people = [...new Set(nights.map(({ person }) => person))];
-  people.sort((a, b) => draw(seed, a) - draw(seed, b));
-  return ({ person }) => people.indexOf(person) % FOLDS;
-}
 
 /** Estimates every night with a model fitted to the other folds alone. */
 export function crossValidate(nights: readonly ReferenceNight[], foldOf: FoldOf): Outcome[] {

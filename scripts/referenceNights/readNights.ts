@@ -9,9 +9,15 @@ const referenceNight = z
     person: z.string(),
     psg: z.string().regex(/^[W123R]+$/),
     stages: z.string().regex(STAGES_PATTERN),
+    sensorStages: z.string().regex(STAGES_PATTERN).nullish(),
+    movement: z.array(z.number().nullable()).nullish(),
     expected: z.object({ cycleBounds: z.array(z.tuple([z.int(), z.int()])).min(1) }),
   })
-  .refine(({ psg, stages }) => psg.length === stages.length, 'psg and stages differ in length');
+  .refine(
+    ({ stages, psg, sensorStages, movement }) =>
+      [psg, sensorStages, movement].every((epochs) => !epochs || epochs.length === stages.length),
+    'psg, sensorStages and movement must be as long as stages',
+  );
 
 export type ReferenceNight = z.infer<typeof referenceNight>;
 
@@ -28,4 +34,11 @@ export function readNights(folder: string): ReferenceNight[] {
   const names = readdirSync(folder).filter((name) => name.endsWith('.json'));
   if (names.length === 0) throw new Error(`${folder} holds no .json nights.`);
   return names.sort().map((name) => readNight(join(folder, name)));
+}
+
+/** The nights that a sensor staged too, with its stages in place of the experts'. */
+export function toSensorNights(nights: readonly ReferenceNight[]): ReferenceNight[] {
+  return nights.flatMap((night) =>
+    night.sensorStages ? [{ ...night, stages: night.sensorStages }] : [],
+  );
 }
