@@ -1,1 +1,1 @@
-export { LostScreen as default } from '@/features/shell/ui/LostScreen';
+export { UnknownRouteRedirect as default } from '@/features/shell/ui/UnknownRouteRedirect';

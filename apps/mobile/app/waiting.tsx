@@ -1,1 +1,1 @@
-export { WaitingScreen as default } from '@/features/shell/ui/WaitingScreen';
+export { AccountLoadingScreen as default } from '@/features/shell/ui/AccountLoadingScreen';

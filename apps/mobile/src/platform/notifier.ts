@@ -9,7 +9,7 @@ Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    // Android shows no banner for a silent one.
+    // Android shows no banner for a notification without sound.
     shouldPlaySound: true,
     shouldSetBadge: false,
   }),

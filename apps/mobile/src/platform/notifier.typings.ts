@@ -26,6 +26,6 @@ export interface Notifier {
   cancel(id: string): Promise<void>;
   /** Removes those already shown. */
   dismissAll(): Promise<void>;
-  /** Also hears of the tap that launched the app. Returns how to stop. */
+  /** Also reports the tap that launched the app. Returns a function that unsubscribes. */
   onOpen(listener: (path: string) => void): () => void;
 }

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { DARK, LIGHT, type Palette } from './palette';
 
-/** Every text asks, so the system is asked once for all, not by a listener in each. */
+/** One listener for the whole app. `useColorScheme` would add one for each text. */
 export const useIsDark = create<boolean>((set) => {
   Appearance.addChangeListener(({ colorScheme }) => set(colorScheme === 'dark'));
   return Appearance.getColorScheme() === 'dark';

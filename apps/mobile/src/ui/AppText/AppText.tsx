@@ -14,7 +14,7 @@ interface IAppTextProps extends TextProps {
 }
 
 /** Text that is large already grows less with the phone's text size, so that it still fits. */
-const MAX_GROWTH: Partial<Record<TextVariant, number>> = { display: 1.4, headline: 1.7 };
+const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = { display: 1.4, headline: 1.7 };
 
 export function AppText({
   variant = 'sentence',
@@ -30,7 +30,7 @@ export function AppText({
       {...(heading && { role: 'heading', 'aria-level': heading })}
       // Text, unlike View, does not pass aria-live on to Android.
       accessibilityLiveRegion={text['aria-live'] && 'polite'}
-      maxFontSizeMultiplier={MAX_GROWTH[variant]}
+      maxFontSizeMultiplier={MAX_FONT_SCALE[variant]}
       lineBreakStrategyIOS="standard"
       style={[styles[variant], centered && styles.centered, tones[tone], style]}
       {...text}

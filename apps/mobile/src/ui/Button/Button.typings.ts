@@ -1,4 +1,4 @@
-/** A button that another block draws for its caller. */
+/** The button of a notice, toast or empty state. */
 export interface IAction {
   label: string;
   onPress: () => void;

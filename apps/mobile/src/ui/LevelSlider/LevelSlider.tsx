@@ -62,7 +62,7 @@ export function LevelSlider({
         />
         <View style={[styles.rail, disabled && styles.disabled]}>
           <Slider
-            // On a phone the slider hands its props on as they are, and there only these two count.
+            // The native slider ignores aria-* props, so it needs these two as well.
             accessibilityLabel={label}
             accessibilityValue={{ text: describe(shown) }}
             aria-label={label}
@@ -80,7 +80,7 @@ export function LevelSlider({
             onSlidingStart={() => {
               isDragging.current = true;
             }}
-            // A screen reader changes the value with no drag around it.
+            // A screen reader changes the value without starting or ending a drag.
             onValueChange={(level) => (isDragging.current ? setDragged(level) : settle(level))}
             onSlidingComplete={settle}
             minimumTrackTintColor={palette.accent}

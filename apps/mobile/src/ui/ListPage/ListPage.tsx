@@ -10,9 +10,9 @@ interface IListPageProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   onRefresh: () => Promise<unknown>;
 }
 
-/** Otherwise the list would follow its first row, and whatever arrives above it would be unseen. */
+/** By default FlashList keeps its first row in place, which would hide rows added above it. */
 const STAY_AT_TOP = { disabled: true };
-/** As on a phone. In a browser the list would keep twice as many rows out of sight. */
+/** FlashList's default on a phone. In a browser it would draw twice as far off screen. */
 const DRAW_DISTANCE = 250;
 
 /** A `Page` for a list of any length. */

@@ -10,7 +10,7 @@ export const useStyles = themedStyles((palette) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  // Never a light slab in the dark: the wash stands out from page and card in both schemes.
+  // The wash stands out from page and card in both schemes, and does not dazzle in the dark.
   toast: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,17 +9,17 @@ interface ITouchLayerProps {
   followsDrag?: boolean;
 }
 
-/** A finger that goes this far sideways drags; one that first goes this far up or down scrolls. */
-const SLOP = 8;
+/** Moving this far sideways starts a drag. Moving this far up or down first scrolls the page. */
+const DRAG_THRESHOLD = 8;
 
 /** Lies over a graph, as the last child of the view that holds it. */
 export function TouchLayer({ onPoint, followsDrag = false }: ITouchLayerProps): ReactElement {
   const point = ({ x }: { x: number }): void => onPoint(x);
-  const tap = Gesture.Tap().runOnJS(true).maxDistance(SLOP).onStart(point);
+  const tap = Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(point);
   const drag = Gesture.Pan()
     .runOnJS(true)
-    .activeOffsetX([-SLOP, SLOP])
-    .failOffsetY([-SLOP, SLOP])
+    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
     .onStart(point)
     .onUpdate(point);
   return (

@@ -10,7 +10,7 @@ import type { IWeekDay } from './WeekRow.typings';
 
 const FULL_WIDTH = DAYS_PER_WEEK * TAP_SIZE;
 /** How far the row may reach into the gutter before it takes two lines instead. */
-const MOST_REACH = SPACE.block;
+const MAX_OVERHANG = SPACE.block;
 
 interface IWeekRowProps {
   /** Names the row for screen readers. */
@@ -26,23 +26,22 @@ interface IWeekRowProps {
 /** Seven days side by side, each a thumb wide, or in two lines on a phone too narrow for that. */
 export function WeekRow({ label, role, days, selected, onPress }: IWeekRowProps): ReactElement {
   const styles = useStyles();
-  const reach = Math.max(INSET, (FULL_WIDTH - useWindowDimensions().width) / 2 + SPACE.gutter);
-  const fits = reach <= MOST_REACH;
+  const overhang = Math.max(INSET, (FULL_WIDTH - useWindowDimensions().width) / 2 + SPACE.gutter);
+  const fits = overhang <= MAX_OVERHANG;
   return (
     <View
       role={role === 'tab' ? 'tablist' : 'group'}
       aria-label={label}
-      style={[styles.row, { marginHorizontal: fits ? -reach : -INSET }]}
+      style={[styles.row, { marginHorizontal: fits ? -overhang : -INSET }]}
     >
       {days.map((day, index) => (
         <WeekRowDay
           key={index}
           {...day}
           role={role}
-          index={index}
           isSelected={selected.includes(index)}
           isOnOneLine={fits}
-          onPress={onPress}
+          onPress={() => onPress(index)}
         />
       ))}
     </View>

@@ -12,7 +12,7 @@ export type CommandOutcome = Exclude<Command['status'], 'pending'>;
 export async function runCommand(client: Client, action: CommandAction): Promise<CommandOutcome> {
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), COMMAND_LIFETIME_MS);
-  // Early by what our clock may be out, so that nothing we called timed out can still run.
+  // Allows for the phone's clock error, so that a command shown as timed out can never run.
   const expiresAt = toIso(serverNow() + COMMAND_LIFETIME_MS - CLOCK_TOLERANCE_MS);
   try {
     let command = await postCommand(client, { ...action, expiresAt }, deadline.signal);

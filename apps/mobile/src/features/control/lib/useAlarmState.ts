@@ -4,8 +4,8 @@ import { useMattress } from '@/hooks/useMattress';
 import { useNow } from '@/hooks/useNow';
 
 /**
- * Null also when the last report is too old to be true. One failed call does not end it, so the
- * way to stop an alarm stays on screen for another try.
+ * Null when no alarm is going, or when the mattress's last report is too old to trust. A failed
+ * call does not clear it, so the Stop button stays on screen for another try.
  */
 export function useAlarmState(): 'ringing' | 'snoozed' | null {
   const { online, lastSeenAt, ringing, snoozedUntil } = useMattress();

@@ -17,7 +17,7 @@ interface CommandSender<K extends Kind> {
   /** True on every screen while a command of this kind is in flight. */
   isPending: boolean;
   /** What this screen asked for, until the mattress answers. */
-  asked: Payload<K> | undefined;
+  pendingPayload: Payload<K> | undefined;
 }
 
 export function useCommand<K extends Kind>(kind: K): CommandSender<K> {
@@ -46,6 +46,6 @@ export function useCommand<K extends Kind>(kind: K): CommandSender<K> {
       if (!isInFlight(kind)) mutation.mutate({ kind, payload } as CommandAction);
     },
     isPending: useIsMutating({ mutationKey }) > 0,
-    asked: mutation.isPending ? (mutation.variables.payload as Payload<K>) : undefined,
+    pendingPayload: mutation.isPending ? (mutation.variables.payload as Payload<K>) : undefined,
   };
 }

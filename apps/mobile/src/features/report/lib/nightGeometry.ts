@@ -23,7 +23,7 @@ export function barsOf(runs: readonly StageRun[], epochCount: number, width: num
   return bars;
 }
 
-/** Each column holds the peak of its epochs, never their mean. One that was all missed is left out. */
+/** Each column shows its epochs' highest movement. A column of missed epochs is left out. */
 export function movementColumns(
   stages: string,
   movement: readonly number[],

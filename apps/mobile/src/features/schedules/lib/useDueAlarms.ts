@@ -2,7 +2,7 @@ import { runsAhead, SECOND_MS, type Instant, type SchedulePlan } from '@smart-ma
 
 import { usePlans } from './usePlans';
 
-/** An alarm that has just begun counts: on a phone that is behind, its notification is yet to come. */
+/** An alarm that has just begun still counts: a phone whose clock is slow has yet to notify. */
 const JUST_BEGUN_MS = 10 * SECOND_MS;
 
 /**

@@ -14,23 +14,23 @@ interface LeaveGuard {
 /** Catches every way back: the bar's button, Android's, and the iOS edge swipe. */
 export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
   const navigation = useNavigation();
-  const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const isLeaving = useRef(false);
 
   usePreventRemove(hasChanges, ({ data: { action } }) =>
-    isLeaving.current ? navigation.dispatch(action) : setHeldBack(action),
+    isLeaving.current ? navigation.dispatch(action) : setBlockedAction(action),
   );
 
   return {
-    isAsking: heldBack !== null,
-    stay: () => setHeldBack(null),
+    isAsking: blockedAction !== null,
+    stay: () => setBlockedAction(null),
     leave() {
       // The sleeper may have gone back while the edit was being stored.
       if (!navigation.isFocused()) return;
       isLeaving.current = true;
-      setHeldBack(null);
-      if (heldBack) navigation.dispatch(heldBack);
-      // At once: the router would first wait for another render.
+      setBlockedAction(null);
+      if (blockedAction) navigation.dispatch(blockedAction);
+      // `router.back()` would wait for another render first.
       else if (navigation.canGoBack()) navigation.goBack();
       else closeEditor();
     },

@@ -1,41 +1,17 @@
-import { comparePlans, isSameAway, nextOfType, SECOND_MS } from '@smart-mattress/domain';
-import type { Occurrence } from '@smart-mattress/domain';
+import { SECOND_MS } from '@smart-mattress/domain';
 import { useEffect, useState } from 'react';
 
 import { useReachability } from '@/hooks/useReachability';
 import { useUnsentEdits } from '@/hooks/useUnsentEdits';
 
+import { findDifferences, type Differences } from './findDifferences';
 import type { Plans } from './usePlans';
 
-/** With everyone online a change lands within this, and a warning would only flash. */
+/** While phone and mattress are online a change arrives within this time, so the warning waits. */
 const GRACE_MS = 3 * SECOND_MS;
-
-interface Differences {
-  /** The next alarm and the next warm-up, where the mattress will not run them. */
-  missing: Occurrence[];
-  /** What it will do although it is no longer wanted. */
-  leftOver: Occurrence[];
-  nextHeldAlarm: Occurrence | null;
-  /** The zone that it still keeps, if that is not the current one. */
-  oldZone: string | null;
-  hasOldAway: boolean;
-}
 
 export interface Mismatch extends Differences {
   cause: 'onPhone' | 'mattressOffline' | 'unconfirmed';
-}
-
-function differencesOf({ wanted, held, heldSettings, mattress, now }: Plans): Differences | null {
-  const difference = comparePlans(wanted, held, now);
-  const missing = difference.missing.filter(
-    ({ type, at }) => nextOfType(wanted, type, now)?.at === at,
-  );
-  const { leftOver } = difference;
-  const { timeZone, away } = heldSettings ?? mattress;
-  const oldZone = timeZone === mattress.timeZone ? null : timeZone;
-  const hasOldAway = !isSameAway(away, mattress.away);
-  if (missing.length + leftOver.length === 0 && oldZone === null && !hasOldAway) return null;
-  return { missing, leftOver, nextHeldAlarm: nextOfType(held, 'alarm', now), oldZone, hasOldAway };
 }
 
 function useHasLasted(isTrue: boolean): boolean {
@@ -52,15 +28,17 @@ function useHasLasted(isTrue: boolean): boolean {
 }
 
 /** How what the mattress will do differs from what the sleeper asked for; null when it does not. */
-export function useMismatch(plans: Plans): Mismatch | null {
-  const differences = differencesOf(plans);
+export function useMismatch(plans: Plans | null): Mismatch | null {
+  const differences = plans && findDifferences(plans);
   const hasLasted = useHasLasted(differences !== null);
   const isPhoneOnline = useReachability() === 'online';
   const hasUnsentEdits = useUnsentEdits() > 0;
+  if (!plans || !differences) return null;
+
   const { mattress, items } = plans;
   const isOnItsWay =
     isPhoneOnline && mattress.online && items.every(({ state }) => state !== 'error');
-  if (!differences || (isOnItsWay && !hasLasted)) return null;
+  if (isOnItsWay && !hasLasted) return null;
   if (hasUnsentEdits) return { ...differences, cause: 'onPhone' };
   return { ...differences, cause: mattress.online ? 'unconfirmed' : 'mattressOffline' };
 }

@@ -3,6 +3,7 @@ import { findRefusal, rearmed, withDatesFixed, withSkip } from '@smart-mattress/
 import type { Occurrence, ScheduleFields } from '@smart-mattress/domain';
 
 import { useTranslation } from '@/copy';
+import { useMattress } from '@/hooks/useMattress';
 import { useMember } from '@/hooks/useMember';
 import { serverNow } from '@/store/serverClock';
 import { showToast } from '@/ui/Toast';
@@ -11,8 +12,8 @@ import { scheduleListKey, scheduleOutboxOf } from './outbox/memberOutbox';
 import { scheduleItems, type ScheduleItem } from './outbox/scheduleItems';
 import type { EditTarget } from './outbox/scheduleOutbox';
 import { openEditor } from './routes';
-import type { Plans } from './usePlans';
-import { useWording } from './useWording';
+import { usePlans } from './usePlans';
+import { useScheduleWords } from './useScheduleWords';
 
 /** Each resolves to whether the edit is on disk, and has told the sleeper when it is not. */
 interface ScheduleActions {
@@ -23,18 +24,19 @@ interface ScheduleActions {
   skip(run: Occurrence): Promise<boolean>;
   unskip(run: Occurrence): Promise<boolean>;
   /** Sends the item again on top of what the server has now: a retry, or "keep mine". */
-  insist(item: ScheduleItem): Promise<boolean>;
+  resend(item: ScheduleItem): Promise<boolean>;
   /** For a change to a schedule that another phone deleted. */
   addAgain(item: ScheduleItem): Promise<boolean>;
   discard(item: ScheduleItem): Promise<boolean>;
 }
 
-export function useScheduleActions(plans: Plans): ScheduleActions {
+export function useScheduleActions(): ScheduleActions {
   const member = useMember();
-  const words = useWording(plans);
+  const words = useScheduleWords();
   const { t } = useTranslation();
   const outbox = scheduleOutboxOf(member);
-  const { linkId, utcOffsets } = plans.mattress;
+  const { linkId, utcOffsets } = useMattress();
+  const schedules = usePlans()?.wanted.schedules ?? [];
 
   function stored(edit: Promise<unknown>): Promise<boolean> {
     return edit.then(
@@ -71,7 +73,7 @@ export function useScheduleActions(plans: Plans): ScheduleActions {
       const draft = enabled ? rearmed(item) : item;
       const fields = withDatesFixed({ ...draft, enabled }, utcOffsets, now);
       const { id } = item;
-      const refusal = findRefusal({ ...fields, id }, plans.wanted.schedules, utcOffsets, now);
+      const refusal = findRefusal({ ...fields, id }, schedules, utcOffsets, now);
       if (!refusal || !enabled) return stored(outbox.change(item, fields));
       const action = { label: t('schedules.list.edit'), onPress: () => openEditor(id) };
       showToast({ message: words.refusal(refusal), action });
@@ -90,7 +92,7 @@ export function useScheduleActions(plans: Plans): ScheduleActions {
         () => setSkipped(run, false),
       ),
     unskip: (run) => setSkipped(run, false),
-    insist: (item) => stored(outbox.change(item.saved ?? item, item)),
+    resend: (item) => stored(outbox.change(item.saved ?? item, item)),
     addAgain: (item) => stored(outbox.add(item).then(() => outbox.discard(item.id))),
     discard: (item) => stored(outbox.discard(item.id)),
   };

@@ -9,7 +9,9 @@ import {
 } from '@smart-mattress/domain';
 import type {
   IdentifiedSchedule,
+  Instant,
   ScheduleFields,
+  SchedulePlan,
   ScheduleRefusal,
   ScheduleType,
 } from '@smart-mattress/domain';
@@ -18,11 +20,10 @@ import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { EVERY_DAY, WEEKDAYS } from './daySets';
 import type { ScheduleItem } from './outbox/scheduleItems';
-import type { Plans } from './usePlans';
 
 const NEW_ID = 'new';
 const SUGGESTION_STEP_MIN = 30;
-const USUAL = {
+const DEFAULTS = {
   alarm: { time: '07:00', days: WEEKDAYS },
   heater: { time: '22:30', days: EVERY_DAY },
 };
@@ -35,21 +36,24 @@ interface ScheduleForm extends Pick<UseFormReturn<ScheduleFields>, 'handleSubmit
   set(changes: Partial<ScheduleFields>): void;
 }
 
-function suggestion(type: ScheduleType, { wanted, mattress, now }: Plans): ScheduleFields {
+function suggestSchedule(type: ScheduleType, wanted: SchedulePlan, now: Instant): ScheduleFields {
   const blank = { level: 2, enabled: true, onceOn: null, skipDates: [], skipHolidays: false };
-  const usual = { ...blank, ...USUAL[type], type, id: NEW_ID };
-  const { utcOffsets } = mattress;
-  const free = nearestFreeTime(usual, wanted.schedules, utcOffsets, now, SUGGESTION_STEP_MIN);
-  return fieldsOf({ ...usual, time: free ?? usual.time });
+  const preset = { ...blank, ...DEFAULTS[type], type, id: NEW_ID };
+  const { utcOffsets } = wanted.calendar;
+  const free = nearestFreeTime(preset, wanted.schedules, utcOffsets, now, SUGGESTION_STEP_MIN);
+  return fieldsOf({ ...preset, time: free ?? preset.time });
 }
 
-export function useScheduleForm(opened: ScheduleItem | null, plans: Plans): ScheduleForm {
-  const { wanted, mattress, now } = plans;
-  const { utcOffsets } = mattress;
+export function useScheduleForm(
+  opened: ScheduleItem | null,
+  wanted: SchedulePlan,
+  now: Instant,
+): ScheduleForm {
+  const { utcOffsets } = wanted.calendar;
   const [initial] = useState(() =>
     opened
       ? fieldsOf({ ...opened, enabled: isActive(opened, utcOffsets, now) })
-      : suggestion('alarm', plans),
+      : suggestSchedule('alarm', wanted, now),
   );
   const form = useForm<ScheduleFields>({ defaultValues: initial });
   const values = useWatch({ control: form.control }) as ScheduleFields;
@@ -69,10 +73,10 @@ export function useScheduleForm(opened: ScheduleItem | null, plans: Plans): Sche
     handleSubmit: form.handleSubmit,
     set(changes) {
       assign(changes, true);
-      // Whoever picks a time or days means it to run, unless they have set the switch themselves.
+      // Picking a time or days turns the schedule on, unless the sleeper has set the switch.
       if (changes.time || changes.days) assign({ enabled: true }, false);
       if (changes.type && !opened) {
-        const { time, days } = suggestion(changes.type, plans);
+        const { time, days } = suggestSchedule(changes.type, wanted, now);
         assign({ time, days }, false);
       }
     },

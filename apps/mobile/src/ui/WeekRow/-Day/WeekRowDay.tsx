@@ -8,17 +8,16 @@ import type { IWeekDay } from '../WeekRow.typings';
 
 interface IWeekRowDayProps extends IWeekDay {
   role: 'tab' | 'checkbox';
-  index: number;
   isSelected: boolean;
   isOnOneLine: boolean;
-  onPress: (index: number) => void;
+  onPress: () => void;
 }
 
-/** The cell is no wider with large text. */
-const MAX_GROWTH = { heading: 1.2, text: 1.4 };
+/** The cell keeps its width, so its text may grow only this much. */
+const MAX_FONT_SCALE = { heading: 1.2, text: 1.4 };
 
 export function WeekRowDay(props: IWeekRowDayProps): ReactElement {
-  const { role, label, heading, text, disabled, index, isSelected, isOnOneLine, onPress } = props;
+  const { role, label, heading, text, disabled, isSelected, isOnOneLine, onPress } = props;
   const styles = useStyles();
   return (
     <Tappable
@@ -27,7 +26,7 @@ export function WeekRowDay(props: IWeekRowDayProps): ReactElement {
       aria-selected={role === 'tab' ? isSelected : undefined}
       aria-checked={role === 'tab' ? undefined : isSelected}
       disabled={disabled}
-      onPress={() => onPress(index)}
+      onPress={onPress}
       style={[styles.day, isOnOneLine ? styles.ofSeven : styles.ofFour]}
     >
       <View style={[styles.face, isSelected && styles.selected]}>
@@ -35,7 +34,7 @@ export function WeekRowDay(props: IWeekRowDayProps): ReactElement {
           <AppText
             variant="axis"
             tone={isSelected ? 'accent' : 'soft'}
-            maxFontSizeMultiplier={MAX_GROWTH.heading}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
           >
             {heading}
           </AppText>
@@ -43,7 +42,7 @@ export function WeekRowDay(props: IWeekRowDayProps): ReactElement {
         <AppText
           variant={isSelected || heading !== undefined ? 'sentenceStrong' : 'sentence'}
           tone={isSelected ? 'accent' : 'ink'}
-          maxFontSizeMultiplier={MAX_GROWTH.text}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.text}
         >
           {text}
         </AppText>

@@ -6,20 +6,20 @@ import { useMattress } from '@/hooks/useMattress';
 import { Notice } from '@/ui/Notice';
 import { Page } from '@/ui/Page';
 
-import { useControlBlock } from '../../lib/useControlBlock';
+import { useDisabledReason } from '../../lib/useDisabledReason';
 import { HeaterCard } from '../HeaterCard';
 import { MotionCard } from '../MotionCard';
 
 export function ControlScreen(): ReactElement {
   const { t } = useTranslation();
   const device = useMattress();
-  const block = useControlBlock();
+  const reason = useDisabledReason();
   return (
     <Page>
-      {block && <Notice tone="caution" message={t(`control.blocked.${block}`)} />}
+      {reason && <Notice tone="caution" message={t(`control.blocked.${reason}`)} />}
 
-      <MotionCard state={device} disabled={block !== null} />
-      <HeaterCard state={device} disabled={block !== null} />
+      <MotionCard state={device} disabled={reason !== null} />
+      <HeaterCard state={device} disabled={reason !== null} />
       {(device.motionEndsAt ?? device.heatEndsAt) !== null && <MattressTimeNote />}
     </Page>
   );

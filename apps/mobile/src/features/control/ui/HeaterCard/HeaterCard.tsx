@@ -17,7 +17,7 @@ interface IHeaterCardProps {
 
 export function HeaterCard({ state, disabled }: IHeaterCardProps): ReactElement {
   const { t } = useTranslation();
-  const { send, asked, isPending } = useCommand('setHeater');
+  const { send, pendingPayload, isPending } = useCommand('setHeater');
   const { heaterOn, heaterLevel } = state;
   return (
     <Card>
@@ -29,14 +29,14 @@ export function HeaterCard({ state, disabled }: IHeaterCardProps): ReactElement 
       >
         <Toggle
           label={t('control.heater')}
-          value={asked?.on ?? heaterOn}
+          value={pendingPayload?.on ?? heaterOn}
           onChange={(on) => send({ on, level: heaterLevel })}
           disabled={disabled || isPending}
         />
       </FunctionStatus>
       <LevelSlider
         label={t('control.level')}
-        value={asked?.level ?? heaterLevel}
+        value={pendingPayload?.level ?? heaterLevel}
         max={MAX_LEVEL}
         onChange={(level) => send({ on: heaterOn, level })}
         disabled={disabled || isPending}

@@ -25,7 +25,7 @@ export function MotionCard({ state, disabled }: IMotionCardProps): ReactElement 
   const { motionProgram, intensity } = state;
   const isMoving = motionProgram !== 'none';
   const isPending = motion.isPending || stop.isPending;
-  const program = motion.asked?.program ?? motionProgram;
+  const program = motion.pendingPayload?.program ?? motionProgram;
   // Only `stop` overtakes a pending start, and it would also end a ringing or snoozed alarm.
   const hasAlarm = state.ringing || state.snoozedUntil !== null;
   const canStop = program !== 'none' && !stop.isPending && !(motion.isPending && hasAlarm);
@@ -52,7 +52,7 @@ export function MotionCard({ state, disabled }: IMotionCardProps): ReactElement 
       />
       <LevelSlider
         label={t('control.intensity')}
-        value={motion.asked?.intensity ?? intensity}
+        value={motion.pendingPayload?.intensity ?? intensity}
         max={MAX_INTENSITY}
         onChange={(chosen) => motion.send({ program: motionProgram, intensity: chosen })}
         disabled={disabled || isPending}

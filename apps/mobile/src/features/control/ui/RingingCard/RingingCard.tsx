@@ -15,23 +15,23 @@ import { useCommand } from '../../lib/useCommand';
 import { useMattressTime } from '../../lib/useMattressTime';
 import { styles } from './RingingCard.styles';
 
-/** It stands above the page, so with large text or a phone on its side it scrolls by itself. */
-const MOST_OF_SCREEN = 0.6;
+/** The card is pinned above the page. With large text or in landscape it scrolls within this. */
+const MAX_SCREEN_SHARE = 0.6;
 
 /** Shows while an alarm rings or is snoozed. */
 export function RingingCard(): ReactElement | null {
   const { t } = useTranslation();
   const { snoozedUntil } = useMattress();
-  const { send, asked, isPending } = useCommand('stop');
+  const { send, pendingPayload, isPending } = useCommand('stop');
   const alarm = useAlarmState();
   const timeOf = useMattressTime();
   const isFocused = useIsFocused();
   const { height } = useWindowDimensions();
   if (alarm === null || !isFocused) return null;
 
-  const isSnoozing = asked?.snoozeMin !== undefined;
+  const isSnoozing = pendingPayload?.snoozeMin !== undefined;
   return (
-    <ScrollView style={[styles.frame, { maxHeight: height * MOST_OF_SCREEN }]}>
+    <ScrollView style={[styles.frame, { maxHeight: height * MAX_SCREEN_SHARE }]}>
       <Card variant="wash">
         <AppText variant="figure" role="alert">
           {alarm === 'ringing'

@@ -5,9 +5,9 @@ import { Path } from 'react-native-svg';
 import { useTranslation } from '@/copy';
 import { CORNER, usePalette } from '@/theme';
 
-import { levelsBetween } from '../../lib/levels';
+import { gridLevels } from '../../lib/gridLevels';
 import { bedMinutesOf } from '../../lib/nightClock';
-import { box } from '../../lib/shapes';
+import { barPath } from '../../lib/svgPaths';
 import type { Slot } from '../../lib/slotsOf';
 import { TrendChart } from '../TrendChart';
 
@@ -30,7 +30,7 @@ export function BedtimeBars({ slots, onOpen }: IBedtimeBarsProps): ReactElement 
   const rises = nights.map(({ rise }) => rise);
   const meanTime = (minutes: number[]): string =>
     toTimeOfDay(Math.round(minutes.reduce((sum, one) => sum + one) / minutes.length));
-  const levels = levelsBetween(Math.min(...beds), Math.max(...rises), STEPS_MIN);
+  const levels = gridLevels(Math.min(...beds), Math.max(...rises), STEPS_MIN);
 
   return (
     <TrendChart
@@ -46,7 +46,7 @@ export function BedtimeBars({ slots, onOpen }: IBedtimeBarsProps): ReactElement 
       {({ xOf, yOf, slotWidth }) => {
         const width = Math.min(WIDEST_BAR, slotWidth * 0.7);
         const bars = nights.map(({ slot, bed, rise }) =>
-          box(
+          barPath(
             { x: xOf(slot) - width / 2, width },
             yOf(bed),
             Math.max(2, yOf(rise) - yOf(bed)),

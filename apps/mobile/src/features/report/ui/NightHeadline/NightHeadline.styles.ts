@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.snug },
   stack: { flexDirection: 'column-reverse', gap: SPACE.snug },
   words: { flex: 1 },
-  // Thumb-high without pushing the graphs down.
+  // The link is a full tap target, but takes only its text's height in the layout.
   points: {
     flexDirection: 'row',
     alignItems: 'center',

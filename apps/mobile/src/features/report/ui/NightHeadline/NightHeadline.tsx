@@ -25,7 +25,7 @@ const NOTABLE_MIN = 10;
 interface INightHeadlineProps {
   session: SessionSummary;
   usual: Averages | null;
-  /** Left out where Savings is closed. */
+  /** Left out when the member cannot open Savings. */
   onOpenSavings?: () => void;
 }
 

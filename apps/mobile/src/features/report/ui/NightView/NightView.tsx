@@ -27,13 +27,13 @@ export function NightView({ date, range, isReadOnly, onSelect }: INightViewProps
   const { t } = useTranslation();
   const query = useNightWeek(periodOf('week', date, range.to).from);
   const week = query.data;
-  // While another week is being read, the night before it stays, under its own date.
+  // While another week loads, the night that was on screen stays there with its own date.
   const [shown, setShown] = useState(date);
-  const isAtHand = week !== undefined && clampDate(date, week) === date;
-  if (isAtHand && shown !== date) setShown(date);
+  const isLoaded = week !== undefined && clampDate(date, week) === date;
+  if (isLoaded && shown !== date) setShown(date);
   if (!week) return <Awaiting query={query} title={t('report.unavailable')} height={520} />;
 
-  const night = isAtHand ? date : clampDate(shown, week);
+  const night = isLoaded ? date : clampDate(shown, week);
   const main = mainSession(week.sessions.filter(({ nightOf }) => nightOf === night));
   const openNewest = {
     label: t('report.openNewest', { dates: words.night(range.newestNight, range.lastNight) }),

@@ -10,7 +10,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Page, type IPageScroll } from '@/ui/Page';
 
 import { clampDate } from '../../lib/periods';
-import { useReportPlace } from '../../lib/useReportPlace';
+import { useReportSelection } from '../../lib/useReportSelection';
 import { useReportRange } from '../../lib/useReportRange';
 import { ExportButton } from '../ExportButton';
 import { NightView } from '../NightView';
@@ -20,7 +20,7 @@ const VIEWS = ['night', 'week', 'month'] as const;
 const TO_TOP = { y: 0, animated: false };
 
 interface IReportScreenProps {
-  /** For a member whose drawer is shut: it ends at the newest night and links nowhere. */
+  /** For a lapsed or unlinked member: the report ends at the newest night and has no links. */
   isReadOnly?: boolean;
 }
 
@@ -29,17 +29,17 @@ export function ReportScreen({ isReadOnly = false }: IReportScreenProps): ReactE
   const index = useNightIndex();
   const range = useReportRange(isReadOnly);
   const refreshAll = useRefreshAll();
-  const [place, move, link] = useReportPlace();
+  const { view, date: chosenDate, linkedNight, select } = useReportSelection();
   const scroll = useRef<IPageScroll>(null);
-  const select = (date: LocalDate): void => move({ view: 'night', date });
-  useEffect(() => void scroll.current?.scrollTo(TO_TOP), [link, place.view]);
+  const openNight = (date: LocalDate): void => select({ view: 'night', date });
+  useEffect(() => void scroll.current?.scrollTo(TO_TOP), [linkedNight, view]);
 
   const tabs = (
     <ChipTabs
       label={t('report.views.label')}
       options={VIEWS.map((value) => ({ value, label: t(`report.views.${value}`) }))}
-      value={place.view}
-      onChange={(view) => move({ view })}
+      value={view}
+      onChange={(tab) => select({ view: tab })}
     />
   );
 
@@ -47,20 +47,14 @@ export function ReportScreen({ isReadOnly = false }: IReportScreenProps): ReactE
     if (range === undefined)
       return <Awaiting query={index} title={t('report.unavailable')} height={520} />;
     if (range === null) return <EmptyState icon="moon" title={t('report.empty')} />;
-    const date = clampDate(place.date ?? (isReadOnly ? range.to : range.lastNight), range);
+    const date = clampDate(chosenDate ?? (isReadOnly ? range.to : range.lastNight), range);
     return (
       <>
         {tabs}
-        {place.view === 'night' ? (
-          <NightView date={date} range={range} isReadOnly={isReadOnly} onSelect={select} />
+        {view === 'night' ? (
+          <NightView date={date} range={range} isReadOnly={isReadOnly} onSelect={openNight} />
         ) : (
-          <TrendView
-            key={place.view}
-            kind={place.view}
-            startDate={date}
-            range={range}
-            onOpen={select}
-          />
+          <TrendView key={view} kind={view} startDate={date} range={range} onOpen={openNight} />
         )}
         <ExportButton />
       </>

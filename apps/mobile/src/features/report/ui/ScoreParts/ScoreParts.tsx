@@ -22,7 +22,7 @@ import { styles } from './ScoreParts.styles';
 export function ScoreParts({ night, score }: { night: ScoreInputs; score: number }): ReactElement {
   const format = useFormat();
   const { t } = useTranslation();
-  // The part outlives `isOpen`, so that the sheet keeps its words while it fades.
+  // `part` is kept after closing, so that the sheet keeps its text while it fades out.
   const [sheet, setSheet] = useState<{ part: ScorePart; isOpen: boolean } | null>(null);
   const parts = scorePartsOf(night);
   return (

@@ -5,13 +5,13 @@ import { Path, Text } from 'react-native-svg';
 import { useFormat, useTranslation } from '@/copy';
 import { usePalette } from '@/theme';
 
-import { levelsBetween } from '../../lib/levels';
-import { brokenLine, dot } from '../../lib/shapes';
+import { gridLevels } from '../../lib/gridLevels';
+import { linePath, circlePath } from '../../lib/svgPaths';
 import type { Slot } from '../../lib/slotsOf';
 import { TrendChart } from '../TrendChart';
 
 /** The axis reaches at least this low, so that a point or two is not drawn as a cliff. */
-const HIGHEST_FLOOR = 60;
+const MAX_AXIS_START = 60;
 const ROOM_BELOW = 8;
 
 interface IScoreTrendProps {
@@ -33,7 +33,7 @@ export function ScoreTrend({ slots, comparison, onOpen }: IScoreTrendProps): Rea
     score: high,
     dates: format.night(slots[scores.lastIndexOf(high)]!.date),
   });
-  const levels = levelsBetween(Math.min(low, HIGHEST_FLOOR), 100, [10, 20]).reverse();
+  const levels = gridLevels(Math.min(low, MAX_AXIS_START), 100, [10, 20]).reverse();
   // A dip's label goes under it, clear of the line, unless the dates are there.
   const isDip = (slot: number): boolean => {
     const score = scores[slot] ?? 0;
@@ -58,13 +58,13 @@ export function ScoreTrend({ slots, comparison, onOpen }: IScoreTrendProps): Rea
           score === null ? null : { x: xOf(slot), y: yOf(score) },
         );
         const dots = points.map((point) =>
-          point ? dot(point.x, point.y, isWeek ? 4.5 : 2.75) : '',
+          point ? circlePath(point.x, point.y, isWeek ? 4.5 : 2.75) : '',
         );
         return (
           <>
             <Path
               testID="score-line"
-              d={brokenLine(points)}
+              d={linePath(points)}
               fill="none"
               stroke={palette.accent}
               strokeWidth={isWeek ? 2 : 1.5}

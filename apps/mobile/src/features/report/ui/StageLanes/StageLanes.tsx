@@ -6,7 +6,7 @@ import { CORNER, usePalette } from '@/theme';
 
 import { STAGE_COLOURS } from '../../lib/chart';
 import { barsOf } from '../../lib/nightGeometry';
-import { box, upright } from '../../lib/shapes';
+import { barPath, verticalPath } from '../../lib/svgPaths';
 
 interface IStageLanesProps {
   runs: readonly StageRun[];
@@ -16,7 +16,7 @@ interface IStageLanesProps {
   barHeight: number;
 }
 
-/** Awake above light above deep, with a thread at each change. Goes inside an `Svg`. */
+/** Awake above light above deep, with a thin line at each change of stage. Goes inside an `Svg`. */
 export function StageLanes({
   runs,
   width,
@@ -27,16 +27,16 @@ export function StageLanes({
   const palette = usePalette();
   const count = runs.at(-1)?.end ?? 1;
   const middleOf = (lane: number): number => top + (lane + 0.5) * laneHeight;
-  const threads = runs.map(({ stage, end }, index) => {
+  const connectors = runs.map(({ stage, end }, index) => {
     const next = runs[index + 1]?.stage;
     if (!stage || !next) return '';
     const x = (end / count) * width;
-    return upright(x, middleOf(STAGES.indexOf(stage)), middleOf(STAGES.indexOf(next)));
+    return verticalPath(x, middleOf(STAGES.indexOf(stage)), middleOf(STAGES.indexOf(next)));
   });
   return (
     <>
       <Path
-        d={threads.join('')}
+        d={connectors.join('')}
         stroke={palette.lightSleep}
         strokeOpacity={0.4}
         strokeWidth={0.75}
@@ -51,7 +51,7 @@ export function StageLanes({
             count,
             width,
           )
-            .map((bar) => box(bar, middleOf(lane) - barHeight / 2, barHeight, CORNER.mark - 1))
+            .map((bar) => barPath(bar, middleOf(lane) - barHeight / 2, barHeight, CORNER.mark - 1))
             .join('')}
         />
       ))}

@@ -13,8 +13,8 @@ import { BASELINE, LABEL_WIDTH } from '../../lib/chart';
 import type { Slot } from '../../lib/slotsOf';
 
 const TOP = 20;
-const FLOOR = 150;
-const HEIGHT = FLOOR + 26;
+const PLOT_BOTTOM = 150;
+const HEIGHT = PLOT_BOTTOM + 26;
 
 interface IScales {
   xOf: (slot: number) => number;
@@ -48,7 +48,8 @@ export function TrendChart({
   const slotWidth = (width - LABEL_WIDTH) / slots.length;
   const [top, bottom] = [levels[0]!.value, levels.at(-1)!.value];
   const xOf = (slot: number): number => LABEL_WIDTH + (slot + 0.5) * slotWidth;
-  const yOf = (value: number): number => TOP + ((value - top) / (bottom - top)) * (FLOOR - TOP);
+  const yOf = (value: number): number =>
+    TOP + ((value - top) / (bottom - top)) * (PLOT_BOTTOM - TOP);
   const isWeek = slots.length === DAYS_PER_WEEK;
 
   function openAt(x: number): void {

@@ -43,7 +43,7 @@ export function TrendView({ kind, startDate, range, onOpen }: ITrendViewProps): 
   const query = useNights(periodOf(kind, shiftDate(wanted.from, -1), range.to).from, wanted.to);
   if (!query.data) return <Awaiting query={query} title={t('report.unavailable')} height={520} />;
 
-  // By the answer's own dates, which stay those of the last period until the next is read.
+  // Uses the answer's dates: while a new period loads, the query still holds the previous one.
   const { to, sessions } = query.data;
   const period = periodOf(kind, to, to);
   const slots = slotsOf(period, sessions);

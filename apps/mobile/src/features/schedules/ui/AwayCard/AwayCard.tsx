@@ -1,20 +1,19 @@
-import { awayEndsAt } from '@smart-mattress/domain';
+import { awayEndsAt, type Instant, type SchedulePlan } from '@smart-mattress/domain';
 import { useState, type ReactElement } from 'react';
 
 import { useFormat, useTranslation } from '@/copy';
 import { Card } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
 
-import type { Plans } from '../../lib/usePlans';
 import { AwayEditor } from './-Editor';
 import { styles } from './AwayCard.styles';
 
-export function AwayCard({ plans }: { plans: Plans }): ReactElement {
+export function AwayCard({ plan, now }: { plan: SchedulePlan; now: Instant }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [isEditing, setIsEditing] = useState(false);
-  const { away, utcOffsets } = plans.mattress;
-  const current = away && awayEndsAt(away, utcOffsets) > plans.now ? away : null;
+  const { away, utcOffsets } = plan.calendar;
+  const current = away && awayEndsAt(away, utcOffsets) > now ? away : null;
   return (
     <Card rows style={styles.card}>
       <ListRow
@@ -24,7 +23,7 @@ export function AwayCard({ plans }: { plans: Plans }): ReactElement {
         onPress={() => setIsEditing(true)}
       />
       {isEditing && (
-        <AwayEditor plans={plans} current={current} onClose={() => setIsEditing(false)} />
+        <AwayEditor plan={plan} now={now} current={current} onClose={() => setIsEditing(false)} />
       )}
     </Card>
   );

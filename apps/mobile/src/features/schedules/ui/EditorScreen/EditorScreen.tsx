@@ -8,7 +8,7 @@ import { Page } from '@/ui/Page';
 
 import { closeEditor } from '../../lib/routes';
 import { usePlans } from '../../lib/usePlans';
-import { UnreadList } from '../UnreadList';
+import { SchedulesPlaceholder } from '../SchedulesPlaceholder';
 import { EditorForm } from './-Form';
 
 export function EditorScreen(): ReactElement {
@@ -25,10 +25,17 @@ export function EditorScreen(): ReactElement {
         <RingingCard />
       </TopBar>
       {plans ? (
-        <EditorForm key={id} id={id} plans={plans} />
+        <EditorForm
+          key={id}
+          id={id}
+          items={plans.items}
+          wanted={plans.wanted}
+          now={plans.now}
+          isMattressOnline={plans.mattress.online}
+        />
       ) : (
         <Page>
-          <UnreadList height={280} />
+          <SchedulesPlaceholder height={280} />
         </Page>
       )}
     </>

@@ -4,18 +4,12 @@ import { useTranslation } from '@/copy';
 import { Notice } from '@/ui/Notice';
 
 import type { Mismatch } from '../../lib/useMismatch';
-import type { Plans } from '../../lib/usePlans';
-import { useWording } from '../../lib/useWording';
-
-interface IMismatchNoticeProps {
-  plans: Plans;
-  mismatch: Mismatch;
-}
+import { useScheduleWords } from '../../lib/useScheduleWords';
 
 /** Says what has not reached the mattress, and what it will do instead. */
-export function MismatchNotice({ plans, mismatch }: IMismatchNoticeProps): ReactElement {
+export function MismatchNotice({ mismatch }: { mismatch: Mismatch }): ReactElement {
   const { t } = useTranslation();
-  const words = useWording(plans);
+  const words = useScheduleWords();
   const { cause, missing, leftOver, nextHeldAlarm, oldZone, hasOldAway } = mismatch;
   const needsInstead =
     missing.some(({ type }) => type === 'alarm') &&

@@ -1,4 +1,4 @@
-import type { ScheduleFields } from '@smart-mattress/domain';
+import type { IdentifiedSchedule, ScheduleFields } from '@smart-mattress/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -10,26 +10,34 @@ import { Card } from '@/ui/Card';
 import { UNSAVED, type EditRefusal } from '../../lib/outbox/edits';
 import type { ScheduleItem } from '../../lib/outbox/scheduleItems';
 import { openEditor } from '../../lib/routes';
-import type { Plans } from '../../lib/usePlans';
-import { useScheduleActions } from '../../lib/useScheduleActions';
-import { useWording } from '../../lib/useWording';
+import { useScheduleWords } from '../../lib/useScheduleWords';
 import { SyncBadge } from '../SyncBadge';
 import { useStyles } from './RefusedCard.styles';
 
 interface IRefusedCardProps {
   item: ScheduleItem;
   refusal: EditRefusal;
-  plans: Plans;
+  /** The schedule that the refusal names, if it still exists. */
+  other: IdentifiedSchedule | undefined;
+  onResend: () => Promise<unknown>;
+  onAddAgain: () => Promise<unknown>;
+  onDiscard: () => Promise<unknown>;
 }
 
-/** An edit that the server would not take. It stands in for its row until the sleeper decides. */
-export function RefusedCard({ item, refusal, plans }: IRefusedCardProps): ReactElement {
+/** An edit that the server refused. It replaces the schedule's row until the sleeper decides. */
+export function RefusedCard({
+  item,
+  refusal,
+  other,
+  onResend,
+  onAddAgain,
+  onDiscard,
+}: IRefusedCardProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const words = useWording(plans);
-  const actions = useScheduleActions(plans);
+  const words = useScheduleWords();
   const [isDeciding, setIsDeciding] = useState(false);
-  const { code, message, otherId } = refusal;
+  const { code, message } = refusal;
   const { saved } = item;
   const isGone = saved === null && item.revision !== UNSAVED;
   const isConflict = code === 'stale_edit' && !isGone;
@@ -38,7 +46,6 @@ export function RefusedCard({ item, refusal, plans }: IRefusedCardProps): ReactE
   function reason(): string {
     if (isDeleted) return t('schedules.refusal.deletedElsewhere');
     if (isConflict) return t('schedules.refusal.changedElsewhere');
-    const other = plans.wanted.schedules.find(({ id }) => id === otherId);
     return other && (code === 'schedule_duplicate' || code === 'heater_overlaps_alarm')
       ? words.refusal({ code, other })
       : t(`errors.${code}`, { defaultValue: message });
@@ -48,10 +55,10 @@ export function RefusedCard({ item, refusal, plans }: IRefusedCardProps): ReactE
     return words.list([words.details(schedule), !schedule.enabled && t('schedules.refusal.off')]);
   }
 
-  function choice(label: string, decide: (item: ScheduleItem) => unknown): ReactElement {
+  function choice(label: string, decide: () => unknown): ReactElement {
     async function onPress(): Promise<void> {
       setIsDeciding(true);
-      await decide(item);
+      await decide();
       setIsDeciding(false);
     }
     return (
@@ -84,11 +91,11 @@ export function RefusedCard({ item, refusal, plans }: IRefusedCardProps): ReactE
         </AppText>
       )}
       <View style={styles.choices}>
-        {isDeleted && choice(t('schedules.refusal.addAgain'), actions.addAgain)}
-        {isConflict && choice(t('schedules.refusal.keepMine'), actions.insist)}
-        {canFix && choice(t('schedules.list.edit'), ({ id }) => openEditor(id))}
-        {canFix && choice(t('common.retry'), actions.insist)}
-        {choice(t(`schedules.refusal.${isConflict ? 'keepTheirs' : 'discard'}`), actions.discard)}
+        {isDeleted && choice(t('schedules.refusal.addAgain'), onAddAgain)}
+        {isConflict && choice(t('schedules.refusal.keepMine'), onResend)}
+        {canFix && choice(t('schedules.list.edit'), () => openEditor(item.id))}
+        {canFix && choice(t('common.retry'), onResend)}
+        {choice(t(`schedules.refusal.${isConflict ? 'keepTheirs' : 'discard'}`), onDiscard)}
       </View>
     </Card>
   );

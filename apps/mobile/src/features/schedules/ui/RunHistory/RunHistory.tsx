@@ -6,17 +6,16 @@ import { Card } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
 import { SectionHeader } from '@/ui/SectionHeader';
 
-import type { Plans } from '../../lib/usePlans';
 import { useScheduleHistory } from '../../lib/useScheduleHistory';
-import { useWording } from '../../lib/useWording';
+import { useScheduleWords } from '../../lib/useScheduleWords';
 
 const FIRST_SHOWN = 4;
 const MORE_SHOWN = 16;
 const ICONS = { rang: 'bell', warmed: 'thermometer', missed: 'alert-circle' } as const;
 
-export function RunHistory({ plans }: { plans: Plans }): ReactElement | null {
+export function RunHistory(): ReactElement | null {
   const { t } = useTranslation();
-  const words = useWording(plans);
+  const words = useScheduleWords();
   const events = useScheduleHistory();
   const [shown, setShown] = useState(FIRST_SHOWN);
   if (events.length === 0) return null;

@@ -1,4 +1,3 @@
-import { isActive } from '@smart-mattress/domain';
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -11,36 +10,41 @@ import { Toggle } from '@/ui/Toggle';
 
 import type { ScheduleItem } from '../../lib/outbox/scheduleItems';
 import { openEditor } from '../../lib/routes';
-import type { Plans } from '../../lib/usePlans';
-import { useScheduleActions } from '../../lib/useScheduleActions';
-import { useWording } from '../../lib/useWording';
+import { useScheduleWords } from '../../lib/useScheduleWords';
 import { SwipeToDelete } from '../SwipeToDelete';
 import { SyncBadge } from '../SyncBadge';
 import { styles } from './ScheduleRow.styles';
 
 interface IScheduleRowProps {
   item: ScheduleItem;
-  plans: Plans;
+  /** False also for a one-off whose time has passed. */
+  isOn: boolean;
+  isMattressOnline: boolean;
+  onToggle: (enabled: boolean) => void;
+  /** Resolves to false when the schedule could not be deleted. */
+  onDelete: () => Promise<boolean>;
+  onResend: () => void;
 }
 
-export function ScheduleRow({ item, plans }: IScheduleRowProps): ReactElement {
+export function ScheduleRow({
+  item,
+  isOn,
+  isMattressOnline,
+  onToggle,
+  onDelete,
+  onResend,
+}: IScheduleRowProps): ReactElement {
   const { t } = useTranslation();
-  const words = useWording(plans);
-  const actions = useScheduleActions(plans);
+  const words = useScheduleWords();
   const isSwiping = useRef(false);
-  const { mattress, now } = plans;
-  const isOn = isActive(item, mattress.utcOffsets, now);
 
   return (
-    <SwipeToDelete
-      onDelete={() => actions.remove(item)}
-      onSwiping={(value) => (isSwiping.current = value)}
-    >
+    <SwipeToDelete onDelete={onDelete} onSwiping={(value) => (isSwiping.current = value)}>
       <Card style={styles.card}>
         <Tappable
           accessibilityHint={t(`schedules.type.${item.type}`)}
           accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
-          onAccessibilityAction={() => actions.remove(item)}
+          onAccessibilityAction={onDelete}
           onPress={() => isSwiping.current || openEditor(item.id)}
           style={styles.body}
         >
@@ -51,7 +55,7 @@ export function ScheduleRow({ item, plans }: IScheduleRowProps): ReactElement {
             {words.details(item)}
           </AppText>
           <SyncBadge state={item.state} />
-          {item.state === 'pending' && !mattress.online && (
+          {item.state === 'pending' && !isMattressOnline && (
             <AppText variant="note" tone="caution">
               {t('schedules.state.wifiNote')}
             </AppText>
@@ -61,14 +65,14 @@ export function ScheduleRow({ item, plans }: IScheduleRowProps): ReactElement {
           <Toggle
             label={words.name(item)}
             value={isOn}
-            onChange={(enabled) => isSwiping.current || actions.setEnabled(item, enabled)}
+            onChange={(enabled) => isSwiping.current || onToggle(enabled)}
           />
         </View>
         {item.state === 'error' && (
           <Notice
             tone="problem"
             message={t('schedules.state.mattressRefused', { reason: item.saved?.syncError ?? '' })}
-            action={{ label: t('common.retry'), onPress: () => actions.insist(item) }}
+            action={{ label: t('common.retry'), onPress: onResend }}
             style={styles.problem}
           />
         )}

@@ -6,13 +6,15 @@ import { Button } from '@/ui/Button';
 import { Page } from '@/ui/Page';
 
 import { openEditor } from '../../lib/routes';
+import { useMismatch } from '../../lib/useMismatch';
 import { usePlans } from '../../lib/usePlans';
-import { UnreadList } from '../UnreadList';
+import { SchedulesPlaceholder } from '../SchedulesPlaceholder';
 import { SchedulesOverview } from './-Overview';
 
 export function SchedulesScreen(): ReactElement {
   const { t } = useTranslation();
   const plans = usePlans();
+  const mismatch = useMismatch(plans);
   const add = plans && (
     <Button
       label={t(plans.items.length > 0 ? 'schedules.add' : 'schedules.addShort')}
@@ -22,7 +24,17 @@ export function SchedulesScreen(): ReactElement {
   );
   return (
     <Page onRefresh={useRefreshAll()} footer={add}>
-      {plans ? <SchedulesOverview plans={plans} /> : <UnreadList height={280} />}
+      {plans ? (
+        <SchedulesOverview
+          items={plans.items}
+          wanted={plans.wanted}
+          now={plans.now}
+          mismatch={mismatch}
+          isMattressOnline={plans.mattress.online}
+        />
+      ) : (
+        <SchedulesPlaceholder height={280} />
+      )}
     </Page>
   );
 }

@@ -1,18 +1,26 @@
+import { nextOfType } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 
+import { useMismatch } from '../../lib/useMismatch';
 import { usePlans } from '../../lib/usePlans';
-import { UnreadList } from '../UnreadList';
+import { useScheduleActions } from '../../lib/useScheduleActions';
+import { SchedulesPlaceholder } from '../SchedulesPlaceholder';
 import { UpNextRuns } from './-Runs';
 import { UpNextWarnings } from './-Warnings';
 
-/** Home's next warm-up and next alarm, with whatever stands in their way. */
+/** Home's next warm-up and next alarm, under any warning that they may not run. */
 export function UpNextCard(): ReactElement {
   const plans = usePlans();
-  if (!plans) return <UnreadList height={150} />;
+  const mismatch = useMismatch(plans);
+  const { skip, unskip } = useScheduleActions();
+  if (!plans) return <SchedulesPlaceholder height={150} />;
+
+  const { items, wanted, held, mattress, now } = plans;
+  const isOfflineWithAlarm = !mattress.online && nextOfType(held, 'alarm', now) !== null;
   return (
     <>
-      <UpNextWarnings plans={plans} />
-      <UpNextRuns plans={plans} />
+      <UpNextWarnings items={items} mismatch={mismatch} isOfflineWithAlarm={isOfflineWithAlarm} />
+      <UpNextRuns items={items} wanted={wanted} now={now} onSkip={skip} onUnskip={unskip} />
     </>
   );
 }

@@ -7,18 +7,16 @@ import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { SectionHeader } from '@/ui/SectionHeader';
 
-import type { Plans } from '../../lib/usePlans';
-import { useWording } from '../../lib/useWording';
-import { weekAhead } from '../../lib/weekAhead';
+import { useScheduleWords } from '../../lib/useScheduleWords';
+import type { WeekDay } from '../../lib/weekAhead';
 import { WeekAheadChart } from './-Chart';
 import { useStyles } from './WeekAhead.styles';
 
-export function WeekAhead({ plans }: { plans: Plans }): ReactElement | null {
+export function WeekAhead({ days }: { days: readonly WeekDay[] }): ReactElement | null {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
-  const words = useWording(plans);
-  const days = weekAhead(plans.wanted, plans.now);
+  const words = useScheduleWords();
   const all = days.flatMap(({ runs }) => runs);
   if (all.length === 0) return null;
 

@@ -5,7 +5,7 @@ import { useTranslation } from '@/copy';
 import { EmptyState } from '@/ui/EmptyState';
 import { Page } from '@/ui/Page';
 
-/** Each drawer route exports it too, so that one screen's crash leaves the menu and the rest. */
+/** Each drawer route exports it too, so that the menu still works after one screen crashes. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
   return (

@@ -5,7 +5,7 @@ import { AccessContext } from '@/store/access';
 
 const SCREEN_OPTIONS = { headerShown: false } as const;
 
-/** A route whose guard is shut does not exist, for a deep link either: the first open one shows. */
+/** A route whose guard is false cannot be opened, even by a link. The first allowed route shows. */
 export function GuardedStack(): ReactElement {
   const access = use(AccessContext);
   return (

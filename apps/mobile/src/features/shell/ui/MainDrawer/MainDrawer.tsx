@@ -6,7 +6,7 @@ import { TopBar } from '@/features/common/ui/TopBar';
 import { RingingCard } from '@/features/control/ui/RingingCard';
 import { usePalette } from '@/theme';
 
-import { DESTINATIONS } from '../../lib/destinations';
+import { DRAWER_ITEMS } from '../../lib/drawerItems';
 import { MainDrawerMenu } from './-Menu';
 import { styles } from './MainDrawer.styles';
 
@@ -36,7 +36,7 @@ export function MainDrawer(): ReactElement {
         swipeEdgeWidth: 18,
       }}
     >
-      {DESTINATIONS.map(({ route, area }) => (
+      {DRAWER_ITEMS.map(({ route, area }) => (
         <Drawer.Screen key={route} name={route} options={{ title: t(`${area}.title`) }} />
       ))}
     </Drawer>

@@ -24,7 +24,7 @@ import { styles } from './LastNightBlockCard.styles';
 const LANE_HEIGHT = 12;
 
 interface ILastNightBlockCardProps {
-  /** Last night's, or else another night's. */
+  /** Last night's session, or the newest other one when last night has none. */
   session: PackedSession;
   lastNight: LocalDate;
 }

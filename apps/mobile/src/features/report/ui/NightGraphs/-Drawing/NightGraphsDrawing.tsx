@@ -9,12 +9,12 @@ import { AXIS_FONT, usePalette } from '@/theme';
 import { BASELINE, LABEL_WIDTH } from '../../../lib/chart';
 import { axisTicks, clockAt, clockChangeOf } from '../../../lib/nightClock';
 import { movementColumns } from '../../../lib/nightGeometry';
-import { box, upright } from '../../../lib/shapes';
+import { barPath, verticalPath } from '../../../lib/svgPaths';
 import { useReportWords } from '../../../lib/useReportWords';
 import { StageLanes } from '../../StageLanes';
 import {
   CYCLE_HEIGHT,
-  FLOOR,
+  PLOT_BOTTOM,
   GRAPH_HEIGHT,
   LANE_HEIGHT,
   MOVEMENT_HEIGHT,
@@ -25,13 +25,13 @@ import type { INightPlotProps } from '../NightGraphs.typings';
 const TICK_ROOM = 46;
 const HALF_TICK_LABEL = 17;
 /** The last label may move in this far to fit, and still clear its neighbour. */
-const MOST_NUDGE = 9;
+const MAX_LABEL_SHIFT = 9;
 const ROOM_PER_DIGIT = 8;
 
 const LANE_MIDDLES = [
   ['cycle', CYCLE_HEIGHT / 2],
   ...STAGES.map((stage, lane) => [stage, STAGES_TOP + (lane + 0.5) * LANE_HEIGHT] as const),
-  ['movement', FLOOR - MOVEMENT_HEIGHT / 3],
+  ['movement', PLOT_BOTTOM - MOVEMENT_HEIGHT / 3],
 ] as const;
 
 export function NightGraphsDrawing({ session, runs, width }: INightPlotProps): ReactElement {
@@ -51,9 +51,13 @@ export function NightGraphsDrawing({ session, runs, width }: INightPlotProps): R
   }));
   const columns = movementColumns(session.stages, session.movement, plot);
   const moves = columns.map((column) => {
-    // The root lifts a sleeper's small turns into view beside the large ones of waking.
+    // A square root keeps small turns in sleep visible beside the large movements of waking.
     const height = 1 + Math.sqrt(column.peak / MAX_MOVEMENT) * (MOVEMENT_HEIGHT - 1);
-    return box({ x: column.x, width: Math.max(1.5, column.width - 0.75) }, FLOOR - height, height);
+    return barPath(
+      { x: column.x, width: Math.max(1.5, column.width - 0.75) },
+      PLOT_BOTTOM - height,
+      height,
+    );
   });
 
   const peak = Math.max(0, ...columns.map((column) => column.peak));
@@ -81,11 +85,13 @@ export function NightGraphsDrawing({ session, runs, width }: INightPlotProps): R
         </G>
         <G {...AXIS_FONT} transform={`translate(${LABEL_WIDTH} 0)`} textAnchor="middle">
           <Path
-            d={ticks.map(({ epoch }) => upright(xOf(epoch), STAGES_TOP, FLOOR + 4)).join('')}
+            d={ticks
+              .map(({ epoch }) => verticalPath(xOf(epoch), STAGES_TOP, PLOT_BOTTOM + 4))
+              .join('')}
             stroke={palette.hairline}
           />
           <Path
-            d={cycles.map((bar) => box(bar, 0, CYCLE_HEIGHT, CYCLE_HEIGHT)).join('')}
+            d={cycles.map((bar) => barPath(bar, 0, CYCLE_HEIGHT, CYCLE_HEIGHT)).join('')}
             fill={palette.accentWash}
           />
           {cycles.map(
@@ -110,20 +116,24 @@ export function NightGraphsDrawing({ session, runs, width }: INightPlotProps): R
           />
           <Path testID="lane-movement" d={moves.join('')} fill={palette.controlEdge} />
           {peak === 0 && (
-            <Text x={plot / 2} y={FLOOR - MOVEMENT_HEIGHT / 3 + BASELINE} fill={palette.softInk}>
+            <Text
+              x={plot / 2}
+              y={PLOT_BOTTOM - MOVEMENT_HEIGHT / 3 + BASELINE}
+              fill={palette.softInk}
+            >
               {t('report.graph.still')}
             </Text>
           )}
           {clockChange && (
             <Path
-              d={upright(xOf(clockChange.epoch), STAGES_TOP, FLOOR)}
+              d={verticalPath(xOf(clockChange.epoch), STAGES_TOP, PLOT_BOTTOM)}
               stroke={palette.ink}
               strokeDasharray="3 3"
             />
           )}
           {ticks.map(
             ({ epoch, time }, index) =>
-              xOf(epoch) <= lastLabelX + MOST_NUDGE && (
+              xOf(epoch) <= lastLabelX + MAX_LABEL_SHIFT && (
                 <Text
                   key={index}
                   x={Math.min(xOf(epoch), lastLabelX)}

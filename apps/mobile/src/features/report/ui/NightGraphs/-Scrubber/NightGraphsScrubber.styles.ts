@@ -1,13 +1,13 @@
 import { CORNER, SPACE, themedStyles } from '@/theme';
 
-import { FLOOR } from '../NightGraphs.const';
+import { PLOT_BOTTOM } from '../NightGraphs.const';
 
 export const useStyles = themedStyles((palette) => ({
   line: {
     position: 'absolute',
     top: 0,
     width: 2,
-    height: FLOOR,
+    height: PLOT_BOTTOM,
     backgroundColor: palette.accent,
     pointerEvents: 'none',
   },

@@ -25,7 +25,7 @@ const GRAPHS_HEIGHT = 304;
 
 interface INightViewSessionsProps {
   week: NightWeek;
-  /** The session that stands for the night. Its others can be chosen here. */
+  /** The night's main session, shown first. Tabs lead to its other sessions. */
   main: SessionSummary;
   isReadOnly: boolean;
 }
@@ -47,7 +47,7 @@ export function NightViewSessions({
   const usual = session.score === null ? null : usualOf([...week.earlier, ...week.sessions], night);
 
   function leaveFor(href: Href): void {
-    // Going back returns to this night. In one tick, the history would record only the second step.
+    // Puts the night in the route, so that Back returns to it. The history needs a frame to record it.
     router.setParams({ night });
     requestAnimationFrame(() => router.navigate(href));
   }

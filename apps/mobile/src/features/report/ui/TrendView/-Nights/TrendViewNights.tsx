@@ -14,7 +14,7 @@ interface ITrendViewNightsProps {
   onOpen: (date: LocalDate) => void;
 }
 
-/** The charts' nights as rows, newest first: a month's slots are too narrow to be the only way in. */
+/** The charts' nights as rows, newest first, since a night in a month's chart is too narrow to tap. */
 export function TrendViewNights({ slots, onOpen }: ITrendViewNightsProps): ReactElement | null {
   const format = useFormat();
   const { t } = useTranslation();

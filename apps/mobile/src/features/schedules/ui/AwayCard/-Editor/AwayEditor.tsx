@@ -1,5 +1,11 @@
 import { shiftDate, effectOfAway, MAX_AWAY_DAYS, toWallTime } from '@smart-mattress/domain';
-import type { AwayRange, LocalDate, Occurrence } from '@smart-mattress/domain';
+import type {
+  AwayRange,
+  Instant,
+  LocalDate,
+  Occurrence,
+  SchedulePlan,
+} from '@smart-mattress/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -13,26 +19,26 @@ import { Card } from '@/ui/Card';
 import { DateField } from '@/ui/DateField';
 import { Notice } from '@/ui/Notice';
 
-import type { Plans } from '../../../lib/usePlans';
-import { useWording } from '../../../lib/useWording';
+import { useScheduleWords } from '../../../lib/useScheduleWords';
 import { styles } from './AwayEditor.styles';
 
 interface IAwayEditorProps {
-  plans: Plans;
+  plan: SchedulePlan;
+  now: Instant;
   /** Null when there is none, or it is over. */
   current: AwayRange | null;
   onClose: () => void;
 }
 
-export function AwayEditor({ plans, current, onClose }: IAwayEditorProps): ReactElement {
+export function AwayEditor({ plan, now, current, onClose }: IAwayEditorProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const words = useWording(plans);
+  const words = useScheduleWords();
   const errorText = useErrorText();
   const patch = useDevicePatch();
-  const today = toWallTime(plans.mattress.utcOffsets, plans.now).date;
+  const today = toWallTime(plan.calendar.utcOffsets, now).date;
   const [range, setRange] = useState(current ?? { from: today, to: shiftDate(today, 1) });
-  const { skipped, resumesWith } = effectOfAway(plans.wanted, range, plans.now);
+  const { skipped, resumesWith } = effectOfAway(plan, range, now);
   const alarms = skipped.filter(({ type }) => type === 'alarm').length;
   const warmUps = skipped.length - alarms;
   const earliest = current && current.from < today ? current.from : today;

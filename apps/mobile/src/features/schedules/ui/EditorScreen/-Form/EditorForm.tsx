@@ -1,4 +1,5 @@
-import { MAX_LEVEL, rearmed, SCHEDULE_TYPES, type ScheduleFields } from '@smart-mattress/domain';
+import { MAX_LEVEL, rearmed, SCHEDULE_TYPES } from '@smart-mattress/domain';
+import type { Instant, ScheduleFields, SchedulePlan } from '@smart-mattress/domain';
 import { useRef, useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
@@ -20,29 +21,33 @@ import { Toggle } from '@/ui/Toggle';
 import { EditorDays } from '../-Days';
 import { EditorOutcome } from '../-Outcome';
 import { EditorSkips } from '../-Skips';
+import type { ScheduleItem } from '../../../lib/outbox/scheduleItems';
 import { useLeaveGuard } from '../../../lib/useLeaveGuard';
-import type { Plans } from '../../../lib/usePlans';
 import { useScheduleActions } from '../../../lib/useScheduleActions';
 import { useScheduleForm } from '../../../lib/useScheduleForm';
-import { useWording } from '../../../lib/useWording';
+import { useScheduleWords } from '../../../lib/useScheduleWords';
 
 interface IEditorFormProps {
   /** Undefined for a new schedule. */
   id: string | undefined;
-  plans: Plans;
+  items: readonly ScheduleItem[];
+  wanted: SchedulePlan;
+  now: Instant;
+  isMattressOnline: boolean;
 }
 
-export function EditorForm({ id, plans }: IEditorFormProps): ReactElement {
+export function EditorForm(props: IEditorFormProps): ReactElement {
+  const { id, items, wanted, now, isMattressOnline } = props;
   const { t } = useTranslation();
-  const words = useWording(plans);
-  const actions = useScheduleActions(plans);
+  const words = useScheduleWords();
+  const actions = useScheduleActions();
   // Kept as it was opened, so that a change from another phone meanwhile shows as a conflict.
-  const [opened] = useState(() => plans.items.find((item) => item.id === id) ?? null);
-  const { draft, refusal, isChanged, handleSubmit, set } = useScheduleForm(opened, plans);
+  const [opened] = useState(() => items.find((item) => item.id === id) ?? null);
+  const { draft, refusal, isChanged, handleSubmit, set } = useScheduleForm(opened, wanted, now);
   const guard = useLeaveGuard(isChanged);
   const [isClosing, setIsClosing] = useState(false);
   const isPressed = useRef(false);
-  const canReachMattress = useReachability() === 'online' && plans.mattress.online;
+  const canReachMattress = useReachability() === 'online' && isMattressOnline;
   const repeats = draft.days.length > 0;
 
   /** A second tap can come before the next render, and must not add a second schedule. */
@@ -64,7 +69,7 @@ export function EditorForm({ id, plans }: IEditorFormProps): ReactElement {
     }
     await finish(async () => {
       const isStored = await actions.save(opened, rearmed(values));
-      // A wheel that was still turning, or a skip that still holds, shows here.
+      // Says when it will really run: the time wheel may have been turning, or a date skipped.
       const outcome = canReachMattress ? words.outcome(draft) : t('schedules.editor.notThereYet');
       if (isStored) showToast({ message: t('schedules.editor.saved', { outcome }) });
       return isStored;
@@ -107,7 +112,8 @@ export function EditorForm({ id, plans }: IEditorFormProps): ReactElement {
         draft={draft}
         // Once saved, a new schedule is in the list and would clash with itself.
         refusal={isClosing ? null : refusal}
-        plans={plans}
+        wanted={wanted}
+        now={now}
         onPickTime={(time) => set({ time })}
       />
       <Card>
@@ -125,7 +131,12 @@ export function EditorForm({ id, plans }: IEditorFormProps): ReactElement {
         {repeats && switchRow('skipHolidays')}
       </Card>
       {repeats && (
-        <EditorSkips draft={draft} plans={plans} onChange={(skipDates) => set({ skipDates })} />
+        <EditorSkips
+          draft={draft}
+          calendar={wanted.calendar}
+          now={now}
+          onChange={(skipDates) => set({ skipDates })}
+        />
       )}
       {opened && (
         <Button

@@ -1,5 +1,11 @@
 import { nearestFreeTime } from '@smart-mattress/domain';
-import type { IdentifiedSchedule, ScheduleRefusal, TimeOfDay } from '@smart-mattress/domain';
+import type {
+  IdentifiedSchedule,
+  Instant,
+  SchedulePlan,
+  ScheduleRefusal,
+  TimeOfDay,
+} from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
@@ -7,25 +13,24 @@ import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
 
-import type { Plans } from '../../../lib/usePlans';
-import { useWording } from '../../../lib/useWording';
+import { useScheduleWords } from '../../../lib/useScheduleWords';
 
 interface IEditorOutcomeProps {
   draft: IdentifiedSchedule;
   refusal: ScheduleRefusal | null;
-  plans: Plans;
+  wanted: SchedulePlan;
+  now: Instant;
   onPickTime: (time: TimeOfDay) => void;
 }
 
 /** What saving would do, or why it cannot be done. */
 export function EditorOutcome(props: IEditorOutcomeProps): ReactElement {
-  const { draft, refusal, plans, onPickTime } = props;
+  const { draft, refusal, wanted, now, onPickTime } = props;
   const { t } = useTranslation();
-  const words = useWording(plans);
-  const { wanted, mattress, now } = plans;
+  const words = useScheduleWords();
 
   if (refusal) {
-    const time = nearestFreeTime(draft, wanted.schedules, mattress.utcOffsets, now);
+    const time = nearestFreeTime(draft, wanted.schedules, wanted.calendar.utcOffsets, now);
     const action = time
       ? { label: t('schedules.refusal.useTime', { time }), onPress: () => onPickTime(time) }
       : undefined;

@@ -1,5 +1,5 @@
 import { DAY_MS, listOccurrences, withSkip } from '@smart-mattress/domain';
-import type { IdentifiedSchedule, LocalDate } from '@smart-mattress/domain';
+import type { Calendar, IdentifiedSchedule, Instant, LocalDate } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,7 +8,6 @@ import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
 import { SectionHeader } from '@/ui/SectionHeader';
 
-import type { Plans } from '../../../lib/usePlans';
 import { styles } from './EditorSkips.styles';
 
 const OFFERED = 4;
@@ -16,16 +15,17 @@ const SEARCHED_DAYS = 35;
 
 interface IEditorSkipsProps {
   draft: IdentifiedSchedule;
-  plans: Plans;
+  calendar: Calendar;
+  now: Instant;
   onChange: (skipDates: LocalDate[]) => void;
 }
 
 /** The next few days on which it would run, and any later one that is skipped already. */
-export function EditorSkips({ draft, plans, onChange }: IEditorSkipsProps): ReactElement | null {
+export function EditorSkips(props: IEditorSkipsProps): ReactElement | null {
+  const { draft, calendar, now, onChange } = props;
   const { t } = useTranslation();
   const format = useFormat();
-  const { wanted, now } = plans;
-  const runs = listOccurrences([draft], wanted.calendar, now + 1, now + SEARCHED_DAYS * DAY_MS)
+  const runs = listOccurrences([draft], calendar, now + 1, now + SEARCHED_DAYS * DAY_MS)
     .filter(({ skip }) => skip === null || skip === 'date')
     .filter(({ skip }, index) => index < OFFERED || skip === 'date');
   if (runs.length === 0) return null;

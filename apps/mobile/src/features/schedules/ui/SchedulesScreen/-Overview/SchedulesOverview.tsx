@@ -1,4 +1,11 @@
-import { MAX_SCHEDULES_PER_TYPE, nextOfType, SCHEDULE_TYPES } from '@smart-mattress/domain';
+import {
+  isActive,
+  MAX_SCHEDULES_PER_TYPE,
+  nextOfType,
+  SCHEDULE_TYPES,
+  type Instant,
+  type SchedulePlan,
+} from '@smart-mattress/domain';
 import { Fragment, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
@@ -7,9 +14,11 @@ import { AppText } from '@/ui/AppText';
 import { EmptyState } from '@/ui/EmptyState';
 import { SectionHeader } from '@/ui/SectionHeader';
 
-import { useMismatch } from '../../../lib/useMismatch';
-import type { Plans } from '../../../lib/usePlans';
-import { useWording } from '../../../lib/useWording';
+import type { ScheduleItem } from '../../../lib/outbox/scheduleItems';
+import type { Mismatch } from '../../../lib/useMismatch';
+import { useScheduleActions } from '../../../lib/useScheduleActions';
+import { useScheduleWords } from '../../../lib/useScheduleWords';
+import { weekAhead } from '../../../lib/weekAhead';
 import { AwayCard } from '../../AwayCard';
 import { MismatchNotice } from '../../MismatchNotice';
 import { RefusedCard } from '../../RefusedCard';
@@ -17,14 +26,22 @@ import { RunHistory } from '../../RunHistory';
 import { ScheduleRow } from '../../ScheduleRow';
 import { WeekAhead } from '../../WeekAhead';
 
-export function SchedulesOverview({ plans }: { plans: Plans }): ReactElement {
-  const { t } = useTranslation();
-  const words = useWording(plans);
-  const mismatch = useMismatch(plans);
-  const { items, wanted, now } = plans;
-  const notice = mismatch && <MismatchNotice plans={plans} mismatch={mismatch} />;
+interface ISchedulesOverviewProps {
+  items: readonly ScheduleItem[];
+  wanted: SchedulePlan;
+  now: Instant;
+  mismatch: Mismatch | null;
+  isMattressOnline: boolean;
+}
 
-  /** While the two differ, it counts down to what will really ring. */
+export function SchedulesOverview(props: ISchedulesOverviewProps): ReactElement {
+  const { items, wanted, now, mismatch, isMattressOnline } = props;
+  const { t } = useTranslation();
+  const words = useScheduleWords();
+  const actions = useScheduleActions();
+  const notice = mismatch && <MismatchNotice mismatch={mismatch} />;
+
+  /** While the mattress holds another plan, this counts down to the alarm that will really ring. */
   function headline(): string {
     const asked = nextOfType(wanted, 'alarm', now);
     const next = mismatch ? mismatch.nextHeldAlarm : asked;
@@ -35,13 +52,38 @@ export function SchedulesOverview({ plans }: { plans: Plans }): ReactElement {
       : t('schedules.headline.later', { when: words.when(next.at) });
   }
 
+  function row(item: ScheduleItem): ReactElement {
+    const { refusal } = item;
+    return refusal ? (
+      <RefusedCard
+        key={item.id}
+        item={item}
+        refusal={refusal}
+        other={wanted.schedules.find(({ id }) => id === refusal.otherId)}
+        onResend={() => actions.resend(item)}
+        onAddAgain={() => actions.addAgain(item)}
+        onDiscard={() => actions.discard(item)}
+      />
+    ) : (
+      <ScheduleRow
+        key={item.id}
+        item={item}
+        isOn={isActive(item, wanted.calendar.utcOffsets, now)}
+        isMattressOnline={isMattressOnline}
+        onToggle={(enabled) => actions.setEnabled(item, enabled)}
+        onDelete={() => actions.remove(item)}
+        onResend={() => actions.resend(item)}
+      />
+    );
+  }
+
   if (items.length === 0) {
     return (
       <>
         {notice}
         <EmptyState icon="clock" title={t('schedules.empty')} message={t('schedules.emptyHelp')} />
-        <AwayCard plans={plans} />
-        <RunHistory plans={plans} />
+        <AwayCard plan={wanted} now={now} />
+        <RunHistory />
       </>
     );
   }
@@ -53,7 +95,7 @@ export function SchedulesOverview({ plans }: { plans: Plans }): ReactElement {
       </AppText>
       <MattressTimeNote />
       {notice}
-      <WeekAhead plans={plans} />
+      <WeekAhead days={weekAhead(wanted, now)} />
       {SCHEDULE_TYPES.map((type) => {
         const rows = items.filter((item) => item.type === type);
         const used = wanted.schedules.filter((schedule) => schedule.type === type).length;
@@ -64,18 +106,12 @@ export function SchedulesOverview({ plans }: { plans: Plans }): ReactElement {
               note={t('schedules.list.count', { used, limit: MAX_SCHEDULES_PER_TYPE })}
             />
             {rows.length === 0 && <AppText tone="soft">{t('schedules.list.none')}</AppText>}
-            {rows.map((item) =>
-              item.refusal ? (
-                <RefusedCard key={item.id} item={item} refusal={item.refusal} plans={plans} />
-              ) : (
-                <ScheduleRow key={item.id} item={item} plans={plans} />
-              ),
-            )}
+            {rows.map(row)}
           </Fragment>
         );
       })}
-      <AwayCard plans={plans} />
-      <RunHistory plans={plans} />
+      <AwayCard plan={wanted} now={now} />
+      <RunHistory />
     </>
   );
 }

@@ -5,7 +5,7 @@ import {
   nextOfType,
   SECOND_MS,
 } from '@smart-mattress/domain';
-import type { Occurrence } from '@smart-mattress/domain';
+import type { Instant, Occurrence, SchedulePlan } from '@smart-mattress/domain';
 import { router } from 'expo-router';
 import { Fragment, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -19,22 +19,32 @@ import { Divider } from '@/ui/Divider';
 import { ListRow } from '@/ui/ListRow';
 import { Tappable } from '@/ui/Tappable';
 
-import type { ItemState } from '../../../lib/outbox/scheduleItems';
+import type { ItemState, ScheduleItem } from '../../../lib/outbox/scheduleItems';
 import { openEditor } from '../../../lib/routes';
-import type { Plans } from '../../../lib/usePlans';
-import { useScheduleActions } from '../../../lib/useScheduleActions';
-import { useWording } from '../../../lib/useWording';
+import { useScheduleWords } from '../../../lib/useScheduleWords';
 import { SyncBadge } from '../../SyncBadge';
 import { styles } from './UpNextRuns.styles';
 
 const DOUBLE_TAP_MS = SECOND_MS;
 
-export function UpNextRuns({ plans }: { plans: Plans }): ReactElement {
+interface IUpNextRunsProps {
+  items: readonly ScheduleItem[];
+  wanted: SchedulePlan;
+  now: Instant;
+  onSkip: (run: Occurrence) => void;
+  onUnskip: (run: Occurrence) => void;
+}
+
+export function UpNextRuns({
+  items,
+  wanted,
+  now,
+  onSkip,
+  onUnskip,
+}: IUpNextRunsProps): ReactElement {
   const { t } = useTranslation();
-  const words = useWording(plans);
-  const actions = useScheduleActions(plans);
+  const words = useScheduleWords();
   const skippedAt = useRef(0);
-  const { items, wanted, now } = plans;
   const alarm = nextOfType(wanted, 'alarm', now);
   const warmUp = nextOfType(wanted, 'heater', now);
   const runs = [warmUp, alarm].filter((run) => run !== null).sort((a, b) => a.at - b.at);
@@ -45,11 +55,11 @@ export function UpNextRuns({ plans }: { plans: Plans }): ReactElement {
     (run) => run.type === 'alarm' && run.skip === 'date' && stateOf(run) !== 'refused',
   );
 
-  /** The next alarm moves in under the finger, and a double tap must not skip that one too. */
+  /** After a skip the following alarm takes this row, and a double tap must not skip it too. */
   function skip(run: Occurrence): void {
     if (Date.now() - skippedAt.current < DOUBLE_TAP_MS) return;
     skippedAt.current = Date.now();
-    void actions.skip(run);
+    onSkip(run);
   }
 
   function row(run: Occurrence): ReactElement {
@@ -109,7 +119,7 @@ export function UpNextRuns({ plans }: { plans: Plans }): ReactElement {
             <Button
               label={t('schedules.next.unskip')}
               variant="quiet"
-              onPress={() => actions.unskip(run)}
+              onPress={() => onUnskip(run)}
             />
           </View>
         ))}

@@ -1,20 +1,25 @@
-import { nextOfType } from '@smart-mattress/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { Notice } from '@/ui/Notice';
 
-import { useMismatch } from '../../../lib/useMismatch';
-import type { Plans } from '../../../lib/usePlans';
-import { useWording } from '../../../lib/useWording';
+import type { ScheduleItem } from '../../../lib/outbox/scheduleItems';
+import type { Mismatch } from '../../../lib/useMismatch';
+import { useScheduleWords } from '../../../lib/useScheduleWords';
 import { MismatchNotice } from '../../MismatchNotice';
 
-export function UpNextWarnings({ plans }: { plans: Plans }): ReactElement {
+interface IUpNextWarningsProps {
+  items: readonly ScheduleItem[];
+  mismatch: Mismatch | null;
+  /** The mattress holds an alarm but is offline, so it may have no power to ring. */
+  isOfflineWithAlarm: boolean;
+}
+
+export function UpNextWarnings(props: IUpNextWarningsProps): ReactElement {
+  const { items, mismatch, isOfflineWithAlarm } = props;
   const { t } = useTranslation();
-  const words = useWording(plans);
-  const mismatch = useMismatch(plans);
-  const { items, held, mattress, now } = plans;
+  const words = useScheduleWords();
   const problems = items.flatMap((item) =>
     item.state === 'error' || item.state === 'refused'
       ? t(`schedules.truth.${item.state}`, {
@@ -35,10 +40,8 @@ export function UpNextWarnings({ plans }: { plans: Plans }): ReactElement {
           }}
         />
       )}
-      {mismatch && <MismatchNotice plans={plans} mismatch={mismatch} />}
-      {!mattress.online && nextOfType(held, 'alarm', now) && (
-        <Notice icon="power" message={t('schedules.truth.needsPower')} />
-      )}
+      {mismatch && <MismatchNotice mismatch={mismatch} />}
+      {isOfflineWithAlarm && <Notice icon="power" message={t('schedules.truth.needsPower')} />}
     </>
   );
 }

@@ -22,7 +22,7 @@ const SHAPES = {
   heater: 'm-4.5 -4.5h9v9h-9z',
 };
 
-/** Near enough to keep labels apart: kana and kanji are square, and the rest a little over half. */
+/** Estimates a label's width: kana and kanji are 1 em wide, and other letters about 0.58 em. */
 function widthOf(text: string): number {
   return [...text].reduce((sum, letter) => sum + (letter > '\u2fff' ? 1 : 0.58) * fontSize, 0);
 }

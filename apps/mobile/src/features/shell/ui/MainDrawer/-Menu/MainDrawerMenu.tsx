@@ -13,7 +13,7 @@ import { BrandMark } from '@/ui/BrandMark';
 import { Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
 
-import { DESTINATIONS } from '../../../lib/destinations';
+import { DRAWER_ITEMS } from '../../../lib/drawerItems';
 import { useStyles } from './MainDrawerMenu.styles';
 
 export function MainDrawerMenu({ state, navigation }: DrawerContentComponentProps): ReactElement {
@@ -33,7 +33,7 @@ export function MainDrawerMenu({ state, navigation }: DrawerContentComponentProp
             {account?.email}
           </AppText>
         </View>
-        {DESTINATIONS.map(({ route, area, icon }) => {
+        {DRAWER_ITEMS.map(({ route, area, icon }) => {
           const isCurrent = route === current;
           const tone = isCurrent ? 'accent' : 'ink';
           return (

@@ -1,10 +1,10 @@
 import { useMattress } from '@/hooks/useMattress';
 import { useReachability } from '@/hooks/useReachability';
 
-type ControlBlock = 'phoneOffline' | 'serverUnreachable' | 'mattressOffline';
+type DisabledReason = 'phoneOffline' | 'serverUnreachable' | 'mattressOffline';
 
 /** Why no command can reach the mattress, or null when one can. */
-export function useControlBlock(): ControlBlock | null {
+export function useDisabledReason(): DisabledReason | null {
   const reachability = useReachability();
   const { online } = useMattress();
   if (reachability === 'phoneOffline' || reachability === 'serverUnreachable') return reachability;

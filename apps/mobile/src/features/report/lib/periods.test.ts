@@ -1,8 +1,8 @@
 import { shiftDate } from '@smart-mattress/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { datesOf, periodOf } from '@/features/report/lib/periods';
+import { datesOf, periodOf } from './periods';
 
 const LAST = '2028-03-10';
 

@@ -16,17 +16,17 @@ import {
 } from '@smart-mattress/domain';
 
 import { useFormat, useTranslation } from '@/copy';
-
-import type { Plans } from './usePlans';
+import { useMattress } from '@/hooks/useMattress';
+import { useNow } from '@/hooks/useNow';
 
 /** Every day and time is on the mattress's clock. */
-interface Wording {
+interface ScheduleWords {
   time(at: Instant): string;
   /** tomorrow */
   day(at: Instant): string;
   /** tomorrow at 06:30 */
   when(at: Instant): string;
-  /** 7 h 20 min; null from a day ahead on. */
+  /** 7 h 20 min; null when it is a day or more away. */
   countdown(at: Instant): string | null;
   /** 22:00–22:30 */
   span(run: Occurrence): string;
@@ -46,13 +46,15 @@ interface Wording {
 const STRENGTHS = ['gentle', 'medium', 'strong'] as const;
 const CLASH_KEYS = { alarm: 'heatOverAlarm', heater: 'alarmInHeat' } as const;
 
-export function useWording({ mattress, now }: Plans): Wording {
+export function useScheduleWords(): ScheduleWords {
+  const mattress = useMattress();
+  const now = useNow();
   const { utcOffsets } = mattress;
   const { t } = useTranslation();
   const format = useFormat();
   const today = toWallTime(utcOffsets, now).date;
 
-  const words: Wording = {
+  const words: ScheduleWords = {
     time: (at) => toWallTime(utcOffsets, at).time,
     day: (at) => format.relativeDay(toWallTime(utcOffsets, at).date, today),
     when: (at) => t('schedules.when', { day: words.day(at), time: words.time(at) }),

@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 
 import { afterAll, expect, test } from 'vitest';
 
-import { startStandIn } from '../../testing/standIn';
+import { startStandIn } from '../../../../testing/standIn';
 
 const standIn = await startStandIn();
 afterAll(standIn.close);

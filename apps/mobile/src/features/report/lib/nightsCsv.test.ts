@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { nightsCsv } from '@/features/report/lib/nightsCsv';
+import { nightsCsv } from './nightsCsv';
 
 const SESSION: any = {
   inBedAt: '2027-01-10T14:00:00Z',

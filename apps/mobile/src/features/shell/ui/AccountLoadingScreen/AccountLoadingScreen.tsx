@@ -7,8 +7,8 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Page } from '@/ui/Page';
 import { Skeleton } from '@/ui/Skeleton';
 
-/** Signed in with an empty cache. It gives way by itself once the server answers. */
-export function WaitingScreen(): ReactElement {
+/** Shown while someone is signed in but their account is not cached, until the server answers. */
+export function AccountLoadingScreen(): ReactElement {
   const { t } = useTranslation();
   const reachability = useReachability();
   return (

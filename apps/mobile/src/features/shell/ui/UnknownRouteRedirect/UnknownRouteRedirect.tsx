@@ -11,7 +11,7 @@ const FIRST_ROUTE: Record<Access, string> = {
   linked: '/',
 };
 
-/** A link to nowhere opens the app as a tap on its icon would. */
-export function LostScreen(): ReactElement {
+/** Sends a link to an unknown route to the screen that the app normally starts on. */
+export function UnknownRouteRedirect(): ReactElement {
   return <Redirect href={FIRST_ROUTE[use(AccessContext)]} />;
 }

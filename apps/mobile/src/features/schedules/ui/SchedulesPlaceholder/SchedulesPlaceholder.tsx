@@ -5,8 +5,8 @@ import { Awaiting } from '@/features/common/ui/Awaiting';
 
 import { useScheduleList } from '../../lib/useScheduleList';
 
-/** Stands in for anything that needs the list, until that has been read once. */
-export function UnreadList({ height }: { height: number }): ReactElement {
+/** A skeleton, or the error with a retry, until the schedules have loaded. */
+export function SchedulesPlaceholder({ height }: { height: number }): ReactElement {
   const { t } = useTranslation();
   return <Awaiting query={useScheduleList()} title={t('schedules.unavailable')} height={height} />;
 }

@@ -1,7 +1,7 @@
 import type { IconName } from '@/ui/Icon';
 
-/** The drawer's entries, in order. `area` is the copy area whose title names each. */
-export const DESTINATIONS = [
+/** In the menu's order. An item's label is the translation `<area>.title`. */
+export const DRAWER_ITEMS = [
   { route: 'index', area: 'home', icon: 'home' },
   { route: 'schedules', area: 'schedules', icon: 'clock' },
   { route: 'report', area: 'report', icon: 'bar-chart-2' },

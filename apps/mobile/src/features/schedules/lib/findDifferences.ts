@@ -1,0 +1,34 @@
+import { comparePlans, isSameAway, nextOfType, type Occurrence } from '@smart-mattress/domain';
+
+import type { Plans } from './usePlans';
+
+export interface Differences {
+  /** The next alarm and the next warm-up, if the mattress will not run them. */
+  missing: Occurrence[];
+  /** Runs that the mattress still holds, though they are no longer wanted. */
+  leftOver: Occurrence[];
+  nextHeldAlarm: Occurrence | null;
+  /** The time zone that the mattress holds, if that is not the current one. */
+  oldZone: string | null;
+  hasOldAway: boolean;
+}
+
+/** Compares the wanted plan with the one that the mattress holds. Null when they agree. */
+export function findDifferences({
+  wanted,
+  held,
+  heldSettings,
+  mattress,
+  now,
+}: Plans): Differences | null {
+  const difference = comparePlans(wanted, held, now);
+  const missing = difference.missing.filter(
+    ({ type, at }) => nextOfType(wanted, type, now)?.at === at,
+  );
+  const { leftOver } = difference;
+  const { timeZone, away } = heldSettings ?? mattress;
+  const oldZone = timeZone === mattress.timeZone ? null : timeZone;
+  const hasOldAway = !isSameAway(away, mattress.away);
+  if (missing.length + leftOver.length === 0 && oldZone === null && !hasOldAway) return null;
+  return { missing, leftOver, nextHeldAlarm: nextOfType(held, 'alarm', now), oldZone, hasOldAway };
+}

@@ -1,0 +1,1 @@
+export { SchedulesPlaceholder } from './SchedulesPlaceholder';

@@ -1,1 +1,0 @@
-export { UnreadList } from './UnreadList';

@@ -1,0 +1,1 @@
+export { AccountLoadingScreen } from './AccountLoadingScreen';

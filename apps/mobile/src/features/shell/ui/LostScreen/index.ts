@@ -1,1 +1,0 @@
-export { LostScreen } from './LostScreen';

@@ -1,0 +1,1 @@
+export { UnknownRouteRedirect } from './UnknownRouteRedirect';

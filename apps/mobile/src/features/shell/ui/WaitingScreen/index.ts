@@ -1,1 +1,0 @@
-export { WaitingScreen } from './WaitingScreen';
