@@ -1,2 +1,2 @@
 export { CrashScreen as ErrorBoundary } from '@/features/shell/ui/CrashScreen';
-export { TodayScreen as default } from '@/features/home/ui/TodayScreen';
+export { HomeScreen as default } from '@/features/home/ui/HomeScreen';

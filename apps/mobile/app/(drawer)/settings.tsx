@@ -1,2 +1,2 @@
 export { CrashScreen as ErrorBoundary } from '@/features/shell/ui/CrashScreen';
-export { PreferencesScreen as default } from '@/features/settings/ui/PreferencesScreen';
+export { AppSettingsScreen as default } from '@/features/settings/ui/AppSettingsScreen';

@@ -13,11 +13,11 @@ import { Button } from '@/ui/Button';
 import { Page } from '@/ui/Page';
 
 import { MattressStatus } from '../MattressStatus';
-import { styles } from './TodayScreen.styles';
+import { styles } from './HomeScreen.styles';
 
 const SHORTCUTS = ['control', 'report', 'schedules'] as const;
 
-export function TodayScreen(): ReactElement {
+export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Page onRefresh={useRefreshAll()}>

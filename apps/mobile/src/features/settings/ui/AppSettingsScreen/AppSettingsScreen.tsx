@@ -14,7 +14,7 @@ import { SectionHeader } from '@/ui/SectionHeader';
 
 import { MattressDetails } from '../MattressDetails';
 
-export function PreferencesScreen(): ReactElement {
+export function AppSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const device = useMattress();
   const account = useAccount().data;

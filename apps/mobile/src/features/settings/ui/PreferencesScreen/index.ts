@@ -1,1 +1,0 @@
-export { PreferencesScreen } from './PreferencesScreen';
