@@ -1,6 +1,7 @@
 // The phone's outbox against the real server, one request at a time.
 import { randomUUID } from 'node:crypto';
 
+import { BLANK_SCHEDULE } from '@smart-mattress/domain';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { ApiError } from '@/api/ApiError';
@@ -12,14 +13,10 @@ import { loadOutbox } from '@/storage/outbox';
 import { DEFAULT_NOW, startStandIn, type StandIn } from '../testing/standIn';
 
 const alarm = (time: string, changes = {}) => ({
-  type: 'alarm' as const,
+  ...BLANK_SCHEDULE,
   time,
   days: [1, 2, 3, 4, 5],
   level: 1,
-  enabled: true,
-  onceOn: null,
-  skipDates: [],
-  skipHolidays: false,
   ...changes,
 });
 

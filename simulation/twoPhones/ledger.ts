@@ -1,4 +1,4 @@
-import { shiftDate, findRefusal } from '@smart-mattress/domain';
+import { findRefusal, isSpent, shiftDate } from '@smart-mattress/domain';
 import { expect } from 'vitest';
 
 interface Edit {
@@ -18,6 +18,7 @@ export function createLedger() {
   const versions = new Map<string, string[]>();
   const deleted = new Set<string>();
   const gone = new Set<string>();
+  let lastStored: any[] = [];
 
   return {
     nextMark: () => shiftDate('2030-01-01', edits.size),
@@ -44,6 +45,11 @@ export function createLedger() {
         versions.set(id, [...history, mark]);
       }
       for (const id of versions.keys()) if (!schedules.some((s) => s.id === id)) gone.add(id);
+      // A new one-off may take the place of a spent one.
+      for (const old of lastStored) {
+        if (gone.has(old.id) && old.onceOn && isSpent(old, utcOffsets, now)) deleted.add(old.id);
+      }
+      lastStored = schedules;
     },
 
     verify(schedules: any[]) {

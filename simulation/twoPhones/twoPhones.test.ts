@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
 
-import { fieldsOf, toTimeOfDay } from '@smart-mattress/domain';
+import { BLANK_SCHEDULE, fieldsOf, toTimeOfDay } from '@smart-mattress/domain';
 import { startServer } from '@smart-mattress/server';
 import { afterAll, expect, test, vi } from 'vitest';
 
@@ -59,13 +59,12 @@ const ask = async (token: string, method: string, path: string, body?: unknown) 
 /** Few times and days, so that clashes, the limit and rings are all common. */
 function anyFields(dice: Dice) {
   return {
+    ...BLANK_SCHEDULE,
     type: dice.chance(75) ? ('alarm' as const) : ('heater' as const),
     time: toTimeOfDay(6 * 60 + dice.below(7) * 30),
     days: dice.pick([[], [1], [1, 2], [1, 2, 3, 4, 5], [0, 6]])!,
     level: 1 + dice.below(3),
     enabled: dice.chance(85),
-    onceOn: null,
-    skipHolidays: false,
   };
 }
 

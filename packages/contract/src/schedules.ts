@@ -1,30 +1,74 @@
-import { SCHEDULE_TYPES, SYNC_STATES, TIME_OF_DAY_PATTERN } from '@smart-mattress/domain';
+import {
+  canLandOn,
+  MAX_LABEL_LENGTH,
+  MAX_MOVES,
+  MAX_SCHEDULE_DATES,
+  SCHEDULE_TYPES,
+  sortedUnique,
+  SYNC_STATES,
+  TIME_OF_DAY_PATTERN,
+  WAKE_WINDOWS_MIN,
+  type ScheduleFields,
+} from '@smart-mattress/domain';
 import { z } from 'zod';
 
 import { awayRange } from './devices';
-import { id, idParams, instant, level, localDate, revision, utcOffsets } from './primitives';
+import { id, idParams, instant, level, localDate, plainText, revision, utcOffsets } from './primitives';
 import type { RouteTable } from './route';
 
-const MAX_SKIP_DATES = 400;
 export const scheduleType = z.enum(SCHEDULE_TYPES);
 
-function sortedUnique<T>(values: T[]): T[] {
-  return [...new Set(values)].sort();
-}
+const dateList = z.array(localDate).max(MAX_SCHEDULE_DATES).overwrite(sortedUnique);
 
+const move = z
+  .object({
+    date: localDate,
+    to: z
+      .string()
+      .refine(
+        (to) =>
+          to[10] === 'T' &&
+          localDate.safeParse(to.slice(0, 10)).success &&
+          TIME_OF_DAY_PATTERN.test(to.slice(11)),
+        { message: 'must be a mattress time such as 2027-01-13T00:20', abort: true },
+      ),
+  })
+  .refine(({ date, to }) => canLandOn(date, to.slice(0, 10)), {
+    path: ['to'],
+    message: 'must be on `date`, or on the day before or after',
+  });
+
+/** The compiler checks that this has a rule for each of the domain's fields. */
 const scheduleFields = z.object({
   type: scheduleType,
   time: z.string().regex(TIME_OF_DAY_PATTERN, 'must be HH:mm, 00:00 to 23:59'),
   days: z.array(z.int().min(0).max(6)).max(14).overwrite(sortedUnique),
+  dates: dateList.default([]),
+  onceOn: localDate.nullable().default(null),
   level,
   enabled: z.boolean(),
-  onceOn: localDate.nullable().default(null),
-  skipDates: z.array(localDate).max(MAX_SKIP_DATES).overwrite(sortedUnique).default([]),
+  label: plainText(MAX_LABEL_LENGTH).nullable().default(null),
+  wakeWindowMin: z.literal(WAKE_WINDOWS_MIN).default(0),
+  moves: z
+    .array(move)
+    .max(MAX_MOVES)
+    .refine(
+      (moves) => new Set(moves.map(({ date }) => date)).size === moves.length,
+      'must not move a date twice',
+    )
+    .default([]),
+  skipDates: dateList.default([]),
   skipHolidays: z.boolean().default(false),
-});
+  keptHolidays: dateList.default([]),
+} satisfies { [Name in keyof ScheduleFields]: z.ZodType<ScheduleFields[Name]> });
 
 /** A schedule as it stands in a controller's plan. */
-export const plannedSchedule = scheduleFields.extend({ id, revision });
+export const plannedSchedule = scheduleFields.extend({
+  id,
+  revision,
+  /** A run at or before this instant was saved after its time, and never runs. */
+  activeFrom: instant.optional(),
+});
 export type PlannedSchedule = z.infer<typeof plannedSchedule>;
 
 export const schedule = plannedSchedule.extend({
@@ -36,13 +80,25 @@ export const schedule = plannedSchedule.extend({
 });
 export type Schedule = z.infer<typeof schedule>;
 
-/** With `linkId`, an edit queued for an earlier link gets `no_mattress` and reaches no other. */
-const editFields = scheduleFields.extend({ linkId: id.optional() });
+const editFields = scheduleFields.extend({
+  /** An edit queued for an earlier link gets `no_mattress`, and reaches no other. */
+  linkId: id.optional(),
+  /** When the sleeper made an edit that has waited on the phone. */
+  editedAt: instant.optional(),
+});
 
 export const scheduleCreate = editFields.extend({ id: id.optional() });
 export type ScheduleCreate = z.input<typeof scheduleCreate>;
 
+const { dates, label, wakeWindowMin, moves, keptHolidays } = scheduleFields.shape;
+
+/** Older apps do not send the five fields below, so one that is left out keeps its stored value. */
 export const scheduleUpdate = editFields.extend({
+  dates: dates.unwrap().optional(),
+  label: label.unwrap().optional(),
+  wakeWindowMin: wakeWindowMin.unwrap().optional(),
+  moves: moves.unwrap().optional(),
+  keptHolidays: keptHolidays.unwrap().optional(),
   revision: revision.optional(),
   editId: id.optional(),
 });

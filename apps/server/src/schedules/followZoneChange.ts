@@ -1,11 +1,12 @@
-import { findRefusal, onceInNewZone, type Instant } from '@smart-mattress/domain';
+import { adaptToZone, findZoneRefusal, toIso, type Instant } from '@smart-mattress/domain';
 
 import { calendarAt } from '../calendar/calendar';
 import type { Trx } from '../db/schema';
 import type { LinkedMattress } from '../mattresses/mattress';
 import { itemsOf, listSchedules, upsertSchedule } from './queries';
+import { toZoneError } from './refusalErrors';
 
-/** Saves again each one-off that the move to `timeZone` would revive or leave in the past. */
+/** Saves again each schedule whose dates the new zone affects. Throws if a run would be lost. */
 export async function followZoneChange(
   trx: Trx,
   mattress: LinkedMattress,
@@ -13,12 +14,13 @@ export async function followZoneChange(
   now: Instant,
 ): Promise<void> {
   const before = calendarAt(mattress.timeZone, now).utcOffsets;
-  const after = calendarAt(timeZone, now).utcOffsets;
+  const change = { before, after: calendarAt(timeZone, now).utcOffsets, now };
   const items = itemsOf(await listSchedules(trx, mattress.ownerId));
-  const moved = items.map((item) => onceInNewZone(item, before, after, now));
-  for (const [index, item] of moved.entries()) {
-    if (item === items[index] || (item.enabled && findRefusal(item, moved, after, now))) continue;
-    const next = { ...item, revision: item.revision + 1 };
-    await upsertSchedule(trx, mattress.ownerId, { item: next, updatedAt: now });
+  const adapted = items.map((item) => adaptToZone(item, change));
+  const refusal = findZoneRefusal(adapted, change);
+  if (refusal) throw toZoneError(refusal, timeZone);
+  for (const changed of adapted.filter((item) => !items.includes(item))) {
+    const item = { ...changed, revision: changed.revision + 1, activeFrom: toIso(now) };
+    await upsertSchedule(trx, mattress.ownerId, { item, updatedAt: now });
   }
 }

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
 import type {
-  PlannedSchedule,
   Schedule,
   scheduleCreate,
   ScheduleList,
@@ -10,16 +9,16 @@ import type {
 } from '@smart-mattress/contract';
 import {
   DAY_MS,
+  findDisplaced,
   findRefusal,
-  HEATER_RUN_MIN,
   isActive,
   listOccurrences,
-  MAX_SCHEDULES_PER_TYPE,
-  onceOnOf,
+  nextActiveFrom,
   syncStateOf,
   toIso,
+  withDatesFixed,
 } from '@smart-mattress/domain';
-import type { Instant, ScheduleFields, ScheduleRefusal } from '@smart-mattress/domain';
+import type { IdentifiedSchedule, Instant } from '@smart-mattress/domain';
 import type { z } from 'zod';
 
 import { ApiError, invalidField } from '../ApiError';
@@ -44,9 +43,9 @@ import {
   upsertSchedule,
   type SavedSchedule,
 } from './queries';
+import { toRefusalError } from './refusalErrors';
 
 const MAX_UPCOMING_DAYS = 400;
-const TYPE_NAMES = { alarm: 'alarm', heater: 'heater timer' };
 
 function toSchedule(
   { item, updatedAt }: SavedSchedule,
@@ -55,10 +54,12 @@ function toSchedule(
   report: PlanReport = JSON.parse(mattress.report),
 ): Schedule {
   const { id: deviceId, timeZone } = mattress;
-  const { syncState, syncError } = syncStateOf(item, { timeZone, away: awayOf(mattress) }, report);
+  const { utcOffsets } = calendarAt(timeZone, now);
+  const settings = { timeZone, utcOffsets, away: awayOf(mattress) };
+  const { syncState, syncError } = syncStateOf(item, settings, report, now);
   // Not a spread: on Node 20, adding fields after one is the slowest step of a read.
   return Object.assign({}, item, {
-    enabled: isActive(item, calendarAt(timeZone, now).utcOffsets, now),
+    enabled: isActive(item, utcOffsets, now),
     deviceId,
     syncState,
     syncError,
@@ -66,28 +67,18 @@ function toSchedule(
   });
 }
 
-function toError(refusal: ScheduleRefusal, { type }: ScheduleFields): ApiError {
-  if (refusal.code === 'schedule_limit') {
-    return new ApiError(
-      refusal.code,
-      `The limit is ${MAX_SCHEDULES_PER_TYPE} ${TYPE_NAMES[type]}s`,
-    );
-  }
-  const { code, other } = refusal;
-  const reason =
-    code === 'schedule_duplicate'
-      ? 'they share a time and a day'
-      : `an alarm would ring during the ${HEATER_RUN_MIN} minutes of heat`;
-  return new ApiError(
-    code,
-    `This clashes with the ${other.time} ${TYPE_NAMES[other.type]}: ${reason}`,
-    { otherId: other.id },
-  );
-}
-
 async function announcePlanChange(trx: Trx, mattress: LinkedMattress): Promise<void> {
   await announce(trx, mattress.ownerId, ['schedules']);
   wakeOnCommit(trx, mattress.id);
+}
+
+function checkFieldsAgree({ type, days, dates, wakeWindowMin }: IdentifiedSchedule): void {
+  if (days.length > 0 && dates.length > 0) {
+    throw invalidField('dates', 'must be empty for a schedule that has `days`');
+  }
+  if (type === 'heater' && wakeWindowMin > 0) {
+    throw invalidField('wakeWindowMin', 'must be 0 for a heater timer');
+  }
 }
 
 /** The caller holds the mattress's lock, so `all` cannot change under the check. */
@@ -95,14 +86,22 @@ async function save(
   trx: Trx,
   mattress: LinkedMattress,
   all: SavedSchedule[],
-  draft: PlannedSchedule,
+  edit: IdentifiedSchedule & { editedAt?: string },
   now: Instant,
 ): Promise<Schedule> {
-  const { utcOffsets } = calendarAt(mattress.timeZone, now);
-  const onceOn = onceOnOf(draft, utcOffsets, now);
-  const saved = { item: { ...draft, onceOn }, updatedAt: now };
-  const refusal = findRefusal(saved.item, itemsOf(all), utcOffsets, now);
-  if (refusal) throw toError(refusal, draft);
+  checkFieldsAgree(edit);
+  const calendar = { away: awayOf(mattress), ...calendarAt(mattress.timeZone, now) };
+  const draft = { id: edit.id, ...withDatesFixed(edit, calendar.utcOffsets, now) };
+  const refusal = findRefusal(draft, itemsOf(all), calendar.utcOffsets, now);
+  if (refusal) throw toRefusalError(refusal, draft.type);
+
+  const stored = itemsOf(all).find(({ id }) => id === draft.id);
+  const editedAt = edit.editedAt ? Math.min(now, Date.parse(edit.editedAt)) : now;
+  const activeFrom = stored?.activeFrom
+    ? nextActiveFrom(Date.parse(stored.activeFrom), stored, draft, calendar, editedAt)
+    : editedAt;
+  const revision = (stored?.revision ?? 0) + 1;
+  const saved = { item: { revision, activeFrom: toIso(activeFrom), ...draft }, updatedAt: now };
   await upsertSchedule(trx, mattress.ownerId, saved);
   await announcePlanChange(trx, mattress);
   return toSchedule(saved, mattress, now);
@@ -140,8 +139,12 @@ export function createSchedule(
     const stored = all.find(({ item }) => item.id === id);
     if (stored) return { saved: toSchedule(stored, mattress, now()), isNew: false };
     await refuseIfDeleted(trx, ownerId, id);
-    const draft = { id, ...fields, revision: 1 };
-    return { saved: await save(trx, mattress, all, draft, now()), isNew: true };
+    const { utcOffsets } = calendarAt(mattress.timeZone, now());
+    const displaced = findDisplaced(fields, itemsOf(all), utcOffsets, now());
+    const others = all.filter(({ item }) => item !== displaced);
+    const saved = await save(trx, mattress, others, { id, ...fields }, now());
+    if (displaced) await deleteForGood(trx, mattress, displaced.id);
+    return { saved, isNew: true };
   });
 }
 
@@ -164,17 +167,9 @@ export function updateSchedule(
     if (revision !== undefined && revision !== stored.item.revision) {
       throw new ApiError('stale_edit', 'This schedule was changed elsewhere');
     }
-    return save(
-      trx,
-      mattress,
-      all,
-      {
-        id,
-        ...fields,
-        revision: stored.item.revision + 1,
-      },
-      now(),
-    );
+    // An alarm that becomes a heater timer cannot keep its wake window.
+    const kept = fields.type === 'heater' ? { ...stored.item, wakeWindowMin: 0 as const } : stored.item;
+    return save(trx, mattress, all, { ...kept, ...fields }, now());
   });
 }
 

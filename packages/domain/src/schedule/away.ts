@@ -1,7 +1,6 @@
 import { toInstant, type Instant, type UtcOffsets } from '../time';
-import type { SchedulePlan } from './comparePlans';
 import { AWAY_BOUNDARY, listOccurrences, nextOccurrence, type Occurrence } from './occurrences';
-import type { AwayRange } from './schedule';
+import type { AwayRange, SchedulePlan } from './schedule';
 
 export const MAX_AWAY_DAYS = 366;
 

@@ -1,12 +1,6 @@
 import { DAY_MS, type Instant } from '../time';
 import { listOccurrences, nextOccurrence, type Occurrence } from './occurrences';
-import type { Calendar, IdentifiedSchedule, ScheduleType } from './schedule';
-
-/** Schedules with the calendar that they run under. */
-export interface SchedulePlan {
-  schedules: readonly IdentifiedSchedule[];
-  calendar: Calendar;
-}
+import type { SchedulePlan, ScheduleType } from './schedule';
 
 /** Each list has the first such occurrence of each schedule, by time. */
 export interface PlanDifference {
@@ -34,6 +28,7 @@ export function runsAhead(plan: SchedulePlan, now: Instant, days: number): Occur
   );
 }
 
+/** The first run of each schedule that is in `these` and not in `those`. */
 function onlyIn(these: Occurrence[], those: Occurrence[]): Occurrence[] {
   const shared = new Set(those.map(({ type, at }) => type + at));
   const firsts = new Map<string, Occurrence>();

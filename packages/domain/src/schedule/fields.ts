@@ -1,46 +1,84 @@
-import { shiftDate, toWallTime } from '../time';
+import { HOUR_MS, toWallTime } from '../time';
 import type { Instant, LocalDate, UtcOffsets } from '../time';
-import { onceOnOf } from './once';
-import type { ScheduleFields } from './schedule';
+import { hasRunOn, landingOf } from './occurrences';
+import { nextDateWithTime } from './once';
+import { BLANK_SCHEDULE, repeatOf, type ScheduleFields } from './schedule';
 
-/** Only what the sleeper sets, with its lists in order. */
+const FIELD_NAMES = Object.keys(BLANK_SCHEDULE) as (keyof ScheduleFields)[];
+
+export function sortedUnique<Value>(values: readonly Value[]): Value[] {
+  return [...new Set(values)].sort();
+}
+
+/** Only what the sleeper sets, with its lists sorted and free of repeats. */
 export function fieldsOf(schedule: ScheduleFields): ScheduleFields {
-  const { type, time, level, enabled, onceOn, skipHolidays } = schedule;
-  const days = [...new Set(schedule.days)].sort();
-  const skipDates = [...new Set(schedule.skipDates)].sort();
-  return { type, time, days, level, enabled, onceOn, skipDates, skipHolidays };
+  const picked = Object.fromEntries(FIELD_NAMES.map((name) => [name, schedule[name]]));
+  return {
+    ...(picked as ScheduleFields),
+    days: sortedUnique(schedule.days),
+    dates: sortedUnique(schedule.dates),
+    moves: [...schedule.moves].sort((a, b) => (a.date < b.date ? -1 : 1)),
+    skipDates: sortedUnique(schedule.skipDates),
+    keptHolidays: sortedUnique(schedule.keptHolidays),
+  };
 }
 
+function isSameValue(a: unknown, b: unknown): boolean {
+  if (Array.isArray(a) && Array.isArray(b)) {
+    return a.length === b.length && a.every((item, index) => isSameValue(item, b[index]));
+  }
+  return a === b || JSON.stringify(a) === JSON.stringify(b);
+}
+
+/** For schedules whose lists are sorted, as they are after `fieldsOf` and on the wire. */
 export function isSameFields(a: ScheduleFields, b: ScheduleFields): boolean {
-  return JSON.stringify(fieldsOf(a)) === JSON.stringify(fieldsOf(b));
+  return FIELD_NAMES.every((name) => isSameValue(a[name], b[name]));
 }
 
-/** The fields as saved at `now`: a one-off without a date gets one, and old skips are let go. */
+/** Drops the dates, moves and skips of days that are over. */
+export function withoutPastDates<Fields extends ScheduleFields>(
+  schedule: Fields,
+  offsets: UtcOffsets,
+  now: Instant,
+): Fields {
+  // A day is kept for an hour past midnight, since its last alarm may still be ringing.
+  const today = toWallTime(offsets, now - HOUR_MS).date;
+  const isKept = (date: LocalDate): boolean =>
+    date >= today || landingOf(schedule, date).date >= today;
+  const dates = schedule.dates.filter(isKept);
+  return {
+    ...schedule,
+    // The last date always stays. With none it would become a one-off, and ring tomorrow.
+    dates: dates.length > 0 ? dates : schedule.dates.slice(-1),
+    moves: schedule.moves.filter(({ date }) => isKept(date)),
+    skipDates: schedule.skipDates.filter(isKept),
+    keptHolidays: schedule.keptHolidays.filter(isKept),
+  };
+}
+
+/**
+ * The fields as they are stored at `now`. A one-off without a date gets one. Past dates go, and so
+ * does a move that has no run to move or leaves it where it was.
+ */
 export function withDatesFixed(
   schedule: ScheduleFields,
   offsets: UtcOffsets,
   now: Instant,
 ): ScheduleFields {
-  // Yesterday stays, since a mattress that still holds an earlier zone may not have left it.
-  const yesterday = shiftDate(toWallTime(offsets, now).date, -1);
-  return fieldsOf({
-    ...schedule,
-    onceOn: onceOnOf(schedule, offsets, now),
-    skipDates: schedule.skipDates.filter((date) => date >= yesterday),
-  });
+  const fields = fieldsOf(schedule);
+  const { type, time } = fields;
+  fields.onceOn =
+    repeatOf(fields) === 'once' ? (fields.onceOn ?? nextDateWithTime(time, offsets, now)) : null;
+  fields.moves = fields.moves.filter(
+    ({ date, to }) => hasRunOn(fields, date) && to !== `${date}T${time}`,
+  );
+  if (type === 'heater') fields.wakeWindowMin = 0;
+  fields.label ||= null;
+  return withoutPastDates(fields, offsets, now);
 }
 
-/** Set afresh: a one-off lets go of its date and its skips, and so runs at the next such time. */
+/** Clears a one-off's date, move and skips, so that it is saved for the next such time. */
 export function rearmed<Fields extends ScheduleFields>(schedule: Fields): Fields {
-  if (schedule.days.length > 0) return schedule;
-  return { ...schedule, onceOn: null, skipDates: [], skipHolidays: false };
-}
-
-export function withSkip<Fields extends ScheduleFields>(
-  schedule: Fields,
-  date: LocalDate,
-  isSkipped: boolean,
-): Fields {
-  const others = schedule.skipDates.filter((other) => other !== date);
-  return { ...schedule, skipDates: isSkipped ? [...others, date].sort() : others };
+  if (repeatOf(schedule) !== 'once') return schedule;
+  return { ...schedule, onceOn: null, moves: [], skipDates: [], skipHolidays: false };
 }

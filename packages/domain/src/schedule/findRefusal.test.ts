@@ -27,6 +27,7 @@ test('the week is a circle', () => {
   expect(findRefusal(heater, [saturday], TOKYO, MONDAY)).toEqual({
     code: 'heater_overlaps_alarm',
     other: saturday,
+    otherRun: null,
   });
   expect(codeFor(saturday, heater)).toBe('heater_overlaps_alarm');
   expect(codeFor(aSchedule({ time: '23:50', days: [0] }), heater)).toBeNull();
@@ -39,17 +40,48 @@ test('the limit counts disabled items, but not the one being edited or the other
   expect(codeFor(aSchedule({ type: 'heater' }), ...five)).toBeNull();
 });
 
-test('a one-off clashes as its weekday until it has passed, and no skip lifts a clash', () => {
-  expect(codeFor(aSchedule(), aSchedule({ days: [], onceOn: '2027-01-12' }))).toBe(
-    'schedule_duplicate',
-  );
-  expect(codeFor(aSchedule(), aSchedule({ days: [], onceOn: '2027-01-11' }))).toBeNull();
+const once = (onceOn: string, changes: Partial<IdentifiedSchedule> = {}) =>
+  aSchedule({ days: [], onceOn, ...changes });
+
+test('no skip lifts a clash of two weekly schedules', () => {
   expect(codeFor(aSchedule({ days: [2] }), aSchedule({ skipDates: ['2027-01-12'] }))).toBe(
     'schedule_duplicate',
   );
 });
 
-test('two schedules are refused exactly when their occurrences collide', () => {
+test('one-offs at the same time a week apart do not clash', () => {
+  expect(codeFor(once('2027-01-15'), once('2027-01-22'))).toBeNull();
+  expect(codeFor(once('2027-01-15', { level: 3 }), once('2027-01-15'))).toBe('schedule_duplicate');
+});
+
+test('a one-off may warm the bed straight after the alarm has rung', () => {
+  const heater = once('2027-01-11', { type: 'heater', time: '07:25' });
+  const codeAt = (time: string) =>
+    findRefusal(heater, [aSchedule({ time: '07:00' })], TOKYO, Date.parse(`2027-01-11T${time}+09:00`))
+      ?.code;
+  expect([codeAt('06:59'), codeAt('07:05')]).toEqual(['heater_overlaps_alarm', undefined]);
+});
+
+test('a skip or a move frees a time for a one-off, and then cannot be undone', () => {
+  const tuesday = once('2027-01-12');
+  const moves = [{ date: '2027-01-12', to: '2027-01-12T08:00' }];
+  expect(codeFor(tuesday, aSchedule({ skipDates: ['2027-01-12'] }))).toBeNull();
+  expect(codeFor(tuesday, aSchedule({ moves }))).toBeNull();
+  expect(findRefusal(aSchedule(), [tuesday], TOKYO, MONDAY)).toMatchObject({
+    code: 'schedule_duplicate',
+    otherRun: { scheduleId: tuesday.id, date: '2027-01-12' },
+  });
+});
+
+test('a run cannot be moved onto the next run of its own schedule', () => {
+  const alarm = aSchedule({ moves: [{ date: '2027-01-12', to: '2027-01-13T06:30' }] });
+  expect(findRefusal(alarm, [], TOKYO, MONDAY)).toMatchObject({
+    code: 'schedule_duplicate',
+    other: alarm,
+  });
+});
+
+test('two weekly schedules are refused exactly when their occurrences collide', () => {
   const anySchedule = fc
     .record({
       type: fc.constantFrom('alarm' as const, 'heater' as const),

@@ -1,4 +1,4 @@
-import type { Calendar, IdentifiedSchedule } from '../schedule';
+import { BLANK_SCHEDULE, type Calendar, type IdentifiedSchedule } from '../schedule';
 import { DAY_MS, MINUTE_MS, toIso, type UtcOffsets } from '../time';
 
 export const TOKYO: UtcOffsets = [{ from: '2000-01-01T00:00:00.000Z', minutes: 540 }];
@@ -10,15 +10,11 @@ export function calendarOf(utcOffsets: UtcOffsets): Calendar {
 /** A weekday alarm at 06:30 unless changed. */
 export function aSchedule(changes: Partial<IdentifiedSchedule> = {}): IdentifiedSchedule {
   return {
+    ...BLANK_SCHEDULE,
     id: JSON.stringify(changes),
-    type: 'alarm',
     time: '06:30',
     days: [1, 2, 3, 4, 5],
     level: 1,
-    enabled: true,
-    onceOn: null,
-    skipDates: [],
-    skipHolidays: false,
     ...changes,
   };
 }

@@ -24,6 +24,9 @@ export const errors = {
   schedule_duplicate: 'Another one is already set for this time on one of these days.',
   heater_overlaps_alarm:
     'The heater would still be running when an alarm rings. Please move one of the two.',
+  zone_drops_run:
+    'In that time zone, an alarm or warm-up set for today would already be past. Please move or skip it first.',
+  not_supported: 'The mattress needs a software update for this.',
   too_many_attempts: 'There have been too many tries. Please wait a little and try again.',
   internal: 'Something went wrong on our side. Please try again in a moment.',
   unavailable: 'The service is unavailable just now. Please try again in a moment.',

@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 
+import { addScheduleFields } from './addScheduleFields';
 import { createCoachTables } from './createCoachTables';
 import { createCoreTables } from './createCoreTables';
 import { makeTopicsRows } from './makeTopicsRows';
@@ -9,4 +10,5 @@ export const MIGRATIONS: Record<string, (db: Kysely<unknown>) => Promise<void>> 
   core: createCoreTables,
   coach: createCoachTables,
   topics: makeTopicsRows,
+  scheduleFields: addScheduleFields,
 };

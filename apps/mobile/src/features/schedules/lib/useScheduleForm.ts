@@ -1,4 +1,5 @@
 import {
+  BLANK_SCHEDULE,
   fieldsOf,
   findRefusal,
   isActive,
@@ -37,8 +38,7 @@ interface ScheduleForm extends Pick<UseFormReturn<ScheduleFields>, 'handleSubmit
 }
 
 function suggestSchedule(type: ScheduleType, wanted: SchedulePlan, now: Instant): ScheduleFields {
-  const blank = { level: 2, enabled: true, onceOn: null, skipDates: [], skipHolidays: false };
-  const preset = { ...blank, ...DEFAULTS[type], type, id: NEW_ID };
+  const preset = { ...BLANK_SCHEDULE, ...DEFAULTS[type], type, id: NEW_ID };
   const { utcOffsets } = wanted.calendar;
   const free = nearestFreeTime(preset, wanted.schedules, utcOffsets, now, SUGGESTION_STEP_MIN);
   return fieldsOf({ ...preset, time: free ?? preset.time });

@@ -47,7 +47,7 @@ export function RefusedCard({
     if (isDeleted) return t('schedules.refusal.deletedElsewhere');
     if (isConflict) return t('schedules.refusal.changedElsewhere');
     return other && (code === 'schedule_duplicate' || code === 'heater_overlaps_alarm')
-      ? words.refusal({ code, other })
+      ? words.refusal({ code, other, otherRun: null })
       : t(`errors.${code}`, { defaultValue: message });
   }
 
