@@ -13,7 +13,16 @@ import {
 import { z } from 'zod';
 
 import { awayRange } from './devices';
-import { id, idParams, instant, level, localDate, plainText, revision, utcOffsets } from './primitives';
+import {
+  id,
+  idParams,
+  instant,
+  level,
+  localDate,
+  plainText,
+  revision,
+  utcOffsets,
+} from './primitives';
 import type { RouteTable } from './route';
 
 export const scheduleType = z.enum(SCHEDULE_TYPES);

@@ -1,9 +1,9 @@
-import { DAY_MS, HOUR_MS, offsetAt } from '@smart-mattress/domain';
+import { DAY_MS, HOUR_MS, offsetAt, toInstant, toIso } from '@smart-mattress/domain';
 import { expect, it } from 'vitest';
 
 import { checkZone, offsetsBetween } from './zones';
 
-/** Node's own reading of a zone, which shares no code with the search for its changes. */
+/** Node's own zone data. It is right about past years, whatever its age. */
 function oracleFor(timeZone: string) {
   const format = new Intl.DateTimeFormat('en', { timeZone, timeZoneName: 'longOffset' });
   return (instant: number) => {
@@ -28,7 +28,7 @@ it.each([
   'Antarctica/Troll',
   'UTC',
 ])('finds every clock change of %s', (timeZone) => {
-  const [from, to] = [Date.UTC(2024, 5), Date.UTC(2029, 5)];
+  const [from, to] = [Date.UTC(2021, 5), Date.UTC(2024, 5)];
   const offsets = offsetsBetween(timeZone, from, to);
   const probes = offsets
     .slice(1)
@@ -37,6 +37,11 @@ it.each([
   expect(probes.map((instant) => offsetAt(offsets, instant))).toEqual(
     probes.map(oracleFor(timeZone)),
   );
+});
+
+it('knows that Vancouver stopped changing its clocks in 2026', () => {
+  const offsets = offsetsBetween('America/Vancouver', Date.UTC(2026, 9), Date.UTC(2027, 9));
+  expect(toIso(toInstant(offsets, '2027-01-12', '06:30'))).toBe('2027-01-12T13:30:00.000Z');
 });
 
 it('takes every zone that a phone can name', () => {

@@ -84,7 +84,10 @@ it('takes each field up to its limit, and names the field past it', async () => 
   const manyMoves = (count: number) =>
     datesFrom('2027-01-12', count).map((date) => moveTo(`${date}T05:00`, date));
   const dates = datesFrom('2027-01-12', 400);
-  await add(member, alarm('06:30', { days: [], dates, moves: manyMoves(100), label: '😴'.repeat(30) }));
+  await add(
+    member,
+    alarm('06:30', { days: [], dates, moves: manyMoves(100), label: '😴'.repeat(30) }),
+  );
   for (const [field, changes] of [
     ['dates', { days: [], dates: datesFrom('2027-01-12', 401) }],
     ['dates', { days: [], dates: ['2027-02-30'] }],
@@ -110,7 +113,9 @@ describe('clashes', () => {
     await add(member, alarm('05:00', { days: [], onceOn: '2027-01-22' }));
     await add(member, alarm('07:00'));
     server.clock.set('2027-01-12T07:05:00+09:00');
-    expect(await add(member, heater('07:25', { days: [] }))).toMatchObject({ onceOn: '2027-01-12' });
+    expect(await add(member, heater('07:25', { days: [] }))).toMatchObject({
+      onceOn: '2027-01-12',
+    });
   });
 
   it('refuse the undoing of a move whose time has been taken', async () => {
@@ -128,13 +133,16 @@ describe('clashes', () => {
 it('gives a spent one-off’s place to a new one-off, and to nothing else', async () => {
   const { member } = await server.addSleeper();
   await add(member, heater('22:30'));
-  for (const time of ['13:00', '10:00', '11:00', '12:00']) await add(member, heater(time, { days: [] }));
+  for (const time of ['13:00', '10:00', '11:00', '12:00'])
+    await add(member, heater(time, { days: [] }));
   const tryAdd = async (days: number[]) =>
     outcomeOf(await member.call('POST', '/schedules', heater('20:00', { days })));
   expect(await tryAdd([])).toBe('422 schedule_limit');
   server.clock.set('2027-01-11T14:00:00+09:00');
   expect([await tryAdd(WEEKDAYS), await tryAdd([])]).toEqual(['422 schedule_limit', '201']);
-  expect((await saved(member)).map(({ time }) => time).join()).toBe('11:00,12:00,13:00,20:00,22:30');
+  expect((await saved(member)).map(({ time }) => time).join()).toBe(
+    '11:00,12:00,13:00,20:00,22:30',
+  );
 });
 
 it.each([

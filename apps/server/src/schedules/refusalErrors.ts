@@ -1,5 +1,10 @@
 import { HEATER_RUN_MIN, MAX_SCHEDULES_PER_TYPE } from '@smart-mattress/domain';
-import type { ScheduleClash, ScheduleRefusal, ScheduleType, ZoneRefusal } from '@smart-mattress/domain';
+import type {
+  ScheduleClash,
+  ScheduleRefusal,
+  ScheduleType,
+  ZoneRefusal,
+} from '@smart-mattress/domain';
 
 import { ApiError } from '../ApiError';
 

@@ -168,7 +168,8 @@ export function updateSchedule(
       throw new ApiError('stale_edit', 'This schedule was changed elsewhere');
     }
     // An alarm that becomes a heater timer cannot keep its wake window.
-    const kept = fields.type === 'heater' ? { ...stored.item, wakeWindowMin: 0 as const } : stored.item;
+    const kept =
+      fields.type === 'heater' ? { ...stored.item, wakeWindowMin: 0 as const } : stored.item;
     return save(trx, mattress, all, { ...kept, ...fields }, now());
   });
 }

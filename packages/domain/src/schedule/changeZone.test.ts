@@ -32,13 +32,18 @@ test('the change is refused when that next time clashes', () => {
 });
 
 test('the change is refused when it passes over a dated or moved run, unless that is skipped', () => {
-  const moved = aSchedule({ time: '09:00', moves: [{ date: '2027-01-11', to: '2027-01-11T06:30' }] });
+  const moved = aSchedule({
+    time: '09:00',
+    moves: [{ date: '2027-01-11', to: '2027-01-11T06:30' }],
+  });
   for (const schedule of [rota, moved]) {
     expect(change('06:00', BRISBANE, schedule).refusal).toMatchObject({
       code: 'zone_drops_run',
       date: '2027-01-11',
     });
-    expect(change('06:00', BRISBANE, { ...schedule, skipDates: ['2027-01-11'] }).refusal).toBeNull();
+    expect(
+      change('06:00', BRISBANE, { ...schedule, skipDates: ['2027-01-11'] }).refusal,
+    ).toBeNull();
   }
 });
 

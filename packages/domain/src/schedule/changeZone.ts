@@ -11,8 +11,7 @@ interface ZoneChange {
 }
 
 export type ZoneRefusal = { schedule: IdentifiedSchedule } & (
-  | ScheduleClash
-  | { code: 'zone_drops_run'; date: LocalDate }
+  ScheduleClash | { code: 'zone_drops_run'; date: LocalDate }
 );
 
 /** The own date of a dated, one-off or moved run that is waiting, and past in the new zone. */

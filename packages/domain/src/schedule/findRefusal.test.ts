@@ -57,8 +57,12 @@ test('one-offs at the same time a week apart do not clash', () => {
 test('a one-off may warm the bed straight after the alarm has rung', () => {
   const heater = once('2027-01-11', { type: 'heater', time: '07:25' });
   const codeAt = (time: string) =>
-    findRefusal(heater, [aSchedule({ time: '07:00' })], TOKYO, Date.parse(`2027-01-11T${time}+09:00`))
-      ?.code;
+    findRefusal(
+      heater,
+      [aSchedule({ time: '07:00' })],
+      TOKYO,
+      Date.parse(`2027-01-11T${time}+09:00`),
+    )?.code;
   expect([codeAt('06:59'), codeAt('07:05')]).toEqual(['heater_overlaps_alarm', undefined]);
 });
 

@@ -25,7 +25,12 @@ function isClashingGap(first: ScheduleType, second: ScheduleType, gapMin: number
 }
 
 /** Whether the usual times clash when `b` runs `days` after `a`, in a period that repeats. */
-function timesClash(a: ScheduleFields, b: ScheduleFields, days: number, periodMin: number): boolean {
+function timesClash(
+  a: ScheduleFields,
+  b: ScheduleFields,
+  days: number,
+  periodMin: number,
+): boolean {
   const gapMin = days * MINUTES_PER_DAY + toMinutes(b.time) - toMinutes(a.time);
   return isClashingGap(a.type, b.type, gapMin - Math.round(gapMin / periodMin) * periodMin);
 }
@@ -122,5 +127,7 @@ export function findRefusalInTurn(
   const [first, ...rest] = drafts;
   if (!first) return null;
   const afterFirst = [...saved.filter(({ id }) => id !== first.id), first];
-  return findRefusal(first, saved, offsets, now) ?? findRefusalInTurn(rest, afterFirst, offsets, now);
+  return (
+    findRefusal(first, saved, offsets, now) ?? findRefusalInTurn(rest, afterFirst, offsets, now)
+  );
 }

@@ -27,7 +27,5 @@ test.each([
   ['unskipped', { skipDates: ['2027-01-11'] }, {}, '06:40'],
 ])('a 06:30 alarm saved at 01:00 and %s at 06:40', (_, before, after, activeFrom) => {
   const [old, changed] = [aSchedule(before), aSchedule(after)];
-  expect(nextActiveFrom(at('01:00'), old, changed, calendar, at('06:40'))).toBe(
-    at(activeFrom),
-  );
+  expect(nextActiveFrom(at('01:00'), old, changed, calendar, at('06:40'))).toBe(at(activeFrom));
 });

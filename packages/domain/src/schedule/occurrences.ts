@@ -106,7 +106,8 @@ function runDatesBetween(schedule: ScheduleFields, first: LocalDate, last: Local
   const dates: LocalDate[] = [];
   const [firstWeekday, lastDay] = [weekdayOf(first), daysBetween(first, last)];
   for (let day = 0; day <= lastDay; day++) {
-    if (schedule.days.includes((firstWeekday + day) % DAYS_PER_WEEK)) dates.push(shiftDate(first, day));
+    if (schedule.days.includes((firstWeekday + day) % DAYS_PER_WEEK))
+      dates.push(shiftDate(first, day));
   }
   return dates;
 }

@@ -42,7 +42,9 @@ export function findSpentOneOff<Schedule extends ScheduleFields>(
   now: Instant,
 ): Schedule | undefined {
   return schedules
-    .filter((each) => each.type === type && repeatOf(each) === 'once' && isSpent(each, offsets, now))
+    .filter(
+      (each) => each.type === type && repeatOf(each) === 'once' && isSpent(each, offsets, now),
+    )
     .sort((a, b) => (`${a.onceOn}${a.time}` < `${b.onceOn}${b.time}` ? -1 : 1))[0];
 }
 

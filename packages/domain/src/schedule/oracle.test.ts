@@ -107,7 +107,9 @@ describe.each([
             .map(({ at, date }) => `${at} ${date}`);
         expect(listRuns(schedule)).toEqual(expected.sort());
         // Saving prunes, and must neither lose a run nor add one.
-        expect(listRuns({ ...withDatesFixed(schedule, utcOffsets, now), id: 'a' })).toEqual(expected);
+        expect(listRuns({ ...withDatesFixed(schedule, utcOffsets, now), id: 'a' })).toEqual(
+          expected,
+        );
         if (expected[0]) {
           expect(nextOccurrence([schedule], calendar, now)?.at).toBe(parseInt(expected[0]));
         }

@@ -9,11 +9,7 @@ import { HEATER_RUN_MIN, repeatOf, type IdentifiedSchedule, type SchedulePlan } 
 export const SAME_NIGHT_MS = 6 * HOUR_MS;
 
 /** Where a run lands when the sleeper picks only a time for it. */
-export function landingForTime(
-  run: Occurrence,
-  time: TimeOfDay,
-  offsets: UtcOffsets,
-): WallTime {
+export function landingForTime(run: Occurrence, time: TimeOfDay, offsets: UtcOffsets): WallTime {
   const isNear = (date: string): boolean =>
     Math.abs(toInstant(offsets, date, time) - run.at) <= SAME_NIGHT_MS;
   return { date: [-1, 1].map((days) => shiftDate(run.date, days)).find(isNear) ?? run.date, time };

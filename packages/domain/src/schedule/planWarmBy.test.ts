@@ -19,13 +19,19 @@ function askAt(clock: string, ...schedules: IdentifiedSchedule[]) {
   return { id: draft.id, times };
 }
 
-test.each(['21:00', '22:15', '23:00'])('at %s it moves the 22:30 warm-up across midnight', (clock) => {
-  const usual = daily('22:30');
-  expect(askAt(clock, usual)).toEqual({ id: usual.id, times: ['00:20', '22:30'] });
-});
+test.each(['21:00', '22:15', '23:00'])(
+  'at %s it moves the 22:30 warm-up across midnight',
+  (clock) => {
+    const usual = daily('22:30');
+    expect(askAt(clock, usual)).toEqual({ id: usual.id, times: ['00:20', '22:30'] });
+  },
+);
 
 test('it leaves a morning warm-up alone, and adds a one-off', () => {
-  expect(askAt('23:00', daily('06:00'))).toEqual({ id: NEW_SCHEDULE_ID, times: ['00:20', '06:00'] });
+  expect(askAt('23:00', daily('06:00'))).toEqual({
+    id: NEW_SCHEDULE_ID,
+    times: ['00:20', '06:00'],
+  });
 });
 
 test('it takes a spent one-off’s place, but a named one’s only when no other is free', () => {

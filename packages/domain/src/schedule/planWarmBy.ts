@@ -37,7 +37,13 @@ export function planWarmBy(plan: SchedulePlan, to: WallTime, now: Instant): Warm
   if (moved) return { draft: moveRun(plan, moved, to), moved };
 
   const { level } = schedules.find(({ type }) => type === 'heater') ?? BLANK_SCHEDULE;
-  const fields = { ...BLANK_SCHEDULE, type: 'heater' as const, time: to.time, onceOn: to.date, level };
+  const fields = {
+    ...BLANK_SCHEDULE,
+    type: 'heater' as const,
+    time: to.time,
+    onceOn: to.date,
+    level,
+  };
   // A spent one with no name is used again even when a place is free, so that they do not pile up.
   const unnamed = schedules.filter(({ label }) => label === null);
   const place =
