@@ -8,6 +8,7 @@ import { startCoach } from './coach/worker';
 import type { ModelOptions } from './coach/writers/modelWriter';
 import type { Context } from './context';
 import { openStore } from './db/store';
+import { Heartbeats, STORE_HEARTBEATS_EVERY_MS } from './mattresses/Heartbeats';
 
 export interface ServerOptions extends AppOptions {
   /** A SQLite file, `:memory:`, or a `postgres://` URL. */
@@ -40,9 +41,18 @@ function deleteExpiredHourly(app: FastifyInstance, { write, now }: Context): voi
   app.addHook('onClose', async () => clearInterval(timer));
 }
 
+function keepStoringHeartbeats(app: FastifyInstance, { heartbeats }: Context): void {
+  const timer = setInterval(() => void heartbeats.storeAll(), STORE_HEARTBEATS_EVERY_MS).unref();
+  app.addHook('onClose', () => {
+    clearInterval(timer);
+    return heartbeats.storeAll();
+  });
+}
+
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { database, port = 0, host = '127.0.0.1', now = Date.now } = options;
-  const context: Context = { ...(await openStore(database)), now };
+  const store = await openStore(database);
+  const context: Context = { ...store, now, heartbeats: new Heartbeats(store.write) };
   let app: FastifyInstance | undefined;
   let closing: Promise<void> | undefined;
   const close = (): Promise<void> =>
@@ -50,6 +60,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   try {
     app = await buildApp(context, options);
     deleteExpiredHourly(app, context);
+    keepStoringHeartbeats(app, context);
     app.addHook('onClose', await startCoach(context, app.log, options.coachModel));
     return { url: await app.listen({ port, host, backlog: 4096 }), app, close };
   } catch (error) {

@@ -3,13 +3,14 @@ import type { Access } from '@smart-mattress/contract';
 import { MINUTE_MS } from '@smart-mattress/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
+import type { TokenHolder } from '../accounts/queries';
 import { findTokenHolder } from '../accounts/tokens';
 import { ApiError } from '../ApiError';
 import type { Context } from '../context';
 import { hashSecret } from '../hashing';
 import { addressOf } from '../http/addressOf';
 import { tokenHashOf } from '../http/tokenHashOf';
-import { findMattress } from '../mattresses/queries';
+import { findMattressId } from '../mattresses/queries';
 import { requireMembership } from '../requireMembership';
 
 export interface AccessOptions {
@@ -53,21 +54,19 @@ export async function guardRoutes(
     }
   }
 
-  const guards: Record<Access, (request: FastifyRequest) => Promise<void>> = {
+  async function admitAccount(request: FastifyRequest): Promise<TokenHolder> {
+    const holder = await findTokenHolder(context, tokenHashOf(request));
+    await admit(request, holder?.id);
+    await context.heartbeats.storeFor(request.callerId);
+    return holder!;
+  }
+
+  const guards: Record<Access, (request: FastifyRequest) => Promise<unknown>> = {
     async public() {},
-    async signedIn(request) {
-      await admit(request, (await findTokenHolder(context, tokenHashOf(request)))?.id);
-    },
-    async member(request) {
-      const holder = await findTokenHolder(context, tokenHashOf(request));
-      await admit(request, holder?.id);
-      requireMembership(holder!);
-    },
+    signedIn: admitAccount,
+    member: async (request) => requireMembership(await admitAccount(request)),
     async controller(request) {
-      await admit(
-        request,
-        (await findMattress(context.db, 'secretHash', tokenHashOf(request)))?.id,
-      );
+      await admit(request, await findMattressId(context.db, tokenHashOf(request)));
     },
     async backOffice(request) {
       if (!adminToken) throw new ApiError('not_found', 'The back office is off: set ADMIN_TOKEN');

@@ -9,7 +9,7 @@ import type { MattressRow } from '../db/schema';
 import type { WaitLimit } from '../db/wakeups';
 import { storeEvents } from '../history/service';
 import { EMPTY_REPORT, isLinked, type PlanReport } from '../mattresses/mattress';
-import { findMattress, lockMattress, markSeen, updateMattress } from '../mattresses/queries';
+import { findMattress, lockMattress, updateMattress } from '../mattresses/queries';
 import { isPlanOfLink, planOf } from './plan';
 
 type Reported = Pick<MattressRow, 'firmware' | 'seq' | 'state' | 'report'>;
@@ -52,12 +52,9 @@ function listChangedTopics(
   return topics;
 }
 
-/**
- * Most calls say only "still here". Syncing the disk for each would take most of a process's time,
- * and the next call replaces a lost one. False when the call says more.
- */
+/** False when the call says more than that the mattress is still there. */
 async function storeIfHeartbeat(
-  { db, writeWithoutSync, now }: Context,
+  { db, heartbeats, now }: Context,
   mattressId: string,
   request: SyncRequest,
 ): Promise<boolean> {
@@ -65,10 +62,15 @@ async function storeIfHeartbeat(
   const stored = (await findMattress(db, 'id', mattressId))!;
   const reported = reportedBy(request, stored);
   if (listChangedTopics(stored, reported, now()).length > 0) return false;
-  return writeWithoutSync((connection) => markSeen(connection, mattressId, reported, now()));
+  return heartbeats.add(stored, reported.seq, now());
 }
 
-function storeReport(context: Context, mattressId: string, request: SyncRequest): Promise<void> {
+async function storeReport(
+  context: Context,
+  mattressId: string,
+  request: SyncRequest,
+): Promise<void> {
+  await context.heartbeats.storeFor(mattressId);
   return context.write(async (trx) => {
     const stored = (await lockMattress(trx, 'id', mattressId))!;
     const now = context.now();

@@ -7,8 +7,6 @@ export interface Engine {
   transact<T>(work: (trx: Trx) => Promise<T>): Promise<T>;
   /** Reads that all see the database as it stood at one instant. */
   readSnapshot<T>(read: (db: Db) => Promise<T>): Promise<T>;
-  /** One statement that a power cut may lose, so it need not wait for the disk. */
-  writeWithoutSync<T>(statement: (db: Db) => Promise<T>): Promise<T>;
   /** Keeps other processes from migrating until the transaction ends. */
   lockSchema(trx: Trx): Promise<void>;
   /** Wakes the waiters in other processes, if the transaction commits. */

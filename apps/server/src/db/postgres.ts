@@ -83,8 +83,6 @@ export async function openPostgres(url: string, wakeups: Wakeups): Promise<Engin
     db,
     transact: (work) => db.transaction().execute(work),
     readSnapshot: (read) => db.transaction().setIsolationLevel('repeatable read').execute(read),
-    // The wait for the disk is PostgreSQL's, and holds up no other request here.
-    writeWithoutSync: (statement) => statement(db),
     async lockSchema(trx) {
       await sql`select pg_advisory_xact_lock(hashtext(${CHANNEL} || current_schema()))`.execute(
         trx,

@@ -32,7 +32,7 @@ class NoRowLockCompiler extends SqliteQueryCompiler {
   protected override visitSelectModifier(
     node: Parameters<SqliteQueryCompiler['visitSelectModifier']>[0],
   ): void {
-    if (!node.modifier?.startsWith('For')) super.visitSelectModifier(node);
+    if (!/^(For|SkipLocked)/.test(node.modifier ?? '')) super.visitSelectModifier(node);
   }
 }
 
@@ -67,15 +67,6 @@ export function openSqlite(path: string): Engine {
     transact: groupCommits(db, file),
     // There is one connection, so no write can start while it is held.
     readSnapshot: (read) => db.connection().execute(read),
-    writeWithoutSync: (statement) =>
-      db.connection().execute(async (connection) => {
-        file.pragma('synchronous = NORMAL');
-        try {
-          return await statement(connection);
-        } finally {
-          file.pragma('synchronous = FULL');
-        }
-      }),
     // One process serves a file, and each transaction already locks all of it.
     lockSchema: async () => {},
     broadcast: async () => {},

@@ -3,10 +3,7 @@ import { migrate } from './migrate';
 import type { Db, Trx } from './schema';
 import { Wakeups } from './wakeups';
 
-export interface Store extends Pick<
-  Engine,
-  'readSnapshot' | 'writeWithoutSync' | 'isOutage' | 'close'
-> {
+export interface Store extends Pick<Engine, 'readSnapshot' | 'isOutage' | 'close'> {
   /** For reads outside a transaction. Inside `write` it would hang on SQLite: use the `trx`. */
   db: Db;
   wakeups: Wakeups;
@@ -73,6 +70,6 @@ export async function openStore(database: string): Promise<Store> {
     return result;
   }
 
-  const { db, readSnapshot, writeWithoutSync, isOutage, close } = engine;
-  return { db, wakeups, write, readSnapshot, writeWithoutSync, isOutage, close };
+  const { db, readSnapshot, isOutage, close } = engine;
+  return { db, wakeups, write, readSnapshot, isOutage, close };
 }

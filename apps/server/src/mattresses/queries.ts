@@ -1,10 +1,20 @@
 import { DEFAULT_TIME_ZONE } from '@smart-mattress/domain';
 import type { AwayRange, Instant, LocalDate } from '@smart-mattress/domain';
+import { sql, type RawBuilder } from 'kysely';
 
 import type { Db, LinkRow, MattressRow, Trx } from '../db/schema';
 import type { LinkedMattress } from './mattress';
 
-type Key = 'id' | 'serial' | 'ownerId' | 'secretHash';
+type Key = 'id' | 'serial' | 'ownerId';
+
+export async function findMattressId(db: Db, secretHash: string): Promise<string | undefined> {
+  const row = await db
+    .selectFrom('mattresses')
+    .select('id')
+    .where('secretHash', '=', secretHash)
+    .executeTakeFirst();
+  return row?.id;
+}
 
 export function findMattress(db: Db, by: Key, value: string): Promise<MattressRow | undefined> {
   return db.selectFrom('mattresses').selectAll().where(by, '=', value).executeTakeFirst();
@@ -39,20 +49,31 @@ export async function updateMattress(
   await trx.updateTable('mattresses').set(changes).where('id', '=', id).execute();
 }
 
-/** False if the mattress has changed meanwhile, or a later call has been stored. */
-export async function markSeen(
-  db: Db,
-  id: string,
-  { state, report, seq }: Pick<MattressRow, 'state' | 'report' | 'seq'>,
-  lastSeenAt: Instant,
-): Promise<boolean> {
-  const { numUpdatedRows } = await db
-    .updateTable('mattresses')
-    .set({ seq, lastSeenAt })
-    .where((eb) => eb.and({ id, state, report }))
-    .where('seq', '<=', seq)
-    .executeTakeFirst();
-  return numUpdatedRows > 0;
+export interface Heartbeat extends Pick<MattressRow, 'id' | 'ownerId' | 'seq'> {
+  seenAt: Instant;
+  /** `seq` is left alone if it is no longer this one, since a later call has then been stored. */
+  storedSeq: number;
+}
+
+/** Gives the ids of the mattresses updated. It passes over those that are locked. */
+export async function markSeen(trx: Trx, heartbeats: Heartbeat[]): Promise<string[]> {
+  const byId = JSON.stringify(Object.fromEntries(heartbeats.map((one) => [one.id, one])));
+  const field = (name: keyof Heartbeat): RawBuilder<number> =>
+    sql`cast(heartbeat.value ->> ${sql.lit(name)} as bigint)`;
+  const unlocked = trx
+    .selectFrom('mattresses')
+    .select('id')
+    .where('id', 'in', sql<string>`(select key from json_each(${byId}))`)
+    .forNoKeyUpdate()
+    .skipLocked();
+  const { rows } = await sql<{ id: string }>`
+    update mattresses set
+      "lastSeenAt" = case when "lastSeenAt" > ${field('seenAt')} then "lastSeenAt" else ${field('seenAt')} end,
+      seq = case when seq = ${field('storedSeq')} then ${field('seq')} else seq end
+    from json_each(${byId}) as heartbeat
+    where mattresses.id = heartbeat.key and mattresses.id in ${unlocked}
+    returning mattresses.id`.execute(trx);
+  return rows.map(({ id }) => id);
 }
 
 /** Oldest first. */
