@@ -1,79 +1,108 @@
-import { cuesOf, type Cues } from '../../packages/domain/src/cycles/cuesOf';
-import { byPeriod, LENGTH_KNOTS_MIN, lengthCurve } from '../../packages/domain/src/cycles/periods';
-import { remInference, type CycleModel } from '../../packages/domain/src/cycles/remInference';
-import { exampleOf, type Division } from './exampleOf';
-import { dot, minimise, plus } from './minimise';
-import type { ReferenceNight } from '../referenceNights/readNights';
+import { computeFeatures, type Features } from '../../packages/domain/src/cycles/computeFeatures';
+import {
+  createRemInference,
+  type CycleModel,
+} from '../../packages/domain/src/cycles/createRemInference';
+import {
+  interpolateLengthWeights,
+  LENGTH_KNOTS_MIN,
+  mapPeriods,
+} from '../../packages/domain/src/cycles/periods';
+import { toSensorNights, type ReferenceNight } from '../referenceNights/readNights';
+import { addScaled, dot, minimise } from './minimise';
+import { toTrainingExample, type RemPeriods, type TrainingExample } from './toTrainingExample';
 
-/** Standard deviations of the weights' normal priors, which hold back overfitting. */
-const PRIOR = { edge: 1, during: 0.25, length: 3 };
+/** Standard deviations of the weights' normal priors, which limit overfitting. */
+const PRIOR_SD = { remStartOrEnd: 0.7, inRem: 0.15, length: 3 };
 const DECIMALS = 3;
 
-const CUE_NAMES = Object.keys(cuesOf([]));
-const KNOT_CURVES = byPeriod((period) =>
+const FEATURE_NAMES = Object.keys(computeFeatures([]));
+/** For each knot of a period, its interpolation weight at every length. */
+const KNOT_CURVES = mapPeriods((period) =>
   LENGTH_KNOTS_MIN[period].map((_, knot, knots) =>
-    lengthCurve(
+    interpolateLengthWeights(
       period,
       knots.map((__, other) => Number(other === knot)),
     ),
   ),
 );
 
-export function weightsOf({ cues, lengths }: CycleModel): number[] {
-  return [...Object.values(cues), ...Object.values(lengths)].flat();
+export function listWeights({ features, lengths }: CycleModel): number[] {
+  return [...Object.values(features), ...Object.values(lengths)].flat();
 }
 
-/** Builds a model from `next`, which is asked for the weights in the order of `weightsOf`. */
-function modelFrom(next: (prior: number) => number): CycleModel {
+/** `nextWeight` is asked for the weights in the order of `listWeights`. */
+function buildModel(nextWeight: (priorSd: number) => number): CycleModel {
+  const { remStartOrEnd, inRem, length } = PRIOR_SD;
   return {
-    cues: Object.fromEntries(
-      CUE_NAMES.map((name) => [name, [next(PRIOR.edge), next(PRIOR.during), next(PRIOR.edge)]]),
+    features: Object.fromEntries(
+      FEATURE_NAMES.map((name) => [
+        name,
+        [nextWeight(remStartOrEnd), nextWeight(inRem), nextWeight(remStartOrEnd)],
+      ]),
     ),
-    lengths: byPeriod((period) => LENGTH_KNOTS_MIN[period].map(() => next(PRIOR.length))),
+    lengths: mapPeriods((period) => LENGTH_KNOTS_MIN[period].map(() => nextWeight(length))),
   };
 }
 
-/** How much each weight counts towards the score of a division, in the order of `weightsOf`. */
-function usesOf(cues: Cues, { starts, ends, lengths }: Division): number[] {
-  let inRem = 0;
-  const during = starts.map((start, step) => (inRem += start - ends[step]!));
-  const total = (values: number[], chances: Float64Array): number => {
+/** What each weight is multiplied by in the score of these periods, in the order of `listWeights`. */
+function sumFeatures(
+  features: Features,
+  { remStarts, remEnds, lengthCounts }: RemPeriods,
+): number[] {
+  let inRemNow = 0;
+  const inRem = remStarts.map((start, step) => (inRemNow += start - remEnds[step]!));
+  const sumWeighted = (values: number[], chances: Float64Array): number => {
     let sum = 0;
     for (let at = 0; at < values.length; at++) sum += values[at]! * chances[at]!;
     return sum;
   };
   return [
-    ...Object.values(cues).map((values) => [starts, during, ends].map((of) => total(values, of))),
+    ...Object.values(features).map((values) =>
+      [remStarts, inRem, remEnds].map((chances) => sumWeighted(values, chances)),
+    ),
     ...Object.values(
-      byPeriod((period) => KNOT_CURVES[period].map((curve) => total(curve, lengths[period]))),
+      mapPeriods((period) =>
+        KNOT_CURVES[period].map((curve) => sumWeighted(curve, lengthCounts[period])),
+      ),
     ),
   ].flat();
 }
 
-/** The weights under which the scorers' REM periods are likeliest, given the three stages. */
-export function fitModel(nights: readonly ReferenceNight[]): CycleModel {
-  const examples = nights.flatMap((night) => exampleOf(night) ?? []);
-  if (examples.length === 0) throw new Error('None of the nights can be learnt from.');
-  const priors = weightsOf(modelFrom((prior) => prior));
-  const zeros = priors.map(() => 0);
-  const seen = examples.reduce((sum, { cues, truth }) => plus(sum, usesOf(cues, truth)), zeros);
+/** A night that a sensor staged too gives two examples, so that one model serves both kinds. */
+export function listTrainingExamples(nights: readonly ReferenceNight[]): TrainingExample[] {
+  return [...nights, ...toSensorNights(nights)].flatMap((night) => toTrainingExample(night) ?? []);
+}
 
-  // The search runs in units of each weight's prior, which also evens out its slopes.
-  const modelAt = (point: number[], round = (weight: number): number => weight): CycleModel => {
+/** The weights under which the experts' REM periods are likeliest, given the three stages. */
+export function fitModel(nights: readonly ReferenceNight[]): CycleModel {
+  const examples = listTrainingExamples(nights);
+  if (examples.length === 0) throw new Error('None of the nights can be learnt from.');
+  const priorSds = listWeights(buildModel((priorSd) => priorSd));
+  const zeros = priorSds.map(() => 0);
+  const scoredSums = examples.reduce(
+    (sums, { features, scored }) => addScaled(sums, sumFeatures(features, scored)),
+    zeros,
+  );
+
+  // A point holds each weight divided by its prior's deviation, which makes the search quicker.
+  const toModel = (point: number[], round = (weight: number): number => weight): CycleModel => {
     let index = 0;
-    return modelFrom((prior) => round(prior * point[index++]!));
+    return buildModel((priorSd) => round(priorSd * point[index++]!));
   };
+  // The value is the negative log of the posterior probability.
   const best = minimise((point) => {
-    const model = modelAt(point);
-    const inferRem = remInference(model);
-    let value = dot(point, point) / 2 - dot(weightsOf(model), seen);
-    let surplus = plus(zeros, seen, -1);
-    for (const { cues } of examples) {
-      const belief = inferRem(cues);
-      value += belief.logTotal;
-      surplus = plus(surplus, usesOf(cues, belief));
+    const model = toModel(point);
+    const inferRem = createRemInference(model);
+    let value = dot(point, point) / 2 - dot(listWeights(model), scoredSums);
+    let expectedSums = zeros;
+    for (const { features } of examples) {
+      const probabilities = inferRem(features);
+      value += probabilities.logTotalOdds;
+      expectedSums = addScaled(expectedSums, sumFeatures(features, probabilities));
     }
-    return { value, gradient: point.map((at, index) => at + priors[index]! * surplus[index]!) };
+    const errors = addScaled(expectedSums, scoredSums, -1);
+    return { value, gradient: point.map((at, index) => at + priorSds[index]! * errors[index]!) };
   }, zeros);
-  return modelAt(best, (weight) => Number(weight.toFixed(DECIMALS)));
+  return toModel(best, (weight) => Number(weight.toFixed(DECIMALS)));
 }

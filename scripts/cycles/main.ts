@@ -1,9 +1,9 @@
 import { parseArgs } from 'node:util';
 import { FITTED_MODEL } from '../../packages/domain/src/cycles/fittedModel';
-import { exampleOf } from './exampleOf';
-import { fitModel } from './fitModel';
-import { isSameModel, writeModel } from './modelFile';
+import { listPeople } from '../referenceNights/people';
 import { readNights } from '../referenceNights/readNights';
+import { fitModel, listTrainingExamples } from './fitModel';
+import { isSameModel, writeModel } from './modelFile';
 import { printReport } from './report';
 
 const USAGE = `Usage: npm run cycles -- DIR [--check | --write]
@@ -19,9 +19,9 @@ async function main(): Promise<void> {
   if (positionals.length !== 1 || (values.check && values.write)) throw new Error(USAGE);
 
   const nights = readNights(positionals[0]!);
-  const people = new Set(nights.map(({ person }) => person)).size;
-  const usable = nights.filter(exampleOf).length;
-  console.log(`${nights.length} nights of ${people} people; ${usable} can be learnt from.`);
+  const people = listPeople(nights).length;
+  const examples = listTrainingExamples(nights).length;
+  console.log(`${nights.length} nights of ${people} people give ${examples} training examples.`);
 
   const model = fitModel(nights);
   if (values.write) {

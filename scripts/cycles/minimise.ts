@@ -1,19 +1,19 @@
-export interface Slope {
+export interface ValueAndGradient {
   value: number;
   gradient: number[];
 }
 
-const MEMORY = 200;
+const MOVES_KEPT = 200;
 const MAX_ROUNDS = 1000;
 const MAX_HALVINGS = 40;
-const FLAT_GRADIENT = 1e-2;
+const CONVERGED_GRADIENT = 1e-2;
 
 export function dot(a: readonly number[], b: readonly number[]): number {
   return a.reduce((sum, value, index) => sum + value * b[index]!, 0);
 }
 
-export function plus(a: readonly number[], b: readonly number[], times = 1): number[] {
-  return a.map((value, index) => value + times * b[index]!);
+export function addScaled(a: readonly number[], b: readonly number[], scale = 1): number[] {
+  return a.map((value, index) => value + scale * b[index]!);
 }
 
 interface Move {
@@ -23,11 +23,11 @@ interface Move {
 }
 
 /** The gradient, corrected for the curvature that the moves (newest first) have shown. */
-function uphill(gradient: number[], moves: readonly Move[]): number[] {
+function applyInverseHessian(gradient: number[], moves: readonly Move[]): number[] {
   let direction = gradient;
   const shares = moves.map(({ step, change }) => {
     const share = dot(step, direction) / dot(step, change);
-    direction = plus(direction, change, -share);
+    direction = addScaled(direction, change, -share);
     return share;
   });
   const [newest] = moves;
@@ -36,28 +36,38 @@ function uphill(gradient: number[], moves: readonly Move[]): number[] {
     : 1 / Math.hypot(...gradient);
   return moves.reduceRight(
     (result, { step, change }, index) =>
-      plus(result, step, shares[index]! - dot(change, result) / dot(step, change)),
+      addScaled(result, step, shares[index]! - dot(change, result) / dot(step, change)),
     direction.map((value) => value * scale),
   );
 }
 
 /** The lowest point of a smooth, strictly convex function, by L-BFGS. */
-export function minimise(slopeAt: (point: number[]) => Slope, start: number[]): number[] {
+export function minimise(
+  evaluate: (point: number[]) => ValueAndGradient,
+  start: number[],
+): number[] {
   let point = start;
-  let here = slopeAt(point);
+  let current = evaluate(point);
   let moves: Move[] = [];
   for (let round = 0; round < MAX_ROUNDS; round++) {
-    if (Math.hypot(...here.gradient) < FLAT_GRADIENT) return point;
-    let step = uphill(here.gradient, moves).map((value) => -value);
-    let next = slopeAt(plus(point, step));
-    for (let halvings = 0; !(Number.isFinite(next.value) && next.value < here.value); halvings++) {
-      if (halvings === MAX_HALVINGS) throw new Error('The fit found no way downhill.');
+    if (Math.hypot(...current.gradient) < CONVERGED_GRADIENT) return point;
+    let step = applyInverseHessian(current.gradient, moves).map((value) => -value);
+    let next = evaluate(addScaled(point, step));
+    for (
+      let halvings = 0;
+      !(Number.isFinite(next.value) && next.value < current.value);
+      halvings++
+    ) {
+      if (halvings === MAX_HALVINGS) throw new Error('The fit found no step that improves it.');
       step = step.map((value) => value / 2);
-      next = slopeAt(plus(point, step));
+      next = evaluate(addScaled(point, step));
     }
-    moves = [{ step, change: plus(next.gradient, here.gradient, -1) }, ...moves].slice(0, MEMORY);
-    point = plus(point, step);
-    here = next;
+    moves = [{ step, change: addScaled(next.gradient, current.gradient, -1) }, ...moves].slice(
+      0,
+      MOVES_KEPT,
+    );
+    point = addScaled(point, step);
+    current = next;
   }
   throw new Error('The fit did not converge.');
 }

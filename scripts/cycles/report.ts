@@ -1,61 +1,57 @@
-import { measure, type Measures, type Outcome } from './measure';
-import type { ReferenceNight } from '../referenceNights/readNights';
 import { assignFoldsByPerson, bootstrapIntervals } from '../referenceNights/people';
-import { crossValidate, usualRule } from './validate';
+import { formatPercent, printRow } from '../referenceNights/printRow';
+import type { ReferenceNight } from '../referenceNights/readNights';
+import { crossValidate, estimateNights, poolResults } from './crossValidate';
+import { measureAccuracy, type Accuracy, type EstimatedNight } from './measureAccuracy';
+import { splitEvenly } from './splitEvenly';
 
 const FOLD_SEEDS = [1, 2, 3];
+const COLUMNS = ['exact', 'withinOne', 'boundaryF1'] as const;
 
-type Runs = Outcome[][];
-
-function printRow(label: string, cell: (name: keyof Measures) => string): void {
-  const cells = (['exact', 'withinOne', 'boundaryF1'] as const).map(cell);
-  console.log(label.padEnd(44) + cells.map((text) => text.padEnd(16)).join(''));
+/** A cell is one figure, or the two ends of a range. */
+function printFigures(label: string, getCell: (name: keyof Accuracy) => number[]): void {
+  const cells = COLUMNS.map((name) =>
+    getCell(name)
+      .map((value) => (name === 'boundaryF1' ? value.toFixed(3) : formatPercent(value)))
+      .join('-'),
+  );
+  printRow(`  ${label}`, cells);
 }
 
-function show(name: keyof Measures, value: number): string {
-  return name === 'boundaryF1' ? value.toFixed(3) : `${(100 * value).toFixed(1)}%`;
-}
-
-function printPooled(label: string, outcomes: Outcome[]): void {
-  const measures = measure(outcomes);
-  printRow(label, (name) => show(name, measures[name]));
-}
-
-/** The span of the runs' measures, less the share `trim` at each end. */
-function printSpan(label: string, runs: Runs, trim = 0): void {
-  const measures = runs.map(measure);
-  const cut = Math.floor(trim * runs.length);
-  printRow(label, (name) => {
-    const sorted = measures.map((run) => run[name]).sort((a, b) => a - b);
-    return `${show(name, sorted[cut]!)}-${show(name, sorted.at(-1 - cut)!)}`;
-  });
+function printAccuracy(label: string, results: readonly EstimatedNight[]): void {
+  const accuracy = measureAccuracy(results);
+  printFigures(label, (name) => [accuracy[name]]);
 }
 
 export function printReport(nights: readonly ReferenceNight[]): void {
-  const headings = { exact: 'Exact count', withinOne: 'Within 1', boundaryF1: 'Boundary F1' };
-  printRow('', (name) => headings[name]);
-  const baseline = nights.map((night) => ({ night, estimate: usualRule(night.stages) }));
-  printPooled('Time asleep / 90', baseline);
-
-  const runs = FOLD_SEEDS.map((seed) => crossValidate(nights, assignFoldsByPerson(nights, seed)));
-  printPooled('Model, cross-validated by person', runs.flat());
-  printSpan(`  range over ${FOLD_SEEDS.length} fold seeds`, runs);
-  const intervalOf = bootstrapIntervals(runs.flat(), measure);
-  printRow('  95% interval over people', (name) =>
-    intervalOf(name)
-      .map((value) => show(name, value))
-      .join('-'),
-  );
-
   const sources = [...new Set(nights.map(({ source }) => source))];
-  if (sources.length < 2) return;
-  const unseen = crossValidate(nights, ({ source }) => source);
-  printPooled("Model, without the night's dataset", unseen);
-  for (const source of sources) {
-    const inSource = ({ night }: Outcome): boolean => night.source === source;
-    console.log(`\n${source}, ${baseline.filter(inSource).length} nights`);
-    printPooled('  time asleep / 90', baseline.filter(inSource));
-    printPooled('  cross-validated by person', runs.flat().filter(inSource));
-    printPooled('  fitted without this dataset', unseen.filter(inSource));
+  const baseline = estimateNights(nights, splitEvenly);
+  const bySeed = FOLD_SEEDS.map((seed) => crossValidate(nights, assignFoldsByPerson(nights, seed)));
+  const withoutSource = sources.length > 1 ? crossValidate(nights, ({ source }) => source) : null;
+
+  printRow('', ['Exact count', 'Within 1', 'Boundary F1']);
+  for (const staging of ['expert', 'sensor'] as const) {
+    for (const source of staging === 'expert' ? [null, ...sources] : [null]) {
+      const isIncluded = ({ night }: EstimatedNight): boolean => !source || night.source === source;
+      const evenlySplit = baseline[staging].filter(isIncluded);
+      if (evenlySplit.length === 0) continue;
+      const pooled = poolResults(bySeed)[staging].filter(isIncluded);
+      const seeds = bySeed.map((results) => measureAccuracy(results[staging].filter(isIncluded)));
+
+      console.log(`\n${source ?? 'All'}, ${staging} stages, ${evenlySplit.length} nights`);
+      printAccuracy('Time asleep / 90', evenlySplit);
+      printAccuracy('Model, cross-validated by person', pooled);
+      printFigures(`  range over ${FOLD_SEEDS.length} fold seeds`, (name) => {
+        const values = seeds.map((accuracy) => accuracy[name]);
+        return [Math.min(...values), Math.max(...values)];
+      });
+      printFigures('  95% interval over people', bootstrapIntervals(pooled, measureAccuracy));
+      if (withoutSource) {
+        printAccuracy(
+          "Model, without the night's dataset",
+          withoutSource[staging].filter(isIncluded),
+        );
+      }
+    }
   }
 }

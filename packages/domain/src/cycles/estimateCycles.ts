@@ -1,4 +1,4 @@
-import { cycleEstimator, type CycleBounds } from './cycleEstimator';
+import { createCycleEstimator, type CycleBounds } from './createCycleEstimator';
 import { FITTED_MODEL } from './fittedModel';
 
 /**
@@ -6,5 +6,5 @@ import { FITTED_MODEL } from './fittedModel';
  * They are an estimate, since a cycle ends with REM and the stages do not show it: docs/cycles.md.
  */
 export function estimateCycles(stages: string): CycleBounds[] {
-  return cycleEstimator(FITTED_MODEL)(stages);
+  return createCycleEstimator(FITTED_MODEL)(stages);
 }

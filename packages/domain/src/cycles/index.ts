@@ -1,2 +1,2 @@
-export type { CycleBounds } from './cycleEstimator';
+export type { CycleBounds } from './createCycleEstimator';
 export * from './estimateCycles';

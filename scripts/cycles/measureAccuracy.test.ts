@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { measure } from './measure';
+import { measureAccuracy } from './measureAccuracy';
 
 const bounds = (ends) => ends.map((end, index) => [ends[index - 1] ?? 0, end]);
 const outcome = (reference, estimate): any => ({
@@ -9,6 +9,9 @@ const outcome = (reference, estimate): any => ({
 
 it('matches boundaries once each, within 15 minutes, leaving out the last end', () => {
   expect(
-    measure([outcome([200, 400, 900], [230, 431, 900]), outcome([200, 900], [190, 210, 600, 900])]),
+    measureAccuracy([
+      outcome([200, 400, 900], [230, 431, 900]),
+      outcome([200, 900], [190, 210, 600, 900]),
+    ]),
   ).toEqual({ exact: 0.5, withinOne: 0.5, boundaryF1: 0.5 });
 });
