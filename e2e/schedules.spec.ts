@@ -188,9 +188,7 @@ test('an edit made offline survives a reload, and is sent once', async ({ page, 
   await page.reload();
   await expect(row(page, '06:30')).toContainText('Waiting on this phone');
   await expect(row(page, '08:00')).toBeVisible();
-  await expect(
-    page.getByRole('banner').getByText(/^Your schedule changes are saved here/),
-  ).toBeVisible();
+  await expect(page.getByRole('banner').getByText(/^Your changes are saved here/)).toBeVisible();
   await page.unroute(api);
   await expect(row(page, '06:30')).toContainText('Synced');
   expect(await sleeper.saved()).toHaveLength(2);

@@ -1,6 +1,6 @@
 import 'expo-router/entry';
 
-import { startSession } from '@/store/session';
+import { resumeSignIn } from '@/store/auth';
 
 // Storage opens while the router is being built, not after.
-void startSession();
+void resumeSignIn();

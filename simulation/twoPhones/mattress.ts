@@ -42,7 +42,7 @@ export function startMattress(client: Client, clock: { now: number }) {
     sync() {
       const caller = controller;
       const call = caller.beginSync();
-      client<any>('POST', '/controller/sync', { body: call.request }).then(
+      client('POST /controller/sync', { body: call.request }).then(
         (answer) => {
           if (caller !== controller) return;
           caller.finishSync(call, answer);

@@ -46,8 +46,9 @@ export function lossyNetwork(dice: Dice, serve: (request: Request) => Promise<An
 
   return {
     client(token: string): Client {
-      return (method, path, { body } = {}) =>
+      return (route, { params, body }: any) =>
         new Promise((succeed, fail) => {
+          const [method, path] = route.replace(':id', params?.id).split(' ');
           calls.add({
             request: { token, method, path, body },
             settle: (answer) =>

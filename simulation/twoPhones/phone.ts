@@ -1,11 +1,12 @@
-import type { ScheduleList } from '@smart-mattress/contract';
+import { QueryClient } from '@tanstack/react-query';
 
 import type { Client } from '@/api/client';
-import { getSchedules } from '@/api/schedules';
+import { scheduleEdits, scheduleListKey } from '@/features/schedules/lib/outbox/scheduleEdits';
 import { scheduleItems } from '@/features/schedules/lib/outbox/scheduleItems';
 import { createScheduleOutbox } from '@/features/schedules/lib/outbox/scheduleOutbox';
 import type { Database } from '@/storage/database';
 import { loadOutbox } from '@/storage/outbox';
+import { sendNextEdit } from '@/store/sendEdits';
 
 import type { Dice } from './dice';
 
@@ -20,8 +21,8 @@ interface PhoneOptions {
 
 /** The app's real outbox on its real storage, with no screen. */
 export async function startPhone({ name, dice, client, database, device, now }: PhoneOptions) {
-  let list: ScheduleList | undefined;
-  let newestRead = 0;
+  const queryKey = scheduleListKey(device.linkId);
+  const queries = new QueryClient();
   let ids = 0;
   let app = await launch();
 
@@ -33,21 +34,20 @@ export async function startPhone({ name, dice, client, database, device, now }: 
       { ...database, write: (work) => whileAlive(() => database.write(work)) },
       name,
     );
-    const outbox = createScheduleOutbox({
-      client: (...call) => whileAlive(() => client(...call)),
+    const signedIn: any = {
       outbox: storage,
-      newId: () => `${name}.${++ids}`,
-      now,
-      mattress: () => device,
-      updateList: (_, change) =>
-        whileAlive(async () => {
-          list = change(list);
-          newestRead++;
+      queries,
+      client: (...call: Parameters<Client>) =>
+        whileAlive(() => client(...call)).finally(() => whileAlive(async () => undefined)),
+      answers: {
+        async persistQueryByKey() {
           // The worst moment to die: the result is saved, and its edit is still queued.
           if (phone.isFragile && dice.chance(5)) life.isOver = true;
-        }),
-    });
-    return { life, storage, outbox };
+        },
+      },
+    };
+    const outbox = createScheduleOutbox(storage, device, () => `${name}.${++ids}`, now);
+    return { life, storage, signedIn, outbox };
   }
 
   const phone = {
@@ -55,11 +55,16 @@ export async function startPhone({ name, dice, client, database, device, now }: 
     isFragile: true,
     outbox: () => app.outbox,
     queue: () => app.storage.read<any>('scheduleEdits'),
-    items: () => scheduleItems(list?.schedules ?? [], phone.queue(), device.linkId),
+    items: () =>
+      scheduleItems(
+        queries.getQueryData<any>(queryKey)?.schedules ?? [],
+        phone.queue(),
+        device.linkId,
+      ),
 
     async restart() {
       app.life.isOver = true;
-      newestRead++;
+      await queries.cancelQueries();
       app = await launch();
     },
 
@@ -68,18 +73,17 @@ export async function startPhone({ name, dice, client, database, device, now }: 
     },
 
     send() {
-      const { life, outbox } = app;
+      const { life, signedIn } = app;
       if (life.isSending) return;
       life.isSending = true;
-      void outbox.sendNext().then(() => (life.isSending = false));
+      void sendNextEdit(signedIn, scheduleEdits)
+        .catch(() => undefined)
+        .then(() => (life.isSending = false));
     },
 
     read() {
-      const read = ++newestRead;
-      getSchedules(client).then(
-        (answer) => read === newestRead && (list = answer),
-        () => undefined,
-      );
+      void queries.cancelQueries();
+      void queries.prefetchQuery({ queryKey, queryFn: () => client('GET /schedules', {}) });
     },
   };
   return phone;

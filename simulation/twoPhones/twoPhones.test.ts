@@ -149,7 +149,7 @@ async function run(seed: number) {
   }
 
   for (const phone of phones) phone.isFragile = false;
-  const hasUnsent = (phone: Phone) => phone.queue().some(({ refusal }) => refusal === null);
+  const hasUnsent = (phone: Phone) => phone.queue().some(({ refusal }) => !refusal);
   for (let round = 0; round === 0 || phones.some(hasUnsent); round++) {
     expect(round, 'an outbox never empties').toBeLessThan(STEPS);
     for (const phone of phones) phone.send();

@@ -14,17 +14,19 @@ export class ApiError extends Error {
     this.code = body?.code ?? 'network';
     this.otherId = body?.otherId;
   }
-
-  /** Whether the same call may succeed later. */
-  get isTransient(): boolean {
-    return this.code === 'network' || this.status === 429 || this.status >= 500;
-  }
 }
 
 export function hasCode(error: unknown, code: ApiError['code']): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
+/** Whether the same call may succeed later. */
 export function isTransient(error: unknown): boolean {
-  return error instanceof ApiError && error.isTransient;
+  if (!(error instanceof ApiError)) return false;
+  return error.code === 'network' || error.status === 429 || error.status >= 500;
+}
+
+/** Whether the server will never take this request. Signing in or renewing lifts a 401 or 403. */
+export function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && !isTransient(error) && ![401, 403].includes(error.status);
 }

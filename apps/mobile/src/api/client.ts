@@ -1,32 +1,26 @@
-import type { ErrorBody } from '@smart-mattress/contract';
+import type { ErrorBody, RouteAnswer, RouteName, RouteRequest } from '@smart-mattress/contract';
 import { SECOND_MS } from '@smart-mattress/domain';
-import {
-  create,
-  isAxiosError,
-  isCancel,
-  type AxiosInstance,
-  type CreateAxiosDefaults,
-} from 'axios';
+import { create, isAxiosError, isCancel } from 'axios';
 
 import { ApiError } from './ApiError';
 
 const TIMEOUT_MS = 15 * SECOND_MS;
 const SLOW_MS = 4 * SECOND_MS;
 
-export interface CallOptions {
+/** Resolves to the answer's body, and rejects with an `ApiError` unless it was aborted. */
+export type Client = <Route extends RouteName>(
+  route: Route,
+  request: RouteRequest<Route> & AnyRequest,
+) => Promise<RouteAnswer<Route>>;
+
+/** What the requests of all routes have in common. */
+interface AnyRequest {
+  params?: Record<string, string>;
+  /** `wait` is the seconds for which the server may hold the answer. */
+  query?: Record<string, unknown>;
   body?: unknown;
-  query?: Record<string, string | number | undefined>;
-  /** Seconds for which the server may hold the answer. */
-  wait?: number;
   signal?: AbortSignal;
 }
-
-/** Resolves to the answer's body, and rejects with an `ApiError` unless it was aborted. */
-export type Client = <T>(
-  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE',
-  path: string,
-  options?: CallOptions,
-) => Promise<T>;
 
 export type CallOutcome = 'answered' | 'slow' | 'unanswered';
 
@@ -47,31 +41,30 @@ function toApiError(error: unknown): ApiError {
 
 export function createClient(options: ClientOptions): Client {
   const { baseUrl, token, lifetime, onOutcome, onError } = options;
-  const config: CreateAxiosDefaults = {
+  const http = create({
     baseURL: baseUrl,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     responseType: 'json',
     // Otherwise a portal's HTML page with status 200 would pass for an answer.
     transitional: { silentJSONParsing: false },
-  };
-  // Made at the first call, so that the first screen does not wait for axios to load.
-  let http: AxiosInstance | undefined;
+  });
 
-  return async (method, url, { body, query, wait = 0, signal } = {}) => {
+  return async (route: string, { params = {}, query, body, signal }: AnyRequest) => {
+    const [method, path = ''] = route.split(' ');
+    const waitMs = Number(query?.wait ?? 0) * SECOND_MS;
     const call = new AbortController();
     const abort = (): void => call.abort();
     const signals = [lifetime, signal];
     for (const each of signals) each?.addEventListener('abort', abort);
     if (signals.some((each) => each?.aborted)) abort();
-    const slowTimer = setTimeout(() => onOutcome?.('slow'), SLOW_MS + wait * SECOND_MS);
+    const slowTimer = setTimeout(() => onOutcome?.('slow'), SLOW_MS + waitMs);
     try {
-      http ??= create(config);
       const { data } = await http.request({
         method,
-        url,
+        url: path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name]!)),
         data: body,
-        params: { ...query, wait: wait || undefined },
-        timeout: TIMEOUT_MS + wait * SECOND_MS,
+        params: query,
+        timeout: TIMEOUT_MS + waitMs,
         signal: call.signal,
       });
       onOutcome?.('answered');

@@ -1,4 +1,4 @@
-import type { ClaimRequest, Device, DevicePatch } from '@smart-mattress/contract';
+import type { Device } from '@smart-mattress/contract';
 
 import { hasCode } from './ApiError';
 import type { Client } from './client';
@@ -10,18 +10,9 @@ function nullIfUnlinked(error: unknown): null {
 
 /** Null when no mattress is linked. */
 export function getDevice(client: Client, signal?: AbortSignal): Promise<Device | null> {
-  return client<Device>('GET', '/device', { signal }).catch(nullIfUnlinked);
+  return client('GET /device', { signal }).catch(nullIfUnlinked);
 }
 
-export function claimDevice(client: Client, body: ClaimRequest): Promise<Device> {
-  return client('POST', '/devices/claim', { body });
-}
-
-export function patchDevice(client: Client, body: DevicePatch): Promise<Device> {
-  return client('PATCH', '/device', { body });
-}
-
-export async function unlinkDevice(client: Client): Promise<null> {
-  await client('DELETE', '/device').catch(nullIfUnlinked);
-  return null;
+export async function unlinkDevice(client: Client): Promise<void> {
+  await client('DELETE /device', {}).catch(nullIfUnlinked);
 }

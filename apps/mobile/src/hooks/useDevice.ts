@@ -1,34 +1,35 @@
-import type { Device, DevicePatch } from '@smart-mattress/contract';
+import type { Device } from '@smart-mattress/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
-import { getDevice, patchDevice, unlinkDevice } from '@/api/device';
+import { getDevice, unlinkDevice } from '@/api/device';
 import { DEVICE_KEY } from '@/store/queryKeys';
-import { adopt } from '@/store/refresh';
+import { storeResult } from '@/store/refresh';
 
-import { useMember } from './useMember';
+import { useSignedIn } from './useSignedIn';
 
 /** The data is null when no mattress is linked. */
 export function useDevice(): UseQueryResult<Device | null> {
-  const { client } = useMember();
+  const { client } = useSignedIn();
   return useQuery({ queryKey: DEVICE_KEY, queryFn: ({ signal }) => getDevice(client, signal) });
 }
 
-export function useDevicePatch(): UseMutationResult<Device, Error, DevicePatch> {
-  const { client, queries } = useMember();
+export function useChangeZone(): UseMutationResult<Device, Error, string> {
+  const signedIn = useSignedIn();
   return useMutation({
-    mutationFn: (patch) => patchDevice(client, patch),
-    onSuccess: (device) => adopt(queries, DEVICE_KEY, device),
+    mutationFn: (timeZone) => signedIn.client('PATCH /device', { body: { timeZone } }),
+    onSuccess: (device) => storeResult(signedIn, DEVICE_KEY, device),
   });
 }
 
-export function useUnlink(): UseMutationResult<null, Error, void> {
-  const { client, queries, outbox } = useMember();
+export function useUnlink(): UseMutationResult<void, Error, void> {
+  const signedIn = useSignedIn();
   return useMutation({
-    mutationFn: () => unlinkDevice(client),
+    mutationFn: () => unlinkDevice(signedIn.client),
     async onSuccess() {
-      await outbox.update('scheduleEdits', () => []);
-      await adopt(queries, DEVICE_KEY, null);
+      await signedIn.outbox.update('scheduleEdits', () => []);
+      await signedIn.outbox.update('deviceEdits', () => []);
+      await storeResult(signedIn, DEVICE_KEY, null);
     },
   });
 }

@@ -1,5 +1,6 @@
 import { ApiError } from '@/api/ApiError';
 import { useTranslation } from '@/copy';
+import { NotStoredError } from '@/storage/outbox';
 
 /** Words that a screen has for a code, where it knows the cause better. */
 type OwnWords = Partial<Record<ApiError['code'], string>>;
@@ -10,5 +11,5 @@ export function useErrorText(): (error: unknown, own?: OwnWords) => string {
   return (error, own) =>
     error instanceof ApiError
       ? (own?.[error.code] ?? t(`errors.${error.code}`, { defaultValue: error.message }))
-      : t('errors.internal');
+      : t(error instanceof NotStoredError ? 'errors.notStored' : 'errors.internal');
 }

@@ -1,16 +1,16 @@
-import type { PackedSession } from '@smart-mattress/contract';
+import type { SessionSummary } from '@smart-mattress/contract';
 import { lastNightAt, type LocalDate } from '@smart-mattress/domain';
 
 import { useDevice } from './useDevice';
-import { useNightIndex } from './useNights';
+import { useNightIndex } from './useNightIndex';
 import { useNow } from './useNow';
 
 export interface LastNight {
   /** The date that "last night" means now, whether or not it has a session. */
   date: LocalDate;
-  session: PackedSession | undefined;
+  session: SessionSummary | undefined;
   /** When last night has no session, the newest other one. Always show it with its date. */
-  fallback: PackedSession | undefined;
+  fallback: SessionSummary | undefined;
 }
 
 /** Undefined until the phone has heard which nights there are. Works with no mattress too. */

@@ -1,11 +1,23 @@
 import type { Device } from '@smart-mattress/contract';
 import { use } from 'react';
 
+import { isUnsent } from '@/storage/outbox';
+import { deviceEdits } from '@/store/deviceEdits';
 import { MattressContext } from '@/store/MattressContext';
 
-/** For everything behind the guard that asks for an active member with a linked mattress. */
-export function useMattress(): Device {
+import { useEdits } from './useOutbox';
+
+/** The mattress as the server has it. Only for routes that need an active member with a mattress. */
+export function useSavedMattress(): Device {
   const device = use(MattressContext);
   if (!device) throw new Error('Only a linked route has a mattress');
   return device;
+}
+
+/** The same, with this phone's unsent name and away dates laid over it. */
+export function useMattress(): Device {
+  const device = useSavedMattress();
+  return useEdits(deviceEdits)
+    .filter((edit) => isUnsent(edit) && edit.linkId === device.linkId)
+    .reduce<Device>((sum, edit) => ({ ...sum, ...edit }), device);
 }

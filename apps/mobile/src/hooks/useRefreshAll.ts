@@ -1,9 +1,9 @@
 import { refresh } from '@/store/refresh';
 
-import { useMember } from './useMember';
+import { useSignedIn } from './useSignedIn';
 
 /** For pull to refresh. */
 export function useRefreshAll(): () => Promise<void> {
-  const { queries } = useMember();
+  const { queries } = useSignedIn();
   return () => refresh(queries, []);
 }

@@ -1,9 +1,6 @@
-import NetInfo from '@react-native-community/netinfo';
 import { MAX_WAIT_SECONDS, SECOND_MS } from '@smart-mattress/domain';
 import { useEffect, useRef } from 'react';
 
-import { getHealth } from '@/api/health';
-import { serverUrl } from '@/api/serverUrl';
 import { followChanges } from '@/store/followChanges';
 import { useNetwork } from '@/store/network';
 import { ACCOUNT_KEY } from '@/store/queryKeys';
@@ -11,51 +8,41 @@ import { refresh } from '@/store/refresh';
 
 import { useAccount } from './useAccount';
 import { useIsForeground } from './useIsForeground';
-import { useMember } from './useMember';
+import { useSignedIn } from './useSignedIn';
 
-const SECOND_TRY_MS = 2 * SECOND_MS;
+const HEALTH_CHECK_DELAY_MS = 2 * SECOND_MS;
 const POLL_MS = MAX_WAIT_SECONDS * SECOND_MS;
 
-function watchPhoneConnection(): () => void {
-  // Our own calls tell whether the server answers, so netinfo need not probe any address.
-  NetInfo.configure({
-    reachabilityUrl: `${serverUrl()}/health`,
-    reachabilityShouldRun: () => false,
-  });
-  return NetInfo.addEventListener(({ isConnected }) =>
-    useNetwork.setState({ isPhoneConnected: isConnected !== false }),
-  );
+/** After one lost call, the held poll could take 25 s to show that the server is still there. */
+function useHealthCheck(isForeground: boolean): void {
+  const { client } = useSignedIn();
+  const isUnanswered = useNetwork((network) => network.lastOutcome === 'unanswered');
+  const askedAt = useRef(0);
+  useEffect(() => {
+    // Its answer ends the pause of a failing task, so asking more often would defeat the pauses.
+    if (!isUnanswered || !isForeground || Date.now() - askedAt.current < POLL_MS) return;
+    const timer = setTimeout(() => {
+      askedAt.current = Date.now();
+      client('GET /health', {}).catch(() => undefined);
+    }, HEALTH_CHECK_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [client, isUnanswered, isForeground]);
 }
 
 /** Follows the server while the app is in front, and makes no request while it is not. */
 export function useServerChanges(): void {
-  const member = useMember();
+  const signedIn = useSignedIn();
   const isLapsed = useAccount().data?.membershipActive === false;
   const isForeground = useIsForeground();
-  const isPhoneConnected = useNetwork((network) => network.isPhoneConnected);
+  const reconnections = useNetwork((network) => network.reconnections);
+  useHealthCheck(isForeground);
 
-  const isUnanswered = useNetwork((network) => network.lastOutcome === 'unanswered');
-
-  const askedAt = useRef(0);
-
-  useEffect(watchPhoneConnection, []);
-
-  // After one lost call, the held poll could take 25 s to show that the server is still there.
-  useEffect(() => {
-    // Once in a poll's length, or its answer would cut short every wait of a call that keeps failing.
-    if (!isUnanswered || !isForeground || Date.now() - askedAt.current < POLL_MS) return;
-    const timer = setTimeout(() => {
-      askedAt.current = Date.now();
-      getHealth(member.client).catch(() => undefined);
-    }, SECOND_TRY_MS);
-    return () => clearTimeout(timer);
-  }, [member, isUnanswered, isForeground]);
-
-  // A change of network starts over, since a poll left on the old one would hang unnoticed.
   useEffect(() => {
     if (!isForeground) return;
     // The feed starts by reading everything again, the account included, but is for members only.
-    if (!isLapsed) return followChanges(member);
-    void refresh(member.queries, ACCOUNT_KEY);
-  }, [member, isForeground, isLapsed, isPhoneConnected]);
+    if (isLapsed) return void refresh(signedIn.queries, ACCOUNT_KEY);
+    const following = new AbortController();
+    void followChanges(signedIn, following.signal);
+    return () => following.abort();
+  }, [signedIn, isForeground, isLapsed, reconnections]);
 }

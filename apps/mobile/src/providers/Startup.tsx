@@ -2,17 +2,16 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { phoneLocale, setLanguage } from '@/copy';
 import { StartProblemScreen } from '@/features/shell/ui/StartProblemScreen';
+import { resumeSignIn, useAuth } from '@/store/auth';
 import { usePreferences } from '@/store/preferences';
-import { startSession, useSession } from '@/store/session';
 import { useAppFonts, useIsDark, usePalette } from '@/theme';
 import { KeyboardProvider } from '@/ui/Keyboard';
 import { ToastHost } from '@/ui/Toast';
 
-import { MemberScope } from './MemberScope';
+import { SignedInProvider } from './SignedInProvider';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -24,27 +23,25 @@ function useNavigationTheme(): typeof DefaultTheme {
 
 /** Holds the routes back until storage says who is signed in, so that no wrong screen flashes. */
 export function Startup({ children }: { children: ReactNode }): ReactElement {
-  const isOpen = useSession((session) => session.phone !== null);
-  const problem = useSession((session) => session.problem);
+  const isOpen = useAuth((auth) => auth.databases !== null);
+  const problem = useAuth((auth) => auth.problem);
   const language = usePreferences((preferences) => preferences.language);
   useAppFonts();
 
-  useEffect(() => void startSession(), []);
+  useEffect(() => void resumeSignIn(), []);
   useLayoutEffect(() => setLanguage(language ?? phoneLocale()), [language]);
   useEffect(() => {
     if (isOpen || problem) SplashScreen.hide();
   }, [isOpen, problem]);
 
   return (
-    <GestureHandlerRootView>
-      <KeyboardProvider>
-        <ThemeProvider value={useNavigationTheme()}>
-          <StatusBar style="auto" />
-          {problem && <StartProblemScreen problem={problem} />}
-          {isOpen && <MemberScope>{children}</MemberScope>}
-          <ToastHost />
-        </ThemeProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <KeyboardProvider>
+      <ThemeProvider value={useNavigationTheme()}>
+        <StatusBar style="auto" />
+        {problem && <StartProblemScreen problem={problem} />}
+        {isOpen && <SignedInProvider>{children}</SignedInProvider>}
+        <ToastHost />
+      </ThemeProvider>
+    </KeyboardProvider>
   );
 }

@@ -1,27 +1,12 @@
 import { deleteDatabaseAsync } from 'expo-sqlite';
 
 import { NewerDatabaseError, openDatabase, type Database } from './database';
+import { createCacheFormat1 } from './migrations/cacheFormat1';
+import { upgradeCacheToFormat2 } from './migrations/cacheFormat2';
 
 const FILE = 'cache.db';
-
-const MIGRATIONS = [
-  `CREATE TABLE documents (
-     account_id TEXT NOT NULL, key TEXT NOT NULL, json TEXT NOT NULL, saved_at INTEGER NOT NULL,
-     PRIMARY KEY (account_id, key));
-   CREATE TABLE night_cursors (
-     account_id TEXT PRIMARY KEY, cursor TEXT NOT NULL, is_complete INTEGER NOT NULL);
-   CREATE TABLE nights (
-     account_id TEXT NOT NULL, night_of TEXT NOT NULL, sessions TEXT NOT NULL,
-     PRIMARY KEY (account_id, night_of));
-   CREATE TABLE epochs (
-     account_id TEXT NOT NULL, session_id TEXT NOT NULL, digest TEXT NOT NULL, json TEXT NOT NULL,
-     PRIMARY KEY (account_id, session_id));
-   CREATE TABLE comments (
-     account_id TEXT NOT NULL, night_of TEXT NOT NULL, json TEXT NOT NULL,
-     PRIMARY KEY (account_id, night_of))`,
-];
-
-const TABLES = ['documents', 'night_cursors', 'nights', 'epochs', 'comments'];
+const MIGRATIONS = [createCacheFormat1, upgradeCacheToFormat2];
+const TABLES = ['answers', 'ledgers', 'nights', 'epochs'];
 
 /** SQLite's own words for SQLITE_CORRUPT and SQLITE_NOTADB; expo-sqlite passes on no code. */
 const DAMAGE = /malformed|not a database/i;
@@ -43,7 +28,7 @@ export async function openCacheDatabase(onRebuilt: () => void): Promise<Database
   });
   await current;
 
-  async function mending<T>(work: (database: Database) => Promise<T>): Promise<T> {
+  async function replaceIfDamaged<T>(work: (database: Database) => Promise<T>): Promise<T> {
     const used = current;
     try {
       return await work(await used);
@@ -59,12 +44,12 @@ export async function openCacheDatabase(onRebuilt: () => void): Promise<Database
 
   return {
     read: (work) =>
-      mending((database) => database.read(work)).catch(async (error: unknown) => {
+      replaceIfDamaged((database) => database.read(work)).catch(async (error: unknown) => {
         if (!isUnusable(error)) throw error;
         return (await current).read(work);
       }),
-    // Not repeated on the new file: a page of nights makes no sense without those before it.
-    write: (work) => mending((database) => database.write(work)),
+    // Not repeated on the new file: changes to the nights make no sense without the nights.
+    write: (work) => replaceIfDamaged((database) => database.write(work)),
     close: async () => (await current).close(),
   };
 }

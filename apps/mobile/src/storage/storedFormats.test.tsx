@@ -7,7 +7,7 @@ import { gunzipSync, gzipSync } from 'node:zlib';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { useSession } from '@/store/session';
+import { useAuth } from '@/store/auth';
 import {
   killApp,
   launchApp,
@@ -34,7 +34,7 @@ async function livedInPhone() {
   await screen.findByText('+45 points saved');
   await openScreen('Schedules');
   await screen.findAllByText('Synced');
-  await waitFor(() => expect(useSession.getState().member!.queries.isFetching()).toBe(0));
+  await waitFor(() => expect(useAuth.getState().signedIn!.queries.isFetching()).toBe(0));
   wire.cut();
   await press(/06:30/, 'switch');
   await screen.findAllByText('Waiting on this phone');

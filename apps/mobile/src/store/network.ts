@@ -1,19 +1,26 @@
 import { create } from 'zustand';
 
 import type { CallOutcome } from '@/api/client';
+import type { QueueName } from '@/storage/outbox';
+
+/** The change feed, or the sending of one queue. */
+export type RepeatedTask = 'changes' | QueueName;
 
 interface Network {
   lastOutcome: CallOutcome;
   /** What the system says. It can be wrong, so it only explains a call that failed. */
   isPhoneConnected: boolean;
-  /** The server answers, but its change feed fails, so what is shown may be stale. */
-  isFeedBroken: boolean;
+  /** Counts changes of network and returns to the front. A call from before one may hang unnoticed. */
+  reconnections: number;
+  /** Whether each task's last try failed. */
+  failing: Partial<Record<RepeatedTask, boolean>>;
 }
 
 export const useNetwork = create<Network>(() => ({
   lastOutcome: 'answered',
   isPhoneConnected: true,
-  isFeedBroken: false,
+  reconnections: 0,
+  failing: {},
 }));
 
 export function noteOutcome(lastOutcome: CallOutcome): void {
@@ -21,4 +28,10 @@ export function noteOutcome(lastOutcome: CallOutcome): void {
   // A retry that hangs is no better news than the failure before it.
   if (lastOutcome === previous || (lastOutcome === 'slow' && previous === 'unanswered')) return;
   useNetwork.setState({ lastOutcome });
+}
+
+export function noteFailing(task: RepeatedTask, isFailing: boolean): void {
+  const { failing } = useNetwork.getState();
+  if (Boolean(failing[task]) === isFailing) return;
+  useNetwork.setState({ failing: { ...failing, [task]: isFailing } });
 }

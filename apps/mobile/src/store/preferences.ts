@@ -1,32 +1,66 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Locale } from '@smart-mattress/contract';
+import type { Locale, PushToken } from '@smart-mattress/contract';
+import type { LocalDate } from '@smart-mattress/domain';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-interface Preferences {
+/** The savings that the sleeper had when they last looked. */
+export interface SavingsSeen {
+  balance: number;
+  /** The points of each night from `since` on. */
+  nights: Record<LocalDate, number>;
+  since: LocalDate;
+}
+
+/** Forgotten on signing out. */
+interface SignInPreferences {
+  savingsSeen: SavingsSeen | null;
+  pushToken: PushToken | null;
+}
+
+/** Kept until another account signs in. */
+interface AccountPreferences extends SignInPreferences {
+  /** What the sleeper asked for; the system may still refuse it. */
+  notifications: { alarm: boolean; report: boolean };
+}
+
+interface Preferences extends AccountPreferences {
+  /** The account that signed in last. */
+  accountId: string | null;
   /** Null follows the phone. */
   language: Locale | null;
   /** How far the server's clock is ahead of the phone's, in milliseconds. */
   clockSkew: number;
   /** The last date on which each account was offered the check-in. */
   checkInDates: Record<string, string>;
-  /** What the sleeper asked for; the system may still refuse it. */
-  notifications: { alarm: boolean; report: boolean };
 }
 
-/** What this phone remembers whoever is signed in. */
+const SIGN_IN_DEFAULTS: SignInPreferences = { savingsSeen: null, pushToken: null };
+const ACCOUNT_DEFAULTS: AccountPreferences = {
+  ...SIGN_IN_DEFAULTS,
+  notifications: { alarm: false, report: false },
+};
+
+/** What only this phone knows, and the server could not give again. */
 export const usePreferences = create<Preferences>()(
   persist(
     (): Preferences => ({
+      ...ACCOUNT_DEFAULTS,
+      accountId: null,
       language: null,
       clockSkew: 0,
       checkInDates: {},
-      notifications: { alarm: false, report: false },
     }),
-    {
-      name: 'preferences',
-      storage: createJSONStorage(() => AsyncStorage),
-      skipHydration: true,
-    },
+    { name: 'preferences', storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
   ),
 );
+
+export function switchPreferencesTo(accountId: string): void {
+  const before = usePreferences.getState().accountId;
+  if (before === accountId) return;
+  usePreferences.setState(before === null ? { accountId } : { ...ACCOUNT_DEFAULTS, accountId });
+}
+
+export function forgetSignInPreferences(): void {
+  usePreferences.setState(SIGN_IN_DEFAULTS);
+}

@@ -1,4 +1,6 @@
-import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import type { QueryClient, QueryKey, Updater } from '@tanstack/react-query';
+
+import type { SignedIn } from './signedIn';
 
 /** Reads again from the start: an answer already on its way may predate the change. */
 export async function refresh(queries: QueryClient, queryKey: QueryKey): Promise<void> {
@@ -6,11 +8,16 @@ export async function refresh(queries: QueryClient, queryKey: QueryKey): Promise
   await queries.invalidateQueries({ queryKey });
 }
 
-/** Stores the answer to a write, so that no older read can land on top of it. */
-export async function adopt<T>(queries: QueryClient, queryKey: QueryKey, value: T): Promise<void> {
-  const wasReading = queries.isFetching({ queryKey, exact: true }) > 0;
-  await queries.cancelQueries({ queryKey, exact: true });
-  queries.setQueryData(queryKey, value);
-  // The cancelled read may have been fetching a change that is newer than this answer.
-  if (wasReading) void queries.invalidateQueries({ queryKey, exact: true });
+/** Puts the result of a write in the cache, and resolves once that is on disk. */
+export async function storeResult<T>(
+  { queries, answers }: SignedIn,
+  queryKey: QueryKey,
+  result: Updater<T | undefined, T>,
+): Promise<void> {
+  // A read that is under way may be older than the result, or newer, so it is made again.
+  await queries.cancelQueries({ queryKey });
+  queries.setQueryData<T>(queryKey, result);
+  const saving = answers.persistQueryByKey(queryKey, queries);
+  void queries.invalidateQueries({ queryKey });
+  await saving;
 }

@@ -1,12 +1,13 @@
 import { shiftDate, type LocalDate } from '../time';
 import { awayRangeOn, MAX_NIGHT_POINTS, sumPoints } from './earnings';
 import { nightsOfMonth, type SavingsMonth } from './months';
-import { KEPT_NIGHTS, type Tally } from './tally';
+import type { Tally } from './tally';
 
 /** Full points on every night of a long month. */
 export const MAX_MONTHLY_GOAL = 31 * MAX_NIGHT_POINTS;
 
 const GOAL_STEP = 10;
+const SUGGESTION_NIGHTS = 28;
 /** A suggestion asks for a little more than the sleeper already does. */
 const STRETCH = 1.05;
 
@@ -16,7 +17,7 @@ export interface GoalChange {
   points: number | null;
 }
 
-type History = Pick<Tally, 'recent' | 'firstNight' | 'away'>;
+type History = Pick<Tally, 'entries' | 'firstNight' | 'away'>;
 
 export function goalIn(month: SavingsMonth, oldestFirst: readonly GoalChange[]): number | null {
   return oldestFirst.filter((change) => change.month <= month).at(-1)?.points ?? null;
@@ -29,10 +30,10 @@ export function isGoalNight(night: LocalDate, { firstNight, away }: History): bo
 
 /** From the four weeks up to the newest entry. Null until they have earned something. */
 export function suggestGoal(month: SavingsMonth, history: History): number | null {
-  const newest = history.recent[0]?.nightOf;
+  const newest = history.entries[0]?.nightOf;
   if (newest === undefined) return null;
-  const weeks = Array.from({ length: KEPT_NIGHTS }, (_, back) => shiftDate(newest, -back));
-  const entries = history.recent.filter(({ nightOf }) => weeks.includes(nightOf));
+  const weeks = Array.from({ length: SUGGESTION_NIGHTS }, (_, back) => shiftDate(newest, -back));
+  const entries = history.entries.filter(({ nightOf }) => weeks.includes(nightOf));
   const chances = weeks.filter(
     (night) => isGoalNight(night, history) || entries.some(({ nightOf }) => nightOf === night),
   );

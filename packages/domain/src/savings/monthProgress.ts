@@ -33,7 +33,7 @@ function runningTotals(values: number[]): number[] {
 
 export function monthProgress(
   { month, entries, goal, lastNight }: MonthFacts,
-  history: Pick<Tally, 'recent' | 'firstNight' | 'away'>,
+  history: Pick<Tally, 'entries' | 'firstNight' | 'away'>,
 ): MonthProgress {
   const nights = nightsOfMonth(month);
   const earned = new Map(entries.map(({ nightOf, points }) => [nightOf, points]));

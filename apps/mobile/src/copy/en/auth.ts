@@ -11,9 +11,9 @@ export const auth = {
   signOutTitle: 'Sign out?',
   signOutAnyway: 'Sign out anyway',
   signOutUnsent_one:
-    '{{count}} schedule change has not been sent yet and will be lost. The mattress will go on without it.',
+    '{{count}} change has not been sent yet and will be lost. The mattress keeps the alarms it has now.',
   signOutUnsent_other:
-    '{{count}} schedule changes have not been sent yet and will be lost. The mattress will go on without them.',
+    '{{count}} changes have not been sent yet and will be lost. The mattress keeps the alarms it has now.',
   membership: {
     title: 'Membership required',
     message:

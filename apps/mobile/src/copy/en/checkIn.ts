@@ -9,5 +9,4 @@ export const checkIn = {
   },
   option: '{{rating}} · {{feeling}}',
   skip: 'Skip',
-  notSaved: 'Your answer couldn’t be saved on this phone',
 } as const;

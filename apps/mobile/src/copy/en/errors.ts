@@ -4,6 +4,7 @@ import { MAX_SCHEDULES_PER_TYPE } from '@smart-mattress/domain';
 export const errors = {
   title: 'That didn’t work',
   network: 'We can’t reach the server. Please check your connection and try again.',
+  notStored: 'This couldn’t be saved on the phone. Freeing some space may help.',
   invalid_request: 'Something in that entry wasn’t accepted. Please check it and try again.',
   unauthenticated: 'Please sign in again.',
   wrong_credentials: 'That email and password don’t match. Please check them and try again.',
@@ -30,4 +31,4 @@ export const errors = {
   too_many_attempts: 'There have been too many tries. Please wait a little and try again.',
   internal: 'Something went wrong on our side. Please try again in a moment.',
   unavailable: 'The service is unavailable just now. Please try again in a moment.',
-} as const satisfies Record<ErrorCode | 'network' | 'title', string>;
+} as const satisfies Record<ErrorCode | 'network' | 'notStored' | 'title', string>;

@@ -129,8 +129,6 @@ export const report = {
   },
   csv: {
     action: 'Export all nights as CSV',
-    incomplete:
-      'Some nights are still on their way to this phone. Please try again once they are here.',
     failed: 'The file couldn’t be made. Please try again.',
     columns: {
       nightOf: 'Night of',

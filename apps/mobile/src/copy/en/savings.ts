@@ -12,7 +12,6 @@ export const savings = {
   wayAtPace_one: '{{left}} more to reach {{next}}, about one night at your pace',
   wayAtPace_other: '{{left}} more to reach {{next}}, about {{count}} nights at your pace',
   refreshed: 'Updated {{day}} at {{time}}',
-  refreshedBehind: 'Updated {{day}} at {{time}}. Newer nights are on their way.',
   span: 'Period',
   best: 'Best night',
   month: {

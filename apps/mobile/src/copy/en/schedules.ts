@@ -8,7 +8,6 @@ export const schedules = {
   span: '{{from}}–{{to}}',
   sentenceGap: ' ',
   unavailable: 'Your schedules couldn’t be read',
-  notStored: 'This couldn’t be saved on the phone. Freeing some space may help.',
   type: { alarm: 'Alarm', heater: 'Heater timer' },
   name: { alarm: '{{time}} alarm', heater: '{{time}} heater timer' },
   levels: { gentle: 'Gentle', medium: 'Medium', strong: 'Strong' },

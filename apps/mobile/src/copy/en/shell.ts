@@ -3,9 +3,17 @@ export const shell = {
   phoneOffline: 'This phone is offline',
   serverUnreachable: 'The server can’t be reached',
   slow: 'The connection is slow',
+  partlyFailing: 'Some things couldn’t be updated',
   showingSaved: 'Showing what was last saved here.',
   editsQueued:
-    'Your schedule changes are saved here but not sent yet. They are sent when the app is open and online.',
+    'Your changes are saved here but not sent yet. They are sent when the app is open and online.',
+  refused: {
+    scheduleEdits: 'A change to a schedule wasn’t saved',
+    deviceEdits: 'A change to your away dates or the mattress’s name wasn’t saved',
+    accountEdits: 'A change to your goal or language wasn’t saved',
+    checkIns: 'Your morning rating wasn’t saved',
+    earlierMattress: 'It was for a mattress that is no longer linked.',
+  },
   waiting: 'The app will open as soon as it can connect.',
   crashed: 'This screen ran into a problem',
   crashedHelp: 'Your alarms and your data are not affected.',

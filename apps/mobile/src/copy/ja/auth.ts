@@ -15,9 +15,9 @@ export const auth: Translated<typeof english> = {
   signOutTitle: 'ログアウトしますか',
   signOutAnyway: '変更を破棄してログアウト',
   signOutUnsent_one:
-    '未送信の予約の変更が{{count}}件あります。ログアウトすると失われ、マットレスには反映されません。',
+    '未送信の変更が{{count}}件あります。ログアウトすると失われ、マットレスの予約は今のままになります。',
   signOutUnsent_other:
-    '未送信の予約の変更が{{count}}件あります。ログアウトすると失われ、マットレスには反映されません。',
+    '未送信の変更が{{count}}件あります。ログアウトすると失われ、マットレスの予約は今のままになります。',
   membership: {
     title: '会員プランへのご加入が必要です',
     message:

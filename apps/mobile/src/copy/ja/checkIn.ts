@@ -12,5 +12,4 @@ export const checkIn: Translated<typeof english> = {
   },
   option: '{{rating}}・{{feeling}}',
   skip: 'スキップ',
-  notSaved: '回答をスマートフォンに保存できませんでした',
 };

@@ -6,6 +6,7 @@ import type { Translated } from '../translated';
 export const errors: Translated<typeof english> = {
   title: 'うまくいきませんでした',
   network: 'サーバーに接続できません。通信環境をご確認のうえ、もう一度お試しください。',
+  notStored: 'スマートフォンに保存できませんでした。空き容量をご確認ください。',
   invalid_request: '入力内容を受け付けられませんでした。ご確認のうえ、もう一度お試しください。',
   unauthenticated: 'もう一度ログインしてください。',
   wrong_credentials: 'メールアドレスまたはパスワードが正しくありません。',

@@ -132,7 +132,6 @@ export const report: Translated<typeof english> = {
   },
   csv: {
     action: 'すべての記録をCSVで書き出す',
-    incomplete: 'まだ受信していない記録があります。受信が終わってから、もう一度お試しください。',
     failed: 'ファイルを作成できませんでした。もう一度お試しください。',
     columns: {
       nightOf: '日付',

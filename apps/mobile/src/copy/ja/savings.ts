@@ -16,7 +16,6 @@ export const savings: Translated<typeof english> = {
   wayAtPace_other:
     '{{next}}ポイントまで、あと{{left}}ポイント。今のペースなら約{{count}}日で届きます',
   refreshed: '最終更新：{{day}} {{time}}',
-  refreshedBehind: '最終更新：{{day}} {{time}}（新しい記録を受信しています）',
   span: '期間',
   best: '自己ベスト',
   month: {

@@ -11,7 +11,6 @@ export const schedules: Translated<typeof english> = {
   span: '{{from}}〜{{to}}',
   sentenceGap: '',
   unavailable: '予約を読み込めませんでした',
-  notStored: 'スマートフォンに保存できませんでした。空き容量をご確認ください。',
   type: { alarm: 'アラーム', heater: 'ヒーター' },
   name: { alarm: '{{time}}のアラーム', heater: '{{time}}のヒーター予約' },
   levels: { gentle: '弱め', medium: 'ふつう', strong: '強め' },

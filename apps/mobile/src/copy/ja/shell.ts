@@ -6,9 +6,17 @@ export const shell: Translated<typeof english> = {
   phoneOffline: 'インターネットに接続されていません',
   serverUnreachable: 'サーバーに接続できません',
   slow: '通信に時間がかかっています',
+  partlyFailing: '一部を更新できませんでした',
   showingSaved: '保存済みの内容を表示しています。',
   editsQueued:
-    '予約の変更は保存済みですが、まだ送信されていません。アプリの使用中に接続が戻ると、自動で送信します。',
+    '変更は保存済みですが、まだ送信されていません。アプリの使用中に接続が戻ると、自動で送信します。',
+  refused: {
+    scheduleEdits: '予約の変更を保存できませんでした',
+    deviceEdits: '不在期間またはマットレスの名前を保存できませんでした',
+    accountEdits: '目標または言語の変更を保存できませんでした',
+    checkIns: '目覚めの気分を保存できませんでした',
+    earlierMattress: '連携が解除されたマットレスへの変更でした。',
+  },
   waiting: '接続できると、自動で次の画面に進みます。',
   crashed: 'この画面で問題が起きました',
   crashedHelp: 'アラームや記録に影響はありません。',

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 
 import { serverUrl } from '@/api/serverUrl';
 import * as MotionCard from '@/features/control/ui/MotionCard/MotionCard';
-import { useSession } from '@/store/session';
+import { useAuth } from '@/store/auth';
 import {
   killApp,
   launchApp,
@@ -229,7 +229,7 @@ test('a damaged cache is rebuilt, and the outbox is kept', async () => {
 test('the app follows no change in the background, and catches up on return', async () => {
   const member = await standIn.addSleeper();
   await launchSignedIn(member);
-  await waitFor(() => expect(useSession.getState().member!.queries.isFetching()).toBe(0));
+  await waitFor(() => expect(useAuth.getState().signedIn!.queries.isFetching()).toBe(0));
   act(() => setAppState('background'));
   await standIn.upload(member.serial, standardNight());
   await standIn.call(member.token, 'PATCH', '/device', { name: 'Guest room' });

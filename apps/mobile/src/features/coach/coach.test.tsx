@@ -64,6 +64,7 @@ test('a link leads to an old night’s comment, also offline after a restart', a
   const comments = await commentsOf(member.token);
   const old = comments[40];
   await launchSignedIn(member);
+  await screen.findByText('From your coach');
   act(() => router.navigate(`/coach?night=${old.nightOf}`));
   await screen.findByText(old.text);
 

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { useSession } from '@/store/session';
+import { useAuth } from '@/store/auth';
 import {
   killApp,
   launchApp,
@@ -21,7 +21,7 @@ async function openControl() {
   return member;
 }
 
-const unsentCheckIns = () => useSession.getState().member!.outbox.read('checkIns');
+const unsentCheckIns = () => useAuth.getState().signedIn!.outbox.read('checkIns');
 const heater = () => screen.getByRole('switch', { name: 'Heater' });
 const stateOf = async (serial: string) => (await standIn.mattress(serial)).state;
 

@@ -222,7 +222,7 @@ test('a delete made offline and on another phone leaves nothing behind', async (
   act(() => setConnected(false));
   await openScreen('Schedules');
   fireEvent(await row('06:30'), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
-  await shown(/^Your schedule changes are saved here/);
+  await shown(/^Your changes are saved here/);
   await api('DELETE', `/schedules/${id}`);
   wire.mend();
   act(() => setConnected(true));

@@ -15,6 +15,8 @@ interface IBottomSheetProps {
   title: string;
   /** The close button, a tap outside, Android's back button and the escape gesture all call it. */
   onClose: () => void;
+  /** Holds it open while a call that cannot be taken back is under way. */
+  busy?: boolean;
   children: ReactNode;
 }
 
@@ -22,11 +24,13 @@ export function BottomSheet({
   visible,
   title,
   onClose,
+  busy = false,
   children,
 }: IBottomSheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
+  const close = busy ? () => undefined : onClose;
   return (
     <Modal
       visible={visible}
@@ -35,19 +39,25 @@ export function BottomSheet({
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
-      onRequestClose={onClose}
+      onRequestClose={close}
     >
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.veil, { paddingTop: insets.top + SPACE.wide }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
-        <View onAccessibilityEscape={onClose} style={styles.sheet}>
+        <Pressable aria-hidden tabIndex={-1} onPress={close} style={styles.outside} />
+        <View onAccessibilityEscape={close} style={styles.sheet}>
           <View style={styles.header}>
             <AppText variant="figure" heading={2} style={styles.title}>
               {title}
             </AppText>
-            <IconButton icon="x" label={t('common.close')} tone="soft" onPress={onClose} />
+            <IconButton
+              icon="x"
+              label={t('common.close')}
+              tone="soft"
+              disabled={busy}
+              onPress={close}
+            />
           </View>
           <ScrollView
             tabIndex={0}

@@ -32,10 +32,15 @@ export function ConfirmSheet({
 }: IConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <BottomSheet visible={visible} title={title} onClose={onCancel}>
+    <BottomSheet visible={visible} title={title} busy={busy} onClose={onCancel}>
       <AppText>{message}</AppText>
       <Button label={confirmLabel} variant="danger" busy={busy} onPress={onConfirm} />
-      <Button label={cancelLabel ?? t('common.cancel')} variant="outline" onPress={onCancel} />
+      <Button
+        label={cancelLabel ?? t('common.cancel')}
+        variant="outline"
+        disabled={busy}
+        onPress={onCancel}
+      />
     </BottomSheet>
   );
 }

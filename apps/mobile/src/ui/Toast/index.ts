@@ -1,2 +1,2 @@
 export { ToastHost } from './ToastHost';
-export { showToast } from './toastStore';
+export { hideToast, showToast } from './toastStore';

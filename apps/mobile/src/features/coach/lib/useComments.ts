@@ -1,43 +1,56 @@
-import type { CoachComment, CommentsPage } from '@smart-mattress/contract';
-import { shiftDate, MINUTE_MS, type LocalDate } from '@smart-mattress/domain';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import type { UseInfiniteQueryResult, UseQueryResult } from '@tanstack/react-query';
+import type { CoachComment } from '@smart-mattress/contract';
+import { savingsMonthOf, shiftMonth } from '@smart-mattress/domain';
+import type { LocalDate, SavingsMonth } from '@smart-mattress/domain';
+import { useQueries, type UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
 
-import { useMember } from '@/hooks/useMember';
-import { refresh } from '@/store/refresh';
+import { useNightIndex } from '@/hooks/useNightIndex';
+import { useSignedIn } from '@/hooks/useSignedIn';
 
-import { fetchPage, LIST_KEY, PAGE_SIZE, readPage } from './commentPages';
+import { monthCommentsQuery, type MonthComments } from './monthComments';
 
-/** A nap today must not hide last night's comment. */
-const KEPT_FOR_HOME = 2;
+const FEWEST_LISTED = 7;
 
-/** Fills the cache with the newest page. Its own answer is small, since it is read at cold start. */
-export function useLatestComments(): UseQueryResult<
-  Pick<CommentsPage, 'comments' | 'pendingNights'>
-> {
-  const member = useMember();
-  return useQuery({
-    queryKey: ['comments'],
-    async queryFn({ signal }) {
-      const { comments, pendingNights } = await fetchPage(member, undefined, signal);
-      void refresh(member.queries, LIST_KEY);
-      return { comments: comments.slice(0, KEPT_FOR_HOME), pendingNights };
-    },
-  });
+interface Comments {
+  /** Newest first. */
+  comments: CoachComment[];
+  /** The nights whose comment is on its way. */
+  pendingNights: LocalDate[];
+  oldestMonth: UseQueryResult<MonthComments> | undefined;
 }
 
-/** Newest first, from the night `start` or else from the latest. */
-export function useCommentList(
-  start: LocalDate | undefined,
-): UseInfiniteQueryResult<CoachComment[]> {
-  const member = useMember();
-  return useInfiniteQuery({
-    queryKey: [...LIST_KEY, start],
-    queryFn: ({ pageParam }) => readPage(member, pageParam),
-    initialPageParam: start,
-    getNextPageParam: (page) =>
-      page.length < PAGE_SIZE ? undefined : shiftDate(page.at(-1)!.nightOf, -1),
-    select: ({ pages }) => pages.flat(),
-    gcTime: MINUTE_MS,
-  });
+function joinMonths(months: UseQueryResult<MonthComments>[]): Comments {
+  return {
+    comments: months.flatMap(({ data }) => data?.comments ?? []),
+    pendingNights: months.flatMap(({ data }) => data?.pendingNights ?? []),
+    oldestMonth: months.at(-1),
+  };
+}
+
+function useMonths(months: SavingsMonth[]): Comments {
+  const { client } = useSignedIn();
+  const queries = months.map((month) => monthCommentsQuery(client, month));
+  return useQueries({ queries, combine: joinMonths });
+}
+
+/** Those of the newest night's month, and of the month before. */
+export function useRecentComments(): Comments {
+  const newest = useNightIndex().data?.latest[0]?.nightOf;
+  return useMonths(newest ? [0, -1].map((by) => shiftMonth(savingsMonthOf(newest), by)) : []);
+}
+
+/** From the night `start` back, a month more at each `showMore`. */
+export function useCommentList(start: LocalDate): Comments & { showMore: () => void } {
+  const first = savingsMonthOf(start);
+  const [opened, setOpened] = useState([first]);
+  const months = opened[0] === first ? opened : [first];
+  const list = useMonths(months);
+  const earlier = list.oldestMonth?.data?.earlierMonth;
+  const comments = list.comments.filter(({ nightOf }) => nightOf <= start);
+  function showMore(): void {
+    if (earlier) setOpened([...months, earlier]);
+  }
+  // A list that is too short to scroll would never ask for more.
+  if (comments.length < FEWEST_LISTED) showMore();
+  return { ...list, comments, showMore };
 }

@@ -3,7 +3,6 @@ import { COMMAND_LIFETIME_MS, SECOND_MS, toIso } from '@smart-mattress/domain';
 
 import { isTransient } from '@/api/ApiError';
 import type { Client } from '@/api/client';
-import { pollCommand, postCommand } from '@/api/commands';
 import { CLOCK_TOLERANCE_MS, serverNow } from '@/store/serverClock';
 
 export type CommandOutcome = Exclude<Command['status'], 'pending'>;
@@ -11,14 +10,17 @@ export type CommandOutcome = Exclude<Command['status'], 'pending'>;
 /** Sends the command once and follows it to its end. Rejects when the server does not take it. */
 export async function runCommand(client: Client, action: CommandAction): Promise<CommandOutcome> {
   const deadline = new AbortController();
+  const { signal } = deadline;
   const timer = setTimeout(() => deadline.abort(), COMMAND_LIFETIME_MS);
   // Allows for the phone's clock error, so that a command shown as timed out can never run.
   const expiresAt = toIso(serverNow() + COMMAND_LIFETIME_MS - CLOCK_TOLERANCE_MS);
   try {
-    let command = await postCommand(client, { ...action, expiresAt }, deadline.signal);
+    let command = await client('POST /device/commands', { body: { ...action, expiresAt }, signal });
     while (command.status === 'pending') {
       try {
-        command = await pollCommand(client, command.id, deadline.signal);
+        // The server holds the answer for up to a second, or until the mattress acknowledges.
+        const request = { params: { id: command.id }, query: { wait: 1 }, signal };
+        command = await client('GET /device/commands/:id', request);
       } catch (error) {
         if (!isTransient(error)) throw error;
         await new Promise((resume) => setTimeout(resume, SECOND_MS));
@@ -26,7 +28,7 @@ export async function runCommand(client: Client, action: CommandAction): Promise
     }
     return command.status;
   } catch (error) {
-    if (deadline.signal.aborted) return 'timeout';
+    if (signal.aborted) return 'timeout';
     throw error;
   } finally {
     clearTimeout(timer);

@@ -3,7 +3,7 @@ import { useIsMutating, useMutation } from '@tanstack/react-query';
 
 import { useTranslation } from '@/copy';
 import { useErrorText } from '@/hooks/useErrorText';
-import { useMember } from '@/hooks/useMember';
+import { useSignedIn } from '@/hooks/useSignedIn';
 import { DEVICE_KEY } from '@/store/queryKeys';
 import { showToast } from '@/ui/Toast';
 
@@ -23,7 +23,7 @@ interface CommandSender<K extends Kind> {
 export function useCommand<K extends Kind>(kind: K): CommandSender<K> {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const { client, queries } = useMember();
+  const { client, queries } = useSignedIn();
   const mutationKey = ['command', kind];
   const mutation = useMutation({
     mutationKey,

@@ -2,12 +2,11 @@ import type { Device } from '@smart-mattress/contract';
 import { normalizeCode } from '@smart-mattress/domain';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { claimDevice } from '@/api/device';
 import { useTranslation } from '@/copy';
-import { useMember } from '@/hooks/useMember';
+import { useSignedIn } from '@/hooks/useSignedIn';
 import { phoneTimeZone } from '@/platform/phoneTimeZone';
 import { DEVICE_KEY } from '@/store/queryKeys';
-import { adopt } from '@/store/refresh';
+import { storeResult } from '@/store/refresh';
 import { showToast } from '@/ui/Toast';
 
 interface TypedClaim {
@@ -17,16 +16,18 @@ interface TypedClaim {
 
 export function useClaim(): UseMutationResult<Device, Error, TypedClaim> {
   const { t } = useTranslation();
-  const { client, queries } = useMember();
+  const signedIn = useSignedIn();
   return useMutation({
     mutationFn: ({ serial, pairingCode }) =>
-      claimDevice(client, {
-        serial: normalizeCode(serial),
-        pairingCode: normalizeCode(pairingCode),
-        timeZone: phoneTimeZone(),
+      signedIn.client('POST /devices/claim', {
+        body: {
+          serial: normalizeCode(serial),
+          pairingCode: normalizeCode(pairingCode),
+          timeZone: phoneTimeZone(),
+        },
       }),
     async onSuccess(device) {
-      await adopt(queries, DEVICE_KEY, device);
+      await storeResult(signedIn, DEVICE_KEY, device);
       showToast({ message: t('link.linked') });
     },
   });

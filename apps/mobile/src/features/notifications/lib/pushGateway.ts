@@ -4,8 +4,8 @@ import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 
-import { collectPushMessages, deletePushToken, putPushToken } from '@/api/notifications';
-import type { Member } from '@/store/member';
+import { usePreferences } from '@/store/preferences';
+import type { SignedIn } from '@/store/signedIn';
 
 export interface PushGateway {
   /** Safe to repeat. */
@@ -15,8 +15,6 @@ export interface PushGateway {
   unregister(): Promise<void>;
 }
 
-/** Kept among the member's documents, so signing out wipes it. The server's ends with the sign-in. */
-const TOKEN_KEY = ['pushToken'] as const;
 const PLATFORM = Platform.select<PushToken['platform']>({
   ios: 'ios',
   android: 'android',
@@ -24,8 +22,8 @@ const PLATFORM = Platform.select<PushToken['platform']>({
 });
 
 /** Needs no vendor: it collects from our own server whenever the change feed says to. */
-export function createLocalPushGateway({ client, queries }: Member): PushGateway {
-  const readToken = (): PushToken | null | undefined => queries.getQueryData(TOKEN_KEY);
+export function createLocalPushGateway({ client, queries }: SignedIn): PushGateway {
+  const readToken = (): PushToken | null => usePreferences.getState().pushToken;
   // Otherwise a quick off and on could reach the server as on and off.
   const inTurn = pLimit(1);
 
@@ -37,8 +35,8 @@ export function createLocalPushGateway({ client, queries }: Member): PushGateway
           token: randomUUID(),
           platform: PLATFORM,
         };
-        queries.setQueryData(TOKEN_KEY, token);
-        await putPushToken(client, token);
+        usePreferences.setState({ pushToken: token });
+        await client('PUT /push-token', { body: token });
       }),
     onReceive(handler) {
       const observer = new QueryObserver(queries, {
@@ -46,7 +44,7 @@ export function createLocalPushGateway({ client, queries }: Member): PushGateway
         refetchOnMount: 'always',
         // It takes no signal: the server hands a message over once, so no answer may be dropped.
         async queryFn() {
-          const { messages } = await collectPushMessages(client);
+          const { messages } = await client('POST /notifications/collect', {});
           messages.forEach((message) => handler(message));
           return null;
         },
@@ -56,8 +54,8 @@ export function createLocalPushGateway({ client, queries }: Member): PushGateway
     unregister: () =>
       inTurn(async () => {
         if (!readToken()) return;
-        await deletePushToken(client);
-        queries.setQueryData(TOKEN_KEY, null);
+        await client('DELETE /push-token', {});
+        usePreferences.setState({ pushToken: null });
       }),
   };
 }

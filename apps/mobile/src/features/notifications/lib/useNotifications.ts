@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 
 import { useFormat, useLocale, useTranslation } from '@/copy';
 import { reportLink } from '@/features/common/lib/nightLinks';
 import { useDueAlarms } from '@/features/schedules/lib/useDueAlarms';
 import { useIsForeground } from '@/hooks/useIsForeground';
-import { useMember } from '@/hooks/useMember';
+import { useSignedIn } from '@/hooks/useSignedIn';
 import { notifier } from '@/platform/notifier';
 import { usePreferences } from '@/store/preferences';
 import { LOCAL } from '@/store/queryKeys';
@@ -36,15 +36,15 @@ function useAlarmNotifications(): void {
 function useReportNotifications(): void {
   const { t } = useTranslation();
   const format = useFormat();
-  const member = useMember();
+  const signedIn = useSignedIn();
   const isOn = useIsNotifying('report');
-  const gateway = useMemo(() => createLocalPushGateway(member), [member]);
+  const gateway = createLocalPushGateway(signedIn);
 
   // A query, so that a call which failed offline is made again once the server answers.
   useQuery({
     queryKey: [LOCAL, 'pushRegistration', isOn],
     queryFn: () =>
-      (isOn ? gateway.register(member.accountId) : gateway.unregister()).then(() => null),
+      (isOn ? gateway.register(signedIn.accountId) : gateway.unregister()).then(() => null),
     enabled: isOn !== undefined,
     staleTime: 0,
   });
@@ -69,7 +69,7 @@ function useReportNotifications(): void {
 
 /** Runs while a member has a mattress. */
 export function useNotifications(): void {
-  const { queries } = useMember();
+  const { queries } = useSignedIn();
   const isForeground = useIsForeground();
   useAlarmNotifications();
   useReportNotifications();

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { useTranslation } from '@/copy';
 import { useIsForeground } from '@/hooks/useIsForeground';
-import { useUnsentEdits } from '@/hooks/useUnsentEdits';
+import { useHasUnsentPlanEdits } from '@/hooks/useOutbox';
 import { notifier } from '@/platform/notifier';
 
 import { useNotificationPermission } from './useNotificationChoice';
@@ -18,7 +18,7 @@ const inTurn = pLimit(1);
 /** A shut app sends nothing, so whoever leaves it with a schedule unsent is told. */
 export function useUnsentReminder(): void {
   const { t } = useTranslation();
-  const hasUnsent = useUnsentEdits() > 0;
+  const hasUnsent = useHasUnsentPlanEdits();
   const isForeground = useIsForeground();
   const isAllowed = useNotificationPermission() === 'granted';
   const isDue = hasUnsent && !isForeground && isAllowed;

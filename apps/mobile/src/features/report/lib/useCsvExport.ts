@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { useTranslation } from '@/copy';
-import { useMember } from '@/hooks/useMember';
+import { useSignedIn } from '@/hooks/useSignedIn';
 import { shareCsv } from '@/platform/shareCsv';
 import { showToast } from '@/ui/Toast';
 
@@ -10,12 +10,11 @@ import { nightsCsv } from './nightsCsv';
 const FILE_NAME = 'sleep-nights.csv';
 
 export function useCsvExport(): { start: () => void; isBusy: boolean } {
-  const { nights } = useMember();
+  const { nights } = useSignedIn();
   const { t } = useTranslation();
   const { mutate, isPending } = useMutation({
     async mutationFn() {
-      const sessions = await nights.readAll();
-      if (!sessions) return showToast({ message: t('report.csv.incomplete') });
+      const sessions = await nights.read((reader) => reader.all());
       await shareCsv(
         FILE_NAME,
         nightsCsv(sessions, (column) => t(`report.csv.columns.${column}`)),

@@ -1,8 +1,7 @@
 import type { LocalDate } from '@smart-mattress/domain';
-import { useMemo } from 'react';
 
 import { useLastNight } from '@/hooks/useLastNight';
-import { useNightIndex } from '@/hooks/useNights';
+import { useNightIndex } from '@/hooks/useNightIndex';
 
 import type { Period } from './periods';
 
@@ -18,14 +17,12 @@ export function useReportRange(endsAtNewest = false): ReportRange | null | undef
   const lastNight = useLastNight()?.date;
   const oldest = index?.oldestNight;
   const newestNight = index?.latest[0]?.nightOf;
-  return useMemo(() => {
-    if (!lastNight) return undefined;
-    if (!oldest || !newestNight) return null;
-    return {
-      from: oldest < lastNight ? oldest : lastNight,
-      to: endsAtNewest || newestNight > lastNight ? newestNight : lastNight,
-      lastNight,
-      newestNight,
-    };
-  }, [oldest, newestNight, lastNight, endsAtNewest]);
+  if (!lastNight) return undefined;
+  if (!oldest || !newestNight) return null;
+  return {
+    from: oldest < lastNight ? oldest : lastNight,
+    to: endsAtNewest || newestNight > lastNight ? newestNight : lastNight,
+    lastNight,
+    newestNight,
+  };
 }

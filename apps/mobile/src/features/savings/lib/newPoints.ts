@@ -1,31 +1,28 @@
-import type { LocalDate, Tally } from '@smart-mattress/domain';
+import type { Ledger, LocalDate } from '@smart-mattress/domain';
 
-/** What the sleeper had when they last looked. */
-export interface Seen {
-  balance: number;
-  /** The points of each night from `since` on. */
-  nights: Record<LocalDate, number>;
-  since: LocalDate;
-}
+import type { SavingsSeen } from '@/store/preferences';
+
+/** A late upload of an older night than these adds to the new points, but its line is not marked. */
+const REMEMBERED_NIGHTS = 60;
 
 export interface NewPoints {
   points: number;
   nights: LocalDate[];
 }
 
-export function seenOf({ balance, recent, firstNight }: Tally): Seen {
-  const oldest = recent.at(-1)?.nightOf ?? null;
+export function seenOf({ balance, entries }: Ledger): SavingsSeen {
+  const remembered = entries.slice(0, REMEMBERED_NIGHTS);
   return {
     balance,
-    nights: Object.fromEntries(recent.map(({ nightOf, points }) => [nightOf, points])),
-    since: oldest === null || oldest === firstNight ? '' : oldest,
+    nights: Object.fromEntries(remembered.map(({ nightOf, points }) => [nightOf, points])),
+    since: entries.length > remembered.length ? remembered.at(-1)!.nightOf : '',
   };
 }
 
-export function newSince(seen: Seen, { balance, recent }: Tally): NewPoints {
+export function newSince(seen: SavingsSeen, { balance, entries }: Ledger): NewPoints {
   return {
     points: Math.max(0, balance - seen.balance),
-    nights: recent
+    nights: entries
       .filter(
         ({ nightOf, points }) => nightOf >= seen.since && points > (seen.nights[nightOf] ?? 0),
       )

@@ -3,7 +3,7 @@ import type { LocalDate, StreakMoment, WallTime } from '@smart-mattress/domain';
 
 import { useLastNight } from '@/hooks/useLastNight';
 import { useMattress } from '@/hooks/useMattress';
-import { useNightIndex } from '@/hooks/useNights';
+import { useNightSync } from '@/hooks/useNightIndex';
 import { useNow } from '@/hooks/useNow';
 import { usePreferences } from '@/store/preferences';
 
@@ -17,16 +17,17 @@ export interface SavingsClock extends StreakMoment {
 export function useSavingsClock(): SavingsClock {
   const now = useNow();
   const { utcOffsets, lastSeenAt } = useMattress();
-  const { data: index, dataUpdatedAt } = useNightIndex();
+  const { dataUpdatedAt } = useNightSync();
+  const hasSynced = dataUpdatedAt > 0;
   const refreshed = dataUpdatedAt + usePreferences((preferences) => preferences.clockSkew);
   // A night can be waiting on the mattress, or on the server for a phone that is offline.
-  const heard = index && lastSeenAt ? Math.min(Date.parse(lastSeenAt), refreshed) : null;
+  const heard = hasSynced && lastSeenAt ? Math.min(Date.parse(lastSeenAt), refreshed) : null;
   const today = toWallTime(utcOffsets, now).date;
   const lastNight = useLastNight()?.date ?? shiftDate(today, -1);
   return {
     today,
     lastNight,
     heardOn: heard === null ? null : nightOf(heard, utcOffsets),
-    refreshedAt: index ? toWallTime(utcOffsets, refreshed) : null,
+    refreshedAt: hasSynced ? toWallTime(utcOffsets, refreshed) : null,
   };
 }

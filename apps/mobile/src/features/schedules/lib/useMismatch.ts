@@ -1,8 +1,8 @@
 import { SECOND_MS } from '@smart-mattress/domain';
 import { useEffect, useState } from 'react';
 
+import { useHasUnsentPlanEdits } from '@/hooks/useOutbox';
 import { useReachability } from '@/hooks/useReachability';
-import { useUnsentEdits } from '@/hooks/useUnsentEdits';
 
 import { findDifferences, type Differences } from './findDifferences';
 import type { Plans } from './usePlans';
@@ -32,7 +32,7 @@ export function useMismatch(plans: Plans | null): Mismatch | null {
   const differences = plans && findDifferences(plans);
   const hasLasted = useHasLasted(differences !== null);
   const isPhoneOnline = useReachability() === 'online';
-  const hasUnsentEdits = useUnsentEdits() > 0;
+  const hasUnsentEdits = useHasUnsentPlanEdits();
   if (!plans || !differences) return null;
 
   const { mattress, items } = plans;

@@ -1,12 +1,12 @@
 import type { Device, ScheduleList } from '@smart-mattress/contract';
 import type { Instant, SchedulePlan } from '@smart-mattress/domain';
 
-import { useMattress } from '@/hooks/useMattress';
+import { useMattress, useSavedMattress } from '@/hooks/useMattress';
 import { useNow } from '@/hooks/useNow';
-import { useQueue } from '@/hooks/useQueue';
+import { useEdits } from '@/hooks/useOutbox';
 
 import { heldPlan } from './heldPlan';
-import type { ScheduleEdit } from './outbox/edits';
+import { scheduleEdits } from './outbox/scheduleEdits';
 import { intendedSchedules, scheduleItems, type ScheduleItem } from './outbox/scheduleItems';
 import { useScheduleList } from './useScheduleList';
 
@@ -26,15 +26,16 @@ export interface Plans {
 /** Null until the list has been read once. */
 export function usePlans(): Plans | null {
   const mattress = useMattress();
+  const savedMattress = useSavedMattress();
   const list = useScheduleList().data;
-  const edits = useQueue<ScheduleEdit>('scheduleEdits');
+  const edits = useEdits(scheduleEdits);
   const now = useNow();
   if (!list) return null;
   const items = scheduleItems(list.schedules, edits, mattress.linkId);
   return {
     items,
     wanted: { schedules: intendedSchedules(items), calendar: mattress },
-    saved: { schedules: list.schedules, calendar: mattress },
+    saved: { schedules: list.schedules, calendar: savedMattress },
     held: heldPlan(list, mattress),
     heldSettings: list.heldSettings,
     mattress,

@@ -1,16 +1,17 @@
 import type { ScheduleList } from '@smart-mattress/contract';
 import { findRefusal, rearmed, withDatesFixed, withSkip } from '@smart-mattress/domain';
 import type { Occurrence, ScheduleFields } from '@smart-mattress/domain';
+import { randomUUID } from 'expo-crypto';
 
 import { useTranslation } from '@/copy';
 import { useMattress } from '@/hooks/useMattress';
-import { useMember } from '@/hooks/useMember';
+import { useSignedIn } from '@/hooks/useSignedIn';
 import { serverNow } from '@/store/serverClock';
 import { showToast } from '@/ui/Toast';
 
-import { scheduleListKey, scheduleOutboxOf } from './outbox/memberOutbox';
+import { scheduleListKey } from './outbox/scheduleEdits';
 import { scheduleItems, type ScheduleItem } from './outbox/scheduleItems';
-import type { EditTarget } from './outbox/scheduleOutbox';
+import { createScheduleOutbox, type EditTarget } from './outbox/scheduleOutbox';
 import { openEditor } from './routes';
 import { usePlans } from './usePlans';
 import { useScheduleWords } from './useScheduleWords';
@@ -31,18 +32,23 @@ interface ScheduleActions {
 }
 
 export function useScheduleActions(): ScheduleActions {
-  const member = useMember();
+  const signedIn = useSignedIn();
   const words = useScheduleWords();
   const { t } = useTranslation();
-  const outbox = scheduleOutboxOf(member);
   const { linkId, utcOffsets } = useMattress();
+  const outbox = createScheduleOutbox(
+    signedIn.outbox,
+    { linkId, utcOffsets },
+    randomUUID,
+    serverNow,
+  );
   const schedules = usePlans()?.wanted.schedules ?? [];
 
   function stored(edit: Promise<unknown>): Promise<boolean> {
     return edit.then(
       () => true,
       () => {
-        showToast({ message: t('schedules.notStored') });
+        showToast({ message: t('errors.notStored') });
         return false;
       },
     );
@@ -60,8 +66,12 @@ export function useScheduleActions(): ScheduleActions {
 
   /** Reads the item afresh, since an Undo comes long after the render that offered it. */
   async function setSkipped({ scheduleId, date }: Occurrence, skip: boolean): Promise<boolean> {
-    const list = member.queries.getQueryData<ScheduleList>(scheduleListKey(linkId));
-    const items = scheduleItems(list?.schedules ?? [], member.outbox.read('scheduleEdits'), linkId);
+    const list = signedIn.queries.getQueryData<ScheduleList>(scheduleListKey(linkId));
+    const items = scheduleItems(
+      list?.schedules ?? [],
+      signedIn.outbox.read('scheduleEdits'),
+      linkId,
+    );
     const item = items.find(({ id }) => id === scheduleId);
     return item !== undefined && stored(outbox.change(item, withSkip(item, date, skip)));
   }

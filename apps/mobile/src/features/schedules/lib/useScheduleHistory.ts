@@ -1,16 +1,15 @@
 import type { ScheduleHistory } from '@smart-mattress/contract';
 import { useQuery } from '@tanstack/react-query';
 
-import { getScheduleHistory } from '@/api/schedules';
 import { useMattress } from '@/hooks/useMattress';
-import { useMember } from '@/hooks/useMember';
+import { useSignedIn } from '@/hooks/useSignedIn';
 
 /** Newest first; empty until it has been read. */
 export function useScheduleHistory(): ScheduleHistory['events'] {
-  const { client } = useMember();
+  const { client } = useSignedIn();
   const { data } = useQuery({
     queryKey: ['history', useMattress().linkId],
-    queryFn: ({ signal }) => getScheduleHistory(client, signal),
+    queryFn: ({ signal }) => client('GET /schedules/history', { signal }),
   });
   return data?.events ?? [];
 }

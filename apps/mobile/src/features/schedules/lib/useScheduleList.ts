@@ -1,17 +1,16 @@
 import type { ScheduleList } from '@smart-mattress/contract';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { getSchedules } from '@/api/schedules';
 import { useMattress } from '@/hooks/useMattress';
-import { useMember } from '@/hooks/useMember';
+import { useSignedIn } from '@/hooks/useSignedIn';
 
-import { scheduleListKey } from './outbox/memberOutbox';
+import { scheduleListKey } from './outbox/scheduleEdits';
 
 /** The server's list, without this phone's unsent edits. */
 export function useScheduleList(): UseQueryResult<ScheduleList> {
-  const { client } = useMember();
+  const { client } = useSignedIn();
   return useQuery({
     queryKey: scheduleListKey(useMattress().linkId),
-    queryFn: ({ signal }) => getSchedules(client, signal),
+    queryFn: ({ signal }) => client('GET /schedules', { signal }),
   });
 }

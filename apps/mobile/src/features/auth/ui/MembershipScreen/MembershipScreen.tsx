@@ -8,7 +8,7 @@ import { UnlinkButton } from '@/features/link/ui/UnlinkButton';
 import { useAccount } from '@/hooks/useAccount';
 import { useDevice } from '@/hooks/useDevice';
 import { useErrorText } from '@/hooks/useErrorText';
-import { useUnsentEdits } from '@/hooks/useUnsentEdits';
+import { useHasUnsentPlanEdits } from '@/hooks/useOutbox';
 import { AppText } from '@/ui/AppText';
 import { BrandMark } from '@/ui/BrandMark';
 import { Button } from '@/ui/Button';
@@ -21,7 +21,7 @@ export function MembershipScreen(): ReactElement {
   const errorText = useErrorText();
   const account = useAccount();
   const device = useDevice().data;
-  const unsent = useUnsentEdits();
+  const hasUnsent = useHasUnsentPlanEdits();
   const recheck = useMutation({ mutationFn: () => account.refetch({ throwOnError: true }) });
 
   return (
@@ -31,7 +31,7 @@ export function MembershipScreen(): ReactElement {
         {t('auth.membership.title')}
       </AppText>
       <AppText tone="soft">{t('auth.membership.message')}</AppText>
-      {unsent > 0 && <Notice tone="caution" message={t('auth.membership.unsent')} />}
+      {hasUnsent && <Notice tone="caution" message={t('auth.membership.unsent')} />}
       {recheck.error && <Notice tone="problem" message={errorText(recheck.error)} />}
       {recheck.isSuccess && account.data && (
         <Notice message={t('auth.membership.stillInactive', { email: account.data.email })} />

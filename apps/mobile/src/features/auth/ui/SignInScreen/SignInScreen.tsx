@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useTranslation } from '@/copy';
 import { LanguageChoice } from '@/features/common/ui/LanguageChoice';
 import { useErrorText } from '@/hooks/useErrorText';
-import { signIn, useSession } from '@/store/session';
+import { signIn, useAuth } from '@/store/auth';
 import { AppText } from '@/ui/AppText';
 import { BrandMark } from '@/ui/BrandMark';
 import { Button } from '@/ui/Button';
@@ -20,7 +20,7 @@ import { styles } from './SignInScreen.styles';
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const hasExpired = useSession((session) => session.hasExpired);
+  const hasExpired = useAuth((auth) => auth.hasExpired);
   const { control, handleSubmit, setFocus } = useForm({
     defaultValues: { email: '', password: '' },
   });

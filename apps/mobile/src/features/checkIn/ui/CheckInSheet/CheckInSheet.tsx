@@ -1,13 +1,13 @@
-import type { CheckInRequest } from '@smart-mattress/contract';
 import { RATINGS } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
-import { useMember } from '@/hooks/useMember';
+import { useSaveEdit } from '@/hooks/useOutbox';
 import { BottomSheet } from '@/ui/BottomSheet';
 import { Button } from '@/ui/Button';
 import { showToast } from '@/ui/Toast';
 
+import { checkInEdits } from '../../lib/checkInEdits';
 import { closeCheckIn } from '../../lib/openCheckIn';
 import { useCheckInOffer } from '../../lib/useCheckInOffer';
 
@@ -15,15 +15,13 @@ const BEST_FIRST = [...RATINGS].reverse();
 
 export function CheckInSheet(): ReactElement | null {
   const { t } = useTranslation();
-  const { outbox } = useMember();
+  const { mutate } = useSaveEdit(checkInEdits);
   const date = useCheckInOffer();
   if (date === null) return null;
 
   const rate = (rating: number): void => {
     closeCheckIn();
-    outbox
-      .update<CheckInRequest>('checkIns', (queue) => [...queue, { date, rating }])
-      .catch(() => showToast({ message: t('checkIn.notSaved') }));
+    mutate({ date, rating }, { onError: () => showToast({ message: t('errors.notStored') }) });
   };
 
   return (

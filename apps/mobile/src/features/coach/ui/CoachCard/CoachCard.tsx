@@ -9,16 +9,16 @@ import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 
-import { useLatestComments } from '../../lib/useComments';
+import { useRecentComments } from '../../lib/useComments';
 import { styles } from './CoachCard.styles';
 
 /** Last night's comment in short, or nothing when that night has none. */
 export function CoachCard(): ReactElement | null {
   const { t } = useTranslation();
   const date = useLastNight()?.date;
-  const latest = useLatestComments().data;
-  const comment = latest?.comments.find(({ nightOf }) => nightOf === date);
-  if (!date || !(comment || latest?.pendingNights.includes(date))) return null;
+  const { comments, pendingNights } = useRecentComments();
+  const comment = comments.find(({ nightOf }) => nightOf === date);
+  if (!date || !(comment || pendingNights.includes(date))) return null;
   return (
     <Card variant="wash" onPress={() => router.navigate(commentLink(date))} style={styles.card}>
       <View style={styles.words}>

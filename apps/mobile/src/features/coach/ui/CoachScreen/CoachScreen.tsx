@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 
 import { useFormat, useTranslation } from '@/copy';
 import { linkedDate } from '@/features/common/lib/nightLinks';
-import { useErrorText } from '@/hooks/useErrorText';
+import { Awaiting } from '@/features/common/ui/Awaiting';
 import { useMattress } from '@/hooks/useMattress';
+import { useNightIndex } from '@/hooks/useNightIndex';
 import { useNow } from '@/hooks/useNow';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { AppText } from '@/ui/AppText';
@@ -13,33 +14,31 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListPage } from '@/ui/ListPage';
 import { Notice } from '@/ui/Notice';
-import { Skeleton } from '@/ui/Skeleton';
 
-import { useCommentList, useLatestComments } from '../../lib/useComments';
+import { useCommentList } from '../../lib/useComments';
 import { CommentCard } from '../CommentCard';
 import { styles } from './CoachScreen.styles';
 
 export function CoachScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const errorText = useErrorText();
   const refreshAll = useRefreshAll();
 
   const { date: today } = toWallTime(useMattress().utcOffsets, useNow());
   const night = linkedDate(useLocalSearchParams().night);
-  const latest = useLatestComments().data;
-  // An older night starts the list, so that reaching it takes one page however old it is.
-  const isOlder =
-    night !== undefined && (!latest || latest.comments.some(({ nightOf }) => nightOf > night));
-  const list = useCommentList(isOlder ? night : undefined);
+  const newestNight = useNightIndex().data?.latest[0]?.nightOf ?? today;
+  // An older night starts the list, so that reaching it takes one call however old it is.
+  const isOlder = night !== undefined && night < newestNight;
+  const { comments, pendingNights, oldestMonth, showMore } = useCommentList(
+    isOlder ? night : newestNight,
+  );
 
-  const pending = latest?.pendingNights ?? [];
-  const isOnItsWay = isOlder ? pending.includes(night) : pending.length > 0;
+  const isOnItsWay = isOlder ? pendingNights.includes(night) : pendingNights.length > 0;
   const isMissing =
     night !== undefined &&
-    list.isSuccess &&
-    list.data[0]?.nightOf !== night &&
-    !pending.includes(night);
+    (comments.length > 0 || oldestMonth?.isSuccess) &&
+    comments[0]?.nightOf !== night &&
+    !pendingNights.includes(night);
 
   const header = (
     <>
@@ -60,18 +59,8 @@ export function CoachScreen(): ReactElement {
   );
 
   function renderFooter(): ReactElement | null {
-    if (list.isPending || list.isFetchingNextPage) return <Skeleton height={140} />;
-    if (list.isError) {
-      const retry = list.isFetchNextPageError ? list.fetchNextPage : list.refetch;
-      return (
-        <Notice
-          tone="problem"
-          message={errorText(list.error)}
-          action={{ label: t('common.retry'), onPress: () => void retry() }}
-        />
-      );
-    }
-    if (list.data.length > 0) {
+    if (oldestMonth && !oldestMonth.data) return <Awaiting query={oldestMonth} height={140} />;
+    if (comments.length > 0) {
       return (
         <AppText variant="note" tone="soft">
           {t('coach.notMedical')}
@@ -87,14 +76,14 @@ export function CoachScreen(): ReactElement {
   return (
     <ListPage
       key={night}
-      data={list.data}
+      data={comments}
       keyExtractor={({ nightOf }) => nightOf}
       renderItem={({ item }) => (
         <CommentCard comment={item} isMarked={item.nightOf === night} today={today} />
       )}
       ListHeaderComponent={header}
       ListFooterComponent={renderFooter()}
-      onEndReached={() => list.hasNextPage && !list.isFetching && void list.fetchNextPage()}
+      onEndReached={showMore}
       onRefresh={refreshAll}
     />
   );

@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { useErrorText } from '@/hooks/useErrorText';
-import { useQueue } from '@/hooks/useQueue';
-import { signOut } from '@/store/session';
+import { useEditCount } from '@/hooks/useOutbox';
+import { signOut } from '@/store/auth';
 import { Button } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
 import { showToast } from '@/ui/Toast';
@@ -11,7 +11,7 @@ import { showToast } from '@/ui/Toast';
 /** Asks first only when signing out would lose something. */
 export function SignOutButton(): ReactElement {
   const { t } = useTranslation();
-  const unsent = useQueue('scheduleEdits').length;
+  const unsent = useEditCount();
   const [isLeaving, setIsLeaving] = useState(false);
   const errorText = useErrorText();
 

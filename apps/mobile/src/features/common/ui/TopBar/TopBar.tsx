@@ -3,12 +3,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/copy';
-import { useReachability } from '@/hooks/useReachability';
-import { useUnsentEdits } from '@/hooks/useUnsentEdits';
 import { AppText } from '@/ui/AppText';
 import { IconButton } from '@/ui/IconButton';
-import { Notice } from '@/ui/Notice';
 
+import { TopBarBanners } from './-Banners';
 import { useStyles } from './TopBar.styles';
 
 const BUTTONS = {
@@ -24,13 +22,11 @@ interface ITopBarProps {
   children?: ReactNode;
 }
 
-/** The title of a signed-in screen, and under it the banner that says when data may be stale. */
+/** The title of a signed-in screen, with the banners under it. */
 export function TopBar({ title, kind, onPress, children }: ITopBarProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
-  const reachability = useReachability();
-  const unsent = useUnsentEdits();
 
   return (
     <View role="banner" style={[styles.bar, { paddingTop: top }]}>
@@ -42,15 +38,7 @@ export function TopBar({ title, kind, onPress, children }: ITopBarProps): ReactE
           </AppText>
         </View>
         {children}
-        {reachability !== 'online' && (
-          <Notice
-            tone="caution"
-            icon="wifi-off"
-            title={t(`shell.${reachability}`)}
-            message={t(unsent > 0 ? 'shell.editsQueued' : 'shell.showingSaved')}
-            style={styles.banner}
-          />
-        )}
+        <TopBarBanners />
       </View>
     </View>
   );

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useNightIndex } from '@/hooks/useNights';
+import { useNightIndex } from '@/hooks/useNightIndex';
 import { Button } from '@/ui/Button';
 
 /** Shows only when this phone has a night to read. */

@@ -6,7 +6,7 @@ import { useDevice, useUnlink } from '@/hooks/useDevice';
 import { useErrorText } from '@/hooks/useErrorText';
 import { Button } from '@/ui/Button';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
-import { Notice } from '@/ui/Notice';
+import { showToast } from '@/ui/Toast';
 
 interface IUnlinkButtonProps {
   device: Device;
@@ -17,7 +17,7 @@ export function UnlinkButton({ device, label }: IUnlinkButtonProps): ReactElemen
   const { t } = useTranslation();
   const errorText = useErrorText();
   const { refetch } = useDevice();
-  const { mutate, isPending, error } = useUnlink();
+  const { mutate, isPending } = useUnlink();
   const [isAsking, setIsAsking] = useState(false);
   const warning = device.online ? '' : `\n\n${t('link.unlinkOffline')}`;
 
@@ -27,9 +27,15 @@ export function UnlinkButton({ device, label }: IUnlinkButtonProps): ReactElemen
     setIsAsking(true);
   }
 
+  function unlink(): void {
+    mutate(undefined, {
+      onError: (error) => showToast({ message: errorText(error) }),
+      onSettled: () => setIsAsking(false),
+    });
+  }
+
   return (
     <>
-      {error && <Notice tone="problem" message={errorText(error)} />}
       <Button label={label} variant="danger" onPress={ask} />
       <ConfirmSheet
         visible={isAsking}
@@ -37,7 +43,7 @@ export function UnlinkButton({ device, label }: IUnlinkButtonProps): ReactElemen
         message={t('link.unlinkNote') + warning}
         confirmLabel={t('link.unlinkConfirm')}
         busy={isPending}
-        onConfirm={() => mutate(undefined, { onSettled: () => setIsAsking(false) })}
+        onConfirm={unlink}
         onCancel={() => setIsAsking(false)}
       />
     </>

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
-import { useMember } from '@/hooks/useMember';
+import { useSignedIn } from '@/hooks/useSignedIn';
 import { notifier } from '@/platform/notifier';
 import type { NotificationKind } from '@/platform/notifier.typings';
 import { usePreferences } from '@/store/preferences';
-import { adopt } from '@/store/refresh';
 import { Card } from '@/ui/Card';
 import { Divider } from '@/ui/Divider';
 import { ListRow } from '@/ui/ListRow';
@@ -18,7 +17,7 @@ import { useNotificationPermission } from '../../lib/useNotificationChoice';
 
 export function NotificationChoices(): ReactElement {
   const { t } = useTranslation();
-  const { queries } = useMember();
+  const { queries } = useSignedIn();
   const wanted = usePreferences(({ notifications }) => notifications);
   const permission = useNotificationPermission();
   const { openSystemSettings } = notifier;
@@ -27,7 +26,7 @@ export function NotificationChoices(): ReactElement {
     permission === 'denied' || (permission === 'undetermined' && (wanted.alarm || wanted.report));
 
   async function choose(kind: NotificationKind, isOn: boolean): Promise<void> {
-    if (isOn) await adopt(queries, PERMISSION_KEY, await notifier.askPermission());
+    if (isOn) queries.setQueryData(PERMISSION_KEY, await notifier.askPermission());
     // Kept though refused, so that allowing it in the system's settings is all that is left to do.
     usePreferences.setState(({ notifications }) => ({
       notifications: { ...notifications, [kind]: isOn },

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useFormat, useTranslation } from '@/copy';
 import { Awaiting } from '@/features/common/ui/Awaiting';
 import { useLastNight } from '@/hooks/useLastNight';
-import { useNightIndex } from '@/hooks/useNights';
+import { useNightIndex } from '@/hooks/useNightIndex';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
@@ -34,12 +34,13 @@ export function LastNightBlock(): ReactElement {
     return t('report.slept', { duration: format.duration(session.asleepMin) });
   }
 
+  const stages = index.data?.packed.find(({ id }) => id === shown.id)?.stages;
   return (
     <>
       <AppText variant="headline" heading={2}>
         {headline()}
       </AppText>
-      <LastNightBlockCard session={shown} lastNight={date} />
+      <LastNightBlockCard session={shown} stages={stages} lastNight={date} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { Awaiting } from '@/features/common/ui/Awaiting';
-import { useNightIndex } from '@/hooks/useNights';
+import { useNightIndex } from '@/hooks/useNightIndex';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { ChipTabs } from '@/ui/ChipTabs';
 import { EmptyState } from '@/ui/EmptyState';

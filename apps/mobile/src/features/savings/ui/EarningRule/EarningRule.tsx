@@ -3,7 +3,7 @@ import type { Earning, LocalDate } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 
 import { useFormat, useTranslation } from '@/copy';
-import { useNightIndex } from '@/hooks/useNights';
+import { useNightIndex } from '@/hooks/useNightIndex';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { SectionHeader } from '@/ui/SectionHeader';

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useFormat, useTranslation } from '@/copy';
-import { useAccountPatch } from '@/hooks/useAccount';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useSaveEdit } from '@/hooks/useOutbox';
+import { accountEdits } from '@/store/accountEdits';
 import { BottomSheet } from '@/ui/BottomSheet';
 import { Button } from '@/ui/Button';
 import { FormField } from '@/ui/FormField';
@@ -23,7 +24,7 @@ export function GoalEditor({ goal, suggested, onClose }: IGoalEditorProps): Reac
   const { control, handleSubmit } = useForm({
     defaultValues: { typed: String(goal ?? suggested ?? '') },
   });
-  const { mutate, isPending, error } = useAccountPatch();
+  const { mutate, isPending, error } = useSaveEdit(accountEdits);
   const save = (monthlyGoal: number | null): void =>
     mutate({ monthlyGoal }, { onSuccess: onClose });
   const submit = handleSubmit(({ typed }) => save(parseGoal(typed)));

@@ -6,10 +6,8 @@ import { useFormat, useTranslation } from '@/copy';
 import { useAccount } from '@/hooks/useAccount';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
-import { Skeleton } from '@/ui/Skeleton';
 
-import { useMonthEntries } from '../../lib/useMonthEntries';
-import { useSavingsTerms } from '../../lib/useSavingsQueries';
+import { useSavingsTerms } from '../../lib/useSavingsTerms';
 import { GoalEditor } from '../GoalEditor';
 import { MonthGraph } from '../MonthGraph';
 
@@ -29,10 +27,9 @@ export function MonthSavings({
   const { t } = useTranslation();
   const format = useFormat();
   const [isEditing, setIsEditing] = useState(false);
-  const [entries] = useMonthEntries(tally, [month]);
+  const entries = tally.entries.filter(({ nightOf }) => nightOf.startsWith(month));
   const currentGoal = useAccount().data?.monthlyGoal ?? null;
   const goals = useSavingsTerms().data?.goals ?? [];
-  if (!entries) return <Skeleton height={230} />;
 
   const goal = isCurrent ? currentGoal : goalIn(month, goals);
   const suggested = isCurrent ? suggestGoal(month, tally) : null;

@@ -23,7 +23,7 @@ export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
   const close = (): void => setSheet(null);
   const { best, milestones } = tally;
   const [milestone] = milestones;
-  const { current, longest } = streaksAt(tally.earlierStreaks, tally.recent[0], tally.away, clock);
+  const { current, longest } = streaksAt(tally.earlierStreaks, tally.entries[0], tally.away, clock);
   const dateOf = (date: LocalDate): string => format.datesSeenFrom(date, date, clock.today);
   const lengthOf = (run: StreakRun | null): string =>
     t('savings.streak.nights', {

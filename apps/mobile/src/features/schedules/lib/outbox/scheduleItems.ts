@@ -2,7 +2,9 @@ import type { Schedule } from '@smart-mattress/contract';
 import { fieldsOf } from '@smart-mattress/domain';
 import type { IdentifiedSchedule, SyncState } from '@smart-mattress/domain';
 
-import type { EditRefusal, ScheduleEdit } from './edits';
+import type { EditRefusal } from '@/storage/outbox';
+
+import type { ScheduleEdit } from './edits';
 
 /** `waiting`: not sent yet. `refused`: the server would not take it. The rest are the server's. */
 export type ItemState = SyncState | 'waiting' | 'refused';
@@ -29,7 +31,7 @@ export function scheduleItems(
     items.set(id, { ...fieldsOf(saved), id, revision, state, refusal: null, saved });
   }
   for (const edit of edits.filter((each) => each.linkId === linkId)) {
-    const { scheduleId: id, fields, base: revision, refusal } = edit;
+    const { scheduleId: id, fields, base: revision, refusal = null } = edit;
     const saved = schedules.find((schedule) => schedule.id === id) ?? null;
     const state = refusal ? 'refused' : 'waiting';
     if (fields) items.set(id, { ...fields, id, revision, state, refusal, saved });

@@ -3,11 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/copy';
+import type { EditRefusal } from '@/storage/outbox';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 
-import { UNSAVED, type EditRefusal } from '../../lib/outbox/edits';
+import { UNSAVED } from '../../lib/outbox/edits';
 import type { ScheduleItem } from '../../lib/outbox/scheduleItems';
 import { openEditor } from '../../lib/routes';
 import { useScheduleWords } from '../../lib/useScheduleWords';

@@ -2,7 +2,7 @@ import { reloadAppAsync } from 'expo';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
-import type { StartProblem } from '@/store/session';
+import type { StartProblem } from '@/store/auth';
 import { EmptyState } from '@/ui/EmptyState';
 import { Page } from '@/ui/Page';
 

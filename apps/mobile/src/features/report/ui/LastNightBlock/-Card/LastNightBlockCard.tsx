@@ -1,4 +1,4 @@
-import type { PackedSession } from '@smart-mattress/contract';
+import type { SessionSummary } from '@smart-mattress/contract';
 import {
   isShortSleep,
   SHORT_SLEEP_MIN,
@@ -25,11 +25,17 @@ const LANE_HEIGHT = 12;
 
 interface ILastNightBlockCardProps {
   /** Last night's session, or the newest other one when last night has none. */
-  session: PackedSession;
+  session: SessionSummary;
+  /** Undefined while its epochs are not on the phone. */
+  stages: string | undefined;
   lastNight: LocalDate;
 }
 
-export function LastNightBlockCard({ session, lastNight }: ILastNightBlockCardProps): ReactElement {
+export function LastNightBlockCard({
+  session,
+  stages,
+  lastNight,
+}: ILastNightBlockCardProps): ReactElement {
   const format = useFormat();
   const words = useReportWords();
   const { t } = useTranslation();
@@ -65,13 +71,15 @@ export function LastNightBlockCard({ session, lastNight }: ILastNightBlockCardPr
       </View>
       <View aria-hidden onLayout={onLayout}>
         <Svg width={width} height={STAGES.length * LANE_HEIGHT}>
-          <StageLanes
-            runs={stageRunsOf(session.stages)}
-            width={width}
-            top={0}
-            laneHeight={LANE_HEIGHT}
-            barHeight={9}
-          />
+          {stages && (
+            <StageLanes
+              runs={stageRunsOf(stages)}
+              width={width}
+              top={0}
+              laneHeight={LANE_HEIGHT}
+              barHeight={9}
+            />
+          )}
         </Svg>
       </View>
     </Card>

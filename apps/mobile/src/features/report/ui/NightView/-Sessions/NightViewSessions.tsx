@@ -43,7 +43,7 @@ export function NightViewSessions({
   const night = main.nightOf;
   const sessions = week.sessions.filter(({ nightOf }) => nightOf === night);
   const session = sessions.find(({ id }) => id === chosenId) ?? main;
-  const packed = [...week.packed, ...(fetched.data ?? [])].find(({ id }) => id === session.id);
+  const packed = week.packed.find(({ id }) => id === session.id);
   const usual = session.score === null ? null : usualOf([...week.earlier, ...week.sessions], night);
 
   function leaveFor(href: Href): void {

@@ -10,8 +10,10 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFormat, useTranslation } from '@/copy';
-import { useDevicePatch } from '@/hooks/useDevice';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useMattress } from '@/hooks/useMattress';
+import { useSaveEdit } from '@/hooks/useOutbox';
+import { deviceEdits } from '@/store/deviceEdits';
 import { AppText } from '@/ui/AppText';
 import { BottomSheet } from '@/ui/BottomSheet';
 import { Button } from '@/ui/Button';
@@ -35,14 +37,16 @@ export function AwayEditor({ plan, now, current, onClose }: IAwayEditorProps): R
   const format = useFormat();
   const words = useScheduleWords();
   const errorText = useErrorText();
-  const patch = useDevicePatch();
+  const { linkId } = useMattress();
+  const edit = useSaveEdit(deviceEdits);
   const today = toWallTime(plan.calendar.utcOffsets, now).date;
   const [range, setRange] = useState(current ?? { from: today, to: shiftDate(today, 1) });
   const { skipped, resumesWith } = effectOfAway(plan, range, now);
   const alarms = skipped.filter(({ type }) => type === 'alarm').length;
   const warmUps = skipped.length - alarms;
   const earliest = current && current.from < today ? current.from : today;
-  const save = (away: AwayRange | null): void => patch.mutate({ away }, { onSuccess: onClose });
+  const save = (away: AwayRange | null): void =>
+    edit.mutate({ away, linkId }, { onSuccess: onClose });
 
   function leaveOn(from: LocalDate): void {
     const fits = from < range.to && range.to <= shiftDate(from, MAX_AWAY_DAYS);
@@ -100,13 +104,13 @@ export function AwayEditor({ plan, now, current, onClose }: IAwayEditorProps): R
         {skipped.length > 1 && line('last', skipped.at(-1))}
         {line('resumes', resumesWith)}
       </Card>
-      {patch.error && <Notice tone="problem" message={errorText(patch.error)} />}
-      <Button label={t('common.save')} busy={patch.isPending} onPress={() => save(range)} />
+      {edit.error && <Notice tone="problem" message={errorText(edit.error)} />}
+      <Button label={t('common.save')} busy={edit.isPending} onPress={() => save(range)} />
       {current && (
         <Button
           label={t('schedules.away.clear')}
           variant="outline"
-          disabled={patch.isPending}
+          disabled={edit.isPending}
           onPress={() => save(null)}
         />
       )}

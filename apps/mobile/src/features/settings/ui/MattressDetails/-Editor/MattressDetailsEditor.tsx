@@ -3,9 +3,12 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useTranslation } from '@/copy';
-import { useDevicePatch } from '@/hooks/useDevice';
+import { useChangeZone } from '@/hooks/useDevice';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useMattress } from '@/hooks/useMattress';
+import { useSaveEdit } from '@/hooks/useOutbox';
 import { phoneTimeZone } from '@/platform/phoneTimeZone';
+import { deviceEdits } from '@/store/deviceEdits';
 import { BottomSheet } from '@/ui/BottomSheet';
 import { Button } from '@/ui/Button';
 import { FormField } from '@/ui/FormField';
@@ -27,17 +30,23 @@ export function MattressDetailsEditor({
   const { t } = useTranslation();
   const errorText = useErrorText();
   const { control, handleSubmit } = useForm({ defaultValues: { typed: current } });
-  const { mutate, isPending, error } = useDevicePatch();
+  const { linkId } = useMattress();
+  const changeZone = useChangeZone();
+  const rename = useSaveEdit(deviceEdits);
   const isZone = detail === 'timeZone';
+  const { isPending, error } = isZone ? changeZone : rename;
   const phoneZone = phoneTimeZone();
   const invalid = t(`settings.${detail}Invalid`, { max: MAX_NAME_LENGTH });
 
   const clean = (typed: string): string => (isZone ? normalizeTimeZone(typed) : typed.trim());
-  const save = (typed: string): void => mutate({ [detail]: clean(typed) }, { onSuccess: onClose });
+  const save = (typed: string): void =>
+    isZone
+      ? changeZone.mutate(clean(typed), { onSuccess: onClose })
+      : rename.mutate({ name: clean(typed), linkId }, { onSuccess: onClose });
   const submit = handleSubmit(({ typed }) => save(typed));
 
   return (
-    <BottomSheet visible title={t('settings.mattress')} onClose={onClose}>
+    <BottomSheet visible title={t('settings.mattress')} busy={isPending} onClose={onClose}>
       <FormField
         control={control}
         name="typed"

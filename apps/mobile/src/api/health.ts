@@ -1,5 +1,0 @@
-import type { Client } from './client';
-
-export function getHealth(client: Client): Promise<void> {
-  return client('GET', '/health');
-}

@@ -1,0 +1,1 @@
+export { TopBarBanners } from './TopBarBanners';

@@ -1,7 +1,0 @@
-import { StyleSheet } from 'react-native';
-
-import { SPACE } from '@/theme';
-
-export const styles = StyleSheet.create({
-  footer: { paddingTop: SPACE.block },
-});

@@ -1,0 +1,15 @@
+import { useRecentComments } from '@/features/coach/lib/useComments';
+import { useNotifications } from '@/features/notifications/lib/useNotifications';
+import { useRefreshAtNoon } from '@/features/savings/lib/useRefreshAtNoon';
+import { useSavingsTerms } from '@/features/savings/lib/useSavingsTerms';
+import { useScheduleList } from '@/features/schedules/lib/useScheduleList';
+
+/** While a member has a mattress, keeps the notifications set and every screen ready to open offline. */
+export function MattressSync(): null {
+  useScheduleList();
+  useSavingsTerms();
+  useRecentComments();
+  useRefreshAtNoon();
+  useNotifications();
+  return null;
+}
