@@ -1,4 +1,5 @@
 import { openDatabase, type Connection, type Database } from './database';
+import { addFieldsToScheduleEdits } from './migrations/addScheduleFields';
 
 function createQueues(connection: Connection): Promise<void> {
   return connection.execAsync(
@@ -10,5 +11,5 @@ function createQueues(connection: Connection): Promise<void> {
 
 /** A file of its own: it holds the only copy of unsent edits, so it outlives a damaged cache. */
 export function openOutboxDatabase(): Promise<Database> {
-  return openDatabase('outbox.db', [createQueues]);
+  return openDatabase('outbox.db', [createQueues, addFieldsToScheduleEdits]);
 }

@@ -14,6 +14,8 @@ export interface ScheduleEdit extends QueuedEdit {
   fields: ScheduleFields | null;
   /** The revision that it replaces. The server accepts it on that one alone, as `base + 1`. */
   base: number;
+  /** When the sleeper made it. An edit queued by the first release lacks this. */
+  editedAt?: string;
 }
 
 /**

@@ -18,12 +18,12 @@ export function scheduleListKey(linkId: string): readonly string[] {
 /** Resolves to the schedule as the server now has it, or to null once it is deleted. */
 async function request(
   client: Client,
-  { scheduleId: id, editId, linkId, fields, base }: ScheduleEdit,
+  { scheduleId: id, editId, linkId, fields, base, editedAt }: ScheduleEdit,
   signal?: AbortSignal,
 ): Promise<Schedule | null> {
   const params = { id };
   if (fields === null) return client('DELETE /schedules/:id', { params, signal }).then(() => null);
-  const body = { ...fields, linkId };
+  const body = { ...fields, linkId, editedAt };
   if (base === UNSAVED) return client('POST /schedules', { body: { ...body, id }, signal });
   return client('PUT /schedules/:id', {
     params,

@@ -1,5 +1,5 @@
 import type { Device } from '@smart-mattress/contract';
-import { withDatesFixed, type Instant, type ScheduleFields } from '@smart-mattress/domain';
+import { toIso, withDatesFixed, type Instant, type ScheduleFields } from '@smart-mattress/domain';
 
 import { isUnsent, type Outbox } from '@/storage/outbox';
 
@@ -36,7 +36,14 @@ export function createScheduleOutbox(
       let base = revision;
       while (ownRevisionsOf(outbox).has(`${id}@${base + 1}`)) base += 1;
       const fields = draft && withDatesFixed(draft, utcOffsets, now());
-      const edit = { editId: newId(), scheduleId: id, linkId, fields, base };
+      const edit = {
+        editId: newId(),
+        scheduleId: id,
+        linkId,
+        fields,
+        base,
+        editedAt: toIso(now()),
+      };
       return [...withoutRefused(edits, id), edit];
     });
   }
