@@ -79,6 +79,7 @@ const SERVER_FEATURES = [
   'history',
   'devices',
   'controller',
+  'nights',
   'coach',
   'savings',
   'sleep',

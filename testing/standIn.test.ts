@@ -105,7 +105,7 @@ it('sets a refused recording aside and goes on with the rest', async () => {
   );
   expect(await standIn.addNights(serial, 2)).toEqual(['2027-01-10', '2027-01-09']);
   const totals = { inBedMin: 90, asleepMin: 85, deepMin: 25, onsetMin: 5 };
-  await standIn.upload(serial, nightFromTotals('2027-01-08T14:00:00+09:00', totals));
+  await standIn.upload(serial, nightFromTotals('2027-01-08T19:00:00+09:00', totals));
   expect((await get('/sessions?from=2027-01-08&to=2027-01-10')).sessions).toMatchObject([
     { ...totals, simulated: false },
     { nightOf: '2027-01-09', simulated: true },

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Locale, MemberRequest, RecordingUpload } from '@smart-mattress/contract';
 import { ONLINE_WINDOW_MS, SECOND_MS, toIso } from '@smart-mattress/domain';
-import { Nightbook } from '@smart-mattress/mattress';
+import { Nightbook, type Sleeper } from '@smart-mattress/mattress';
 import { startServer } from '@smart-mattress/server';
 
 import { callerOf } from '../apps/server/src/testing/client';
@@ -157,12 +157,15 @@ export async function startStandIn({ now = DEFAULT_NOW, ...settings }: StandInOp
       await mattress.deliver([mattress.recordings.add(recording)]);
     },
 
-    /** Made-up nights on the latest `count` free dates up to last night. Gives them newest first. */
-    async addNights(serial: string, count: number, seed?: number) {
+    /**
+     * Made-up nights on the latest `count` free dates up to last night. Gives them newest first.
+     * Any `sleeper` but the default, `unbroken`, also naps, reads in bed and gets up at night.
+     */
+    async addNights(serial: string, count: number, seed?: number, sleeper?: Sleeper) {
       const mattress = find(serial);
       const book = new Nightbook(mattress.recordings, mattress.controller.memory, clock.now());
-      const nights = book.makeUp(count, seed ?? 1);
-      await mattress.deliver(nights.map(({ key }) => key));
+      const nights = book.makeUp(count, seed ?? 1, sleeper ?? 'unbroken');
+      await mattress.deliver(nights.flatMap(({ keys }) => keys));
       return nights.map(({ nightOf }) => nightOf);
     },
 

@@ -1,10 +1,11 @@
-import { MAX_MONTHLY_GOAL } from '@smart-mattress/domain';
+import { MAX_MONTHLY_GOAL, SLEEP_GOAL } from '@smart-mattress/domain';
 import { z } from 'zod';
 
 import { email, id, instant, locale, password } from './primitives';
 import type { RouteTable } from './route';
 
 const monthlyGoal = z.int().min(1);
+const sleepGoalMin = z.int().min(SLEEP_GOAL.min).max(SLEEP_GOAL.max);
 
 export const account = z.object({
   id,
@@ -14,6 +15,8 @@ export const account = z.object({
   locale,
   /** Points to save this month; null until the sleeper sets a goal. */
   monthlyGoal: monthlyGoal.nullable(),
+  /** Minutes of sleep to aim for each night. */
+  sleepGoalMin,
   createdAt: instant,
 });
 export type Account = z.infer<typeof account>;
@@ -27,6 +30,7 @@ export type LoginAnswer = z.infer<typeof loginAnswer>;
 export const accountPatch = z.object({
   locale: locale.optional(),
   monthlyGoal: monthlyGoal.max(MAX_MONTHLY_GOAL).nullable().optional(),
+  sleepGoalMin: sleepGoalMin.optional(),
 });
 export type AccountPatch = z.input<typeof accountPatch>;
 

@@ -1,4 +1,4 @@
-// The cycle model is imported as `/cycles`, which keeps it out of the app.
+// The cycle model is imported as `/cycles`.
 export * from './checkIn';
 export * from './device';
 export * from './input';

@@ -1,23 +1,32 @@
 import type { RecordingUpload } from '@smart-mattress/contract';
-import { shiftDate, lastNightAt, nightOf, toIso } from '@smart-mattress/domain';
-import type { Instant, LocalDate } from '@smart-mattress/domain';
+import { joinRecordings, lastNightAt, middleOf, nightOf } from '@smart-mattress/domain';
+import { shiftDate, spanOf, toIso } from '@smart-mattress/domain';
+import type { Instant, LocalDate, Recording } from '@smart-mattress/domain';
 
 import type { Memory } from '../controller/memory';
 import { recordedSpans, type RecordingStore } from '../storage/recordings';
-import { generateNight } from './generateNight';
-import { placeOn, placeOnFreeNight, type Diary } from './placeNight';
+import { generateLife } from './generateLife';
+import { placeOn, placeOnFreeNight, type Diary, type PlacedNight } from './placeNight';
 import type { NightFile } from './readNightFile';
+import type { Sleeper } from './sleepers';
+
+export type { Sleeper };
 
 export interface Recorded {
-  key: string;
+  keys: string[];
   nightOf: LocalDate;
-  recording: RecordingUpload;
+  /** The main sleep, with its uploads joined as the server will join them. */
+  recording: Recording;
+}
+
+function toRecording(upload: RecordingUpload): Recording {
+  return { ...upload, inBedAt: Date.parse(upload.inBedAt) };
 }
 
 /** Records made-up and replayed nights for a controller, on dates that it has not used. */
 export class Nightbook {
   private readonly store: RecordingStore;
-  private readonly time: Omit<Diary, 'recorded'>;
+  private readonly time: Pick<Diary, 'now' | 'utcOffsets'>;
 
   constructor(store: RecordingStore, { plan }: Pick<Memory, 'plan'>, now: Instant) {
     // Until it is linked, the mattress is taken to stand where this computer does.
@@ -32,41 +41,50 @@ export class Nightbook {
 
   /** Ascending. */
   get usedDates(): LocalDate[] {
-    return this.diary.recorded.map(({ from }) => nightOf(from, this.time.utcOffsets)).sort();
+    return [...this.diary.usedDates].sort();
   }
 
   replay({ inBedAt, ...night }: NightFile): Recorded {
-    if (inBedAt === null) return this.add(placeOnFreeNight(night, this.diary));
+    if (inBedAt === null) {
+      return this.add(placeOnFreeNight({ sleep: [night], others: [] }, this.diary));
+    }
     const { stages, movement, simulated } = night;
-    return this.add({ inBedAt, stages, movement, simulated });
+    const upload = { inBedAt, stages, movement, simulated };
+    const date = nightOf(middleOf(spanOf(toRecording(upload))), this.time.utcOffsets);
+    return this.add({ nightOf: date, sleep: [upload], others: [] });
   }
 
   /** Makes up a night for each of these dates that is free. */
   makeUpOn(dates: readonly LocalDate[], seed: number): Recorded[] {
     const { diary } = this;
     return dates
-      .flatMap((date) => placeOn(generateNight(seed, date), date, diary) ?? [])
-      .map((recording) => this.add(recording));
+      .flatMap((date) => placeOn(generateLife(seed, date, 'ordinary'), date, diary) ?? [])
+      .map((placed) => this.add(placed));
   }
 
   /** Makes up nights for the latest `count` free dates. Gives them newest first. */
-  makeUp(count: number, seed: number): Recorded[] {
+  makeUp(count: number, seed: number, sleeper: Sleeper = 'ordinary'): Recorded[] {
     const { diary } = this;
-    const used = new Set(this.usedDates);
     const made: Recorded[] = [];
     for (let date = this.lastNight; made.length < count; date = shiftDate(date, -1)) {
-      const recording = used.has(date) ? null : placeOn(generateNight(seed, date), date, diary);
-      if (recording) made.push(this.add(recording));
+      if (diary.usedDates.has(date)) continue;
+      const placed = placeOn(generateLife(seed, date, sleeper), date, diary);
+      if (placed) made.push(this.add(placed));
     }
     return made;
   }
 
   private get diary(): Diary {
-    return { ...this.time, recorded: recordedSpans(this.store) };
+    const recorded = recordedSpans(this.store);
+    const dates = recorded.map((span) => nightOf(middleOf(span), this.time.utcOffsets));
+    return { ...this.time, recorded, usedDates: new Set(dates) };
   }
 
-  private add(recording: RecordingUpload): Recorded {
-    const date = nightOf(Date.parse(recording.inBedAt), this.time.utcOffsets);
-    return { key: this.store.add(recording), nightOf: date, recording };
+  private add({ nightOf, sleep, others }: PlacedNight): Recorded {
+    const keys = [...sleep, ...others].map((upload) => this.store.add(upload));
+    const pieces = sleep.map(toRecording);
+    const sessions = joinRecordings(pieces, this.time.utcOffsets);
+    const [longest] = [...sessions, ...pieces].sort((a, b) => b.stages.length - a.stages.length);
+    return { keys, nightOf, recording: longest! };
   }
 }

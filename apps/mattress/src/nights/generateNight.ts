@@ -1,14 +1,10 @@
-import { hash } from 'node:crypto';
-
-import { EPOCHS_PER_MINUTE, MAX_MOVEMENT, STAGE_CODES, weekdayOf } from '@smart-mattress/domain';
+import { EPOCHS_PER_MINUTE, MAX_MOVEMENT, STAGE_CODES } from '@smart-mattress/domain';
 import type { LocalDate, Stage } from '@smart-mattress/domain';
-import { randomLcg, randomLogNormal, randomNormal } from 'd3-random';
 
+import { diceFor, type Dice } from './dice';
 import type { Night } from './night';
+import { SLEEPERS, type Sleeper, type SleepPlan } from './sleepers';
 
-const FRIDAY = 5;
-const SATURDAY = 6;
-const ROUGH_NIGHT_CHANCE = 0.18;
 /** Each cycle has this share of the deep sleep of the one before. */
 const DEEP_DECAY = 0.55;
 
@@ -20,23 +16,6 @@ const MOVEMENT: Record<Stage, { chance: number; size: number }> = {
 };
 
 type Bout = [stage: Stage, minutes: number];
-
-interface Dice {
-  uniform: () => number;
-  normal: (mean: number, deviation: number) => number;
-  /** Log-normal: positive, with a long tail above `median`. */
-  around: (median: number, spread: number) => number;
-}
-
-function diceFor(seed: number, date: LocalDate): Dice {
-  // Hashed, because neighbouring seeds give this generator similar first draws.
-  const uniform = randomLcg(hash('sha256', `${seed} ${date}`, 'buffer').readUInt32BE());
-  return {
-    uniform,
-    normal: (mean, deviation) => randomNormal.source(uniform)(mean, deviation)(),
-    around: (median, spread) => randomLogNormal.source(uniform)(Math.log(median), spread)(),
-  };
-}
 
 /** Down through light sleep to deep, back up for the long light stretch, and often a waking. */
 function cycleBouts(dice: Dice, index: number, unrest: number): Bout[] {
@@ -72,15 +51,21 @@ function movementOf(dice: Dice, stage: Stage, previous: Stage | undefined): numb
   return Math.min(MAX_MOVEMENT, Math.ceil(dice.around(size, 0.55)));
 }
 
-/** A made-up night. The same seed and date always give the same one. */
-export function generateNight(seed: number, date: LocalDate): Night {
-  const dice = diceFor(seed, date);
-  const isWeekend = [FRIDAY, SATURDAY].includes(weekdayOf(date));
-  const isRough = dice.uniform() < ROUGH_NIGHT_CHANCE;
-  const unrest = isRough ? 0.55 + 0.45 * dice.uniform() : 0.5 * dice.uniform();
+function record(dice: Dice, bedtimeMin: number, stages: Stage[]): Night {
+  return {
+    bedtimeMin,
+    stages: stages.map((stage) => STAGE_CODES[stage]).join(''),
+    movement: stages.map((stage, index) => movementOf(dice, stage, stages[index - 1])),
+    simulated: true,
+  };
+}
 
-  const bedtimeMin = Math.round(dice.normal(23 * 60 + (isWeekend ? 55 : 0) + 30 * unrest, 22));
-  const riseMin = dice.normal(24 * 60 + (isWeekend ? 8 * 60 + 10 : 6 * 60 + 45), 16);
+export function generateTimeAwake(dice: Dice, fromMin: number, minutes: number): Night {
+  return record(dice, fromMin, repeat(['awake', minutes]));
+}
+
+export function generateSleep(dice: Dice, { riseMin, unrest, ...plan }: SleepPlan): Night {
+  const bedtimeMin = Math.round(plan.bedtimeMin);
   const lieIn = repeat(['awake', dice.around(4 + 6 * unrest, 0.5)]);
   const sleepEpochs = Math.round((riseMin - bedtimeMin) * EPOCHS_PER_MINUTE) - lieIn.length;
 
@@ -88,11 +73,11 @@ export function generateNight(seed: number, date: LocalDate): Night {
   for (let index = 0; sleep.length < sleepEpochs; index++) {
     sleep.push(...cycleBouts(dice, index, unrest).flatMap(repeat));
   }
-  const stages = [...sleep.slice(0, sleepEpochs), ...lieIn];
-  return {
-    bedtimeMin,
-    stages: stages.map((stage) => STAGE_CODES[stage]).join(''),
-    movement: stages.map((stage, index) => movementOf(dice, stage, stages[index - 1])),
-    simulated: true,
-  };
+  return record(dice, bedtimeMin, [...sleep.slice(0, sleepEpochs), ...lieIn]);
+}
+
+/** A made-up night's sleep, in one piece. The same arguments always give the same one. */
+export function generateNight(seed: number, date: LocalDate, sleeper: Sleeper = 'ordinary'): Night {
+  const dice = diceFor(seed, date);
+  return generateSleep(dice, SLEEPERS[sleeper](dice, date));
 }

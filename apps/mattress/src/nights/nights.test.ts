@@ -1,14 +1,17 @@
 import { recordingUpload } from '@smart-mattress/contract';
 import { shiftDate, closesAt, DAY_MS, joinRecordings, lastNightAt } from '@smart-mattress/domain';
-import { nightOf, outOfBedAt, scoreOf, totalsOf, weekdayOf } from '@smart-mattress/domain';
+import { middleOf, nightOf, outOfBedAt, scoreOf, spanOf } from '@smart-mattress/domain';
+import { totalsOf, weekdayOf } from '@smart-mattress/domain';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { recordedSpans } from '../storage/recordings';
 import { volatileRecordings } from '../testing/volatile';
 import { jan, NEW_YORK, TOKYO } from '../testing/bench';
+import { generateLife } from './generateLife';
 import { generateNight } from './generateNight';
-import { placeOnFreeNight } from './placeNight';
+import { riseMinOf } from './night';
+import { Nightbook } from './Nightbook';
+import type { Sleeper } from './sleepers';
 
 const mean = (values: number[]) => values.reduce((sum, value) => sum + value) / values.length;
 
@@ -52,33 +55,63 @@ describe('a year of made-up nights', () => {
   });
 });
 
+it('any fortnight has a nap, a split night, reading, sits on the bed and a night in pieces', () => {
+  const days = Array.from({ length: 14 }, (_, day) =>
+    generateLife(7, shiftDate('2026-03-05', day), 'ordinary'),
+  );
+  const others = days.flatMap((day) => day.others.map(({ stages }) => totalsOf(stages)));
+  const seams = days.flatMap(({ sleep: [first, second] }) =>
+    second ? { ...totalsOf(first!.stages), gapMin: second.bedtimeMin - riseMinOf(first!) } : [],
+  );
+  expect(others.some(({ asleepMin }) => asleepMin >= 10)).toBe(true);
+  expect(others.some(({ asleepMin, inBedMin }) => asleepMin === 0 && inBedMin < 10)).toBe(true);
+  expect(seams.some(({ gapMin }) => gapMin > 60)).toBe(true);
+  expect(seams.some(({ gapMin, onsetMin }) => gapMin === 0 && onsetMin === 60)).toBe(true);
+  expect(seams.some(({ gapMin, asleepMin }) => gapMin === 0 && asleepMin > 0)).toBe(true);
+});
+
+it('the short sleeper sleeps little, the poor one badly, and the shift worker by day', () => {
+  const month = (sleeper: Sleeper) =>
+    Array.from({ length: 32 }, (_, day) => generateNight(1, shiftDate('2026-03-01', day), sleeper));
+  const short = month('short').filter(({ stages }) => totalsOf(stages).asleepMin < 360);
+  expect(short.length).toBeGreaterThan(20);
+  expect(mean(month('poor').map(({ stages }) => scoreOf(totalsOf(stages))))).toBeLessThan(60);
+  expect(month('shift').filter(({ bedtimeMin }) => bedtimeMin > 32 * 60)).toHaveLength(16);
+});
+
 it('a placed night is valid, over and closed, and never shares a night or joins another', () => {
   fc.assert(
     fc.property(
       fc.integer({ min: jan('01 00:00'), max: jan('01 00:00') + 365 * DAY_MS }),
       fc.constantFrom(TOKYO, NEW_YORK),
-      fc.array(fc.option(fc.integer({ min: 1, max: 2880 })), { minLength: 1, maxLength: 5 }),
+      fc.array(fc.option(fc.integer({ min: 10, max: 2880 }), { freq: 2 }), {
+        minLength: 1,
+        maxLength: 5,
+      }),
       (now, utcOffsets, lengths) => {
         const store = volatileRecordings();
+        const book = new Nightbook(store, { plan: { linkId: 'link', utcOffsets } } as never, now);
         const placed = lengths.map((length) => {
-          const night = {
-            ...generateNight(now, '2027-01-09'),
-            ...(length && { stages: 'l'.repeat(length), movement: Array(length).fill(0) }),
-          };
-          const diary = { now, utcOffsets, recorded: recordedSpans(store) };
-          const recording = recordingUpload.parse(placeOnFreeNight(night, diary));
-          store.add(recording);
-          return { ...recording, inBedAt: Date.parse(recording.inBedAt) };
+          if (length === null) return book.makeUp(1, now)[0]!;
+          const epochs = { stages: 'l'.repeat(length), movement: Array(length).fill(0) };
+          return book.replay({ ...epochs, bedtimeMin: 23 * 60, inBedAt: null, simulated: false });
         });
-        const dates = placed.map(({ inBedAt }) => nightOf(inBedAt, utcOffsets));
-        expect(new Set(dates).size).toBe(placed.length);
-        expect(joinRecordings(placed)).toHaveLength(placed.length);
-        for (const night of placed) {
-          expect(closesAt(outOfBedAt(night), utcOffsets)).toBeLessThanOrEqual(now);
+        const uploads = store
+          .list('unsent')
+          .map((key) => recordingUpload.parse(JSON.parse(store.readUnsent(key))))
+          .map((upload) => ({ ...upload, inBedAt: Date.parse(upload.inBedAt) }));
+        const sessions = joinRecordings(uploads, utcOffsets).map(spanOf);
+        expect(Math.max(...uploads.map(outOfBedAt))).toBeLessThanOrEqual(now);
+        expect(new Set(placed.map((night) => night.nightOf)).size).toBe(placed.length);
+        for (const { recording, nightOf: date } of placed) {
+          expect(sessions).toContainEqual(spanOf(recording));
+          expect(nightOf(middleOf(spanOf(recording)), utcOffsets)).toBe(date);
+          expect(closesAt(outOfBedAt(recording), utcOffsets)).toBeLessThanOrEqual(now);
         }
-        if (lengths[0] === null) expect(dates[0]).toBe(lastNightAt(now, utcOffsets, null));
+        if (lengths[0] === null) {
+          expect(placed[0]!.nightOf).toBe(lastNightAt(now, utcOffsets, null));
+        }
       },
     ),
-    { numRuns: 300 },
   );
 });

@@ -32,6 +32,8 @@ const RULES: Record<string, Access> = {
   'GET /schedules/history': 'member',
   'GET /sessions': 'member',
   'GET /sessions/changes': 'member',
+  'PUT /sessions/{id}/correction': 'member',
+  'DELETE /sessions/{id}/correction': 'member',
   'GET /points': 'member',
   'GET /savings': 'member',
   'POST /checkins': 'member',

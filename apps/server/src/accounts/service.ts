@@ -8,7 +8,7 @@ import type {
   LoginRequest,
   MemberRequest,
 } from '@smart-mattress/contract';
-import { MAX_NAME_LENGTH, savingsMonthOf, toIso } from '@smart-mattress/domain';
+import { MAX_NAME_LENGTH, savingsMonthOf, SLEEP_GOAL, toIso } from '@smart-mattress/domain';
 
 import { ApiError } from '../ApiError';
 import {
@@ -34,7 +34,7 @@ import {
 import { issueToken } from './tokens';
 
 export async function getAccount(db: Db, id: string): Promise<Account> {
-  const { email, displayName, membershipActive, locale, monthlyGoal, createdAt } =
+  const { email, displayName, membershipActive, locale, monthlyGoal, sleepGoalMin, createdAt } =
     await readAccountWithGoal(db, id);
   return {
     id,
@@ -43,6 +43,7 @@ export async function getAccount(db: Db, id: string): Promise<Account> {
     membershipActive: Boolean(membershipActive),
     locale,
     monthlyGoal,
+    sleepGoalMin,
     createdAt: toIso(createdAt),
   };
 }
@@ -84,11 +85,11 @@ export function signOut({ write }: Context, tokenHash: string): Promise<void> {
 export function changeAccount(
   { write, now }: Context,
   id: string,
-  { locale, monthlyGoal }: AccountPatch,
+  { locale, monthlyGoal, sleepGoalMin }: AccountPatch,
 ): Promise<Account> {
   return write(async (trx) => {
     await lockAccount(trx, id);
-    await updateAccount(trx, id, { locale });
+    await updateAccount(trx, id, { locale, sleepGoalMin });
     if (monthlyGoal !== undefined) {
       const month = savingsMonthOf(todayIn(await latestZoneOf(trx, id), now()));
       await setGoalFrom(trx, id, month, monthlyGoal);
@@ -115,6 +116,7 @@ export async function saveMember(
       createdAt: now(),
       balance: 0,
       nightSeq: 0,
+      sleepGoalMin: SLEEP_GOAL.default,
     });
     const { id } = (await findAccountByEmail(trx, email))!;
     await updateAccount(trx, id, {

@@ -45,3 +45,8 @@ export function calendarAt(timeZone: string, now: Instant): ZoneCalendar {
 export function todayIn(timeZone: string, now: Instant): LocalDate {
   return toWallTime(calendarAt(timeZone, now).utcOffsets, now).date;
 }
+
+/** Only Japan's holidays are known, so no other zone has any. */
+export function isHolidayIn(timeZone: string, date: LocalDate): boolean {
+  return timeZone === 'Asia/Tokyo' && date in holidayJp.holidays;
+}

@@ -1,39 +1,44 @@
 import type { CoachComment, Locale } from '@smart-mattress/contract';
 import {
-  shiftDate,
-  averagesOf,
+  averageNights,
+  awakeMinOf,
+  clockDifference,
   DAYS_PER_WEEK,
-  minutesIntoNight,
+  deepPercentOf,
+  efficiencyOf,
+  isOnsetKnown,
+  listUsualNights,
+  shiftDate,
   SHORT_SLEEP_MIN,
-  usualOf,
+  sleepHoursOf,
+  usualBefore,
 } from '@smart-mattress/domain';
-import type { Instant, LocalDate, NightFigures, UtcOffsets } from '@smart-mattress/domain';
+import type { LocalDate, Night } from '@smart-mattress/domain';
 
 export const PRAISE_SCORE = 80;
 const MIN_NIGHTS_FOR_WEEK = 4;
 const MIN_RATINGS = 3;
-
-export interface ScoredNight extends NightFigures {
-  score: number;
-  inBedAt: Instant;
-  utcOffsets: UtcOffsets;
-}
 
 export interface Rating {
   date: LocalDate;
   rating: number;
 }
 
-type Compared = 'score' | 'asleepMin' | 'deepMin' | 'onsetMin' | 'awakenings';
+type Compared = Record<'score' | 'asleepMin' | 'deepMin' | 'awakenings', number> & {
+  /** Null when the sensor missed the start. */
+  onsetMin: number | null;
+};
 
 /** All that a writer may know. Figures are rounded as a comment shows them. */
 export interface Facts {
   nightOf: LocalDate;
   locale: Locale;
   tone: CoachComment['tone'];
-  night: Record<Compared | 'inBedMin' | 'missingMin', number>;
-  /** `bedtimeShiftMin` is how much later than the usual bedtime this night began. */
-  usual: Record<Compared | 'nights' | 'bestScore' | 'bedtimeShiftMin', number> | null;
+  /** `asleepMin` and `missingMin` are the whole night's. The rest are its scored session's. */
+  night: Compared &
+    Record<'inBedMin' | 'missingMin' | 'awakeMin' | 'efficiency' | 'deepPercent', number>;
+  /** `bedtimeShiftMin` is how much later than the usual bedtime this night began, if there is one. */
+  usual: (Compared & { nights: number; bestScore: number; bedtimeShiftMin: number | null }) | null;
   /** Mean scores of the seven nights up to this one, and of the seven before. */
   trend: { thisWeek: number; weekBefore: number } | null;
   /** The check-in on the morning after this night. It often comes after the comment. */
@@ -42,51 +47,55 @@ export interface Facts {
   recentRating: number | null;
 }
 
-function bedtimeOf({ inBedAt, utcOffsets, nightOf }: ScoredNight): number {
-  return minutesIntoNight(nightOf, inBedAt, utcOffsets);
-}
-
-function usualFacts(night: ScoredNight, earlier: ScoredNight[]): Facts['usual'] {
-  const usual = usualOf(earlier, night.nightOf);
+function usualFacts(night: Night, history: Night[]): Facts['usual'] {
+  const usual = usualBefore(history, night.nightOf);
   if (!usual) return null;
-  // The median, since one scored nap would pull a mean back by hours.
-  const bedtimes = earlier.map(bedtimeOf).sort((a, b) => a - b);
+  const hours = sleepHoursOf(night);
   return {
     score: Math.round(usual.score),
     asleepMin: Math.round(usual.asleepMin),
     deepMin: Math.round(usual.deepMin),
-    onsetMin: Math.round(usual.onsetMin),
+    onsetMin: usual.onsetMin && Math.round(usual.onsetMin),
     awakenings: Math.round(usual.awakenings),
     nights: usual.nights,
-    bestScore: Math.max(...earlier.map(({ score }) => score)),
-    bedtimeShiftMin: bedtimeOf(night) - bedtimes[Math.floor(bedtimes.length / 2)]!,
+    bestScore: Math.max(...listUsualNights(history, night.nightOf).map(({ main }) => main.score)),
+    bedtimeShiftMin:
+      hours && usual.bedtime !== null ? clockDifference(hours.bedtime, usual.bedtime) : null,
   };
 }
 
-function weekScore(nights: ScoredNight[], last: LocalDate): number | null {
+function weekScore(nights: Night[], last: LocalDate): number | null {
   const before = shiftDate(last, -DAYS_PER_WEEK);
-  const week = averagesOf(nights.filter(({ nightOf }) => nightOf > before && nightOf <= last));
+  const week = averageNights(nights.filter(({ nightOf }) => nightOf > before && nightOf <= last));
   return week && week.nights >= MIN_NIGHTS_FOR_WEEK ? Math.round(week.score) : null;
 }
 
-/** `earlier` are the nights behind the usual; `ratings` reach from a week before to the morning after. */
-export function factsOf(
-  locale: Locale,
-  night: ScoredNight,
-  earlier: ScoredNight[],
-  ratings: Rating[],
-): Facts {
-  const { nightOf, score, inBedMin, asleepMin, deepMin, onsetMin, awakenings, missingMin } = night;
-  const thisWeek = weekScore([night, ...earlier], nightOf);
-  const weekBefore = weekScore(earlier, shiftDate(nightOf, -DAYS_PER_WEEK));
+/** `history` ends with `night`, which is scored. `ratings` reach from a week before to the morning after. */
+export function factsOf(locale: Locale, night: Night, history: Night[], ratings: Rating[]): Facts {
+  const { nightOf, asleepMin, missingMin } = night;
+  const scored = night.scored!;
+  const { score, inBedMin, deepMin, awakenings } = scored;
+  const thisWeek = weekScore(history, nightOf);
+  const weekBefore = weekScore(history, shiftDate(nightOf, -DAYS_PER_WEEK));
   const recent = ratings.filter(({ date }) => date <= nightOf);
   const recentSum = recent.reduce((sum, { rating }) => sum + rating, 0);
   return {
     nightOf,
     locale,
     tone: score >= PRAISE_SCORE && asleepMin >= SHORT_SLEEP_MIN ? 'praise' : 'advice',
-    night: { score, inBedMin, asleepMin, deepMin, onsetMin, awakenings, missingMin },
-    usual: usualFacts(night, earlier),
+    night: {
+      score,
+      inBedMin,
+      asleepMin,
+      deepMin,
+      onsetMin: isOnsetKnown(scored) ? scored.onsetMin : null,
+      awakenings,
+      missingMin,
+      awakeMin: awakeMinOf(scored),
+      efficiency: Math.round(efficiencyOf(scored)),
+      deepPercent: Math.round(deepPercentOf(scored)),
+    },
+    usual: usualFacts(night, history),
     trend: thisWeek === null || weekBefore === null ? null : { thisWeek, weekBefore },
     rating: ratings.find(({ date }) => date > nightOf)?.rating ?? null,
     recentRating:

@@ -1,9 +1,10 @@
 import type { Locale } from '@smart-mattress/contract';
-import { shiftDate, DAYS_PER_WEEK, USUAL_NIGHTS } from '@smart-mattress/domain';
+import { shiftDate, DAYS_PER_WEEK } from '@smart-mattress/domain';
 import type { Instant, LocalDate } from '@smart-mattress/domain';
 
 import type { CommentJobRow, CommentRow, Db, Schema, Trx } from '../db/schema';
-import { factsOf, type ScoredNight } from './facts';
+import { listNightsUpTo } from '../nights/service';
+import { factsOf } from './facts';
 import type { Brief } from './writers/writer';
 
 export type NightKey = Pick<CommentJobRow, 'ownerId' | 'nightOf'>;
@@ -135,29 +136,10 @@ export async function hasNewerNights(
   return last !== undefined;
 }
 
-/** That night, then the scored nights behind its usual. */
-async function listScoredNights(db: Db, { ownerId, nightOf }: NightKey): Promise<ScoredNight[]> {
-  const rows = await db
-    .selectFrom('pointsEntries')
-    .innerJoin('sessions', 'sessions.id', 'pointsEntries.sessionId')
-    .select(['pointsEntries.nightOf', 'score', 'inBedAt', 'utcOffsets', 'cycleBounds'])
-    .select(['inBedMin', 'asleepMin', 'deepMin', 'onsetMin', 'missingMin', 'awakenings'])
-    .where('pointsEntries.ownerId', '=', ownerId)
-    .where('pointsEntries.nightOf', '<=', nightOf)
-    .orderBy('pointsEntries.nightOf', 'desc')
-    .limit(USUAL_NIGHTS + 1)
-    .execute();
-  return rows.map(({ cycleBounds, utcOffsets, ...row }) => ({
-    ...row,
-    cycles: JSON.parse(cycleBounds).length,
-    utcOffsets: JSON.parse(utcOffsets),
-  }));
-}
-
 export async function readBrief(db: Db, key: NightKey, locale: Locale): Promise<Brief> {
   const { ownerId, nightOf } = key;
   const morning = shiftDate(nightOf, 1);
-  const [night, ...earlier] = await listScoredNights(db, key);
+  const nights = await listNightsUpTo(db, ownerId, nightOf);
   const ratings = await db
     .selectFrom('checkIns')
     .select(['date', 'rating'])
@@ -171,7 +153,7 @@ export async function readBrief(db: Db, key: NightKey, locale: Locale): Promise<
     .where('nightOf', 'in', [shiftDate(nightOf, -1), morning])
     .execute();
   return {
-    facts: factsOf(locale, night!, earlier, ratings),
+    facts: factsOf(locale, nights.at(-1)!, nights, ratings),
     nearbyTopics: nearby.flatMap(({ topics }) => JSON.parse(topics)),
   };
 }

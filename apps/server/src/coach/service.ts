@@ -1,45 +1,51 @@
-import type { CoachComment, CommentsPage, CommentsQuery } from '@smart-mattress/contract';
-import { shiftDate, closesAt, toIso, type Instant } from '@smart-mattress/domain';
+import type {
+  CoachComment,
+  CommentsPage,
+  CommentsQuery,
+  SessionSummary,
+} from '@smart-mattress/contract';
+import { reportDueAt, shiftDate, toIso, type Instant, type Night } from '@smart-mattress/domain';
 
 import { announce } from '../changes/announce';
 import type { Context } from '../context';
-import type { CommentRow, SessionRow, Trx } from '../db/schema';
+import type { CommentRow, Trx } from '../db/schema';
 import { wakeOnCommit } from '../db/store';
 import { digestOf } from '../hashing';
 import { requireDateCursor } from '../http/requireDateCursor';
-import {
-  deleteNight,
-  endPauses,
-  findSubject,
-  insertJob,
-  listComments,
-  listJobs,
-  type NightKey,
-} from './queries';
+import { deleteNight, endPauses, findSubject, insertJob, listComments, listJobs } from './queries';
 
 /** The wake-up key that every process's worker waits on. */
 export const COACH_KEY = 'coach';
 const MAX_PENDING_LISTED = 100;
 
-/** Asks for a new comment if the night's scored session is not the one commented on. The account is locked. */
+/** Changes with the scored session's epochs, and with the sleep that other sessions add to it. */
+function digestOfSubject({ scored, asleepMin }: Night<SessionSummary>): string | undefined {
+  if (!scored || scored.asleepMin === asleepMin) return scored?.digest;
+  return digestOf(scored.digest, asleepMin);
+}
+
+/** Asks for a new comment unless the night is as it was commented on. The account is locked. */
 export async function requestComment(
   trx: Trx,
-  night: NightKey,
-  scored: Pick<SessionRow, 'id' | 'digest' | 'outOfBedAt' | 'utcOffsets'> | null,
+  ownerId: string,
+  slept: Night<SessionSummary>,
   now: Instant,
 ): Promise<void> {
+  const { nightOf, scored } = slept;
+  const night = { ownerId, nightOf };
+  const sessionDigest = digestOfSubject(slept);
   const subject = await findSubject(trx, night);
-  if (subject?.sessionId === scored?.id && subject?.sessionDigest === scored?.digest) return;
+  if (subject?.sessionId === scored?.id && subject?.sessionDigest === sessionDigest) return;
   if (subject) {
     await deleteNight(trx, 'comments', night);
     await deleteNight(trx, 'commentJobs', night);
   }
-  if (scored) {
-    const readyAt = Math.max(now, closesAt(scored.outOfBedAt, JSON.parse(scored.utcOffsets)));
+  if (scored && sessionDigest) {
+    const readyAt = Math.max(now, reportDueAt(slept)!);
     await insertJob(trx, {
       ...night,
       sessionId: scored.id,
-      sessionDigest: scored.digest,
+      sessionDigest,
       readyAt,
       dueAt: readyAt,
       attempts: 0,

@@ -27,6 +27,7 @@ const WATCHED = [
   'scheduleEvents',
   'commands',
   'recordings',
+  'corrections',
   'sessions',
   'pointsEntries',
 ];
@@ -36,8 +37,9 @@ async function setScene() {
   await member.ok('POST', '/schedules', alarm('06:30', { id: 'wake' }));
   await mattress.upload(night('2027-01-05T23:00:00+09:00'));
   const command = await member.ok('POST', '/device/commands', { kind: 'stop' });
+  const [{ sessionId }] = (await member.read('/points')).entries;
   const known = {
-    id: ['wake', command.id],
+    id: ['wake', command.id, sessionId],
     scheduleId: ['wake'],
     linkId: [device.linkId],
     revision: [1, 2],

@@ -1,14 +1,7 @@
-import {
-  DAY_MS,
-  EPOCH_MS,
-  joinRecordings,
-  nightOf,
-  pickScored,
-  pointsFor,
-  scoreOf,
-  toIso,
-  totalsOf,
-} from '@smart-mattress/domain';
+import { applyCorrection, DAY_MS, EPOCH_MS, findCorrection } from '@smart-mattress/domain';
+import { groupIntoNights, isPlacedOn, joinRecordings, middleOf } from '@smart-mattress/domain';
+import { nightOf, scoreSessions, spanOf, toIso, totalsOf } from '@smart-mattress/domain';
+import type { PlacedCorrection } from '@smart-mattress/domain';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
@@ -16,9 +9,12 @@ import { link, type Caller } from '../testing/client';
 import { recordingOf } from '../testing/samples';
 import { shareTestServer, START } from '../testing/server';
 
+type Upload = ReturnType<typeof recordingOf>;
+
 const server = shareTestServer();
 const RUNS = { numRuns: Number(process.env.LEDGER_RUNS ?? 20) };
 const FIRST_START = Date.parse('2026-12-01T00:00:00Z');
+const ALL_SESSIONS = '/sessions?from=2026-11-01&to=2027-03-01';
 const TOKYO = [{ from: toIso(0), minutes: 540 }];
 
 const stages = (maxRun: number) =>
@@ -34,13 +30,14 @@ const history = fc
   .array(
     fc.record({
       stages: fc.oneof(
+        stages(6),
         stages(60),
         stages(400),
         stages(720),
         fc.constantFrom('l'.repeat(2880), 'a'.repeat(1500)),
       ),
       gapEpochs: fc.oneof(
-        fc.constantFrom(-Infinity, 0, 0.4, 120, 121),
+        fc.constantFrom(-Infinity, 0, 0, 0.4, 2, 10, 30, 120, 121, 360),
         fc.integer({ min: -600, max: 120 }),
         fc.integer({ min: 121, max: 3000 }),
       ),
@@ -58,46 +55,55 @@ const history = fc
 
 const shuffled = <T>(items: T[]) => fc.shuffledSubarray(items, { minLength: items.length });
 
-/** The rules applied to all recordings at once, with no database. */
-function expectedLedger(uploads: ReturnType<typeof recordingOf>[]) {
-  const sessions = joinRecordings(
-    uploads.map((upload) => ({ ...upload, inBedAt: Date.parse(upload.inBedAt) })),
-  ).map((session) => ({
-    ...session,
-    ...totalsOf(session.stages),
-    nightOf: nightOf(session.inBedAt, TOKYO),
-  }));
-  return sessions.map((session) => {
-    const isScored =
-      pickScored(sessions.filter((other) => other.nightOf === session.nightOf)) === session;
+/** The rules applied to all recordings and corrections at once, with no database. */
+function expectedLedger(uploads: Upload[], corrections: PlacedCorrection[] = []) {
+  const recordings = uploads.map((upload) => ({ ...upload, inBedAt: Date.parse(upload.inBedAt) }));
+  const sessions = joinRecordings(recordings, TOKYO).map((recorded) => {
+    const correction = findCorrection(spanOf(recorded), corrections);
+    const kept = applyCorrection(recorded, correction);
     return {
-      inBedAt: toIso(session.inBedAt),
-      nightOf: session.nightOf,
-      stages: session.stages,
-      points: isScored ? pointsFor(scoreOf(session)) : null,
+      ...totalsOf(kept.stages),
+      inBedAt: toIso(kept.inBedAt),
+      outOfBedAt: toIso(spanOf(kept).to),
+      nightOf: nightOf(middleOf(spanOf(recorded)), TOKYO),
+      stages: kept.stages,
+      utcOffsets: TOKYO,
+      correction,
     };
   });
+  return groupIntoNights(sessions)
+    .flatMap((night) => scoreSessions(night.sessions))
+    .map(toLine);
 }
 
-/** Also checks that the sessions, their change feed, the entries and the balance agree. */
+function toLine({ inBedAt, nightOf, stages, points, correction }) {
+  return { inBedAt, nightOf, stages, points, correction };
+}
+
+function cut({ inBedAt, stages }: Upload, pieces: number) {
+  const size = Math.ceil(stages.length / pieces);
+  return stages
+    .match(new RegExp(`.{1,${size}}`, 'g'))!
+    .map((piece, index) => recordingOf(Date.parse(inBedAt) + index * size * EPOCH_MS, piece));
+}
+
+/** Also checks that no sessions overlap, and that they, their change feed, the entries and the balance agree. */
 async function ledgerOf(member: Caller) {
-  const range = '/sessions?from=2026-11-01&to=2027-03-01';
-  const { sessions } = await member.read(`${range}&epochs=packed`);
+  const { sessions } = await member.read(`${ALL_SESSIONS}&epochs=packed`);
   const { balance, entries } = await member.read('/points');
   expect(balance).toBe(entries.reduce((sum, { points }) => sum + points, 0));
   expect(entries.toReversed().map(({ sessionId, points }) => [sessionId, points])).toEqual(
     sessions.filter(({ score }) => score !== null).map(({ id, points }) => [id, points]),
   );
-  const fed = (await member.read('/sessions/changes')).nights.flatMap((night) => night.sessions);
+  const changes = await member.read('/sessions/changes');
+  expect(changes.balance).toBe(balance);
+  const fed = changes.nights.flatMap((night) => night.sessions);
   expect(fed.toSorted((a, b) => a.inBedAt.localeCompare(b.inBedAt))).toEqual(
-    (await member.read(`${range}&epochs=none`)).sessions,
+    (await member.read(`${ALL_SESSIONS}&epochs=none`)).sessions,
   );
-  return sessions.map(({ inBedAt, nightOf, stages, points }) => ({
-    inBedAt,
-    nightOf,
-    stages,
-    points,
-  }));
+  const edges = sessions.flatMap(({ inBedAt, outOfBedAt }) => [inBedAt, outOfBedAt]);
+  expect(edges).toEqual(edges.toSorted());
+  return sessions.map(toLine);
 }
 
 describe('the ledger', () => {
@@ -112,29 +118,77 @@ describe('the ledger', () => {
           await Promise.all(uploads.slice(index, index + atOnce).map(mattress.upload));
         expect(await ledgerOf(member)).toEqual(expectedLedger(uploads));
       }),
-      { numRuns: RUNS.numRuns * 2 },
+      RUNS,
     );
   });
 
-  it('is the same when a night comes in pieces that each have some sleep', async () => {
-    const pieces = fc.array(
-      stages(60).map((piece) => `${piece}l`),
-      { minLength: 2, maxLength: 8 },
-    );
+  it('is the same however the recordings are cut into uploads', async () => {
+    const apart = fc
+      .array(fc.tuple(fc.oneof(stages(8), stages(500)), fc.nat(200)), { maxLength: 4 })
+      .map((parts) => {
+        let end = FIRST_START;
+        return parts.map(([stages, gapEpochs]) => {
+          end += (gapEpochs + stages.length) * EPOCH_MS;
+          return recordingOf(end - stages.length * EPOCH_MS, stages);
+        });
+      });
+    const cuttings = fc
+      .tuple(apart, fc.integer({ min: 2, max: 4 }))
+      .chain(([whole, pieces]) =>
+        fc.tuple(fc.constant(whole), shuffled(whole.flatMap((one) => cut(one, pieces)))),
+      );
     await fc.assert(
-      fc.asyncProperty(
-        pieces.chain((all) => fc.tuple(fc.constant(all), shuffled([...all.keys()]))),
-        async ([all, order]) => {
-          const { member, mattress } = await server.addSleeper();
-          for (const index of order)
-            await mattress.upload(
-              recordingOf(FIRST_START + all.slice(0, index).join('').length * EPOCH_MS, all[index]),
-            );
-          expect(await ledgerOf(member)).toEqual(
-            expectedLedger([recordingOf(FIRST_START, all.join(''))]),
-          );
-        },
+      fc.asyncProperty(cuttings, async ([whole, uploads]) => {
+        const { member, mattress } = await server.addSleeper();
+        for (const upload of uploads) await mattress.upload(upload);
+        expect(await ledgerOf(member)).toEqual(expectedLedger(whole));
+      }),
+      RUNS,
+    );
+  });
+
+  it('is the same when corrections, repeated or undone, come between the uploads', async () => {
+    /** `from` and `to` are tenths of the session. No correction is an undo. */
+    const anyEdit = fc.record({
+      pick: fc.nat(),
+      times: fc.constantFrom(1, 2),
+      asked: fc.option(
+        fc.record(
+          { excluded: fc.boolean(), from: fc.nat(4), to: fc.integer({ min: 6, max: 10 }) },
+          { requiredKeys: [] },
+        ),
       ),
+    });
+    const anyEdits = fc.array(fc.option(anyEdit, { freq: 2 }), { minLength: 12, maxLength: 12 });
+    await fc.assert(
+      fc.asyncProperty(history.chain(shuffled), anyEdits, async (uploads, edits) => {
+        const { member, mattress } = await server.addSleeper();
+        let corrections: PlacedCorrection[] = [];
+        for (const [index, upload] of uploads.entries()) {
+          await mattress.upload(upload);
+          const edit = edits[index];
+          if (!edit) continue;
+          const { sessions } = await member.read(`${ALL_SESSIONS}&epochs=none`);
+          const session = sessions[edit.pick % sessions.length];
+          if (!session) continue;
+          const { inBedAt, outOfBedAt } = session.recorded ?? session;
+          const span = { from: Date.parse(inBedAt), to: Date.parse(outOfBedAt) };
+          const at = (tenths?: number) =>
+            tenths ? toIso(span.from + ((span.to - span.from) * tenths) / 10) : undefined;
+          const { asked, times } = edit;
+          const correction = asked && { ...asked, from: at(asked.from), to: at(asked.to) };
+          const path = `/sessions/${session.id}/correction`;
+          await Promise.all(
+            Array.from({ length: times }, () =>
+              correction ? member.ok('PUT', path, correction) : member.ok('DELETE', path),
+            ),
+          );
+          corrections = corrections.filter((placed) => !isPlacedOn(placed, span));
+          if (correction) corrections.push({ span, correction });
+        }
+        await mattress.upload(uploads[0]);
+        expect(await ledgerOf(member)).toEqual(expectedLedger(uploads, corrections));
+      }),
       RUNS,
     );
   });

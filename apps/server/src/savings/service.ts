@@ -1,6 +1,6 @@
-import type { PageQuery, PointsEntry, PointsPage } from '@smart-mattress/contract';
-import { pointsFor, replacesShorter, scoreOf, toIso } from '@smart-mattress/domain';
-import type { Instant, LocalDate, ScoreInputs } from '@smart-mattress/domain';
+import type { PageQuery, PointsEntry, PointsPage, SessionSummary } from '@smart-mattress/contract';
+import { replacesShorter, toIso } from '@smart-mattress/domain';
+import type { Instant, Night } from '@smart-mattress/domain';
 
 import type { Context } from '../context';
 import type { PointsEntryRow, Trx } from '../db/schema';
@@ -8,34 +8,27 @@ import { digestOf } from '../hashing';
 import { requireDateCursor } from '../http/requireDateCursor';
 import { insertEntry, readLedger, deleteEntry } from './queries';
 
-interface Night {
-  ownerId: string;
-  nightOf: LocalDate;
-  sessions: ScoreInputs[];
-  scored: (ScoreInputs & { id: string }) | null;
-}
-
-/** Makes the night's entry that of its scored session. The caller moves the balance. */
+/** Makes the night's entry that of its scored session. Returns how far the balance must move. */
 export async function replaceEntry(
   trx: Trx,
-  { ownerId, nightOf, sessions, scored }: Night,
+  ownerId: string,
+  { nightOf, sessions, scored }: Night<SessionSummary>,
   now: Instant,
-): Promise<{ before?: PointsEntryRow; after?: PointsEntryRow }> {
+): Promise<number> {
   const before = await deleteEntry(trx, ownerId, nightOf);
-  if (!scored) return { before };
-  const score = scoreOf(scored);
-  const after = {
-    ownerId,
-    nightOf,
-    id: digestOf('points', scored.id),
-    sessionId: scored.id,
-    score,
-    points: pointsFor(score),
-    replacedShorter: Number(replacesShorter(sessions)),
-    createdAt: before?.sessionId === scored.id ? before.createdAt : now,
-  };
-  await insertEntry(trx, after);
-  return { before, after };
+  if (scored) {
+    await insertEntry(trx, {
+      ownerId,
+      nightOf,
+      id: digestOf('points', scored.id),
+      sessionId: scored.id,
+      score: scored.score,
+      points: scored.points,
+      replacedShorter: Number(replacesShorter(sessions)),
+      createdAt: before?.sessionId === scored.id ? before.createdAt : now,
+    });
+  }
+  return (scored?.points ?? 0) - (before?.points ?? 0);
 }
 
 function toEntry(row: PointsEntryRow): PointsEntry {

@@ -1,106 +1,106 @@
-import {
-  EPOCH_MS,
-  joinRecordings,
-  JOIN_GAP_MS,
-  MAX_EPOCHS,
-  nightOf,
-  outOfBedAt,
-  totalsOf,
-} from '@smart-mattress/domain';
-import { estimateCycles } from '@smart-mattress/domain/cycles';
-import type { Instant, LocalDate, Recording } from '@smart-mattress/domain';
+import { isDeepStrictEqual } from 'node:util';
+
+import { DAY_MS, findCorrection, joinRecordings, overlapMs, spanOf } from '@smart-mattress/domain';
+import type { LocalDate, TimeSpan, UtcOffsets } from '@smart-mattress/domain';
 
 import { offsetsBetween } from '../calendar/zones';
-import type { RecordingRow, SessionRow, Trx } from '../db/schema';
-import { digestOf } from '../hashing';
-import {
-  deleteSession,
-  listRecordings,
-  listSessionMarks,
-  upsertSession,
-  type SessionMark,
-} from './queries';
+import type { Db, RecordingRow, SessionRow, Trx } from '../db/schema';
+import { deleteSession, insertSession, listCorrections } from './queries';
+import { listRecordings, listSessionRows } from './queries';
+import { recordedSpanOf, toRecordedSession, toRecording, toSessionRow } from './sessionRows';
+import type { RecordedSession } from './sessionRows';
 
-/** A session depends on no recording that starts later than this after it. One epoch is rounding. */
-const REACH_MS = (MAX_EPOCHS + 1) * EPOCH_MS + JOIN_GAP_MS;
+/**
+ * Nothing further than this from a session bears on its night: a day to the night's other sessions,
+ * a day that one of those may last, and a day that the stay after it may last.
+ */
+const REACH_MS = 3 * DAY_MS;
 
-export function toRecording({ inBedAt, stages, movement }: RecordingRow): Recording {
-  return { inBedAt, stages, movement: Array.from(movement) };
+/** A session as it is stored, or as the recordings now make it. */
+interface Candidate {
+  span: TimeSpan;
+  nightOf: LocalDate;
+  stored?: SessionRow;
+  fresh?: RecordedSession;
 }
 
-/** `parts` are the recordings that were joined; the first gives the mattress and the zone. */
-function toSessionRow(joined: Recording, parts: RecordingRow[]): SessionRow {
-  const { inBedAt, stages } = joined;
-  const { ownerId, mattressId, timeZone } = parts[0]!;
-  const simulated = Number(parts.some((part) => part.simulated));
-  const movement = Buffer.from(joined.movement);
-  const utcOffsets = offsetsBetween(timeZone, inBedAt, outOfBedAt(joined));
-  return {
-    id: digestOf('session', ownerId, inBedAt),
-    ownerId,
-    mattressId,
-    timeZone,
-    simulated,
-    nightOf: nightOf(inBedAt, utcOffsets),
-    inBedAt,
-    outOfBedAt: outOfBedAt(joined),
-    ...totalsOf(stages),
-    cycleBounds: JSON.stringify(estimateCycles(stages)),
-    utcOffsets: JSON.stringify(utcOffsets),
-    digest: digestOf(stages, movement.toString('base64'), mattressId, timeZone, simulated),
-    stages,
-    movement,
-  };
+export function widenSpan({ from, to }: TimeSpan, ms: number): TimeSpan {
+  return { from: from - ms, to: to + ms };
+}
+
+/** Each recording's zone holds until the next recording starts. */
+function offsetsAcross(recordings: RecordingRow[]): UtcOffsets {
+  return recordings
+    .flatMap(({ timeZone, inBedAt }, index) =>
+      offsetsBetween(timeZone, inBedAt, recordings[index + 1]?.inBedAt ?? inBedAt),
+    )
+    .filter(({ minutes }, index, all) => minutes !== all[index - 1]?.minutes);
+}
+
+async function listCandidates(db: Db, ownerId: string, window: TimeSpan): Promise<Candidate[]> {
+  const stored = (await listSessionRows(db, ownerId, window.from - DAY_MS, window.to))
+    .map((row) => ({ span: recordedSpanOf(row), nightOf: row.nightOf, stored: row }))
+    .filter(({ span }) => span.to > window.from);
+  // Joining may not start inside a session.
+  const from = Math.min(window.from, stored[0]?.span.from ?? Infinity);
+  const rows = await listRecordings(db, ownerId, from - DAY_MS, window.to);
+  const fresh = joinRecordings(rows.map(toRecording), offsetsAcross(rows), from).map((joined) => {
+    const span = spanOf(joined);
+    const parts = rows.filter((row) => overlapMs(spanOf(row), span) > 0);
+    const session = toRecordedSession(joined, parts);
+    return { span, nightOf: session.nightOf, fresh: session };
+  });
+  return [...stored, ...fresh];
+}
+
+/** Those that overlap `changed`, and in turn all that share time or a night with one of them. */
+function selectTouched(candidates: Candidate[], changed: TimeSpan): Candidate[] {
+  const touched = new Set(candidates.filter(({ span }) => overlapMs(span, changed) > 0));
+  for (const { span, nightOf } of touched) {
+    for (const other of candidates) {
+      if (other.nightOf === nightOf || overlapMs(other.span, span) > 0) touched.add(other);
+    }
+  }
+  return [...touched];
+}
+
+/** Reads a few days around the change, and more only if its effects run to the edge of those. */
+async function findTouched(db: Db, ownerId: string, changed: TimeSpan): Promise<Candidate[]> {
+  for (let slack = DAY_MS; ; slack *= 4) {
+    const certain = widenSpan(changed, slack);
+    const candidates = await listCandidates(db, ownerId, widenSpan(certain, REACH_MS));
+    const touched = selectTouched(candidates, changed);
+    if (touched.every(({ span }) => span.from >= certain.from && span.to <= certain.to)) {
+      return touched;
+    }
+  }
 }
 
 /**
- * Brings the owner's sessions in line with a recording stored at `changedAt`, and returns the
- * sessions that came, changed or went. Sessions that start over `REACH_MS` before it cannot have
- * changed; and once a later one starts where a stored one does, neither can any from there on.
- * So the work is a day or two of recordings, however long the history.
+ * Derives again, whole, each night that a change in `changed` touches, and returns the nights that
+ * came out differently. Others are left as stored, even if an earlier release's rules made them.
  */
 export async function deriveSessions(
   trx: Trx,
   ownerId: string,
-  changedAt: Instant,
-): Promise<{ id: string; nightOf: LocalDate }[]> {
-  const [nearest] = await listSessionMarks(trx, ownerId, changedAt - REACH_MS, changedAt);
-  const fresh: SessionRow[] = [];
-  const stored: SessionMark[] = [];
-  let start: Instant | undefined = nearest?.inBedAt ?? changedAt;
-  while (start !== undefined) {
-    const certainUntil: Instant = start + REACH_MS;
-    const rows = await listRecordings(trx, ownerId, start, certainUntil + REACH_MS);
-    const marks = await listSessionMarks(trx, ownerId, start, certainUntil + REACH_MS);
-    const joined = joinRecordings(rows.map(toRecording));
-    const isSettled = ({ inBedAt }: Recording): boolean =>
-      inBedAt > changedAt && marks.some((mark) => mark.inBedAt === inBedAt);
-    const next = joined.find((session) => isSettled(session) || session.inBedAt > certainUntil);
-    const isDone = ({ inBedAt }: { inBedAt: Instant }): boolean =>
-      inBedAt < (next?.inBedAt ?? Infinity);
-    for (const [index, session] of joined.filter(isDone).entries()) {
-      const end = joined[index + 1]?.inBedAt ?? Infinity;
-      fresh.push(
-        toSessionRow(
-          session,
-          rows.filter(({ inBedAt }) => inBedAt >= session.inBedAt && inBedAt < end),
-        ),
-      );
-    }
-    stored.push(...marks.filter(isDone));
-    start = next && !isSettled(next) ? next.inBedAt : undefined;
-  }
-
-  const gone = stored.filter((mark) => !fresh.some(({ id }) => id === mark.id));
-  const changed = fresh.filter(
-    (row) => !stored.some(({ id, digest }) => id === row.id && digest === row.digest),
+  changed: TimeSpan,
+): Promise<LocalDate[]> {
+  const touched = await findTouched(trx, ownerId, changed);
+  if (touched.length === 0) return [];
+  const corrections = await listCorrections(
+    trx,
+    ownerId,
+    Math.min(...touched.map(({ span }) => span.from)) - DAY_MS,
+    Math.max(...touched.map(({ span }) => span.to)),
   );
+  const before = touched.flatMap(({ stored }) => stored ?? []);
+  const after = touched.flatMap(({ fresh, span }) =>
+    fresh ? toSessionRow(fresh, findCorrection(span, corrections)) : [],
+  );
+  const notIn = (others: SessionRow[]) => (row: SessionRow) =>
+    !others.some((other) => other.id === row.id && isDeepStrictEqual(other, row));
+  const [gone, added] = [before.filter(notIn(after)), after.filter(notIn(before))];
   for (const { id } of gone) await deleteSession(trx, id);
-  for (const row of changed) await upsertSession(trx, row);
-  // A changed session's stored mark counts too: with another zone it may leave its night.
-  return [
-    ...gone,
-    ...changed,
-    ...stored.filter((mark) => changed.some(({ id }) => id === mark.id)),
-  ];
+  for (const row of added) await insertSession(trx, row);
+  return [...new Set([...gone, ...added].map(({ nightOf }) => nightOf))];
 }

@@ -3,14 +3,13 @@ import { DAY_MS, HOUR_MS } from '@smart-mattress/domain';
 import { describe, expect, it } from 'vitest';
 
 import { link, outcomeOf, type Caller } from '../testing/client';
-import { night, recordingOf } from '../testing/samples';
+import { night, recordingOf, tokyo } from '../testing/samples';
 import { shareTestServer } from '../testing/server';
 
 const server = shareTestServer();
-const tokyo = (wallTime: string) => `2027-01-${wallTime}:00+09:00`;
 const sessionsOf = async (member: Caller, epochs = 'none') =>
   (await member.read(`/sessions?from=2026-12-01&to=2027-01-31&epochs=${epochs}`)).sessions;
-const NAP = night(tokyo('10T14:00'), { inBed: 90, asleep: 85, deep: 25, onset: 5 });
+const NAP = night(tokyo('10T18:30'), { inBed: 90, asleep: 85, deep: 25, onset: 5 });
 const NIGHT = night(tokyo('10T23:00'));
 
 describe('a night', () => {
@@ -226,14 +225,27 @@ describe('changes', () => {
 
   it('bring a night empty when its session joined the night before', async () => {
     const { member, mattress } = await server.addSleeper();
-    await mattress.upload(recordingOf(tokyo('10T12:10'), 'l'.repeat(200)));
+    await mattress.upload(recordingOf(tokyo('10T17:40'), 'l'.repeat(200)));
     const { cursor } = await member.read('/sessions/changes');
-    await mattress.upload(recordingOf(tokyo('10T10:00'), 'l'.repeat(240)));
+    await mattress.upload(recordingOf(tokyo('10T15:30'), 'l'.repeat(240)));
     expect((await member.read(`/sessions/changes?cursor=${cursor}`)).nights).toMatchObject([
       { nightOf: '2027-01-10', sessions: [] },
       { nightOf: '2027-01-09', sessions: [{ inBedMin: 230 }] },
     ]);
     expect((await member.read('/points')).entries).toMatchObject([{ nightOf: '2027-01-09' }]);
+  });
+
+  it("bring a morning's rating with its night, also before the night has come", async () => {
+    const { member, mattress } = await server.addSleeper();
+    await member.ok('POST', '/checkins', { date: '2027-01-11', rating: 2 });
+    const first = await member.read('/sessions/changes');
+    expect(first.nights).toEqual([{ nightOf: '2027-01-10', sessions: [], rating: 2 }]);
+    for (const start of ['09T23:00', '10T23:00']) await mattress.upload(night(tokyo(start)));
+    await member.ok('POST', '/checkins', { date: '2027-01-11', rating: 4 });
+    expect(await member.read(`/sessions/changes?cursor=${first.cursor}`)).toMatchObject({
+      nights: [{ rating: null }, { rating: 4, sessions: [{ score: 95 }] }],
+      balance: 90,
+    });
   });
 
   describe('after a restore from a backup that lacks the last night seen', () => {

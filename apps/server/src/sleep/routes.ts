@@ -1,4 +1,5 @@
 import type { Handlers } from '../http/addRoutes';
+import { correctSession, undoCorrection } from './correctSession';
 import { getSessionChanges, getSessions } from './service';
 import { storeRecording } from './storeRecording';
 
@@ -8,4 +9,8 @@ export const sleepHandlers = {
   'GET /sessions': (context, { callerId, query }) => getSessions(context, callerId, query),
   'GET /sessions/changes': ({ readSnapshot }, { callerId, query }) =>
     readSnapshot((db) => getSessionChanges(db, callerId, query)),
+  'PUT /sessions/:id/correction': (context, { callerId, params, body }) =>
+    correctSession(context, callerId, params.id, body),
+  'DELETE /sessions/:id/correction': (context, { callerId, params }) =>
+    undoCorrection(context, callerId, params.id),
 } satisfies Partial<Handlers>;

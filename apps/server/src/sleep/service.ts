@@ -1,57 +1,35 @@
 import { MAX_SPAN_DAYS } from '@smart-mattress/contract';
-import type {
-  PageQuery,
-  Session,
-  SessionChanges,
-  sessionsQuery,
-  SessionSummary,
-} from '@smart-mattress/contract';
-import { daysBetween, EPOCH_MS, stageOf, toIso } from '@smart-mattress/domain';
+import type { PageQuery, Session, SessionChanges, sessionsQuery } from '@smart-mattress/contract';
+import { applyCorrection, daysBetween, EPOCH_MS, morningAfter } from '@smart-mattress/domain';
+import { nightBefore, stageOf, toIso, type LocalDate } from '@smart-mattress/domain';
 import type { z } from 'zod';
 
 import { readAccountWithGoal } from '../accounts/queries';
 import { invalidField } from '../ApiError';
 import type { Context } from '../context';
 import type { Db } from '../db/schema';
-import { hasNightChange, listNightChanges, listSessions, type ScoredSessionRow } from './queries';
+import { hasNightChange, listNightChanges, listRatings, listSessions } from '../nights/queries';
+import type { ScoredSessionRow } from '../nights/queries';
+import { listSummaries, toSummary } from '../nights/service';
 
 type SessionsQuery = z.output<typeof sessionsQuery>;
 
-function toSummary(row: ScoredSessionRow): SessionSummary {
-  const cycleBounds: SessionSummary['cycleBounds'] = JSON.parse(row.cycleBounds);
-  return {
-    id: row.id,
-    deviceId: row.mattressId,
-    nightOf: row.nightOf,
-    inBedAt: toIso(row.inBedAt),
-    outOfBedAt: toIso(row.outOfBedAt),
-    inBedMin: row.inBedMin,
-    asleepMin: row.asleepMin,
-    deepMin: row.deepMin,
-    onsetMin: row.onsetMin,
-    missingMin: row.missingMin,
-    awakenings: row.awakenings,
-    cycles: cycleBounds.length,
-    cycleBounds,
-    score: row.score,
-    points: row.points,
-    timeZone: row.timeZone,
-    utcOffsets: JSON.parse(row.utcOffsets),
-    simulated: Boolean(row.simulated),
-    digest: row.digest,
-  };
-}
-
-function toSession(row: ScoredSessionRow, form: SessionsQuery['epochs']): Session {
-  const { inBedAt, stages, movement } = row;
-  if (!stages || !movement) return toSummary(row);
-  if (form === 'packed') return { ...toSummary(row), stages, movement: Array.from(movement) };
+export function toSession(row: ScoredSessionRow, form: SessionsQuery['epochs']): Session {
+  const summary = toSummary(row);
+  if (!row.stages || !row.movement) return summary;
+  const recorded = { stages: row.stages, movement: Array.from(row.movement) };
+  if (form === 'recorded') return { ...summary, ...recorded };
+  const { inBedAt, stages, movement } = applyCorrection(
+    { ...recorded, inBedAt: Date.parse((summary.recorded ?? summary).inBedAt) },
+    summary.correction,
+  );
+  if (form === 'packed') return { ...summary, stages, movement: [...movement] };
   const epochs: Session['epochs'] = [];
   movement.forEach((value, index) => {
     const stage = stageOf(stages[index]);
     if (stage) epochs.push({ t: toIso(inBedAt + index * EPOCH_MS), stage, movement: value });
   });
-  return { ...toSummary(row), epochs };
+  return { ...summary, epochs };
 }
 
 export async function getSessions(
@@ -70,6 +48,22 @@ export async function getSessions(
   return { sessions: rows.map((row) => toSession(row, epochs)) };
 }
 
+type ChangedNight = SessionChanges['nights'][number];
+
+async function readNights(db: Db, ownerId: string, dates: LocalDate[]): Promise<ChangedNight[]> {
+  if (dates.length === 0) return [];
+  const nights = new Map<LocalDate, ChangedNight>(
+    dates.map((nightOf) => [nightOf, { nightOf, sessions: [], rating: null }]),
+  );
+  for (const session of await listSummaries(db, ownerId, dates)) {
+    nights.get(session.nightOf)!.sessions.push(session);
+  }
+  for (const { date, rating } of await listRatings(db, ownerId, dates.map(morningAfter))) {
+    nights.get(nightBefore(date))!.rating = rating;
+  }
+  return [...nights.values()];
+}
+
 /** The last change seen: its number and its night. */
 const CURSOR = /^\d{0,15}(_[\d-]*)?$/;
 
@@ -86,12 +80,9 @@ export async function getSessionChanges(
   const found = await listNightChanges(db, ownerId, after, limit + 1);
   const changes = found.slice(0, limit);
   const last = changes.at(-1) ?? { seq: after, nightOf: seenNight };
-  const nights = new Map(changes.map(({ nightOf }) => [nightOf, [] as SessionSummary[]]));
-  for (const row of nights.size > 0 ? await listSessions(db, ownerId, [...nights.keys()]) : []) {
-    nights.get(row.nightOf)!.push(toSummary(row));
-  }
+  const dates = changes.map(({ nightOf }) => nightOf);
   return {
-    nights: Array.from(nights, ([nightOf, sessions]) => ({ nightOf, sessions })),
+    nights: await readNights(db, ownerId, dates),
     cursor: `${last.seq}_${last.nightOf}`,
     more: found.length > limit,
     fromStart: after === 0,

@@ -1,5 +1,6 @@
 import type { RecordingReceipt, RecordingUpload } from '@smart-mattress/contract';
-import { DAY_MS, MINUTE_MS, outOfBedAt, supersedes } from '@smart-mattress/domain';
+import { DAY_MS, MINUTE_MS, NIGHT_JOIN_GAP_MS } from '@smart-mattress/domain';
+import { outOfBedAt, spanOf, supersedes } from '@smart-mattress/domain';
 import type { Instant, Recording } from '@smart-mattress/domain';
 
 import { lockAccount } from '../accounts/queries';
@@ -8,9 +9,10 @@ import type { Context } from '../context';
 import type { MattressRow, Trx } from '../db/schema';
 import { linkAt } from '../mattresses/mattress';
 import { listLinks, lockMattress, updateMattress, zoneAt } from '../mattresses/queries';
-import { deriveSessions, toRecording } from './deriveSessions';
+import { widenSpan } from './deriveSessions';
 import { countRecordings, listRecordings, upsertRecording } from './queries';
 import { rescoreNights } from './rescoreNights';
+import { toRecording } from './sessionRows';
 
 const CLOCK_SLACK_MIN = 5;
 const MAX_RECORDINGS_PER_DAY = 200;
@@ -76,7 +78,7 @@ export async function storeRecording(
       stages,
       movement: Buffer.from(movement),
     });
-    await rescoreNights(trx, account, await deriveSessions(trx, ownerId, inBedAt), now());
+    await rescoreNights(trx, account, widenSpan(spanOf(recording), NIGHT_JOIN_GAP_MS), now());
     return { outcome: 'stored' };
   });
 }

@@ -9,6 +9,9 @@ export function heater(time: string, fields: object = {}) {
   return alarm(time, { type: 'heater', ...fields });
 }
 
+/** `10T23:00` is that time on 10 January 2027 in Tokyo. */
+export const tokyo = (wallTime: string) => `2027-01-${wallTime}:00+09:00`;
+
 export function recordingOf(inBedAt: string | number, stages: string) {
   const movement = Array.from(stages, (stage) => (stage === 'a' ? 40 : 3));
   return {

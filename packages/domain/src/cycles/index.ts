@@ -1,2 +1,3 @@
 export type { CycleBounds } from './createCycleEstimator';
 export * from './estimateCycles';
+export * from './measureSession';

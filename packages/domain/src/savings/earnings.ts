@@ -1,5 +1,5 @@
 import type { AwayRange } from '../schedule';
-import { MIN_SCORED_MIN, pointsFor, type ScoreInputs } from '../sleep';
+import { canBeScored, pointsFor, type Correction, type ScoreInputs } from '../sleep';
 import type { LocalDate } from '../time';
 
 export const MAX_NIGHT_POINTS = pointsFor(100);
@@ -20,11 +20,12 @@ export interface SessionResult extends ScoreInputs {
   nightOf: LocalDate;
   score: number | null;
   points: number | null;
+  correction: Correction | null;
 }
 
 /** Whether a night's scored session stands in for another that would have been scored alone. */
-export function replacesShorter(night: readonly { inBedMin: number }[]): boolean {
-  return night.filter(({ inBedMin }) => inBedMin >= MIN_SCORED_MIN).length > 1;
+export function replacesShorter(night: readonly SessionResult[]): boolean {
+  return night.filter(canBeScored).length > 1;
 }
 
 /** The ledger of these sessions, newest night first. */

@@ -16,7 +16,7 @@ export interface Streaks {
 
 export const NO_STREAKS: Streaks = { current: null, longest: null };
 
-/** A night's session begins by the next noon and lasts at most a day. */
+/** A night's session has its middle by the next evening, and lasts at most a day. */
 const DAYS_UNTIL_NIGHT_IS_OVER = 2;
 
 /** The night that has to earn for the run to go on. */

@@ -1,8 +1,17 @@
-import { HOUR_MS } from '../time';
-import { EPOCH_MS, firstSleepEpoch, MAX_EPOCHS, outOfBedAt, STAGE_CODES } from './recording';
-import type { Recording } from './recording';
+import { HOUR_MS, MINUTE_MS, toWallTime, type UtcOffsets } from '../time';
+import { countSleepEpochs, epochAt, EPOCHS_PER_MINUTE, MAX_EPOCHS } from './recording';
+import { middleOf, outOfBedAt, sliceRecording, STAGE_CODES } from './recording';
+import type { Recording, TimeSpan } from './recording';
+import { MIN_SCORED_MIN } from './score';
 
+/** Less sleep than this is more likely a still sitter than a sleeper. */
+export const MIN_SLEEP_MIN = 5;
 export const JOIN_GAP_MS = HOUR_MS;
+/** In the small hours, someone who is up for this long is still in the middle of their night. */
+export const NIGHT_JOIN_GAP_MS = 3 * HOUR_MS;
+const SMALL_HOURS_END_AT = '05:00';
+const DOZE_GAP_MS = 5 * MINUTE_MS;
+const SLEEPLESS_GAP_MS = 15 * MINUTE_MS;
 
 /**
  * Of two recordings with the same start, whether `a` is the one that counts.
@@ -13,11 +22,7 @@ export function supersedes(a: Recording, b: Recording): boolean {
   return a.stages + a.movement.join() > b.stages + b.movement.join();
 }
 
-function hasSleep(recording: Recording): boolean {
-  return firstSleepEpoch(recording.stages) >= 0;
-}
-
-function onePerStart(recordings: readonly Recording[]): Recording[] {
+function keepOnePerStart(recordings: readonly Recording[]): Recording[] {
   const byStart = new Map<number, Recording>();
   for (const recording of recordings) {
     const rival = byStart.get(recording.inBedAt);
@@ -26,44 +31,93 @@ function onePerStart(recordings: readonly Recording[]): Recording[] {
   return [...byStart.values()].sort((a, b) => a.inBedAt - b.inBedAt);
 }
 
-/** Null when `next` starts too late, or would make the session longer than a day. */
-function extend(session: Recording, next: Recording): Recording | null {
-  if (next.inBedAt - outOfBedAt(session) > JOIN_GAP_MS) return null;
-  const gap = Math.round((next.inBedAt - outOfBedAt(session)) / EPOCH_MS);
+/** A gap counts as awake. Where the two overlap, `first` stands. */
+function append(first: Recording, next: Recording): Recording {
+  const gap = epochAt(first, next.inBedAt) - first.stages.length;
   const awake = Math.max(0, gap);
-  const overlap = Math.max(0, -gap);
-  const stages = session.stages + STAGE_CODES.awake.repeat(awake) + next.stages.slice(overlap);
-  if (stages.length > MAX_EPOCHS) return null;
-  const movement = session.movement.concat(Array(awake).fill(0), next.movement.slice(overlap));
-  return { inBedAt: session.inBedAt, stages, movement };
+  const rest = sliceRecording(next, Math.max(0, -gap));
+  return {
+    inBedAt: first.inBedAt,
+    stages: first.stages + STAGE_CODES.awake.repeat(awake) + rest.stages,
+    movement: first.movement.concat(Array(awake).fill(0), rest.movement),
+  };
 }
 
-/** The session that starts with `ordered[first]`, and the index of its last recording. */
-function takeSession(ordered: readonly Recording[], first: number): [Recording, number] {
-  let session = ordered[first]!;
-  let last = first;
-  if (!hasSleep(session)) return [session, last];
-  // `reach` also holds sleepless recordings, which count only once more sleep follows them.
-  let reach: Recording | null = session;
-  for (let index = first + 1; index < ordered.length; index++) {
-    const next = ordered[index]!;
-    reach = extend(reach, next);
-    if (!reach) break;
-    if (hasSleep(next) || reach.stages.length === session.stages.length) {
-      [session, last] = [reach, index];
+/** Undoes the controller's cuts. An unbroken run is cut again after each 24 hours. */
+function mergeUploads(ordered: readonly Recording[]): Recording[] {
+  const runs: Recording[] = [];
+  for (const next of ordered) {
+    const last = runs.at(-1);
+    const continues = last !== undefined && next.inBedAt - outOfBedAt(last) < MINUTE_MS;
+    const run = continues ? append(runs.pop()!, next) : next;
+    runs.push(sliceRecording(run, 0, MAX_EPOCHS));
+    for (let start = MAX_EPOCHS; start < run.stages.length; start += MAX_EPOCHS) {
+      runs.push(sliceRecording(run, start, start + MAX_EPOCHS));
     }
   }
-  return [session, last];
+  return runs;
 }
 
-/** The sessions that one owner's recordings make, by start, whatever order they come in. */
-export function joinRecordings(recordings: readonly Recording[]): Recording[] {
-  const ordered = onePerStart(recordings);
-  const sessions: Recording[] = [];
-  for (let first = 0; first < ordered.length;) {
-    const [session, last] = takeSession(ordered, first);
-    sessions.push(session);
-    first = last + 1;
+interface JoinRule {
+  joins: (part: Recording) => boolean;
+  /** `between` are the parts that lie in the gap, and would keep their epochs. */
+  bridges: (gap: TimeSpan, between: readonly Recording[]) => boolean;
+}
+
+/** Joins neighbours by the rule, from the earliest on, up to 24 hours. Other parts stay as they are. */
+function joinParts(parts: readonly Recording[], { joins, bridges }: JoinRule): Recording[] {
+  const joined: Recording[] = [];
+  let openIndex = -1;
+  for (const part of parts) {
+    joined.push(part);
+    if (!joins(part)) continue;
+    const open = joined[openIndex];
+    const isJoined =
+      open !== undefined &&
+      epochAt(open, part.inBedAt) + part.stages.length <= MAX_EPOCHS &&
+      bridges({ from: outOfBedAt(open), to: part.inBedAt }, joined.slice(openIndex + 1, -1));
+    if (isJoined) joined.push(joined.splice(openIndex).reduce(append));
+    openIndex = joined.length - 1;
   }
-  return sessions;
+  return joined;
+}
+
+function hasSleep({ stages }: Recording): boolean {
+  return countSleepEpochs(stages) >= MIN_SLEEP_MIN * EPOCHS_PER_MINUTE;
+}
+
+function longestGapAt(gap: TimeSpan, offsets: UtcOffsets): number {
+  const isInSmallHours = toWallTime(offsets, middleOf(gap)).time < SMALL_HOURS_END_AT;
+  return isInSmallHours ? NIGHT_JOIN_GAP_MS : JOIN_GAP_MS;
+}
+
+/** What was recorded from `from` on. An empty recording there makes the earlier ones overlap it. */
+function startingAt(ordered: readonly Recording[], from: number): Recording[] {
+  const later = ordered.filter((recording) => outOfBedAt(recording) > from);
+  const isUnderWay = later.some(({ inBedAt }) => inBedAt < from);
+  return isUnderWay ? [{ inBedAt: from, stages: '', movement: [] }, ...later] : later;
+}
+
+/**
+ * The sessions that one owner's recordings make, by start, however they were cut and ordered.
+ * `from` leaves out all before it. That changes no later session, unless it lies inside one.
+ */
+export function joinRecordings(
+  recordings: readonly Recording[],
+  offsets: UtcOffsets,
+  from = -Infinity,
+): Recording[] {
+  const stays = joinParts(mergeUploads(startingAt(keepOnePerStart(recordings), from)), {
+    joins: ({ stages }) => countSleepEpochs(stages) > 0,
+    bridges: (gap) => gap.to - gap.from <= DOZE_GAP_MS,
+  });
+  const withSleepJoined = joinParts(stays, {
+    joins: hasSleep,
+    bridges: (gap) => gap.to - gap.from <= longestGapAt(gap, offsets),
+  });
+  const sleeps = new Set(withSleepJoined.filter(hasSleep));
+  return joinParts(withSleepJoined, {
+    joins: (part) => !sleeps.has(part),
+    bridges: (gap, between) => between.length === 0 && gap.to - gap.from <= SLEEPLESS_GAP_MS,
+  }).filter((part) => sleeps.has(part) || part.stages.length >= MIN_SCORED_MIN * EPOCHS_PER_MINUTE);
 }

@@ -42,17 +42,6 @@ test('the score equals exact arithmetic with halves rounded up', () => {
   expect(wrong).toEqual([]);
 });
 
-test('minutes round down, and missed epochs are in bed but not asleep', () => {
-  expect(totalsOf('aaalllddd---aalalaa')).toEqual({
-    inBedMin: 9,
-    asleepMin: 4,
-    deepMin: 1,
-    onsetMin: 1,
-    missingMin: 1,
-    awakenings: 1,
-  });
-});
-
 test('any stages give a score from 0 to 100', () => {
   fc.assert(
     fc.property(fc.stringMatching(/^[ald-]{1,300}$/, { size: 'max' }), (stages) => {

@@ -19,9 +19,9 @@ export const POINTS_THRESHOLD = 50;
 /** The formula ignores duration, so screens and the coach point out a night shorter than this. */
 export const SHORT_SLEEP_MIN = 6 * 60;
 
-/** A night with no sleep at all is told as such instead. */
-export function isShortSleep({ asleepMin }: { asleepMin: number }): boolean {
-  return asleepMin > 0 && asleepMin < SHORT_SLEEP_MIN;
+/** Not when the missed time could make up the difference. No sleep at all is told as such instead. */
+export function isShortSleep(night: Pick<SleepTotals, 'asleepMin' | 'missingMin'>): boolean {
+  return night.asleepMin > 0 && night.asleepMin + night.missingMin < SHORT_SLEEP_MIN;
 }
 
 /**

@@ -1,8 +1,9 @@
 import { EPOCHS_PER_MINUTE, firstSleepEpoch } from './recording';
 import { stageRunsOf, type StageRun } from './stageRuns';
+import { isOnsetKnown, totalsOf } from './totalsOf';
 
 const LONG_WAKING_EPOCHS = 20 * EPOCHS_PER_MINUTE;
-const SLOW_START_EPOCHS = 45 * EPOCHS_PER_MINUTE;
+const SLOW_START_MIN = 45;
 const MOST_OF_DEEP = 0.75;
 
 /** What stands out in a night, and the epochs `[start, end)` that it speaks of. */
@@ -35,7 +36,10 @@ export function takeawayOf(stages: string): Takeaway {
     runs.filter(({ stage, start }) => stage === 'awake' && start > onset && start < lastSleep),
   );
   if (waking.end - waking.start >= LONG_WAKING_EPOCHS) return { kind: 'longWaking', ...waking };
-  if (onset >= SLOW_START_EPOCHS) return { kind: 'slowStart', start: 0, end: onset };
+  const totals = totalsOf(stages);
+  if (isOnsetKnown(totals) && totals.onsetMin >= SLOW_START_MIN) {
+    return { kind: 'slowStart', start: 0, end: onset };
+  }
 
   const deep = [...stages].flatMap((code, epoch) => (code === 'd' ? epoch : []));
   if (deep.length === 0) return { kind: 'noDeep', ...whole };

@@ -1,20 +1,11 @@
 import type { LocalDate } from '../time';
-import type { SleepTotals } from './totalsOf';
-
-export const USUAL_NIGHTS = 30;
-/** Fewer nights than this say more about chance than about the sleeper. */
-export const MIN_USUAL_NIGHTS = 5;
+import { MIN_USUAL_NIGHTS, USUAL_NIGHTS } from './averages';
+import { awakeMinOf, type SleepTotals } from './totalsOf';
 
 export interface NightFigures extends SleepTotals {
   nightOf: LocalDate;
   cycles: number;
   score: number | null;
-}
-
-export function awakeMinOf(
-  night: Pick<SleepTotals, 'inBedMin' | 'asleepMin' | 'missingMin'>,
-): number {
-  return night.inBedMin - night.asleepMin - night.missingMin;
 }
 
 const MEASURES = {

@@ -41,13 +41,14 @@ function instructionsFor({ locale, tone }: Facts): string {
 /** Only figures: no name, email, id or date. */
 function factSheetOf({ locale, night, usual, trend, rating, recentRating }: Facts): string {
   const time = (minutes: number): string => durationIn(locale, Math.abs(minutes));
-  const figuresOf = (of: Omit<Facts['night'], 'inBedMin' | 'missingMin'>): object => ({
+  const figuresOf = (of: NonNullable<Facts['night' | 'usual']>): object => ({
     score: of.score,
     asleep: time(of.asleepMin),
     deepSleep: time(of.deepMin),
-    timeToFallAsleep: time(of.onsetMin),
+    timeToFallAsleep: of.onsetMin === null ? null : time(of.onsetMin),
     wakings: of.awakenings,
   });
+  const shift = usual?.bedtimeShiftMin ?? null;
   return JSON.stringify({
     highestPossibleScore: 100,
     thisNight: {
@@ -56,9 +57,7 @@ function factSheetOf({ locale, night, usual, trend, rating, recentRating }: Fact
       missedBySensor: time(night.missingMin),
     },
     usualNight: usual && figuresOf(usual),
-    bedtime:
-      usual &&
-      `${time(usual.bedtimeShiftMin)} ${usual.bedtimeShiftMin < 0 ? 'earlier' : 'later'} than usual`,
+    bedtime: shift === null ? null : `${time(shift)} ${shift < 0 ? 'earlier' : 'later'} than usual`,
     averageScore: trend,
     ownRatingOnWaking: { thisMorning: rating, recentAverage: recentRating, outOf: RATINGS.length },
   });

@@ -1,4 +1,4 @@
-import { awakeMinOf, isShortSleep } from '@smart-mattress/domain';
+import { isShortSleep } from '@smart-mattress/domain';
 
 import type { Facts } from '../facts';
 
@@ -27,55 +27,50 @@ function percentOf(part: number, whole: number): number {
   return whole === 0 ? 0 : Math.round((part / whole) * 100);
 }
 
+/** 0 unless both are known. */
+function onsetChange({ night, usual }: Facts): number {
+  return night.onsetMin === null ? 0 : night.onsetMin - (usual?.onsetMin ?? night.onsetMin);
+}
+
 const GOOD_NEWS = {
   best: ({ night, usual }) =>
     usual && when(usual.nights >= 7 && night.score > usual.bestScore, usual.nights + 1, 4),
   aboveUsual: ({ night, usual }) => beyond(usual && night.score - usual.score, 6),
   longer: ({ night, usual }) => beyond(usual && night.asleepMin - usual.asleepMin, 30),
   deeper: ({ night, usual }) => beyond(usual && night.deepMin - usual.deepMin, 15),
-  quicker: ({ night, usual }) => beyond(usual && usual.onsetMin - night.onsetMin, 8),
+  quicker: (facts) => beyond(-onsetChange(facts), 8),
   calmer: ({ night, usual }) => beyond(usual && usual.awakenings - night.awakenings, 3),
   rising: ({ night, trend }) =>
     trend && drift(trend.thisWeek - trend.weekBefore, night.score >= trend.thisWeek),
   feltRested: ({ rating }) => when(rating !== null && rating >= 4, rating!, 2),
   restedLately: ({ recentRating: mean }) => when(mean !== null && mean >= 4, mean!, 1),
-  steadyBedtime: ({ usual }) => usual && when(Math.abs(usual.bedtimeShiftMin) <= 15, 15, 0.8),
-  quick: ({ night }) => when(night.onsetMin >= 1 && night.onsetMin <= 15, night.onsetMin, PLAIN),
-  deep: ({ night }) =>
-    when(
-      night.deepMin >= 60 && percentOf(night.deepMin, night.asleepMin) >= 20,
-      night.deepMin,
-      PLAIN,
-    ),
-  efficient: ({ night }) => {
-    const percent = percentOf(night.asleepMin, night.inBedMin);
-    return when(percent >= 88, percent, PLAIN);
-  },
+  steadyBedtime: ({ usual }) => when(Math.abs(usual?.bedtimeShiftMin ?? Infinity) <= 15, 15, 0.8),
+  quick: ({ night: { onsetMin } }) => (onsetMin ? when(onsetMin <= 15, onsetMin, PLAIN) : null),
+  deep: ({ night }) => when(night.deepMin >= 60 && night.deepPercent >= 20, night.deepMin, PLAIN),
+  efficient: ({ night }) => when(night.efficiency >= 88, night.efficiency, PLAIN),
   sound: ({ tone }) => when(tone === 'praise', 0, 0),
 } satisfies Record<string, Rule>;
 
 const CONCERNS = {
   noSleep: ({ night }) => when(night.asleepMin === 0, night.inBedMin, Infinity),
-  missing: ({ night }) => beyond(night.missingMin, 20),
+  missing: ({ night }) => when(night.missingMin > 0, night.missingMin, night.missingMin / 20),
   short: ({ night }) => when(isShortSleep(night), night.asleepMin, 5),
   shorter: ({ night, usual }) => beyond(usual && usual.asleepMin - night.asleepMin, 40),
   lighter: ({ night, usual }) => beyond(usual && usual.deepMin - night.deepMin, 15),
-  slower: ({ night, usual }) => beyond(usual && night.onsetMin - usual.onsetMin, 12),
+  slower: (facts) => beyond(onsetChange(facts), 12),
   restless: ({ night, usual }) => beyond(usual && night.awakenings - usual.awakenings, 3),
   lateBedtime: ({ usual }) => beyond(usual?.bedtimeShiftMin, 45),
   falling: ({ night, trend }) =>
     trend && drift(trend.weekBefore - trend.thisWeek, night.score <= trend.thisWeek),
   feltTired: ({ rating }) => when(rating !== null && rating <= 2, rating!, 3),
   tiredLately: ({ recentRating: mean }) => when(mean !== null && mean <= 2.5, mean!, 1.5),
-  slow: ({ night }) => when(night.onsetMin >= 25, night.onsetMin, night.onsetMin / 35),
+  slow: ({ night: { onsetMin } }) =>
+    onsetMin === null ? null : when(onsetMin >= 25, onsetMin, onsetMin / 35),
   // A night that the sensor covered and that scores under 80 always has one of these, or `slow`.
-  shallow: ({ night }) => {
-    const percent = percentOf(night.deepMin, night.asleepMin);
-    return when(percent <= 20, percent, (25 - percent) / 15);
-  },
-  awake: ({ night }) => {
-    const awakeMin = awakeMinOf(night);
-    const percent = percentOf(awakeMin, night.inBedMin);
+  shallow: ({ night: { deepPercent } }) =>
+    when(deepPercent <= 20, deepPercent, (25 - deepPercent) / 15),
+  awake: ({ night: { awakeMin, inBedMin } }) => {
+    const percent = percentOf(awakeMin, inBedMin);
     return when(percent >= 10, awakeMin, percent / 22);
   },
 } satisfies Record<string, Rule>;

@@ -1,9 +1,9 @@
 import type { Locale } from '@smart-mattress/contract';
-import { shiftDate, HOUR_MS, scoreOf } from '@smart-mattress/domain';
+import { shiftDate, HOUR_MS, scoreOf, toIso, toNight, type Night } from '@smart-mattress/domain';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { factsOf, type ScoredNight } from '../facts';
+import { factsOf } from '../facts';
 import { builtInWriter } from './builtInWriter';
 import { findFault } from './findFault';
 import type { Draft } from './writer';
@@ -31,7 +31,7 @@ const anyNight = fc.record({
 });
 
 async function commentOn(locale: Locale, nights: (typeof STANDARD)[]) {
-  const earlier: ScoredNight[] = [];
+  const history: Night[] = [];
   const ratings: { date: string; rating: number }[] = [];
   const drafts: Draft[] = [];
   for (const [index, { deepShare, awakeMin, lateHours, rating, ...given }] of nights.entries()) {
@@ -39,18 +39,21 @@ async function commentOn(locale: Locale, nights: (typeof STANDARD)[]) {
     const inBedMin = given.onsetMin + given.asleepMin + awakeMin + given.missingMin;
     const totals = { ...given, inBedMin, deepMin: Math.floor((given.asleepMin * deepShare) / 100) };
     const inBedAt = Date.parse(nightOf) + (22 + lateHours) * HOUR_MS;
-    const night = {
+    const session = {
       ...totals,
       nightOf,
-      inBedAt,
+      inBedAt: toIso(inBedAt),
+      outOfBedAt: toIso(inBedAt + inBedMin * 60_000),
+      missingOnsetMin: index % 2 ? given.missingMin : 0,
       utcOffsets: [],
       cycles: 4,
       score: scoreOf(totals),
     };
+    const night = toNight(nightOf, [session]);
+    history.push(night);
     ratings.push({ date: shiftDate(nightOf, 1), rating });
-    const facts = factsOf(locale, night, earlier, ratings.slice(-8));
+    const facts = factsOf(locale, night, history, ratings.slice(-8));
     drafts.push(await builtInWriter({ facts, nearbyTopics: drafts.at(-1)?.topics ?? [] }));
-    earlier.push(night);
   }
   return drafts;
 }

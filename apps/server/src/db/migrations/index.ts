@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 
+import { addCorrections } from './addCorrections';
 import { addScheduleFields } from './addScheduleFields';
 import { createCoachTables } from './createCoachTables';
 import { createCoreTables } from './createCoreTables';
@@ -11,4 +12,5 @@ export const MIGRATIONS: Record<string, (db: Kysely<unknown>) => Promise<void>> 
   coach: createCoachTables,
   topics: makeTopicsRows,
   scheduleFields: addScheduleFields,
+  corrections: addCorrections,
 };

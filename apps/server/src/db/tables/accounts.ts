@@ -11,6 +11,7 @@ export interface AccountRow {
   displayName: string;
   membershipActive: Flag;
   locale: Locale;
+  sleepGoalMin: number;
   createdAt: Instant;
   /** The sum of the points entries, moved in the same transaction as they are. */
   balance: number;

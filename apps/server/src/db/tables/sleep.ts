@@ -13,6 +13,7 @@ export interface RecordingRow {
   movement: Buffer;
 }
 
+/** Its times and totals are those of the part kept. `stages` and `movement` are as recorded. */
 export interface SessionRow extends RecordingRow {
   id: string;
   nightOf: LocalDate;
@@ -22,10 +23,14 @@ export interface SessionRow extends RecordingRow {
   deepMin: number;
   onsetMin: number;
   missingMin: number;
+  missingOnsetMin: number;
   awakenings: number;
   cycleBounds: Json;
   utcOffsets: Json;
   digest: string;
+  correction: Json | null;
+  /** The figures of all that was recorded. Null unless a trim cuts some of it off. */
+  recorded: Json | null;
 }
 
 export interface PointsEntryRow {
@@ -41,6 +46,8 @@ export interface PointsEntryRow {
 
 export interface SleepTables {
   recordings: RecordingRow;
+  /** The span is that of the session, as recorded, when it was corrected. */
+  corrections: { ownerId: string; spanFrom: Instant; spanTo: Instant; correction: Json };
   sessions: SessionRow;
   pointsEntries: PointsEntryRow;
   nightChanges: { ownerId: string; nightOf: LocalDate; seq: number };
