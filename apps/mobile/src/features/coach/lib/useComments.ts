@@ -2,10 +2,11 @@ import type { CoachComment } from '@smart-mattress/contract';
 import { savingsMonthOf, shiftMonth } from '@smart-mattress/domain';
 import type { LocalDate, SavingsMonth } from '@smart-mattress/domain';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
+import { use, useState } from 'react';
 
 import { useNightIndex } from '@/hooks/useNightIndex';
 import { useSignedIn } from '@/hooks/useSignedIn';
+import { AccessContext } from '@/store/access';
 
 import { monthCommentsQuery, type MonthComments } from './monthComments';
 
@@ -37,6 +38,14 @@ function useMonths(months: SavingsMonth[]): Comments {
 export function useRecentComments(): Comments {
   const newest = useNightIndex().data?.latest[0]?.nightOf;
   return useMonths(newest ? [0, -1].map((by) => shiftMonth(savingsMonthOf(newest), by)) : []);
+}
+
+/** Null when the night has none. The coach's screen is in the drawer, so also with no mattress. */
+export function useNightComment(night: LocalDate): CoachComment | 'onItsWay' | null {
+  const isLinked = use(AccessContext) === 'linked';
+  const { comments, pendingNights } = useMonths(isLinked ? [savingsMonthOf(night)] : []);
+  if (pendingNights.includes(night)) return 'onItsWay';
+  return comments.find(({ nightOf }) => nightOf === night) ?? null;
 }
 
 /** From the night `start` back, a month more at each `showMore`. */

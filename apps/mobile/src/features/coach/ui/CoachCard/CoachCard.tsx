@@ -1,26 +1,29 @@
+import type { LocalDate } from '@smart-mattress/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/copy';
 import { commentLink } from '@/features/common/lib/nightLinks';
-import { useLastNight } from '@/hooks/useLastNight';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 
-import { useRecentComments } from '../../lib/useComments';
+import { useNightComment } from '../../lib/useComments';
 import { styles } from './CoachCard.styles';
 
-/** Last night's comment in short, or nothing when that night has none. */
-export function CoachCard(): ReactElement | null {
+interface ICoachCardProps {
+  night: LocalDate;
+}
+
+/** A night's comment in short, or nothing when it has none. */
+export function CoachCard({ night }: ICoachCardProps): ReactElement | null {
   const { t } = useTranslation();
-  const date = useLastNight()?.date;
-  const { comments, pendingNights } = useRecentComments();
-  const comment = comments.find(({ nightOf }) => nightOf === date);
-  if (!date || !(comment || pendingNights.includes(date))) return null;
+  const found = useNightComment(night);
+  if (found === null) return null;
+  const comment = found === 'onItsWay' ? undefined : found;
   return (
-    <Card variant="wash" onPress={() => router.navigate(commentLink(date))} style={styles.card}>
+    <Card variant="wash" onPress={() => router.navigate(commentLink(night))} style={styles.card}>
       <View style={styles.words}>
         <AppText variant="noteStrong" tone="accent">
           {t('coach.fromCoach')}

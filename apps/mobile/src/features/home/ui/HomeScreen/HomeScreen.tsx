@@ -7,6 +7,7 @@ import { CheckInSheet } from '@/features/checkIn/ui/CheckInSheet';
 import { CoachCard } from '@/features/coach/ui/CoachCard';
 import { LastNightBlock } from '@/features/report/ui/LastNightBlock';
 import { UpNextCard } from '@/features/schedules/ui/UpNextCard';
+import { useLastNight } from '@/hooks/useLastNight';
 import { useMattress } from '@/hooks/useMattress';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { Button } from '@/ui/Button';
@@ -19,11 +20,12 @@ const SHORTCUTS = ['control', 'report', 'schedules'] as const;
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const lastNight = useLastNight();
   return (
     <Page onRefresh={useRefreshAll()}>
       <MattressStatus device={useMattress()} />
       <LastNightBlock />
-      <CoachCard />
+      {lastNight && <CoachCard night={lastNight.date} />}
       <UpNextCard />
       <View style={styles.shortcuts}>
         {SHORTCUTS.map((route) => (

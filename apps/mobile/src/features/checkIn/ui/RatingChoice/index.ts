@@ -1,0 +1,1 @@
+export { RatingChoice } from './RatingChoice';
