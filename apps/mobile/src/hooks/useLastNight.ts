@@ -1,28 +1,26 @@
-import type { SessionSummary } from '@smart-mattress/contract';
-import { lastNightAt, type LocalDate } from '@smart-mattress/domain';
+import { findLastNight, listUnconfirmed, type LastNight } from '@smart-mattress/domain';
+
+import type { RatedNight } from '@/storage/nightReader';
 
 import { useDevice } from './useDevice';
 import { useNightIndex } from './useNightIndex';
 import { useNow } from './useNow';
+import { useSavingsTerms } from './useSavingsTerms';
 
-export interface LastNight {
-  /** The date that "last night" means now, whether or not it has a session. */
-  date: LocalDate;
-  session: SessionSummary | undefined;
-  /** When last night has no session, the newest other one. Always show it with its date. */
-  fallback: SessionSummary | undefined;
+interface LastNightResult extends LastNight<RatedNight> {
+  /** `latest` was slept while away, and may be someone else's. Say nothing of how "you" slept. */
+  isUnconfirmed: boolean;
 }
 
 /** Undefined until the phone has heard which nights there are. Works with no mattress too. */
-export function useLastNight(): LastNight | undefined {
-  const latest = useNightIndex().data?.latest;
+export function useLastNight(): LastNightResult | undefined {
+  const index = useNightIndex().data;
   const device = useDevice().data;
+  const away = useSavingsTerms().data?.away ?? [];
   const now = useNow();
-  if (!latest) return undefined;
-  const [newest] = latest;
-  const offsets = device?.utcOffsets ?? newest?.utcOffsets ?? [];
-  const date = lastNightAt(now, offsets, newest?.nightOf ?? null);
-  const session = latest.find(({ nightOf }) => nightOf === date);
-  const older = latest.find(({ nightOf }) => nightOf < date);
-  return { date, session, fallback: session ? undefined : (older ?? newest) };
+  if (!index) return undefined;
+  const offsets = device?.utcOffsets ?? index.sessions.at(-1)?.utcOffsets ?? [];
+  const { date, latest } = findLastNight(index.recent, now, offsets);
+  const isUnconfirmed = latest !== null && listUnconfirmed(latest, away).includes(latest.main!);
+  return { date, latest, isUnconfirmed };
 }

@@ -1,8 +1,9 @@
 import type { SessionSummary } from '@smart-mattress/contract';
 import { DAYS_PER_WEEK, MINUTE_MS, shiftDate, USUAL_NIGHTS } from '@smart-mattress/domain';
-import type { LocalDate } from '@smart-mattress/domain';
+import type { LocalDate, Night } from '@smart-mattress/domain';
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import type { RatedNight } from '@/storage/nightReader';
 import type { CachedSessions } from '@/store/nightIndex';
 import { CACHED_EPOCHS_KEY, CACHED_NIGHTS_KEY, LOCAL } from '@/store/queryKeys';
 import { fetchEpochs } from '@/store/syncNights';
@@ -16,8 +17,8 @@ const UNUSED_LIFETIME_MS = 5 * MINUTE_MS;
 export interface NightRange {
   from: LocalDate;
   to: LocalDate;
-  /** By night and start. */
-  sessions: SessionSummary[];
+  /** Oldest first. */
+  nights: RatedNight[];
 }
 
 /** Summaries from the phone's copy, both dates included. The last range stays until it is read. */
@@ -26,15 +27,15 @@ export function useNights(from: LocalDate, to: LocalDate): UseQueryResult<NightR
   return useQuery({
     queryKey: [...CACHED_NIGHTS_KEY, from, to],
     queryFn: () =>
-      nights.read(async (reader) => ({ from, to, sessions: await reader.range(from, to) })),
+      nights.read(async (reader) => ({ from, to, nights: await reader.range(from, to) })),
     placeholderData: keepPreviousData,
     gcTime: UNUSED_LIFETIME_MS,
   });
 }
 
 export interface NightWeek extends NightRange, CachedSessions {
-  /** Enough nights before `from` to know the usual on each night of the week. */
-  earlier: SessionSummary[];
+  /** Enough nights before `from` to know the week's usuals, though some are not full nights. */
+  earlier: Night<SessionSummary>[];
 }
 
 /** All that the reports of seven nights need from the phone's copy, so moving among them is instant. */
@@ -45,11 +46,13 @@ export function useNightWeek(from: LocalDate): UseQueryResult<NightWeek> {
     queryKey: [...CACHED_EPOCHS_KEY, 'week', from],
     queryFn: () =>
       nights.read(async (reader) => {
-        const [sessions, earlier] = await Promise.all([
+        const [week, earlier] = await Promise.all([
           reader.range(from, to),
-          reader.scoredBefore(from, USUAL_NIGHTS),
+          reader.before(from, 2 * USUAL_NIGHTS),
         ]);
-        return { from, to, sessions, earlier, packed: await reader.withEpochs(sessions) };
+        const sessions = week.flatMap((night) => night.sessions);
+        const packed = await reader.withEpochs(sessions);
+        return { from, to, nights: week, earlier, sessions, packed };
       }),
     placeholderData: keepPreviousData,
     gcTime: UNUSED_LIFETIME_MS,

@@ -1,8 +1,8 @@
 import { useRecentComments } from '@/features/coach/lib/useComments';
 import { useNotifications } from '@/features/notifications/lib/useNotifications';
 import { useRefreshAtNoon } from '@/features/savings/lib/useRefreshAtNoon';
-import { useSavingsTerms } from '@/features/savings/lib/useSavingsTerms';
 import { useScheduleList } from '@/features/schedules/lib/useScheduleList';
+import { useSavingsTerms } from '@/hooks/useSavingsTerms';
 
 /** While a member has a mattress, keeps the notifications set and every screen ready to open offline. */
 export function MattressSync(): null {

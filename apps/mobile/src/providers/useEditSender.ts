@@ -6,6 +6,7 @@ import { useIsMember } from '@/hooks/useAccount';
 import { useSignedIn } from '@/hooks/useSignedIn';
 import type { QueuedEdit, QueueName } from '@/storage/outbox';
 import { accountEdits } from '@/store/accountEdits';
+import { correctionEdits } from '@/store/correctionEdits';
 import { deviceEdits } from '@/store/deviceEdits';
 import { useNetwork } from '@/store/network';
 import { keepSendingEdits, type EditKind } from '@/store/sendEdits';
@@ -15,6 +16,7 @@ const EDIT_KINDS: Record<QueueName, EditKind<QueuedEdit>> = {
   deviceEdits,
   accountEdits,
   checkIns: checkInEdits,
+  corrections: correctionEdits,
 };
 
 /** Sends the outbox. It goes on in the background, since a phone is often locked right after Save. */

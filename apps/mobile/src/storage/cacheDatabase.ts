@@ -6,7 +6,7 @@ import { upgradeCacheToFormat2 } from './migrations/cacheFormat2';
 
 const FILE = 'cache.db';
 const MIGRATIONS = [createCacheFormat1, upgradeCacheToFormat2];
-const TABLES = ['answers', 'ledgers', 'nights', 'epochs'];
+const TABLES = ['answers', 'ledgers', 'nights', 'ratings', 'epochs'];
 
 /** SQLite's own words for SQLITE_CORRUPT and SQLITE_NOTADB; expo-sqlite passes on no code. */
 const DAMAGE = /malformed|not a database/i;

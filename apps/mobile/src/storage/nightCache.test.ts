@@ -1,7 +1,9 @@
 import { expect, test, vi } from 'vitest';
 
+import { aRecording, aSession, STANDARD } from '../../../../packages/domain/src/testing/sessions';
 import { openCacheDatabase } from './cacheDatabase';
 import { createNightCache, type NightCache } from './nightCache';
+import { figuresOf } from './unsentNightEdits';
 
 vi.mock('expo-sqlite', () => import('@/testing/native/sqlite'));
 vi.mock('@react-native-async-storage/async-storage', () => ({ default: {} }));
@@ -58,4 +60,36 @@ test('a night that lost its sessions is no longer an end of the history', async 
     balance: 20,
     oldestNight: '2027-01-02',
   });
+});
+
+test('unsent corrections and ratings show in the night, its epochs and the balance', async () => {
+  const unsent: any = { corrections: [], checkIns: [] };
+  const cache = createNightCache(database, 'corrector', () => unsent);
+  const withReading = ['10T22:00', `a60 ${STANDARD}`] as const;
+  const session = { ...aSession(...withReading), id: 'one', digest: 'x', score: 70, points: 20 };
+  const nights = [{ nightOf: '2027-01-10', sessions: [session], rating: 2 }];
+  await cache.applyChanges([{ ...page(120, {}, true), nights }]);
+  await cache.saveEpochs([{ ...session, ...aRecording(...withReading) } as never]);
+  const read = () =>
+    cache.read(async (reader) => {
+      const [night] = await reader.range();
+      const [{ stages }] = await reader.withEpochs(night.sessions);
+      return [night.scored?.points, stages.length / 2, (await reader.overview())!.balance];
+    });
+  const correct = (correction: object | null, kept: object | null = null) =>
+    unsent.corrections.push({ sessionId: 'one', nightOf: '2027-01-10', correction, kept });
+
+  const kept = figuresOf(aSession('10T23:00') as never);
+  correct({ from: kept.inBedAt }, kept);
+  expect(await read()).toEqual([45, 480, 145]);
+  correct({ excluded: true });
+  expect(await read()).toEqual([undefined, 540, 100]);
+  correct(null);
+  expect(await read()).toEqual([20, 540, 120]);
+
+  unsent.checkIns.push({ date: '2027-01-12', rating: 5 });
+  expect(await cache.read((reader) => reader.range())).toMatchObject([
+    { rating: 2 },
+    { nightOf: '2027-01-11', sessions: [], rating: 5 },
+  ]);
 });

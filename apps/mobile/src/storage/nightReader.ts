@@ -1,37 +1,65 @@
 import type { PackedSession, SessionSummary } from '@smart-mattress/contract';
-import type { LocalDate } from '@smart-mattress/domain';
+import { epochAt, nightBefore, sliceRecording, toNight } from '@smart-mattress/domain';
+import type { LocalDate, Night, Recording } from '@smart-mattress/domain';
 
 import type { Connection } from './database';
+import { applyCorrectionEdits, type UnsentNightEdits } from './unsentNightEdits';
 
-/** What the phone's copy of the nights amounts to. Both dates are null when it has no night. */
+/** What the phone's copy of the nights amounts to. Both dates are null when it has no session. */
 interface NightsOverview {
   /** Where the copy stands in `GET /sessions/changes`. */
   cursor: string;
-  /** The server's balance for exactly these nights. */
+  /** The server's balance for exactly these nights, moved by the unsent corrections. */
   balance: number;
   oldestNight: LocalDate | null;
   newestNight: LocalDate | null;
 }
 
+export interface RatedNight extends Night<SessionSummary> {
+  /** How the sleeper felt on the morning after. */
+  rating: number | null;
+}
+
+/** `stages` and `movement` are those of the part kept. */
+export interface SessionWithEpochs extends PackedSession {
+  /** With what a trim cuts off. */
+  recording: Recording;
+}
+
+/** All that it gives has the phone's unsent corrections and ratings laid over it. */
 export interface NightReader {
   /** Undefined until the phone has had all of the server's nights once. */
   overview(): Promise<NightsOverview | undefined>;
-  /** Sessions by night and start; both dates are included. */
-  range(from: LocalDate, to: LocalDate): Promise<SessionSummary[]>;
+  /** The nights that have a session or a rating, oldest first. Both dates are included. */
+  range(from?: LocalDate, to?: LocalDate): Promise<RatedNight[]>;
+  /** Every session, by night and start. */
   all(): Promise<SessionSummary[]>;
-  /** The sessions of the newest nights, newest night first. */
-  newest(nightCount: number): Promise<SessionSummary[][]>;
-  /** The sessions of the last nights before `date` that have a score. */
-  scoredBefore(date: LocalDate, nightCount: number): Promise<SessionSummary[]>;
-  /** Leaves out a session whose epochs were never saved, or that has changed since. */
-  withEpochs(sessions: readonly SessionSummary[]): Promise<PackedSession[]>;
+  /** The last nights before `date` that have a session, newest first. */
+  before(date: LocalDate, nightCount: number): Promise<Night<SessionSummary>[]>;
+  /** Leaves out a session whose epochs were never saved, or that has grown since. */
+  withEpochs(sessions: readonly SessionSummary[]): Promise<SessionWithEpochs[]>;
 }
 
-export function createNightReader(connection: Connection, accountId: string): NightReader {
-  async function selectNights(
-    clause: string,
-    ...params: (string | number)[]
-  ): Promise<SessionSummary[][]> {
+type Params = (string | number)[];
+
+function sumPointsOf(sessions: SessionSummary[]): number {
+  return sessions.reduce((sum, { points }) => sum + (points ?? 0), 0);
+}
+
+function addEpochs(session: SessionSummary, json: string): SessionWithEpochs {
+  const inBedAt = Date.parse((session.recorded ?? session).inBedAt);
+  const recording: Recording = { ...JSON.parse(json), inBedAt };
+  const edgeAt = (instant: string): number => epochAt(recording, Date.parse(instant));
+  const kept = sliceRecording(recording, edgeAt(session.inBedAt), edgeAt(session.outOfBedAt));
+  return { ...session, recording, stages: kept.stages, movement: [...kept.movement] };
+}
+
+export function createNightReader(
+  connection: Connection,
+  accountId: string,
+  { corrections, checkIns }: UnsentNightEdits,
+): NightReader {
+  async function selectStored(clause: string, ...params: Params): Promise<SessionSummary[][]> {
     const rows = await connection.getAllAsync<{ sessions: string }>(
       `SELECT sessions FROM nights WHERE account_id = ? ${clause}`,
       accountId,
@@ -40,30 +68,63 @@ export function createNightReader(connection: Connection, accountId: string): Ni
     return rows.map(({ sessions }) => JSON.parse(sessions));
   }
 
+  async function selectCorrected(clause: string, ...params: Params): Promise<SessionSummary[][]> {
+    const stored = await selectStored(clause, ...params);
+    return stored.map((sessions) => applyCorrectionEdits(sessions, corrections));
+  }
+
+  async function sumUnsentPoints(): Promise<number> {
+    if (corrections.length === 0) return 0;
+    const dates = JSON.stringify(corrections.map(({ nightOf }) => nightOf));
+    const stored = await selectStored('AND night_of IN (SELECT value FROM json_each(?))', dates);
+    const corrected = stored.flatMap((sessions) => applyCorrectionEdits(sessions, corrections));
+    return sumPointsOf(corrected) - sumPointsOf(stored.flat());
+  }
+
+  async function selectRatings(from: LocalDate, to: LocalDate): Promise<Map<LocalDate, number>> {
+    const stored = await connection.getAllAsync<{ nightOf: LocalDate; rating: number }>(
+      `SELECT night_of AS nightOf, rating FROM ratings
+       WHERE account_id = ? AND night_of BETWEEN ? AND ?`,
+      accountId,
+      from,
+      to,
+    );
+    const unsent = checkIns
+      .map(({ date, rating }) => ({ nightOf: nightBefore(date), rating }))
+      .filter(({ nightOf }) => nightOf >= from && nightOf <= to);
+    return new Map([...stored, ...unsent].map(({ nightOf, rating }) => [nightOf, rating]));
+  }
+
   return {
     async overview() {
-      const rows = await connection.getAllAsync<NightsOverview>(
+      const [stored] = await connection.getAllAsync<NightsOverview>(
         `SELECT cursor, balance,
            (SELECT min(night_of) FROM nights WHERE account_id = ledgers.account_id) AS oldestNight,
            (SELECT max(night_of) FROM nights WHERE account_id = ledgers.account_id) AS newestNight
          FROM ledgers WHERE account_id = ?`,
         accountId,
       );
-      return rows[0];
+      return stored && { ...stored, balance: stored.balance + (await sumUnsentPoints()) };
     },
 
-    range: async (from, to) =>
-      (await selectNights('AND night_of BETWEEN ? AND ? ORDER BY night_of', from, to)).flat(),
+    async range(from = '0000-01-01', to = '9999-12-31') {
+      const [slept, ratings] = await Promise.all([
+        selectCorrected('AND night_of BETWEEN ? AND ?', from, to),
+        selectRatings(from, to),
+      ]);
+      const sessions = new Map(slept.map((night) => [night[0]!.nightOf, night]));
+      return [...new Set([...sessions.keys(), ...ratings.keys()])].sort().map((date) => ({
+        ...toNight(date, sessions.get(date) ?? []),
+        rating: ratings.get(date) ?? null,
+      }));
+    },
 
-    all: async () => (await selectNights('ORDER BY night_of')).flat(),
+    all: async () => (await selectCorrected('ORDER BY night_of')).flat(),
 
-    newest: (nightCount) => selectNights('ORDER BY night_of DESC LIMIT ?', nightCount),
-
-    async scoredBefore(date, nightCount) {
-      const clause = `AND night_of < ?
-        AND EXISTS (SELECT 1 FROM json_each(sessions) AS one WHERE one.value ->> 'score' NOT NULL)
-        ORDER BY night_of DESC LIMIT ?`;
-      return (await selectNights(clause, date, nightCount)).flat();
+    async before(date, nightCount) {
+      const clause = 'AND night_of < ? ORDER BY night_of DESC LIMIT ?';
+      const slept = await selectCorrected(clause, date, nightCount);
+      return slept.map((sessions) => toNight(sessions[0]!.nightOf, sessions));
     },
 
     async withEpochs(sessions) {
@@ -74,8 +135,9 @@ export function createNightReader(connection: Connection, accountId: string): Ni
         JSON.stringify(sessions.map(({ id }) => id)),
       );
       return sessions.flatMap((session) => {
-        const row = rows.find(({ id, digest }) => id === session.id && digest === session.digest);
-        return row ? { ...session, ...JSON.parse(row.json) } : [];
+        const whole = session.recorded ?? session;
+        const row = rows.find(({ id, digest }) => id === session.id && digest === whole.digest);
+        return row ? addEpochs(session, row.json) : [];
       });
     },
   };

@@ -6,7 +6,13 @@ import type { ApiError } from '@/api/ApiError';
 import type { Database } from './database';
 
 /** Each kind of edit has its own queue, so that one which cannot be sent never holds up an alarm. */
-export const QUEUE_NAMES = ['scheduleEdits', 'deviceEdits', 'accountEdits', 'checkIns'] as const;
+export const QUEUE_NAMES = [
+  'scheduleEdits',
+  'deviceEdits',
+  'accountEdits',
+  'checkIns',
+  'corrections',
+] as const;
 export type QueueName = (typeof QUEUE_NAMES)[number];
 
 export type EditRefusal = Pick<ApiError, 'code' | 'message' | 'otherId'>;

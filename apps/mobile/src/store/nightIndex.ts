@@ -1,10 +1,12 @@
-import type { PackedSession, SessionSummary } from '@smart-mattress/contract';
-import { mainSession, shiftDate, type LocalDate } from '@smart-mattress/domain';
+import type { SessionSummary } from '@smart-mattress/contract';
+import { shiftDate, type LocalDate } from '@smart-mattress/domain';
+import type { QueryClient } from '@tanstack/react-query';
 
 import type { NightCache } from '@/storage/nightCache';
-import type { NightReader } from '@/storage/nightReader';
+import type { NightReader, RatedNight, SessionWithEpochs } from '@/storage/nightReader';
 
-import { CACHED_EPOCHS_KEY } from './queryKeys';
+import { CACHED_EPOCHS_KEY, CACHED_NIGHTS_KEY } from './queryKeys';
+import { refresh } from './refresh';
 
 /** This many days of the newest nights keep their graphs on the phone without being opened. */
 const DAYS_KEPT_READY = 14;
@@ -12,14 +14,17 @@ const DAYS_KEPT_READY = 14;
 /** Some sessions, and again with their epochs those whose epochs are on the phone. */
 export interface CachedSessions {
   sessions: SessionSummary[];
-  packed: PackedSession[];
+  packed: SessionWithEpochs[];
 }
 
 /** The two ends of the history. Its sessions are those of the newest days. */
 export interface NightIndex extends CachedSessions {
   balance: number;
   oldestNight: LocalDate | null;
-  /** The main session of the two newest nights, newest first: a nap today must not hide last night. */
+  newestNight: LocalDate | null;
+  /** The nights of the newest days, oldest first. One may have a rating and no session. */
+  recent: RatedNight[];
+  /** One session of each recent night, newest first. */
   latest: SessionSummary[];
 }
 
@@ -27,12 +32,13 @@ async function readNightIndex(nights: NightReader): Promise<NightIndex | null> {
   const overview = await nights.overview();
   if (!overview) return null;
   const { balance, oldestNight, newestNight } = overview;
-  const sessions = newestNight
-    ? await nights.range(shiftDate(newestNight, 1 - DAYS_KEPT_READY), newestNight)
-    : [];
-  const [packed, newest] = await Promise.all([nights.withEpochs(sessions), nights.newest(2)]);
-  const latest = newest.flatMap((night) => mainSession(night) ?? []);
-  return { balance, oldestNight, latest, sessions, packed };
+  const recent = await nights.range(
+    newestNight ? shiftDate(newestNight, 1 - DAYS_KEPT_READY) : undefined,
+  );
+  const sessions = recent.flatMap((night) => night.sessions);
+  const packed = await nights.withEpochs(sessions);
+  const latest = recent.flatMap((night) => night.scored ?? night.sessions[0] ?? []).reverse();
+  return { balance, oldestNight, newestNight, recent, latest, sessions, packed };
 }
 
 export function nightIndexQuery(nights: NightCache): {
@@ -40,4 +46,11 @@ export function nightIndexQuery(nights: NightCache): {
   queryFn: () => Promise<NightIndex | null>;
 } {
   return { queryKey: [...CACHED_EPOCHS_KEY, 'index'], queryFn: () => nights.read(readNightIndex) };
+}
+
+/** Has every screen read the phone's copy of the nights again. */
+export function refreshCachedNights(queries: QueryClient): Promise<void> {
+  // Otherwise a screen that opens later would first show what it read before.
+  queries.removeQueries({ queryKey: CACHED_NIGHTS_KEY, type: 'inactive' });
+  return refresh(queries, CACHED_NIGHTS_KEY);
 }

@@ -9,9 +9,10 @@ import type { Credentials } from '@/storage/credentials';
 import type { Database } from '@/storage/database';
 import { createNightCache, type NightCache } from '@/storage/nightCache';
 import { loadOutbox, type Outbox } from '@/storage/outbox';
+import { readUnsentNightEdits } from '@/storage/unsentNightEdits';
 
 import { noteOutcome } from './network';
-import { nightIndexQuery } from './nightIndex';
+import { nightIndexQuery, refreshCachedNights } from './nightIndex';
 import { ACCOUNT_KEY, LOCAL } from './queryKeys';
 
 /** After these a read shows its error, and the change feed has it tried again at each answer. */
@@ -81,11 +82,13 @@ export async function openSignedIn(
   const lifetime = new AbortController();
   const cache = writableUntil(lifetime.signal, databases.cache);
   const answers = createAnswerCache(cache, accountId);
-  const nights = createNightCache(cache, accountId);
-  const [outbox, queries] = await Promise.all([
-    loadOutbox(writableUntil(lifetime.signal, databases.outbox), accountId),
-    restoreQueries(answers, nights),
-  ]);
+  const outbox = await loadOutbox(writableUntil(lifetime.signal, databases.outbox), accountId);
+  const nights = createNightCache(cache, accountId, () => readUnsentNightEdits(outbox));
+  const queries = await restoreQueries(answers, nights);
+  outbox.queues.subscribe(({ corrections, checkIns }, before) => {
+    const isSame = corrections === before.corrections && checkIns === before.checkIns;
+    if (!isSame) void refreshCachedNights(queries);
+  });
   const client = createClient({
     baseUrl,
     token,

@@ -1,14 +1,15 @@
 import type { SessionChanges, SessionSummary } from '@smart-mattress/contract';
 import { MAX_PAGE_SIZE } from '@smart-mattress/domain';
 
-import { CACHED_EPOCHS_KEY, CACHED_NIGHTS_KEY } from './queryKeys';
+import { refreshCachedNights } from './nightIndex';
+import { CACHED_EPOCHS_KEY } from './queryKeys';
 import { refresh } from './refresh';
 import type { SignedIn } from './signedIn';
 
 /** Brings the phone's copy of the nights up to date, late uploads of old nights included. */
 export async function syncNights(
   { client, nights, queries }: SignedIn,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Promise<null> {
   const before = (await nights.read((reader) => reader.overview()))?.cursor;
   const pages: SessionChanges[] = [];
@@ -21,9 +22,7 @@ export async function syncNights(
   }
   if (cursor === before) return null;
   await nights.applyChanges(pages);
-  // Otherwise a screen that opens later would first show what it read before.
-  queries.removeQueries({ queryKey: CACHED_NIGHTS_KEY, type: 'inactive' });
-  await refresh(queries, CACHED_NIGHTS_KEY);
+  await refreshCachedNights(queries);
   return null;
 }
 
@@ -34,7 +33,7 @@ export async function fetchEpochs(
   signal: AbortSignal,
 ): Promise<null> {
   const dates = wanted.map(({ nightOf }) => nightOf).sort();
-  const query = { from: dates[0]!, to: dates.at(-1)!, epochs: 'packed' } as const;
+  const query = { from: dates[0]!, to: dates.at(-1)!, epochs: 'recorded' } as const;
   const { sessions } = await client('GET /sessions', { query, signal });
   await nights.saveEpochs(sessions);
   await refresh(queries, CACHED_EPOCHS_KEY);

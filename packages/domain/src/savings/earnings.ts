@@ -1,5 +1,6 @@
 import type { AwayRange } from '../schedule';
-import { canBeScored, pointsFor, type Correction, type ScoreInputs } from '../sleep';
+import { canBeScored, pointsFor } from '../sleep';
+import type { Correction, Night, ScoreInputs, SleepSession } from '../sleep';
 import type { LocalDate } from '../time';
 
 export const MAX_NIGHT_POINTS = pointsFor(100);
@@ -50,4 +51,12 @@ export function sumPoints(items: readonly { points: number }[]): number {
 /** A range holds the night of its first day, and not that of the day of return. */
 export function awayRangeOn(night: LocalDate, away: readonly AwayRange[]): AwayRange | undefined {
   return away.find(({ from, to }) => from <= night && night < to);
+}
+
+/** The sessions of a night away that the sleeper has not yet called theirs or someone else's. */
+export function listUnconfirmed<S extends SleepSession>(
+  { nightOf, sessions }: Night<S>,
+  away: readonly AwayRange[],
+): S[] {
+  return awayRangeOn(nightOf, away) ? sessions.filter(({ correction }) => !correction) : [];
 }

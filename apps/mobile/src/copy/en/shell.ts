@@ -12,6 +12,7 @@ export const shell = {
     deviceEdits: 'A change to your away dates or the mattress’s name wasn’t saved',
     accountEdits: 'A change to your goal or language wasn’t saved',
     checkIns: 'Your morning rating wasn’t saved',
+    corrections: 'Your correction of a night wasn’t saved',
     earlierMattress: 'It was for a mattress that is no longer linked.',
   },
   waiting: 'The app will open as soon as it can connect.',

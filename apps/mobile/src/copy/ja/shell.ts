@@ -15,6 +15,7 @@ export const shell: Translated<typeof english> = {
     deviceEdits: '不在期間またはマットレスの名前を保存できませんでした',
     accountEdits: '目標または言語の変更を保存できませんでした',
     checkIns: '目覚めの気分を保存できませんでした',
+    corrections: '睡眠の記録の修正を保存できませんでした',
     earlierMattress: '連携が解除されたマットレスへの変更でした。',
   },
   waiting: '接続できると、自動で次の画面に進みます。',

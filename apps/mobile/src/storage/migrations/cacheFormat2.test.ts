@@ -41,7 +41,7 @@ test('answers and comments are kept, each once', async () => {
   const queries = new QueryClient();
   const answers = createAnswerCache(database, 'a');
   await answers.restoreQueries(queries);
-  expect(queries.getQueryData(['account'])).toMatchObject({ id: 'a' });
+  expect(queries.getQueryData(['account'])).toMatchObject({ id: 'a', sleepGoalMin: 420 });
   expect(queries.getQueryData(['device'])).toBeNull();
   expect(queries.getQueryState(['sessions'])).toMatchObject({ data: null, dataUpdatedAt: 2000 });
   expect(queries.getQueriesData({ queryKey: ['comments'] })).toMatchObject([
@@ -60,8 +60,15 @@ test('answers and comments are kept, each once', async () => {
 
 test('a whole copy of the nights gets its balance, and a half-read one starts again', async () => {
   const overviewOf = (id: string) => createNightCache(database, id).read((one) => one.overview());
-  expect(await overviewOf('a')).toMatchObject({ cursor: '7_2027-01-02', balance: 75 });
+  expect(await overviewOf('a')).toMatchObject({ cursor: '', balance: 75 });
   expect(await overviewOf('halfRead')).toBeUndefined();
+});
+
+test('sessions gain the fields of corrections', async () => {
+  const added = { correction: null, recorded: null, missingOnsetMin: 0, beforeHoliday: false };
+  expect(await createNightCache(database, 'a').read((nights) => nights.all())).toEqual(
+    [null, 45, 30].map((points) => ({ points, ...added })),
+  );
 });
 
 test('what only the phone knows moves to its preferences', () => {

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Connection } from '../database';
+import { addFieldsToCachedNights } from './addFieldsToCachedNights';
 import { addFieldsToCachedSchedules } from './addScheduleFields';
 
 /** Two values that only this phone has were kept among the server's answers. */
@@ -55,6 +56,7 @@ export async function upgradeCacheToFormat2(connection: Connection): Promise<voi
   await movePhoneStateToPreferences(connection);
   await connection.execAsync(DROP_COPIES);
   await addFieldsToCachedSchedules(connection);
+  await addFieldsToCachedNights(connection);
   await connection.execAsync(GROUP_COMMENTS_BY_MONTH);
   await connection.execAsync(HAND_ANSWERS_TO_PERSISTER);
   await connection.execAsync(STORE_BALANCE_WITH_CURSOR);

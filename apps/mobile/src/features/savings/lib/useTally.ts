@@ -2,11 +2,10 @@ import { earningsOf, tallyOf, type Ledger, type Tally } from '@smart-mattress/do
 import { useQuery } from '@tanstack/react-query';
 
 import { useNightIndex } from '@/hooks/useNightIndex';
+import { useSavingsTerms } from '@/hooks/useSavingsTerms';
 import { useSignedIn } from '@/hooks/useSignedIn';
 import type { NightReader } from '@/storage/nightReader';
 import { CACHED_NIGHTS_KEY } from '@/store/queryKeys';
-
-import { useSavingsTerms } from './useSavingsTerms';
 
 async function readLedger(nights: NightReader): Promise<Ledger | null> {
   const overview = await nights.overview();

@@ -18,8 +18,9 @@ export function LastNightBlock(): ReactElement {
   const lastNight = useLastNight();
   if (!lastNight) return <Awaiting query={index} title={t('report.unavailable')} height={216} />;
 
-  const { date, session, fallback } = lastNight;
-  const shown = session ?? fallback;
+  const { date, latest } = lastNight;
+  const shown = latest?.main;
+  const session = latest?.nightOf === date ? shown : undefined;
   if (!shown) {
     return (
       <Card>

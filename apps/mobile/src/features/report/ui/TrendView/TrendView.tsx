@@ -44,7 +44,8 @@ export function TrendView({ kind, startDate, range, onOpen }: ITrendViewProps): 
   if (!query.data) return <Awaiting query={query} title={t('report.unavailable')} height={520} />;
 
   // Uses the answer's dates: while a new period loads, the query still holds the previous one.
-  const { to, sessions } = query.data;
+  const { to, nights } = query.data;
+  const sessions = nights.flatMap((night) => night.sessions);
   const period = periodOf(kind, to, to);
   const slots = slotsOf(period, sessions);
   const now = averagesOf(sessions.filter(({ nightOf }) => nightOf >= period.from));

@@ -4,10 +4,10 @@ import { useState, type ReactElement } from 'react';
 
 import { useFormat, useTranslation } from '@/copy';
 import { useAccount } from '@/hooks/useAccount';
+import { useSavingsTerms } from '@/hooks/useSavingsTerms';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 
-import { useSavingsTerms } from '../../lib/useSavingsTerms';
 import { GoalEditor } from '../GoalEditor';
 import { MonthGraph } from '../MonthGraph';
 

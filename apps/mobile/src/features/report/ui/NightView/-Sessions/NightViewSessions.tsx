@@ -44,7 +44,10 @@ export function NightViewSessions({
   const sessions = week.sessions.filter(({ nightOf }) => nightOf === night);
   const session = sessions.find(({ id }) => id === chosenId) ?? main;
   const packed = week.packed.find(({ id }) => id === session.id);
-  const usual = session.score === null ? null : usualOf([...week.earlier, ...week.sessions], night);
+  const usual =
+    session.score === null
+      ? null
+      : usualOf([...week.earlier.flatMap((one) => one.sessions), ...week.sessions], night);
 
   function leaveFor(href: Href): void {
     // Puts the night in the route, so that Back returns to it. The history needs a frame to record it.
