@@ -91,13 +91,15 @@ export async function startStandIn({ now = DEFAULT_NOW, ...settings }: StandInOp
 
   async function moveClock(to: () => number, powerCut = false) {
     // No call may be under way across the jump, or its answer would set a mattress's clock back.
-    const online = [...mattresses.values()].map(({ runner }) => runner).filter((r) => r.isOnline);
-    await Promise.all(online.map((runner) => runner.settle().then(() => runner.setOnline(false))));
+    const all = [...mattresses.values()];
+    const online = all.filter(({ runner }) => runner.isOnline);
+    await Promise.all(all.map(({ runner }) => runner.settle().then(() => runner.stop())));
     const instant = to();
-    if (!powerCut) for (const mattress of mattresses.values()) mattress.runUpTo(instant);
+    if (!powerCut) for (const mattress of all) mattress.runUpTo(instant);
     clock.set(instant);
-    for (const runner of online) runner.setOnline(true);
-    await Promise.all([...mattresses.values()].map(({ runner }) => runner.settle()));
+    if (powerCut) for (const mattress of all) mattress.reboot();
+    for (const { runner } of online) runner.setOnline(true);
+    await Promise.all(all.map(({ runner }) => runner.settle()));
   }
 
   return {
@@ -149,6 +151,19 @@ export async function startStandIn({ now = DEFAULT_NOW, ...settings }: StandInOp
       const { controller, runner } = find(serial);
       await runner.settle();
       controller.behaviour.refuse = (item) => (!time || item.time === time ? reason : null);
+    },
+
+    /** Plays a night into the sensor from now on. `setNow` lives through it. */
+    async playNight(serial: string, night: Omit<RecordingUpload, 'inBedAt'>) {
+      find(serial).sensor.play(night);
+    },
+
+    /** The sensor reads it at once, and every 30 seconds after. */
+    async moveSleeper(serial: string, move: 'lieDown' | 'stir' | 'getUp') {
+      const { sensor, runner } = find(serial);
+      await runner.settle();
+      sensor[move]();
+      await runner.settle();
     },
 
     /** On the server on return, or kept until the mattress is online and linked. */

@@ -33,6 +33,13 @@ export function startMattress(client: Client, clock: { now: number }) {
       .map(({ id }) => `${id} ${toIso(minute)}`);
   }
 
+  /** An alarm that arrives after its time may ring only if it was saved before it. */
+  function wasSavedInTime(line: string) {
+    const [, id, at] = line.split(' ');
+    const schedule = controller.memory.plan?.schedules.find((item) => item.id === id);
+    return alarmsAt(Date.parse(at!)).includes(`${id} ${at}`) && schedule!.activeFrom! < at!;
+  }
+
   const thisMinute = () => clock.now - (clock.now % MINUTE_MS);
 
   return {
@@ -45,9 +52,9 @@ export function startMattress(client: Client, clock: { now: number }) {
       client('POST /controller/sync', { body: call.request }).then(
         (answer) => {
           if (caller !== controller) return;
+          const toldBefore = told.length;
           caller.finishSync(call, answer);
-          // An alarm learnt within its own minute is not late yet, so it may ring.
-          for (const alarm of alarmsAt(thisMinute())) allowed.add(`rang ${alarm}`);
+          for (const line of told.slice(toldBefore).filter(wasSavedInTime)) allowed.add(line);
         },
         () => undefined,
       );
@@ -56,7 +63,7 @@ export function startMattress(client: Client, clock: { now: number }) {
     live(minutes: number, hasPower: boolean) {
       for (let left = minutes - 1; left >= 0; left--) {
         clock.now += MINUTE_MS;
-        const kind = hasPower || left === 0 ? 'rang' : 'missed';
+        const kind = hasPower || left < 30 ? 'rang' : 'missed';
         due.push(...alarmsAt(thisMinute()).map((alarm) => `${kind} ${alarm}`));
         if (hasPower) controller.tick();
       }

@@ -1,11 +1,14 @@
+export type { Activity } from './controller/activity';
 export type { Behaviour } from './controller/behaviour';
 export * from './controller/Controller';
 export type { Memory, MemoryStore } from './controller/memory';
+export type { Reading } from './controller/sensor';
 export * from './nights/generateNight';
 export * from './nights/Nightbook';
 export * from './nights/readNightFile';
 export * from './runner/backoff';
 export * from './runner/Runner';
+export * from './runner/SimulatedSensor';
 export * from './runner/transport';
 export * from './runner/uploadRecordings';
 export * from './storage/folder';

@@ -12,12 +12,13 @@ const setHeater = z.object({
   kind: z.literal('setHeater'),
   payload: z.object({ on: z.boolean(), level: level.optional() }),
 });
+const tryStrength = z.object({ kind: z.literal('tryStrength'), payload: z.object({ level }) });
 const stop = z.object({
   kind: z.literal('stop'),
   payload: z.object({ snoozeMin: z.int().min(1).max(60).optional() }).default({}),
 });
 
-export const commandAction = z.discriminatedUnion('kind', [setMotion, setHeater, stop]);
+export const commandAction = z.discriminatedUnion('kind', [setMotion, setHeater, tryStrength, stop]);
 export type CommandAction = z.infer<typeof commandAction>;
 
 /** Not `commandAction.and(…)`: in OpenAPI that becomes two closed objects that nothing fits. */
@@ -30,6 +31,7 @@ export function commandWith<Shape extends z.ZodRawShape>(
   return z.discriminatedUnion('kind', [
     setMotion.extend(shape),
     setHeater.extend(shape),
+    tryStrength.extend(shape),
     stop.extend(shape),
   ]) as never;
 }
@@ -51,14 +53,14 @@ export const commandQuery = z.object({ wait: z.coerce.number<number>().min(0).ma
 
 export const COMMAND_ROUTES = {
   'POST /device/commands': {
-    summary: 'Send a command to the mattress',
-    access: 'member',
+    summary: 'Send a command to the mattress. A lapsed member can stop it and switch the heater off',
+    access: 'signedIn',
     body: commandRequest,
     answer: command,
   },
   'GET /device/commands/:id': {
     summary: 'A command and its status',
-    access: 'member',
+    access: 'signedIn',
     params: idParams,
     query: commandQuery,
     answer: command,

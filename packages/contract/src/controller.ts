@@ -27,6 +27,8 @@ export type HeldPlan = z.infer<typeof heldPlan>;
 export const plan = heldPlan.extend({
   /** Null while the mattress has no owner. */
   linkId: field.id.nullable(),
+  /** When the zone or the away range was last changed. */
+  settingsSavedAt: field.instant.optional(),
   utcOffsets: field.utcOffsets,
   holidays: z.array(field.localDate),
 });
@@ -74,6 +76,8 @@ export const syncAnswer = z.object({
   pairingCode: z.string().nullable(),
   commands: z.array(deliveredCommand),
   plan: plan.nullable(),
+  /** When the call was ignored as overtaken, the `seq` that the next must be above. */
+  overtakenBy: z.int().optional(),
 });
 export type SyncAnswer = z.infer<typeof syncAnswer>;
 
@@ -84,6 +88,8 @@ export const recordingUpload = z
     movement: z.array(z.int().min(0).max(MAX_MOVEMENT)).max(MAX_EPOCHS),
     /** Made up by the simulator, not slept by anyone. The report says so. */
     simulated: z.boolean().default(false),
+    /** Of the plan that the controller held when the recording began. It names the link. */
+    planVersion: heldPlan.shape.version.optional(),
   })
   .refine(({ stages, movement }) => stages.length === movement.length, {
     path: ['movement'],

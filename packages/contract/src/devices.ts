@@ -2,8 +2,10 @@ import {
   daysBetween,
   DEFAULT_TIME_ZONE,
   MAX_AWAY_DAYS,
+  MAX_LEVEL,
   MOTION_PROGRAMS,
   PAIRING_CODE_PATTERN,
+  RUN_CAUSES,
 } from '@smart-mattress/domain';
 import { z } from 'zod';
 
@@ -13,6 +15,18 @@ import type { RouteTable } from './route';
 export const awayRange = z.object({ from: field.localDate, to: field.localDate });
 
 export const motionProgram = z.enum(MOTION_PROGRAMS);
+
+/** An alarm that is ringing, resting or snoozed. */
+const alarmUnderWay = z.object({
+  scheduleId: field.id,
+  label: field.plainText(200).nullable().default(null),
+  /** Its set time. */
+  at: field.instant,
+  cause: z.enum(RUN_CAUSES).nullable().default(null),
+  strength: field.level,
+  /** Where its rings and rests are counted from: its start, or the end of a snooze. */
+  triesFrom: field.instant,
+});
 
 /** What the mattress is doing, as its controller reports it. */
 export const deviceState = z.object({
@@ -24,6 +38,11 @@ export const deviceState = z.object({
   snoozedUntil: field.instant.nullable().default(null),
   motionEndsAt: field.instant.nullable().default(null),
   heatEndsAt: field.instant.nullable().default(null),
+  alarm: alarmUnderWay.nullable().default(null),
+  /** Null when the sensor does not know. On a device, also while it is offline. */
+  occupied: z.boolean().nullable().default(null),
+  /** The alarm strength that is being tried, or 0. Null when the firmware cannot try one. */
+  trialStrength: z.int().min(0).max(MAX_LEVEL).nullable().default(null),
 });
 export type DeviceState = z.infer<typeof deviceState>;
 

@@ -1,6 +1,7 @@
 // The cycle model is imported as `/cycles`.
 export * from './checkIn';
 export * from './device';
+export * from './history';
 export * from './input';
 export * from './limits';
 export * from './savings';

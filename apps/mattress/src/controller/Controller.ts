@@ -1,39 +1,33 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { MAX_EVENTS_PER_SYNC } from '@smart-mattress/contract';
-import type { DeviceState, Plan, SyncAnswer, SyncRequest } from '@smart-mattress/contract';
-import {
-  HOUR_MS,
-  MAX_WAIT_SECONDS,
-  RING_MS,
-  SECOND_MS,
-  type Instant,
-} from '@smart-mattress/domain';
+import type { DeviceState, SyncAnswer, SyncRequest } from '@smart-mattress/contract';
+import { MAX_WAIT_SECONDS, type Instant } from '@smart-mattress/domain';
 
+import type { RecordingStore } from '../storage/recordings';
+import { listActivities, type Activity, type Snapshot } from './activity';
 import { adoptPlan } from './adoptPlan';
+import { advanceAlarms } from './alarms';
+import { applyClockStep } from './applyClockStep';
 import { WELL_BEHAVED, type Behaviour } from './behaviour';
-import { confirmAcks, receiveCommand, runDueCommands, unreportedAcks } from './commands';
-import { correctClock } from './correctClock';
+import { Clock, type ClockSources, type Moment } from './Clock';
+import { confirmAcks, receiveCommand, runDueCommands } from './commands';
+import { toControllerTime, unreportedAcks } from './commands';
+import { advanceHeat, endHeat } from './heat';
 import { FACTORY_MEMORY, type Memory, type MemoryStore } from './memory';
-import { endFinished, outputDeadlines, shiftRunning, stateOf } from './outputs';
-import { nextStart, runTimetable, undoEarlyStarts, type Outcome, type Step } from './timetable';
+import { advanceMotion, endMotion } from './motion';
+import { confirmEvents, listUnreportedEvents } from './runs';
+import { Saver } from './Saver';
+import { closeRecording, closeSilentRecording, takeReading, type Reading } from './sensor';
+import { listStateDeadlines, stateOf } from './state';
+import { nextStart, runTimetable } from './timetable';
+import { ringIfStirring } from './wakeWindow';
 
-const FIRMWARE = 'simulator-1.0.0';
-/** A larger correction means that the clock was wrong, not that it drifted. */
-const CLOCK_JUMP_MS = SECOND_MS;
-const CLOCK_CHECK_EVERY_MS = HOUR_MS;
+const FIRMWARE = 'simulator-2.0.0';
 
-/** What somebody beside the mattress would notice. Told only once it is saved. */
-export type Activity =
-  | Outcome
-  | { kind: 'state'; state: DeviceState; previous: DeviceState }
-  | { kind: 'plan'; plan: Plan }
-  | { kind: 'pairing'; pairingCode: string | null };
-
-export interface ControllerOptions {
-  /** The hardware clock, which may be wrong. */
-  clock: () => Instant;
+export interface ControllerOptions extends ClockSources {
   store: MemoryStore;
+  /** Takes the recordings made from the sensor's readings. */
+  recordings?: RecordingStore;
   behaviour?: Partial<Behaviour>;
   onActivity?: (activity: Activity) => void;
 }
@@ -41,132 +35,154 @@ export interface ControllerOptions {
 export interface SyncCall {
   request: SyncRequest;
   waitSeconds: number;
-  /** By the hardware clock. */
-  sentAt: Instant;
+  /** The uptime at which the call was made. */
+  sentAt: number;
+}
+
+/** Commands go before the timetable, so that a stop for something else cannot silence a new alarm. */
+function advance(memory: Memory, moment: Moment): Memory {
+  const { now } = moment;
+  const running = advanceMotion(advanceHeat(advanceAlarms(memory, moment), moment), now);
+  return runTimetable(runDueCommands(closeSilentRecording(running, now), now), moment);
+}
+
+/** With the clock lost, nobody knows how long heat, motion or the night have lasted. */
+function endAfterUnknownOutage(memory: Memory): Memory {
+  const commands = memory.commands.map((entry) => ({ ...entry, runsAt: null }));
+  return endMotion(endHeat(closeRecording({ ...memory, commands }), 'powerCut', memory.checkedUntil));
 }
 
 /**
  * The controller's logic, with no timer or socket of its own. Whoever drives it calls `tick` by
- * `nextDueAt`, and carries each `beginSync` to the server and its answer to `finishSync`.
- * A new instance on the same store is a restart.
+ * `nextDueAt`, gives each reading to `sense`, and carries each `beginSync` to the server and its
+ * answer to `finishSync`. A new instance on the same store is a restart.
  */
 export class Controller {
   behaviour: Behaviour;
-  private readonly options: ControllerOptions;
-  private saved: Memory;
-  private shown = stateOf(FACTORY_MEMORY, 0);
+  private readonly clock: Clock;
+  private readonly saver: Saver;
+  private readonly onActivity: ControllerOptions['onActivity'];
+  private readonly lastSavedAt: Instant;
+  private current: Snapshot;
   private openCall: SyncCall | null = null;
   private lastSent: SyncRequest | null = null;
-  private clockCheckedAt = -Infinity;
 
   constructor(options: ControllerOptions) {
-    this.options = options;
+    const saved = options.store.load() ?? FACTORY_MEMORY;
     this.behaviour = { ...WELL_BEHAVED, ...options.behaviour };
-    this.saved = options.store.load() ?? FACTORY_MEMORY;
+    this.clock = new Clock(options, saved);
+    this.saver = new Saver(options.store, options.recordings);
+    this.onActivity = options.onActivity;
+    this.lastSavedAt = saved.checkedUntil;
+    this.current = {
+      memory: this.clock.isGuessed ? endAfterUnknownOutage(saved) : saved,
+      state: stateOf(FACTORY_MEMORY, this.now()),
+    };
   }
 
   get memory(): Readonly<Memory> {
-    return this.saved;
+    return this.current.memory;
   }
 
   /** As of the last step. */
   get state(): DeviceState {
-    return this.shown;
+    return this.current.state;
   }
 
   now(): Instant {
-    return this.options.clock() + (this.saved.clockOffset ?? 0);
+    return this.clock.now();
   }
 
   /** When `tick` next has work, by `now()`: at most a day ahead. Ask straight after a step. */
   nextDueAt(): Instant {
+    const { memory } = this;
     const now = this.now();
-    const from = Math.min(now, this.saved.checkedUntil);
-    const commands = this.saved.commands.flatMap(({ runsAt }) => runsAt ?? []);
-    const deadlines = outputDeadlines(this.saved).filter((deadline) => deadline > from);
-    return Math.max(now, Math.min(nextStart(this.saved, from), ...commands, ...deadlines));
+    const from = Math.min(now, memory.checkedUntil);
+    const commands = memory.commands.flatMap(({ runsAt }) => runsAt ?? []);
+    const deadlines = [nextStart(memory, from), ...commands, ...listStateDeadlines(memory, from)];
+    return Math.max(now, Math.min(...deadlines));
   }
 
   tick(): void {
-    const now = this.now();
-    const step = advance({ memory: this.saved, outcomes: [] }, now);
-    // Time passing is not worth a write: a restart works the same span out again.
-    const idle = { ...this.saved, checkedUntil: step.memory.checkedUntil };
-    this.commit(step, now, !isDeepStrictEqual(step.memory, idle));
+    const moment = this.moment(this.clock.isSet);
+    this.commit(advance(this.memory, moment), moment.now);
+  }
+
+  /** Takes the sensor's reading, which comes every 30 seconds, and ticks. */
+  sense(reading: Reading): void {
+    const moment = this.moment(this.clock.isSet);
+    const memory = advance(takeReading(this.memory, reading, moment.now), moment);
+    const hasStage = typeof reading === 'object';
+    this.commit(hasStage ? ringIfStirring(memory, moment.now) : memory, moment.now);
   }
 
   /** Whether there is something that the latest call did not carry. */
   hasNews(): boolean {
     const sent = this.lastSent;
     if (!sent) return true;
-    const { state, held, acks, events } = this.report();
+    const { seq, state, held, acks, events } = this.report();
     const carried = this.openCall ? sent : { acks: [], events: [] };
     return !isDeepStrictEqual(
-      [state, held?.version, acks, events],
-      [sent.state, sent.held?.version, carried.acks, carried.events],
+      [seq, state, held?.version, acks, events],
+      [sent.seq, sent.state, sent.held?.version, carried.acks, carried.events],
     );
   }
 
   /** Drops any open call: its answer, should it still come, is ignored. */
   beginSync(): SyncCall {
-    const now = this.now();
-    // Following the server's time keeps `seq` rising after a reset, which forgets the count.
-    const floor = this.saved.clockOffset === null ? 0 : Math.floor(now);
-    const memory = { ...this.saved, seq: Math.max(this.saved.seq + 1, floor) };
-    this.commit(advance({ memory, outcomes: [] }, now), now);
+    const { isSet } = this.clock;
+    const moment = this.moment(isSet);
+    // Following the time keeps `seq` rising after a reset, which forgets the count.
+    const memory = { ...this.memory, seq: Math.max(this.memory.seq + 1, isSet ? moment.now : 0) };
+    // The first call starts nothing, so a quick answer can put a wrong clock right before it rings.
+    this.commit(isSet ? advance(memory, moment) : memory, moment.now);
     const request = this.report();
-    const sentAt = this.options.clock();
-    // Only a call that the server does not hold bounds the clock closely, or confirms at once.
-    const isClockDue = sentAt - this.clockCheckedAt > CLOCK_CHECK_EVERY_MS;
-    const isUrgent = isClockDue || request.acks.length + request.events.length > 0;
+    const isUrgent = this.clock.needsCheck || request.acks.length + request.events.length > 0;
     this.lastSent = request;
-    this.openCall = { request, waitSeconds: isUrgent ? 0 : MAX_WAIT_SECONDS, sentAt };
+    this.openCall = {
+      request,
+      waitSeconds: isUrgent ? 0 : MAX_WAIT_SECONDS,
+      sentAt: this.clock.uptime(),
+    };
     return this.openCall;
   }
 
   finishSync(call: SyncCall, answer: SyncAnswer): void {
     if (call !== this.openCall) return;
     this.openCall = null;
-
-    const answeredAt = this.options.clock();
-    const offset = this.saved.clockOffset ?? 0;
+    const { request, sentAt, waitSeconds } = call;
+    const wasSet = this.clock.isSet;
     const serverTime = Date.parse(answer.serverTime);
-    const clockOffset = correctClock(offset, serverTime, call.sentAt, answeredAt);
-    const now = answeredAt + clockOffset;
-    const hasJumped = Math.abs(clockOffset - offset) > CLOCK_JUMP_MS;
-    if (hasJumped) this.clockCheckedAt = -Infinity;
-    else if (call.waitSeconds === 0) this.clockCheckedAt = answeredAt;
+    const { step, serverLead } = this.clock.follow(serverTime, sentAt, waitSeconds > 0);
+    const moment = this.moment(wasSet);
+    const { now } = moment;
 
-    const setBackBy = Math.min(0, clockOffset - offset);
-    // An alarm that came a few minutes early has done its job; to ring it again would double it.
-    const kept = -setBackBy > RING_MS ? undoEarlyStarts(this.saved, now) : this.saved;
-    const confirmed = new Set(call.request.events.map(({ id }) => id));
-    const memory: Memory = {
-      ...confirmAcks(shiftRunning(kept, setBackBy), call.request.acks),
-      clockOffset,
+    const storedEvents = answer.overtakenBy === undefined ? request.events : [];
+    let memory: Memory = {
+      ...confirmEvents(confirmAcks(this.memory, request.acks), storedEvents),
       pairingCode: answer.pairingCode,
-      checkedUntil: Math.min(this.saved.checkedUntil, now),
-      events: this.saved.events.filter(({ id }) => !confirmed.has(id)),
+      seq: Math.max(this.memory.seq, answer.overtakenBy ?? 0),
     };
-    // The old plan answers for the time up to now, so the new one is never blamed for the past.
-    let step = advance({ memory, outcomes: [] }, now);
-    if (answer.plan) {
-      const adopted = adoptPlan(step.memory, answer.plan, this.behaviour, now);
-      step = { memory: adopted.memory, outcomes: [...step.outcomes, ...adopted.outcomes] };
+    // The old plan runs up to now first, so that nothing is missed between the two plans.
+    memory = advance(applyClockStep(memory, step, now), moment);
+    if (answer.plan) memory = adoptPlan(memory, answer.plan, this.behaviour, now);
+    for (const command of answer.commands) {
+      memory = receiveCommand(memory, toControllerTime(command, serverLead), this.behaviour, now);
     }
-    // A clock that has just jumped cannot judge expiry. Unacknowledged commands come again.
-    for (const command of hasJumped ? [] : answer.commands) {
-      step = { ...step, memory: receiveCommand(step.memory, command, this.behaviour, now) };
-    }
-    this.commit(advance(step, now), now);
+    this.commit(advance(memory, moment), now);
+  }
+
+  private moment(isOutageSettled: boolean): Moment {
+    const outage = isOutageSettled ? null : { from: this.lastSavedAt, to: this.clock.bootedAt };
+    return { now: this.now(), outage };
   }
 
   private report(): SyncRequest {
-    const { seq, plan, refused, events } = this.saved;
+    const { seq, plan, refused } = this.memory;
     return {
       firmware: FIRMWARE,
       seq,
-      state: this.shown,
+      state: this.state,
       held: plan && {
         version: plan.version,
         timeZone: plan.timeZone,
@@ -174,35 +190,22 @@ export class Controller {
         schedules: plan.schedules,
       },
       refused,
-      acks: unreportedAcks(this.saved),
-      events: events.slice(0, MAX_EVENTS_PER_SYNC),
+      acks: unreportedAcks(this.memory),
+      // The first answer may show that their times are wrong, or that a miss was none.
+      events: this.clock.isSet ? listUnreportedEvents(this.memory) : [],
     };
   }
 
-  private commit({ memory, outcomes }: Step, now: Instant, mustSave = true): void {
-    if (mustSave) this.options.store.save(memory);
-    const { plan, pairingCode } = this.saved;
-    const previous = this.shown;
-    this.saved = memory;
-    this.shown = stateOf(memory, now);
+  private commit(next: Memory, now: Instant): void {
+    const before = this.current;
+    const wasFailing = this.saver.trouble !== null;
+    const { hardwareOffset: clockOffset, isSet } = this.clock;
+    const memory = this.saver.save({ ...next, clockOffset }, isSet);
+    this.current = { memory, state: stateOf(memory, now) };
 
-    const tell = this.options.onActivity;
-    if (!tell) return;
-    if (memory.pairingCode !== pairingCode) {
-      tell({ kind: 'pairing', pairingCode: memory.pairingCode });
-    }
-    if (memory.plan && memory.plan.version !== plan?.version) {
-      tell({ kind: 'plan', plan: memory.plan });
-    }
-    for (const outcome of outcomes) tell(outcome);
-    if (!isDeepStrictEqual(this.shown, previous)) {
-      tell({ kind: 'state', state: this.shown, previous });
-    }
+    if (!this.onActivity) return;
+    const { trouble } = this.saver;
+    if ((trouble !== null) !== wasFailing) this.onActivity({ kind: 'disk', trouble });
+    for (const activity of listActivities(before, this.current)) this.onActivity(activity);
   }
-}
-
-/** Commands go first, so that a stop meant for something else cannot silence an alarm now due. */
-function advance({ memory, outcomes }: Step, now: Instant): Step {
-  const step = runTimetable(runDueCommands(endFinished(memory, now), now), now);
-  return { memory: step.memory, outcomes: [...outcomes, ...step.outcomes] };
 }

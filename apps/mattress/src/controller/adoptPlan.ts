@@ -2,26 +2,20 @@ import type { Plan, PlannedSchedule, RefusedItem } from '@smart-mattress/contrac
 import type { Instant } from '@smart-mattress/domain';
 
 import type { Behaviour } from './behaviour';
-import type { Memory } from './memory';
-import { followPlanChange, type Step } from './timetable';
+import { followPlanChange } from './followPlanChange';
+import { OWNER_DEFAULTS, type Memory } from './memory';
+import { closeRecording } from './sensor';
 
 function forgetOwner(memory: Memory): Memory {
   return {
-    ...memory,
-    plan: null,
-    refused: [],
-    started: [],
-    rings: [],
-    timers: [],
-    manualHeatEndsAt: null,
-    motion: null,
+    ...closeRecording(memory),
+    ...OWNER_DEFAULTS,
     commands: memory.commands.map((entry) => ({ ...entry, runsAt: null })),
-    events: [],
   };
 }
 
 /** Always takes the plan's version. A refused item keeps its previous revision, if it had one. */
-export function adoptPlan(current: Memory, plan: Plan, { refuse }: Behaviour, now: Instant): Step {
+export function adoptPlan(current: Memory, plan: Plan, { refuse }: Behaviour, now: Instant): Memory {
   const memory = current.plan?.linkId === plan.linkId ? current : forgetOwner(current);
   const schedules: PlannedSchedule[] = [];
   const refused: RefusedItem[] = [];
@@ -34,5 +28,6 @@ export function adoptPlan(current: Memory, plan: Plan, { refuse }: Behaviour, no
     const kept = reason === null ? offered : held;
     if (kept) schedules.push(kept);
   }
-  return followPlanChange({ ...memory, plan: { ...plan, schedules }, refused }, memory.plan, now);
+  const adopted = { ...memory, plan: { ...plan, schedules }, refused, hasSlept: false };
+  return followPlanChange(adopted, memory.plan, now);
 }

@@ -32,6 +32,21 @@ describe('commands', () => {
     expect(bench.state).toMatchObject({ heaterOn: true, heaterLevel: 3 });
   });
 
+  it('try a strength for 5 seconds, which is no alarm', () => {
+    const bench = new Bench(START).hold([]).send('tryStrength', { level: 3 });
+    expect(bench.state).toMatchObject({ trialStrength: 3, ringing: false });
+    expect(bench.runTo(START + 5000).state.trialStrength).toBe(0);
+    expect(bench.events).toEqual([]);
+  });
+
+  it.each([-400_000, 400_000])('keep their 10 seconds from a server that is %i ms off', (error) => {
+    const bench = new Bench(START, { ack: 9000 }).hold([]);
+    bench.serverError = error;
+    bench.send('setHeater', { on: true }).controller.behaviour.ack = 10_000;
+    bench.send('setMotion', { program: 'relax' }).runTo(START + 60_000);
+    expect(bench.state).toMatchObject({ heaterOn: true, motionProgram: 'none' });
+  });
+
   it('run once, also when delivered again after a restart', () => {
     const bench = new Bench(START).hold([]);
     const command = bench.command(HEAT_ON);

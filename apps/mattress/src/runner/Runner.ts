@@ -5,16 +5,18 @@ import { SECOND_MS } from '@smart-mattress/domain';
 import type { Controller } from '../controller/Controller';
 import type { RecordingStore } from '../storage/recordings';
 import { backoffMs } from './backoff';
+import type { SimulatedSensor } from './SimulatedSensor';
 import type { Transport } from './transport';
 import { uploadRecordings, type UploadResult } from './uploadRecordings';
 
-/** Timers stand still while a computer sleeps, so the clock is read at least this often. */
-const GLANCE_MS = SECOND_MS;
+/** The controller ticks, and new recordings are looked for, at least this often. */
+const TICK_EVERY_MS = SECOND_MS;
 
 export interface RunnerOptions {
   controller: Controller;
   recordings: RecordingStore;
   transport: Transport;
+  sensor?: SimulatedSensor;
   onUpload?: (result: UploadResult) => void;
   /** After each sync: what went wrong, or null. */
   onContact?: (trouble: Error | null) => void;
@@ -31,11 +33,13 @@ export class Runner {
   private timer: NodeJS.Timeout | undefined;
   private uploads: Promise<void> = Promise.resolve();
   private uploadsRestAt = 0;
+  private serverTime = 0;
   private settling: { resolve: () => void; reject: (error: Error) => void }[] = [];
 
   constructor(options: RunnerOptions) {
     this.options = options;
-    this.wake();
+    // The wait lets a first answer set the clock before anything starts by it.
+    this.wakeIn(TICK_EVERY_MS);
   }
 
   get isOnline(): boolean {
@@ -69,12 +73,18 @@ export class Runner {
     await this.uploads;
   }
 
-  private wake(): void {
-    const { controller } = this.options;
-    controller.tick();
+  /** Reads the sensor and ticks now. */
+  wake(): void {
+    const { controller, sensor } = this.options;
+    const reading = sensor?.takeReading();
+    if (reading) controller.sense(reading);
+    else controller.tick();
     if (this.isCallOpen && controller.hasNews()) this.turn.abort();
+    this.wakeIn(Math.min(TICK_EVERY_MS, controller.nextDueAt() - controller.now()));
+  }
+
+  private wakeIn(delay: number): void {
     clearTimeout(this.timer);
-    const delay = Math.min(GLANCE_MS, controller.nextDueAt() - controller.now());
     this.timer = setTimeout(() => {
       this.wake();
       if (this.connection) this.offerRecordings(this.connection.signal);
@@ -85,7 +95,7 @@ export class Runner {
   private upload(signal: AbortSignal): Promise<void> {
     const { recordings, transport, onUpload } = this.options;
     const batch = this.uploads.then(() =>
-      uploadRecordings(recordings, transport, signal, onUpload),
+      uploadRecordings(recordings, transport, this.serverTime, signal, onUpload),
     );
     this.uploads = batch.catch(() => {});
     return batch;
@@ -127,6 +137,7 @@ export class Runner {
       } else {
         if (failures > 0 || answer.plan) this.uploadsRestAt = 0;
         failures = 0;
+        this.serverTime = Date.parse(answer.serverTime);
         onContact?.(null);
         controller.finishSync(call, answer);
         this.wake();

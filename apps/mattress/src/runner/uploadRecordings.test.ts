@@ -5,7 +5,7 @@ import type { AddressInfo } from 'node:net';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { volatileRecordings } from '../testing/volatile';
-import { httpTransport } from './transport';
+import { httpTransport, Refusal } from './transport';
 import { uploadRecordings, type UploadResult } from './uploadRecordings';
 
 async function uploadTo(answer: string) {
@@ -19,6 +19,7 @@ async function uploadTo(answer: string) {
   const error = await uploadRecordings(
     store,
     httpTransport(url, 'secret'),
+    0,
     new AbortController().signal,
     (result) => results.push(result),
   ).catch((cause) => cause);
@@ -31,6 +32,21 @@ it('keeps a night that a Wi-Fi portal answered with 200', async () => {
     results: [],
     unsent: 1,
   });
+});
+
+it('tries a night again that a slow server refused, and sets a faulty one aside', async () => {
+  const store = volatileRecordings();
+  const inBedAt = '2027-01-10T14:00:00Z';
+  store.add({ inBedAt, stages: 'l', movement: [0] });
+  store.add({ inBedAt, stages: 'll', movement: [0] });
+  const shelves = () => (['unsent', 'refused', 'sent'] as const).map((s) => store.list(s).length);
+  const uploadAll = (upload: () => Promise<any>) =>
+    uploadRecordings(store, { upload, sync: upload }, Date.parse(inBedAt), new AbortController().signal);
+
+  await uploadAll(() => Promise.reject(new Refusal(400, 'It ends in the future')));
+  expect(shelves()).toEqual([1, 1, 0]);
+  await uploadAll(async () => ({ outcome: 'stored' }));
+  expect(shelves()).toEqual([0, 1, 1]);
 });
 
 it('tells of a night that the server gave to nobody', async () => {

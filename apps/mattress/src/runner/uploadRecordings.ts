@@ -1,39 +1,58 @@
-import { ERROR_STATUS } from '@smart-mattress/contract';
+import { ERROR_STATUS, recordingUpload } from '@smart-mattress/contract';
+import { DAY_MS, outOfBedAt, type Instant } from '@smart-mattress/domain';
 
 import type { RecordingStore } from '../storage/recordings';
 import { Refusal, type Transport } from './transport';
 
 export interface UploadResult {
   key: string;
-  /** The server's reason when the recording was set aside, otherwise null. */
+  /** The server's reason when it refused the recording, otherwise null. */
   refusal: string | null;
+  /** It was refused, and stays unsent for another try. */
+  willRetry: boolean;
   /** It began between two links, so the server kept it for nobody. */
   isOwnerless: boolean;
 }
 
-/** Faults of the recording itself, which no retry mends. */
-const FINAL_STATUSES: number[] = [ERROR_STATUS.invalid_request, ERROR_STATUS.too_large];
+/** Refusals of this one recording, which do not keep the others from being sent. */
+const RECORDING_FAULTS: number[] = [ERROR_STATUS.invalid_request, ERROR_STATUS.too_large];
 
-/** Sends the unsent recordings, oldest first. When it rejects, the rest are still unsent. */
+/** Whether a sound recording ends late enough for a server with a slow clock to have refused it. */
+function mayEndInTheFuture(json: string, serverTime: Instant): boolean {
+  try {
+    const { inBedAt, stages } = recordingUpload.parse(JSON.parse(json));
+    return outOfBedAt({ inBedAt: Date.parse(inBedAt), stages }) > serverTime - DAY_MS;
+  } catch {
+    return false;
+  }
+}
+
+/**
+ * Sends the unsent recordings, oldest first. When it rejects, the rest are still unsent.
+ * `serverTime` is the time that the server last gave, or 0.
+ */
 export async function uploadRecordings(
   store: RecordingStore,
   transport: Transport,
+  serverTime: Instant,
   signal: AbortSignal,
   onResult?: (result: UploadResult) => void,
 ): Promise<void> {
   for (const key of store.list('unsent')) {
+    const json = store.readUnsent(key);
     let refusal: string | null = null;
     let isOwnerless = false;
     try {
-      const { outcome } = await transport.upload(store.readUnsent(key), signal);
+      const { outcome } = await transport.upload(json, signal);
       isOwnerless = outcome === 'ownerless';
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       if (error.status === ERROR_STATUS.not_linked) return;
-      if (!FINAL_STATUSES.includes(error.status)) throw error;
+      if (!RECORDING_FAULTS.includes(error.status)) throw error;
       refusal = error.message;
     }
-    store.move(key, refusal === null ? 'sent' : 'refused');
-    onResult?.({ key, refusal, isOwnerless });
+    const willRetry = refusal !== null && mayEndInTheFuture(json, serverTime);
+    if (!willRetry) store.move(key, refusal === null ? 'sent' : 'refused');
+    onResult?.({ key, refusal, willRetry, isOwnerless });
   }
 }

@@ -1,14 +1,15 @@
 import { mkdirSync, readdirSync, readFileSync, renameSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
-import { memorySchema, type MemoryStore } from '../controller/memory';
+import type { MemoryStore } from '../controller/memory';
 import { readJsonFile, writeJsonFile } from './jsonFile';
 import { keyOfRecording, SHELVES, type RecordingStore, type Shelf } from './recordings';
+import { storedMemory } from './storedMemory';
 
 export function folderMemory(folder: string): MemoryStore {
   const path = join(folder, 'memory.json');
   return {
-    load: () => readJsonFile(path, memorySchema),
+    load: () => readJsonFile(path, storedMemory),
     save: (memory) => writeJsonFile(path, memory),
   };
 }

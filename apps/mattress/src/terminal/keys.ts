@@ -2,11 +2,13 @@ import { emitKeypressEvents, type Key } from 'node:readline';
 import { createInterface } from 'node:readline/promises';
 
 import type { Recorded } from '../nights/Nightbook';
-import { readNightFile } from '../nights/readNightFile';
+import { readNightFile, type NightFile } from '../nights/readNightFile';
 import { describeNight } from './describe';
 import type { Simulator } from './startSimulator';
 
-export const KEYS_HELP = 'o offline or online, n finish a night, r replay a night file, q quit';
+export const KEYS_HELP = `Keys: l lie down, s stir, g get up, p play a night file, o offline or online,
+      n finish a night, r replay a night file, q quit
+To be woken: press l, set an alarm 5 minutes ahead with a wake window, then press s.`;
 
 /** Terminals quote a path, or escape its spaces, when a file is dropped on them. */
 async function askForPath(): Promise<string> {
@@ -22,21 +24,46 @@ async function askForPath(): Promise<string> {
 /** Lets the terminal's keys work the mattress, until the returned function is called. */
 export function listenToKeys(simulator: Simulator, seed: number, quit: () => void): () => void {
   const { stdin } = process;
-  const { runner, nightbook, say } = simulator;
+  const { runner, sensor, nightbook, play, say } = simulator;
   const tell = (night: Recorded): void =>
     say(describeNight(night) + (runner.isOnline ? '' : ' (kept until the mattress is online)'));
 
+  function move(...steps: ('lieDown' | 'stir' | 'getUp')[]): void {
+    for (const step of steps) {
+      sensor[step]();
+      runner.wake();
+    }
+  }
+
+  async function askForNight(): Promise<NightFile | null> {
+    stopListening();
+    const path = await askForPath();
+    listen();
+    return path ? readNightFile(path) : null;
+  }
+
   const actions: Record<string, () => void | Promise<void>> = {
+    l: () => move('lieDown'),
+    s() {
+      say('The sleeper stirs');
+      move('lieDown', 'stir');
+    },
+    g() {
+      say('The sleeper gets up. The mattress is sure of it at its next reading, in 30 seconds');
+      move('getUp');
+    },
+    async p() {
+      const night = await askForNight();
+      if (night) play(night);
+    },
     o() {
       runner.setOnline(!runner.isOnline);
       say(runner.isOnline ? 'Online' : 'Offline. The app notices within 45 seconds');
     },
     n: () => nightbook().makeUp(1, seed).forEach(tell),
     async r() {
-      stopListening();
-      const path = await askForPath();
-      listen();
-      if (path) tell(nightbook().replay(readNightFile(path)));
+      const night = await askForNight();
+      if (night) tell(nightbook().replay(night));
     },
     q: quit,
   };

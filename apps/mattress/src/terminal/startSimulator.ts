@@ -1,9 +1,11 @@
-import { toWallTime } from '@smart-mattress/domain';
+import { EPOCH_MS, MINUTE_MS, toWallTime } from '@smart-mattress/domain';
 
 import type { Behaviour } from '../controller/behaviour';
 import { Controller } from '../controller/Controller';
 import { Nightbook } from '../nights/Nightbook';
+import type { NightFile } from '../nights/readNightFile';
 import { Runner } from '../runner/Runner';
+import { SimulatedSensor } from '../runner/SimulatedSensor';
 import { httpTransport } from '../runner/transport';
 import { folderMemory, folderRecordings } from '../storage/folder';
 import type { RecordingStore } from '../storage/recordings';
@@ -23,7 +25,10 @@ export interface Simulator {
   controller: Controller;
   runner: Runner;
   recordings: RecordingStore;
+  sensor: SimulatedSensor;
   nightbook(): Nightbook;
+  /** Plays a night into the sensor at its real pace, from its `inBedAt` or else from now. */
+  play(night: NightFile): void;
   /** Prints a line, with the time once the mattress knows its zone. */
   say(line: string): void;
 }
@@ -36,6 +41,9 @@ function describeTrouble(error: Error): string {
 export function startSimulator(options: SimulatorOptions): Simulator {
   const { folder, serial, behaviour, print } = options;
   const recordings = folderRecordings(folder);
+  const uptime = (): number => performance.now();
+  const sensor = new SimulatedSensor(uptime);
+  const retriedKeys = new Set<string>();
   let lastTrouble: string | null = null;
 
   function say(line: string): void {
@@ -46,19 +54,26 @@ export function startSimulator(options: SimulatorOptions): Simulator {
 
   const controller: Controller = new Controller({
     clock: Date.now,
+    uptime,
     store: folderMemory(folder),
+    recordings,
     behaviour,
     onActivity(activity) {
-      describeActivity(activity, serial, controller.memory.plan?.utcOffsets ?? []).forEach(say);
+      const offsets = controller.memory.plan?.utcOffsets ?? [];
+      describeActivity(activity, serial, offsets, controller.now()).forEach(say);
     },
   });
   const runner = new Runner({
     controller,
     recordings,
+    sensor,
     transport: httpTransport(options.serverUrl, options.secret),
-    onUpload({ key, refusal, isOwnerless }) {
+    onUpload({ key, refusal, willRetry, isOwnerless }) {
       if (isOwnerless) say('A night began while the mattress was unlinked, so it is in no report');
-      if (refusal !== null) say(`The server refused ${key}.json, now set aside: ${refusal}`);
+      if (refusal === null || (willRetry && retriedKeys.has(key))) return;
+      retriedKeys.add(key);
+      const fate = willRetry ? 'kept for another try' : 'now set aside';
+      say(`The server refused ${key}.json, ${fate}: ${refusal}`);
     },
     onContact(error) {
       const trouble = error && describeTrouble(error);
@@ -68,5 +83,14 @@ export function startSimulator(options: SimulatorOptions): Simulator {
     },
   });
   const nightbook = (): Nightbook => new Nightbook(recordings, controller.memory, controller.now());
-  return { controller, runner, recordings, nightbook, say };
+
+  function play(night: NightFile): void {
+    const startsInMs = night.inBedAt === null ? 0 : Date.parse(night.inBedAt) - controller.now();
+    const minutesLeft = Math.ceil((startsInMs + night.stages.length * EPOCH_MS) / MINUTE_MS);
+    if (minutesLeft <= 0) return say('That night is over by its inBedAt. Replay it instead');
+    sensor.play(night, startsInMs);
+    say(`Playing a night into the sensor. It ends in ${minutesLeft} min`);
+  }
+
+  return { controller, runner, recordings, sensor, nightbook, play, say };
 }

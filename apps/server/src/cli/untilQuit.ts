@@ -6,7 +6,7 @@ export async function untilQuit(simulator: Simulator, seed: number): Promise<voi
   await new Promise<void>((quit) => {
     for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, () => quit());
     if (!process.stdin.isTTY) return;
-    console.log(`Keys: ${KEYS_HELP}\n`);
+    console.log(`${KEYS_HELP}\n`);
     stopListening = listenToKeys(simulator, seed, quit);
   });
   stopListening?.();

@@ -2,13 +2,14 @@ import { command } from '@smart-mattress/contract';
 import { toIso } from '@smart-mattress/domain';
 import { describe, expect, it } from 'vitest';
 
-import { link, outcomeOf, type Caller } from '../testing/client';
+import { AT_REST, link, outcomeOf, type Caller } from '../testing/client';
 import { parked } from '../testing/polls';
 import { shareTestServer } from '../testing/server';
 
 const server = shareTestServer();
 const HEAT = { kind: 'setHeater', payload: { on: true, level: 2 } };
 const RELAX = { kind: 'setMotion', payload: { program: 'relax', intensity: 3 } };
+const TRIAL = { kind: 'tryStrength', payload: { level: 3 } };
 const send = (member: Caller, body: object) => member.ok('POST', '/device/commands', body);
 const trySend = async (member: Caller, body: object) =>
   outcomeOf(await member.call('POST', '/device/commands', body));
@@ -114,5 +115,27 @@ describe('a command', () => {
     await member.ok('DELETE', '/device');
     await link(await server.addMember(), mattress);
     expect((await mattress.report()).commands).toEqual([]);
+  });
+
+  it('from a lapsed member can stop an alarm and switch the heater off, and start nothing', async () => {
+    const { member, mattress } = await server.addSleeper();
+    await server.backOffice.ok('PUT', `/admin/members/${member.email}`, { membershipActive: false });
+    for (const body of [HEAT, RELAX, TRIAL]) {
+      expect(await trySend(member, body)).toBe('403 membership_required');
+    }
+    const stop = await send(member, { kind: 'stop' });
+    await send(member, { kind: 'setHeater', payload: { on: false } });
+    expect((await mattress.report()).commands).toHaveLength(2);
+    await mattress.report({ acks: [{ id: stop.id, status: 'acked' }] });
+    expect(await statusOf(member, stop)).toBe('acked');
+  });
+
+  it('to try a strength goes only to firmware that knows it', async () => {
+    const { member, mattress } = await server.addSleeper();
+    expect(await trySend(member, TRIAL)).toBe('409 not_supported');
+    const state = { ...AT_REST, trialStrength: 0 };
+    await mattress.report({ state });
+    await send(member, TRIAL);
+    expect((await mattress.report({ state })).commands).toMatchObject([TRIAL]);
   });
 });

@@ -8,6 +8,7 @@ import type {
 } from '@smart-mattress/contract';
 import { COMMAND_LIFETIME_MS, DAY_MS, isOnline, toIso, type Instant } from '@smart-mattress/domain';
 
+import { readAccountWithGoal } from '../accounts/queries';
 import { ApiError } from '../ApiError';
 import type { Context } from '../context';
 import type { CommandRow, Db, Trx } from '../db/schema';
@@ -15,6 +16,8 @@ import { wakeOnCommit } from '../db/store';
 import type { WaitLimit } from '../db/wakeups';
 import { requireLinked, type LinkedMattress } from '../mattresses/mattress';
 import { findMattress, lockMattress } from '../mattresses/queries';
+import { reportedStateOf } from '../mattresses/reportedState';
+import { requireMembership } from '../requireMembership';
 import {
   deleteCommandsBefore,
   findCommand,
@@ -48,20 +51,28 @@ function toCommand(row: CommandRow, deviceId: string, now: Instant): Command {
   };
 }
 
-export function sendCommand(
+/** The mattress keeps ringing and heating for a lapsed member, who must be able to end both. */
+function needsMembership(action: CommandAction): boolean {
+  return action.kind === 'setHeater' ? action.payload.on : action.kind !== 'stop';
+}
+
+export async function sendCommand(
   context: Context,
   ownerId: string,
-  { kind, payload, expiresAt }: CommandAction & { expiresAt?: string },
+  request: CommandAction & { expiresAt?: string },
 ): Promise<Command> {
+  const { kind, payload, expiresAt } = request;
+  if (needsMembership(request)) requireMembership(await readAccountWithGoal(context.db, ownerId));
   return context.write(async (trx) => {
-    const {
-      id: mattressId,
-      linkId,
-      lastSeenAt,
-    } = requireLinked(await lockMattress(trx, 'ownerId', ownerId));
+    const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId));
+    const { id: mattressId, linkId, lastSeenAt } = mattress;
     const now = context.now();
     if (!isOnline(lastSeenAt, now))
       throw new ApiError('mattress_offline', 'The mattress is offline');
+    // Firmware that does not know the kind could reject the whole answer that carries it.
+    if (kind === 'tryStrength' && reportedStateOf(mattress, now).trialStrength === null) {
+      throw new ApiError('not_supported', 'This mattress’s firmware cannot try a strength');
+    }
     const inFlight = await listInFlight(trx, linkId, now);
     if (inFlight.some((other) => other.kind === kind)) {
       throw new ApiError(

@@ -1,5 +1,5 @@
 import type { SyncAnswer, SyncRequest, Topic } from '@smart-mattress/contract';
-import { isOnline, toIso, type Instant } from '@smart-mattress/domain';
+import { isOnline, SECOND_MS, toIso, type Instant } from '@smart-mattress/domain';
 
 import { checkZone } from '../calendar/zones';
 import { announce } from '../changes/announce';
@@ -7,23 +7,32 @@ import { listUndelivered, storeAcks } from '../commands/service';
 import type { Context } from '../context';
 import type { MattressRow } from '../db/schema';
 import type { WaitLimit } from '../db/wakeups';
-import { storeEvents } from '../history/service';
+import { storeEvents } from '../history/storeEvents';
 import { EMPTY_REPORT, isLinked, type PlanReport } from '../mattresses/mattress';
 import { findMattress, lockMattress, updateMattress } from '../mattresses/queries';
+import { recordAllRuns } from '../schedules/askedRuns';
 import { isPlanOfLink, planOf } from './plan';
 
 type Reported = Pick<MattressRow, 'firmware' | 'seq' | 'state' | 'report'>;
+
+const CLOCK_SLACK_MS = 5 * SECOND_MS;
 
 function inUtc(instant: string | null): string | null {
   return instant && toIso(Date.parse(instant));
 }
 
+/** Firmware may use its time as `seq`, so a stored one that is in the future came from a wrong clock. */
+function isOvertaken({ seq }: SyncRequest, stored: MattressRow, now: Instant): boolean {
+  if (seq === undefined || seq >= stored.seq) return false;
+  const latest = now + CLOCK_SLACK_MS;
+  return stored.seq <= latest || seq > latest;
+}
+
 /** The columns to store. A call that arrives after a later one is ignored. */
-function reportedBy(
-  { firmware, seq, state, held, refused }: SyncRequest,
-  stored: MattressRow,
-): Reported {
-  if (seq !== undefined && seq < stored.seq) return stored;
+function reportedBy(request: SyncRequest, stored: MattressRow, now: Instant): Reported {
+  if (isOvertaken(request, stored, now)) return stored;
+  const { firmware, seq, state, held, refused } = request;
+  const { alarm } = state;
   return {
     firmware,
     seq: seq ?? stored.seq,
@@ -32,6 +41,7 @@ function reportedBy(
       snoozedUntil: inUtc(state.snoozedUntil),
       motionEndsAt: inUtc(state.motionEndsAt),
       heatEndsAt: inUtc(state.heatEndsAt),
+      alarm: alarm && { ...alarm, at: inUtc(alarm.at), triesFrom: inUtc(alarm.triesFrom) },
     }),
     // What it still holds of an earlier link must not reach this owner.
     report: isPlanOfLink(held, stored.linkId)
@@ -60,7 +70,7 @@ async function storeIfHeartbeat(
 ): Promise<boolean> {
   if (request.acks.length > 0 || request.events.length > 0) return false;
   const stored = (await findMattress(db, 'id', mattressId))!;
-  const reported = reportedBy(request, stored);
+  const reported = reportedBy(request, stored, now());
   if (listChangedTopics(stored, reported, now()).length > 0) return false;
   return heartbeats.add(stored, reported.seq, now());
 }
@@ -74,14 +84,16 @@ async function storeReport(
   return context.write(async (trx) => {
     const stored = (await lockMattress(trx, 'id', mattressId))!;
     const now = context.now();
-    const reported = reportedBy(request, stored);
+    const reported = reportedBy(request, stored, now);
     const { firmware, seq, state, report } = reported;
     await updateMattress(trx, mattressId, { firmware, seq, state, report, lastSeenAt: now });
     if (!isLinked(stored)) return;
 
+    if (report !== stored.report) await recordAllRuns(trx, stored, now);
     await storeAcks(trx, stored, request.acks, now);
     const topics = listChangedTopics(stored, reported, now);
-    if (await storeEvents(trx, stored, request.events, now)) topics.push('history');
+    const isLate = isOvertaken(request, stored, now);
+    if (await storeEvents(trx, stored, request, isLate, now)) topics.push('history');
     await announce(trx, stored.ownerId, topics);
   });
 }
@@ -106,6 +118,7 @@ export async function sync(
       pairingCode: mattress.pairingCode,
       commands: isLinked(mattress) ? await listUndelivered(db, mattress.linkId, now) : [],
       plan: plan.version === heldVersion ? null : plan,
+      overtakenBy: isOvertaken(request, mattress, now) ? mattress.seq : undefined,
     };
     return { answer, isNews: answer.plan !== null || answer.commands.length > 0 };
   });

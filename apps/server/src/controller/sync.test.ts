@@ -92,4 +92,35 @@ describe('POST /controller/sync', () => {
     });
     expect((await member.read('/schedules')).schedules).toMatchObject([{ syncState: 'synced' }]);
   });
+
+  it('takes later calls after a seq from a clock that was far ahead', async () => {
+    const { member, mattress } = await server.addSleeper();
+    const now = server.clock.now();
+    const farAhead = Date.parse('2031-01-01');
+    await mattress.report({ seq: farAhead });
+    expect((await mattress.report({ seq: farAhead - 1 })).overtakenBy).toBe(farAhead);
+    await mattress.report({ seq: now, state: { ...AT_REST, ringing: true } });
+    expect((await mattress.report({ seq: now - 1 })).overtakenBy).toBe(now);
+    expect((await member.read('/device')).ringing).toBe(true);
+  });
+
+  it('gives the plan again to new firmware', async () => {
+    const { mattress } = await server.addSleeper();
+    expect((await mattress.report({ firmware: '2.0.0' })).plan).not.toBeNull();
+  });
+
+  it('shows occupancy only while online, and an alarm only to its own owner', async () => {
+    const { member, mattress } = await server.addSleeper();
+    const at = '2027-01-11T00:00:00.000Z';
+    const underWay = { scheduleId: 'a', label: 'Clinic', at, strength: 1, triesFrom: at };
+    await mattress.report({ state: { ...AT_REST, occupied: true, alarm: underWay } });
+    expect(await member.read('/device')).toMatchObject({ occupied: true, alarm: underWay });
+    server.clock.advance(46_000);
+    expect(await member.read('/device')).toMatchObject({ occupied: null, alarm: underWay });
+
+    await member.ok('DELETE', '/device');
+    const { pairingCode } = await mattress.report({ state: { ...AT_REST, alarm: underWay } });
+    const claim = { serial: mattress.serial, pairingCode };
+    expect((await (await server.addMember()).ok('POST', '/devices/claim', claim)).alarm).toBeNull();
+  });
 });

@@ -26,6 +26,7 @@ import {
   replaceAwayRange,
   updateMattress,
 } from '../mattresses/queries';
+import { recordAllRuns } from '../schedules/askedRuns';
 import { deleteAllSchedules } from '../schedules/queries';
 import { lockRegistered } from './registry';
 import { toDevice } from './service';
@@ -77,6 +78,7 @@ export async function claimMattress(
 
 async function unlink(trx: Trx, mattress: LinkedMattress, now: Instant): Promise<void> {
   const { id, ownerId, linkId, timeZone } = mattress;
+  await recordAllRuns(trx, mattress, now);
   await updateMattress(trx, id, ownerlessColumns());
   await closeLink(trx, linkId, now);
   await deleteAllSchedules(trx, mattress);

@@ -37,6 +37,8 @@ export function registerMattress(
       firmware: '',
       lastSeenAt: null,
       seq: 0,
+      settingsSavedAt: null,
+      askedRunsUntil: null,
       state: JSON.stringify(AT_REST),
       recordingCount: 0,
     });

@@ -1,4 +1,4 @@
-import type { Device, DevicePatch, DeviceState } from '@smart-mattress/contract';
+import type { Device, DevicePatch } from '@smart-mattress/contract';
 import { isOnline, isSameAway, toIso, type Instant } from '@smart-mattress/domain';
 
 import { calendarAt, todayIn } from '../calendar/calendar';
@@ -14,6 +14,8 @@ import {
   replaceAwayRange,
   updateMattress,
 } from '../mattresses/queries';
+import { reportedStateOf } from '../mattresses/reportedState';
+import { recordAllRuns } from '../schedules/askedRuns';
 import { followZoneChange } from '../schedules/followZoneChange';
 
 export function toDevice(mattress: LinkedMattress, now: Instant): Device {
@@ -28,7 +30,7 @@ export function toDevice(mattress: LinkedMattress, now: Instant): Device {
     online: isOnline(lastSeenAt, now),
     lastSeenAt: lastSeenAt === null ? null : toIso(lastSeenAt),
     firmware,
-    ...(JSON.parse(mattress.state) as DeviceState),
+    ...reportedStateOf(mattress, now),
     timeZone,
     ...calendarAt(timeZone, now),
     away: awayOf(mattress),
@@ -53,12 +55,16 @@ export function changeDevice(
 
     const isNewZone = timeZone !== mattress.timeZone;
     const isNewAway = !isSameAway(away, awayOf(mattress));
+    const isNewPlan = isNewZone || isNewAway;
+    if (isNewPlan) {
+      await recordAllRuns(trx, mattress, now());
+      await updateMattress(trx, mattress.id, { settingsSavedAt: now() });
+    }
     if (isNewZone) {
       await insertZoneChange(trx, mattress.linkId, now(), timeZone);
       await followZoneChange(trx, mattress, timeZone, now());
     }
     if (isNewAway) await replaceAwayRange(trx, ownerId, away, todayIn(timeZone, now()));
-    const isNewPlan = isNewZone || isNewAway;
     if (isNewPlan) wakeOnCommit(trx, mattress.id);
     await announce(trx, ownerId, isNewPlan ? ['device', 'schedules', 'savings'] : ['device']);
     return toDevice({ ...mattress, ...changes }, now());

@@ -1,9 +1,8 @@
-import type { ScheduleType } from '@smart-mattress/domain';
+import type { AskedRun, Instant, ScheduleType } from '@smart-mattress/domain';
+import type { Expression, ExpressionBuilder, SqlBool } from 'kysely';
 
-import type { Db, Schema, Trx } from '../db/schema';
+import type { Db, EventRow, Schema, Trx } from '../db/schema';
 import type { LinkedMattress } from '../mattresses/mattress';
-
-type EventRow = Schema['scheduleEvents'];
 
 /** The types of those ids that are, or were, schedules of this link. */
 export async function listScheduleTypes(
@@ -22,29 +21,44 @@ export async function listScheduleTypes(
   return new Map(rows.map(({ id, type }) => [id, type]));
 }
 
-export async function deleteOldestEvents(trx: Trx, linkId: string, kept: number): Promise<void> {
-  const surplus = trx
-    .selectFrom('scheduleEvents')
-    .select('id')
-    .where('linkId', '=', linkId)
-    .orderBy('at', 'desc')
-    .limit(kept)
-    .offset(kept);
+/** With `replace`, an id that is already stored takes the new detail. Ids must be unique. */
+export async function upsertEvents(trx: Trx, rows: EventRow[], replace: boolean): Promise<void> {
   await trx
-    .deleteFrom('scheduleEvents')
-    .where('linkId', '=', linkId)
-    .where('id', 'in', surplus)
+    .insertInto('scheduleEvents')
+    .values(rows)
+    .onConflict((conflict) =>
+      replace
+        ? conflict.columns(['linkId', 'id']).doUpdateSet(({ ref }) => ({
+            startedAt: ref('excluded.startedAt'),
+            endedAt: ref('excluded.endedAt'),
+            cause: ref('excluded.cause'),
+            ending: ref('excluded.ending'),
+            snoozes: ref('excluded.snoozes'),
+          }))
+        : conflict.doNothing(),
+    )
     .execute();
 }
 
-/** True if any of them was new. */
-export async function insertEvents(trx: Trx, rows: EventRow[]): Promise<boolean> {
-  const { numInsertedOrUpdatedRows } = await trx
-    .insertInto('scheduleEvents')
-    .values(rows)
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  return Boolean(numInsertedOrUpdatedRows);
+/** What is stored of the runs with a set time in [from, to), on any of the member's links. */
+export async function listStoredRuns(
+  db: Db,
+  ownerId: string,
+  from: Instant,
+  to: Instant,
+): Promise<{ asked: AskedRun[]; events: EventRow[] }> {
+  const linkIds = db.selectFrom('links').select('id').where('ownerId', '=', ownerId);
+  const isInRange = (
+    eb: ExpressionBuilder<Schema, 'askedRuns' | 'scheduleEvents'>,
+  ): Expression<SqlBool> => eb('linkId', 'in', linkIds).and('at', '>=', from).and('at', '<', to);
+  return {
+    asked: await db
+      .selectFrom('askedRuns')
+      .select(['scheduleId', 'type', 'label', 'at', 'delivery'])
+      .where(isInRange)
+      .execute(),
+    events: await db.selectFrom('scheduleEvents').selectAll().where(isInRange).execute(),
+  };
 }
 
 /** Newest first. */

@@ -1,6 +1,7 @@
 import type { Handlers } from '../http/addRoutes';
-import { getHistory } from './service';
+import { getEvents, getHistory } from './service';
 
 export const historyHandlers = {
-  'GET /schedules/history': (context, { callerId }) => getHistory(context, callerId),
+  'GET /history': (context, { callerId, query }) => getHistory(context, callerId, query),
+  'GET /schedules/history': (context, { callerId }) => getEvents(context, callerId),
 } satisfies Partial<Handlers>;

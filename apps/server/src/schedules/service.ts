@@ -34,6 +34,7 @@ import {
   type PlanReport,
 } from '../mattresses/mattress';
 import { findMattress, lockMattress } from '../mattresses/queries';
+import { recordRunsOf } from './askedRuns';
 import {
   isDeleted,
   itemsOf,
@@ -102,6 +103,7 @@ async function save(
     : editedAt;
   const revision = (stored?.revision ?? 0) + 1;
   const saved = { item: { revision, activeFrom: toIso(activeFrom), ...draft }, updatedAt: now };
+  await recordRunsOf(trx, mattress, all, draft.id, editedAt);
   await upsertSchedule(trx, mattress.ownerId, saved);
   await announcePlanChange(trx, mattress);
   return toSchedule(saved, mattress, now);
@@ -143,7 +145,10 @@ export function createSchedule(
     const displaced = findDisplaced(fields, itemsOf(all), utcOffsets, now());
     const others = all.filter(({ item }) => item !== displaced);
     const saved = await save(trx, mattress, others, { id, ...fields }, now());
-    if (displaced) await deleteForGood(trx, mattress, displaced.id);
+    if (displaced) {
+      await recordRunsOf(trx, mattress, all, displaced.id, now());
+      await deleteForGood(trx, mattress, displaced.id);
+    }
     return { saved, isNew: true };
   });
 }
@@ -174,9 +179,10 @@ export function updateSchedule(
   });
 }
 
-export function deleteSchedule({ write }: Context, ownerId: string, id: string): Promise<void> {
+export function deleteSchedule({ write, now }: Context, ownerId: string, id: string): Promise<void> {
   return write(async (trx) => {
     const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId));
+    await recordRunsOf(trx, mattress, await listSchedules(trx, ownerId), id, now());
     if (await deleteForGood(trx, mattress, id)) await announcePlanChange(trx, mattress);
   });
 }

@@ -47,7 +47,7 @@ async function countAgainstQuota(
 export async function storeRecording(
   { write, now }: Context,
   mattressId: string,
-  { stages, movement, simulated, ...upload }: Required<RecordingUpload>,
+  { stages, movement, simulated, ...upload }: RecordingUpload & { simulated: boolean },
 ): Promise<RecordingReceipt> {
   const inBedAt = Date.parse(upload.inBedAt);
   const recording: Recording = { inBedAt, stages, movement };

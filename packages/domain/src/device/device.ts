@@ -7,8 +7,6 @@ export const MAX_INTENSITY = 5;
 export const COMMAND_LIFETIME_MS = 10 * SECOND_MS;
 export const MANUAL_HEAT_MS = 2 * HOUR_MS;
 export const MOTION_RUN_MS = 30 * MINUTE_MS;
-export const RING_MS = 5 * MINUTE_MS;
-export const DEFAULT_SNOOZE_MIN = 9;
 export const ONLINE_WINDOW_MS = 45 * SECOND_MS;
 
 export function isOnline(lastSeenAt: Instant | null, now: Instant): boolean {

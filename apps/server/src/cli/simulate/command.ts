@@ -24,6 +24,7 @@ export function simulateCommand(): Command {
     .option('--data <folder>', 'where it keeps its identity, plan and nights', '.data/simulator')
     .option('--serial <serial>', 'its serial number, for the first run', parseSerial)
     .option('--replay <files...>', 'record these night files; works on a running mattress too')
+    .option('--play <file>', 'play a night file into the sensor, at its real pace')
     .option('--nights <count>', 'make up this many nights', wholeNumber(3650))
     .option('--ack <ms>', 'the delay before it runs a command, or "never"', (text) =>
       text.toLowerCase() === 'never' ? 'never' : parseDelay(text),

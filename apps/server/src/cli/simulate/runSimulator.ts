@@ -21,6 +21,7 @@ export interface SimulateOptions {
   data: string;
   serial?: string;
   replay?: string[];
+  play?: string;
   nights?: number;
   ack?: Behaviour['ack'];
   offline?: boolean;
@@ -61,8 +62,9 @@ export async function runSimulator(options: SimulateOptions): Promise<void> {
   const { server: serverUrl, data: folder, ack = 0 } = options;
   // Read first, so that one bad file records none.
   const files = (options.replay ?? []).map(readNightFile);
+  const played = options.play === undefined ? null : readNightFile(options.play);
   const running = readIdentity(folder);
-  if (running && (files.length > 0 || options.nights) && (await isFolderLocked(folder))) {
+  if (running && !played && (files.length > 0 || options.nights) && (await isFolderLocked(folder))) {
     return record(options, files, seedOf(running));
   }
 
@@ -80,6 +82,7 @@ export async function runSimulator(options: SimulateOptions): Promise<void> {
     const { plan, pairingCode } = simulator.controller.memory;
     if (plan) simulator.say(describePairing(identity.serial, pairingCode));
     record(options, files, seedOf(identity));
+    if (played) simulator.play(played);
     simulator.runner.setOnline(!options.offline);
     await untilQuit(simulator, seedOf(identity));
     await simulator.runner.stop();

@@ -1,5 +1,6 @@
 import type { Kysely } from 'kysely';
 
+import { addRunHistory } from './addRunHistory';
 import { addCorrections } from './addCorrections';
 import { addScheduleFields } from './addScheduleFields';
 import { createCoachTables } from './createCoachTables';
@@ -13,4 +14,5 @@ export const MIGRATIONS: Record<string, (db: Kysely<unknown>) => Promise<void>> 
   topics: makeTopicsRows,
   scheduleFields: addScheduleFields,
   corrections: addCorrections,
+  runHistory: addRunHistory,
 };

@@ -19,6 +19,10 @@ export type MattressRow = { [Column in keyof LinkColumns]: LinkColumns[Column] |
   pairingCode: string | null;
   awayFrom: LocalDate | null;
   awayTo: LocalDate | null;
+  /** When the zone or the away range was last changed. */
+  settingsSavedAt: Instant | null;
+  /** Every run that was asked for up to here is in `askedRuns`. */
+  askedRunsUntil: Instant | null;
   firmware: string;
   lastSeenAt: Instant | null;
   seq: number;

@@ -1,0 +1,79 @@
+import { DAY_MS, listAskedRuns, type AskedRun, type Instant } from '@smart-mattress/domain';
+import type { AwayRange, Calendar } from '@smart-mattress/domain';
+
+import { calendarAt, calendarBetween } from '../calendar/calendar';
+import type { Trx } from '../db/schema';
+import { awayOf, type LinkedMattress, type PlanReport } from '../mattresses/mattress';
+import { updateMattress } from '../mattresses/queries';
+import { deleteAskedRunsAfter, deleteOldestRuns, insertAskedRuns } from './askedRunQueries';
+import { listSchedules, type SavedSchedule } from './queries';
+
+export const MAX_HISTORY_DAYS = 400;
+/** How far back the cached calendar is sure to reach. */
+const CACHED_CALENDAR_MS = 28 * DAY_MS;
+
+/**
+ * The runs of `saved` with a set time in [from, to) that are not written down yet. Since the last
+ * ones were, neither these schedules, the settings nor the held plan have changed.
+ */
+export function listUnrecordedRuns(
+  mattress: LinkedMattress,
+  saved: SavedSchedule[],
+  from: Instant,
+  to: Instant,
+): AskedRun[] {
+  const { held, refused }: PlanReport = JSON.parse(mattress.report);
+  return saved.flatMap(({ item, updatedAt }) => {
+    const askedAt = item.activeFrom ? Date.parse(item.activeFrom) : updatedAt;
+    const start = Math.max(from, askedAt + 1, (mattress.askedRunsUntil ?? 0) + 1);
+    const calendarOf = (timeZone: string, away: AwayRange | null): Calendar => ({
+      ...(to - start < CACHED_CALENDAR_MS
+        ? calendarAt(timeZone, to)
+        : calendarBetween(timeZone, start - 2 * DAY_MS, to + 2 * DAY_MS)),
+      away,
+    });
+    return listAskedRuns(
+      { schedules: [item], calendar: calendarOf(mattress.timeZone, awayOf(mattress)) },
+      held && { schedules: held.schedules, calendar: calendarOf(held.timeZone, held.away) },
+      refused.filter(({ revision }) => revision === item.revision).map(({ id }) => id),
+      start,
+      to,
+    );
+  });
+}
+
+async function recordRuns(
+  trx: Trx,
+  mattress: LinkedMattress,
+  saved: SavedSchedule[],
+  now: Instant,
+): Promise<void> {
+  const runs = listUnrecordedRuns(mattress, saved, now - MAX_HISTORY_DAYS * DAY_MS, now + 1);
+  if (runs.length === 0) return;
+  await insertAskedRuns(trx, mattress.linkId, runs);
+  await deleteOldestRuns(trx, 'askedRuns', mattress.linkId);
+}
+
+/** Writes down the past runs of the schedule `id`, before it is changed or deleted. */
+export async function recordRunsOf(
+  trx: Trx,
+  mattress: LinkedMattress,
+  all: SavedSchedule[],
+  id: string,
+  now: Instant,
+): Promise<void> {
+  const saved = all.find(({ item }) => item.id === id);
+  if (saved) await recordRuns(trx, mattress, [saved], now);
+}
+
+/** Writes down all past runs, before the zone, the away range, the held plan or the link changes. */
+export async function recordAllRuns(
+  trx: Trx,
+  mattress: LinkedMattress,
+  now: Instant,
+): Promise<void> {
+  // What a clock that was ahead wrote down has not happened yet.
+  if ((mattress.askedRunsUntil ?? 0) > now) await deleteAskedRunsAfter(trx, mattress.linkId, now);
+  await recordRuns(trx, mattress, await listSchedules(trx, mattress.ownerId), now);
+  await updateMattress(trx, mattress.id, { askedRunsUntil: now });
+}

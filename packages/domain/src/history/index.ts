@@ -1,0 +1,3 @@
+export * from './buildHistory';
+export * from './listAskedRuns';
+export * from './outcomes';
