@@ -18,7 +18,12 @@ const stop = z.object({
   payload: z.object({ snoozeMin: z.int().min(1).max(60).optional() }).default({}),
 });
 
-export const commandAction = z.discriminatedUnion('kind', [setMotion, setHeater, tryStrength, stop]);
+export const commandAction = z.discriminatedUnion('kind', [
+  setMotion,
+  setHeater,
+  tryStrength,
+  stop,
+]);
 export type CommandAction = z.infer<typeof commandAction>;
 
 /** Not `commandAction.and(…)`: in OpenAPI that becomes two closed objects that nothing fits. */
@@ -53,7 +58,8 @@ export const commandQuery = z.object({ wait: z.coerce.number<number>().min(0).ma
 
 export const COMMAND_ROUTES = {
   'POST /device/commands': {
-    summary: 'Send a command to the mattress. A lapsed member can stop it and switch the heater off',
+    summary:
+      'Send a command to the mattress. A lapsed member can stop it and switch the heater off',
     access: 'signedIn',
     body: commandRequest,
     answer: command,

@@ -24,7 +24,9 @@ describe('the plan', () => {
 
   it('of another link stops alarm, heat and motion, and starts from the default levels', () => {
     const bench = new Bench(jan('11 06:29')).hold([alarm('06:30')]);
-    bench.send('setHeater', { on: true, level: 3 }).send('setMotion', { program: 'relax', intensity: 4 });
+    bench
+      .send('setHeater', { on: true, level: 3 })
+      .send('setMotion', { program: 'relax', intensity: 4 });
     bench.runTo(jan('11 06:31')).hold([], { linkId: null });
     expect(bench.state).toMatchObject({ ringing: false, heaterOn: false, motionProgram: 'none' });
     expect(bench.state).toMatchObject({ heaterLevel: 1, intensity: 1 });

@@ -49,7 +49,9 @@ function advance(memory: Memory, moment: Moment): Memory {
 /** With the clock lost, nobody knows how long heat, motion or the night have lasted. */
 function endAfterUnknownOutage(memory: Memory): Memory {
   const commands = memory.commands.map((entry) => ({ ...entry, runsAt: null }));
-  return endMotion(endHeat(closeRecording({ ...memory, commands }), 'powerCut', memory.checkedUntil));
+  return endMotion(
+    endHeat(closeRecording({ ...memory, commands }), 'powerCut', memory.checkedUntil),
+  );
 }
 
 /**

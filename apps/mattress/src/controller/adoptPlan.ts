@@ -15,7 +15,12 @@ function forgetOwner(memory: Memory): Memory {
 }
 
 /** Always takes the plan's version. A refused item keeps its previous revision, if it had one. */
-export function adoptPlan(current: Memory, plan: Plan, { refuse }: Behaviour, now: Instant): Memory {
+export function adoptPlan(
+  current: Memory,
+  plan: Plan,
+  { refuse }: Behaviour,
+  now: Instant,
+): Memory {
   const memory = current.plan?.linkId === plan.linkId ? current : forgetOwner(current);
   const schedules: PlannedSchedule[] = [];
   const refused: RefusedItem[] = [];

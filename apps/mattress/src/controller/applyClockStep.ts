@@ -1,4 +1,10 @@
-import { EPOCH_MS, LONGEST_WAKE_WINDOW_MS, MAX_LATE_MS, startOf, type Instant } from '@smart-mattress/domain';
+import {
+  EPOCH_MS,
+  LONGEST_WAKE_WINDOW_MS,
+  MAX_LATE_MS,
+  startOf,
+  type Instant,
+} from '@smart-mattress/domain';
 
 import { DRIFT_MS, type ClockStep } from './Clock';
 import type { Alarm, Memory, Period, Run, SensedRecording } from './memory';

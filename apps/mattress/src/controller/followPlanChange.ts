@@ -59,7 +59,12 @@ function followTimers(before: Memory, now: Instant): Memory {
     if (cancelled) {
       // Switched off and on again, it carries on as the same run.
       const pastRuns = memory.pastRuns.filter((past) => past !== cancelled);
-      memory = startTimer({ ...memory, pastRuns }, run, cancelled.cause, cancelled.startedAt ?? now);
+      memory = startTimer(
+        { ...memory, pastRuns },
+        run,
+        cancelled.cause,
+        cancelled.startedAt ?? now,
+      );
     } else if (!isHandled(memory, run)) {
       const dueAt = Math.max(run.startsAt, askedAtOf(memory.plan, run, now));
       memory = startTimer(memory, run, now - dueAt > ON_TIME_MS ? 'lateArrival' : null, now);
@@ -75,7 +80,8 @@ function followTimers(before: Memory, now: Instant): Memory {
 /** Whether an alarm that the new plan drops has already woken the sleeper, no earlier than `run`. */
 function hasRungInItsPlace(memory: Memory, run: Occurrence): boolean {
   return listRuns(memory).some(
-    ({ kind, at }) => kind === 'rang' && at >= run.at && (at === run.at || !hasAlarmAt(memory.plan, at)),
+    ({ kind, at }) =>
+      kind === 'rang' && at >= run.at && (at === run.at || !hasAlarmAt(memory.plan, at)),
   );
 }
 
@@ -100,7 +106,8 @@ function ringLateArrivals(before: Memory, previous: Plan | null, now: Instant): 
     const wasAskedInTime = askedAtOf(memory.plan, run, now) < run.at;
     if (!wasAskedInTime || isHandled(memory, run) || hasRungInItsPlace(memory, run)) continue;
     const lateBy = now - run.at;
-    const isLastChance = !readsEmpty(memory, now) && replacesWaitingAlarm(memory, previous, run, now);
+    const isLastChance =
+      !readsEmpty(memory, now) && replacesWaitingAlarm(memory, previous, run, now);
     if (lateBy <= MAX_LATE_MS || isLastChance) {
       memory = startAlarm(memory, run, lateBy > ON_TIME_MS ? 'lateArrival' : null, now);
     }

@@ -52,7 +52,9 @@ it('a recording that a full disk would not take is stored when there is room', (
 
 it('a recording ends at a change of owner, and at 24 hours', () => {
   const bench = inBed('l'.repeat(MAX_EPOCHS + 10)).runTo(jan('10 23:02'));
-  const recordings = bench.hold([], { linkId: 'next', version: 'next' }).runTo(jan('11 23:30')).unsentRecordings;
+  const recordings = bench
+    .hold([], { linkId: 'next', version: 'next' })
+    .runTo(jan('11 23:30')).unsentRecordings;
   expect(recordings.map(({ planVersion, stages }) => [planVersion, stages.length])).toEqual([
     ['link', 4],
     ['next', MAX_EPOCHS],

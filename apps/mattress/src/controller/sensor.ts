@@ -79,7 +79,8 @@ function recordEpoch(before: Memory, reading: Exclude<Reading, 'empty'>, now: In
   const index = epochIndexAt(recording, now);
   const sensed = reading === 'missed' ? null : reading;
   // Half a minute out of bed is time awake. Any other gap was missed.
-  const earlier = recording.stages + STAGE_CODES.awake.repeat(Math.min(1, memory.sensor.emptyEpochs));
+  const earlier =
+    recording.stages + STAGE_CODES.awake.repeat(Math.min(1, memory.sensor.emptyEpochs));
   const stages = earlier.slice(0, index).padEnd(index, STAGE_CODES.missed);
   const movement = recording.movement.slice(0, index);
   while (movement.length < index) movement.push(0);

@@ -29,7 +29,10 @@ it('leaves alone somebody who sets it for a nap and is still awake', () => {
 
 it('keeps a second alarm for its time while the sleeper lies awake after the first', () => {
   const bench = new Bench(jan('11 04:30')).hold([alarm('06:15'), GENTLE]);
-  bench.sleep('l'.repeat(210) + 'a'.repeat(100)).runTo(jan('11 06:16')).send('stop');
+  bench
+    .sleep('l'.repeat(210) + 'a'.repeat(100))
+    .runTo(jan('11 06:16'))
+    .send('stop');
   expect(bench.runTo(jan('11 08:00')).when('rang')).toEqual([jan('11 06:15'), SET]);
 });
 

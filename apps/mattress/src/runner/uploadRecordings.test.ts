@@ -41,7 +41,12 @@ it('tries a night again that a slow server refused, and sets a faulty one aside'
   store.add({ inBedAt, stages: 'll', movement: [0] });
   const shelves = () => (['unsent', 'refused', 'sent'] as const).map((s) => store.list(s).length);
   const uploadAll = (upload: () => Promise<any>) =>
-    uploadRecordings(store, { upload, sync: upload }, Date.parse(inBedAt), new AbortController().signal);
+    uploadRecordings(
+      store,
+      { upload, sync: upload },
+      Date.parse(inBedAt),
+      new AbortController().signal,
+    );
 
   await uploadAll(() => Promise.reject(new Refusal(400, 'It ends in the future')));
   expect(shelves()).toEqual([1, 1, 0]);

@@ -33,7 +33,11 @@ it('format 1 keeps a snooze, heat, motion, levels, a miss, and what has already 
   const memory = storedMemory.parse({
     ...old,
     plan: { ...old.plan, schedules: [wake, { ...wake, id: 'b', time: '06:32' }, heater('07:01')] },
-    started: [...old.started, `alarm b@${jan('11 06:32')}`, `heater heater-07:01@${jan('11 07:01')}`],
+    started: [
+      ...old.started,
+      `alarm b@${jan('11 06:32')}`,
+      `heater heater-07:01@${jan('11 07:01')}`,
+    ],
     rings: [{ ...old.rings[0], from: jan('11 06:40') }],
     timers: [{ scheduleId: 'heater-07:01', at: jan('11 07:01'), level: 2 }],
     heaterLevel: 3,

@@ -92,7 +92,9 @@ export function describeActivity(
       return [`Warming up for ${timeOf(activity.at)}`];
     case 'missed': {
       const { date, time } = toWallTime(offsets, activity.at);
-      return [`Missed the ${activity.type} for ${date} ${time}: ${CAUSES[activity.cause ?? 'power']}`];
+      return [
+        `Missed the ${activity.type} for ${date} ${time}: ${CAUSES[activity.cause ?? 'power']}`,
+      ];
     }
     case 'pairing':
       return [describePairing(serial, activity.pairingCode)];

@@ -119,7 +119,9 @@ describe('a command', () => {
 
   it('from a lapsed member can stop an alarm and switch the heater off, and start nothing', async () => {
     const { member, mattress } = await server.addSleeper();
-    await server.backOffice.ok('PUT', `/admin/members/${member.email}`, { membershipActive: false });
+    await server.backOffice.ok('PUT', `/admin/members/${member.email}`, {
+      membershipActive: false,
+    });
     for (const body of [HEAT, RELAX, TRIAL]) {
       expect(await trySend(member, body)).toBe('403 membership_required');
     }

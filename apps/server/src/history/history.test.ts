@@ -6,9 +6,13 @@ import { alarm, heater } from '../testing/samples';
 import { shareTestServer } from '../testing/server';
 
 const server = shareTestServer();
-const jan = (dayAndTime: string) => toIso(Date.parse(`2027-01-${dayAndTime.replace(' ', 'T')}+09:00`));
+const jan = (dayAndTime: string) =>
+  toIso(Date.parse(`2027-01-${dayAndTime.replace(' ', 'T')}+09:00`));
 const setTime = (dayAndTime: string) => server.clock.set(jan(dayAndTime));
-const inTokyo = (at: string) => toIso(Date.parse(at) + 540 * 60_000).slice(8, 16).replace('T', ' ');
+const inTokyo = (at: string) =>
+  toIso(Date.parse(at) + 540 * 60_000)
+    .slice(8, 16)
+    .replace('T', ' ');
 
 async function readLines(member: Caller) {
   const { runs } = await member.read('/history');

@@ -62,7 +62,10 @@ export async function getHistory(
   const end = range.to ? Date.parse(range.to) : now;
   const from = range.from ? Date.parse(range.from) : end - DEFAULT_DAYS * DAY_MS;
   if (end < from || end - from > MAX_HISTORY_DAYS * DAY_MS) {
-    throw invalidField('from', `must be 0 to ${MAX_HISTORY_DAYS} days before \`to\`, or before now`);
+    throw invalidField(
+      'from',
+      `must be 0 to ${MAX_HISTORY_DAYS} days before \`to\`, or before now`,
+    );
   }
   const to = range.to ? end : Infinity;
   return { runs: await context.readSnapshot((db) => listHistory(db, ownerId, from, to, now)) };

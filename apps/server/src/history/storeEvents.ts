@@ -33,7 +33,10 @@ function toRow(linkId: string, event: ScheduleEvent, scheduleType: ScheduleType)
  * `type` may report before it has heard the time, and then runs the same occurrence again. Other
  * firmware has heard it, so it may be the server that is slow.
  */
-function allowedLeadOf({ type, kind, scheduleId }: ScheduleEvent, held: SyncRequest['held']): number {
+function allowedLeadOf(
+  { type, kind, scheduleId }: ScheduleEvent,
+  held: SyncRequest['held'],
+): number {
   if (type) return DAY_MS;
   if (kind === 'missed') return 0;
   const schedule = held?.schedules.find(({ id }) => id === scheduleId);

@@ -18,7 +18,11 @@ export async function deleteOldestRuns(
     .orderBy('at', 'desc')
     .limit(1)
     .offset(KEPT_RUNS);
-  await trx.deleteFrom(table).where('linkId', '=', linkId).where('at', '<=', newestSurplus).execute();
+  await trx
+    .deleteFrom(table)
+    .where('linkId', '=', linkId)
+    .where('at', '<=', newestSurplus)
+    .execute();
 }
 
 export async function insertAskedRuns(trx: Trx, linkId: string, runs: AskedRun[]): Promise<void> {

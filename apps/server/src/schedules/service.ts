@@ -179,7 +179,11 @@ export function updateSchedule(
   });
 }
 
-export function deleteSchedule({ write, now }: Context, ownerId: string, id: string): Promise<void> {
+export function deleteSchedule(
+  { write, now }: Context,
+  ownerId: string,
+  id: string,
+): Promise<void> {
   return write(async (trx) => {
     const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId));
     await recordRunsOf(trx, mattress, await listSchedules(trx, ownerId), id, now());

@@ -64,7 +64,12 @@ export async function runSimulator(options: SimulateOptions): Promise<void> {
   const files = (options.replay ?? []).map(readNightFile);
   const played = options.play === undefined ? null : readNightFile(options.play);
   const running = readIdentity(folder);
-  if (running && !played && (files.length > 0 || options.nights) && (await isFolderLocked(folder))) {
+  if (
+    running &&
+    !played &&
+    (files.length > 0 || options.nights) &&
+    (await isFolderLocked(folder))
+  ) {
     return record(options, files, seedOf(running));
   }
 

@@ -51,7 +51,10 @@ export async function addRunHistory(db: Kysely<unknown>): Promise<void> {
       tables
         .selectFrom('scheduleEvents')
         .select(['linkId', 'at', 'type'])
-        .select((eb) => [eb.fn.min('scheduleId').as('scheduleId'), eb.val('unreported').as('delivery')])
+        .select((eb) => [
+          eb.fn.min('scheduleId').as('scheduleId'),
+          eb.val('unreported').as('delivery'),
+        ])
         .groupBy(['linkId', 'at', 'type']),
     )
     .execute();
