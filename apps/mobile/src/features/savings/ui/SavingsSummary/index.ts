@@ -1,0 +1,1 @@
+export { SavingsSummary } from './SavingsSummary';
