@@ -1,3 +1,4 @@
+const { availableParallelism } = require('node:os');
 const { dirname } = require('node:path');
 
 const transformer = (platform) => ['<rootDir>/src/testing/jest/transformer.js', { platform }];
@@ -43,6 +44,6 @@ const project = (platform, files) => ({
 module.exports = {
   projects: [project('ios', '*.test.tsx'), project('android', '*.platforms.test.tsx')],
   testTimeout: 90_000,
-  // Much of a screen test is waiting for the server.
-  maxWorkers: '100%',
+  // Every core, since half of a screen test is waiting, but not more than a laptop's memory holds.
+  maxWorkers: Math.min(availableParallelism(), 6),
 };

@@ -1,5 +1,6 @@
 // This file and buildWeb.js load before the first install, so they use Node's own modules only.
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
 import { statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
@@ -20,11 +21,25 @@ export function runNode(args, { cwd = ROOT, env } = {}) {
   if (status !== 0) process.exit(status ?? 1);
 }
 
-/** Through npm's own script, since its launcher is a batch file on Windows. */
-export function runNpm(args, options) {
+/** npm's own script, since its launcher is a batch file on Windows. */
+function findNpm() {
   const npm = process.env.npm_execpath;
   if (!npm) throw new Error('Run this through npm, as in `npm start`.');
-  runNode([npm, ...args], options);
+  return npm;
+}
+
+export function runNpm(args, options) {
+  runNode([findNpm(), ...args], options);
+}
+
+export async function runNpmCollectingOutput(args) {
+  const child = spawn(process.execPath, [findNpm(), ...args], { cwd: ROOT });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding('utf8').on('data', (text) => (output += text));
+  }
+  const [status] = await once(child, 'close');
+  return { status, output };
 }
 
 export function runExpo(args, env) {

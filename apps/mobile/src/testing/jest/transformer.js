@@ -1,7 +1,9 @@
 // Compiles as Metro does for a phone, and lets each launch load the app's modules afresh.
 const { hash } = require('node:crypto');
-const { existsSync, mkdirSync, readFileSync, renameSync, writeFileSync } = require('node:fs');
+const { readFileSync } = require('node:fs');
 const { dirname, join, relative, sep } = require('node:path');
+
+const { readOrCompile } = require('./compiledFiles');
 
 const ROOT = dirname(require.resolve('../../../../../package.json'));
 const TOOLS = ['babel-preset-expo', 'babel-plugin-react-compiler', 'react-native-worklets', 'jest'];
@@ -39,16 +41,6 @@ function createBabel(path, platform) {
       supportsReactCompiler: !isTestCode,
     },
   });
-}
-
-/** Jest's own cache is kept apart for each platform and each checkout. */
-function readOrCompile(file, compile) {
-  if (existsSync(file)) return JSON.parse(readFileSync(file, 'utf8'));
-  const result = compile();
-  mkdirSync(dirname(file), { recursive: true });
-  writeFileSync(`${file}.${process.pid}`, JSON.stringify(result));
-  renameSync(`${file}.${process.pid}`, file);
-  return result;
 }
 
 /** On the first line, so that line numbers stay true. */
