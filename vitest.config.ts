@@ -1,4 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
+import { sep } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { configDefaults, defineConfig } from 'vitest/config';
@@ -6,17 +8,36 @@ import { configDefaults, defineConfig } from 'vitest/config';
 /** These start, kill and starve real processes. `--mode faults` runs them, one file at a time. */
 const FAULTS = '**/*.faults.test.ts';
 
+const FOLDERS = [
+  ...['mattress', 'mobile', 'server'].map((app) => `apps/${app}/src`),
+  ...['packages', 'scripts', 'simulation', 'testing'],
+];
+
+const fromRoot = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+
+const FILES_THAT_MOCK = FOLDERS.flatMap((folder) =>
+  readdirSync(fromRoot(folder), { recursive: true, encoding: 'utf8' })
+    .map((name) => `${folder}/${name.replaceAll(sep, '/')}`)
+    .filter((path) => path.endsWith('.test.ts'))
+    .filter((path) => readFileSync(fromRoot(path), 'utf8').includes('vi.mock(')),
+);
+
+/** The app keeps state in its modules, and a mock needs modules that have not been loaded yet. */
+const ISOLATED = ['{apps/mobile/src,simulation}/**/*.test.ts', ...FILES_THAT_MOCK];
+
 const PROJECTS = [
-  // A worker loads the server once for all these files, so they cannot use `vi.mock`.
-  { name: 'node', folders: 'packages,apps/server,apps/mattress,scripts,testing', isolate: false },
-  { name: 'app', folders: 'apps/mobile,simulation', isolate: true },
-].map(({ folders, ...project }) => ({
-  extends: true as const,
-  test: { ...project, include: [`{${folders}}/**/*.test.ts`] },
-}));
+  { name: 'isolated', include: ISOLATED },
+  // A worker loads the server once for all of these.
+  {
+    name: 'shared',
+    include: [`{${FOLDERS}}/**/*.test.ts`],
+    exclude: ISOLATED,
+    isolate: false,
+  },
+].map((test) => ({ extends: true as const, test }));
 
 export default defineConfig(({ mode }) => ({
-  resolve: { alias: { '@': fileURLToPath(new URL('apps/mobile/src', import.meta.url)) } },
+  resolve: { alias: { '@': fromRoot('apps/mobile/src') } },
   test: {
     ...(mode === 'faults'
       ? { include: [FAULTS], fileParallelism: false, testTimeout: 240_000 }

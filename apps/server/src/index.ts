@@ -26,6 +26,8 @@ export interface ServerOptions extends AppOptions {
 export interface RunningServer {
   url: string;
   app: FastifyInstance;
+  /** Has the open long polls look again. Call it after making `now` jump. */
+  wakePolls(): void;
   /** Answers the open long polls, finishes other requests, then closes the database. */
   close(): Promise<void>;
 }
@@ -62,7 +64,8 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     deleteExpiredHourly(app, context);
     keepStoringHeartbeats(app, context);
     app.addHook('onClose', await startCoach(context, app.log, options.coachModel));
-    return { url: await app.listen({ port, host, backlog: 4096 }), app, close };
+    const url = await app.listen({ port, host, backlog: 4096 });
+    return { url, app, wakePolls: () => context.wakeups.wakeAll(), close };
   } catch (error) {
     await close();
     throw error;

@@ -15,6 +15,7 @@ import { resetNotifications } from './native/notifications';
 import { phone, resetPhone } from './native/phone';
 import { files, rollBackOpenTransactions } from './native/sqlite';
 import { standIn, startRemoteStandIn } from './remoteStandIn';
+import { printOnlyVisibleText } from './visibleText';
 import { startWire, type Wire } from './wire';
 
 export { phone, setAppState, setConnected } from './native/phone';
@@ -53,6 +54,7 @@ export function launchApp(initialUrl = '/') {
   const app = renderRouter(ROUTES, { initialUrl });
   // After the router, which starts the launch's timers.
   loadAppModule(require('../../index'));
+  printOnlyVisibleText(app);
   return app;
 }
 

@@ -97,7 +97,7 @@ Date.now = () => realNow() + phone.clockAheadMs;
 // The preset's is a jest.fn, which would record a call for every component that React renders.
 performance.now = realNow;
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: Number(process.env.WAIT_MS ?? 20_000) });
 
 // The server's answers arrive when they arrive, not inside an act() that a test could wrap.
 beforeEach(() => {
