@@ -101,7 +101,8 @@ const NO_CLOCK = 'The domain has no clock or dice of its own: take them as argum
 
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.data', 'test-results', `${MOBILE}/{ios,android}`]),
-  { files: [`${MOBILE}/**`], extends: [expo] },
+  // `import/namespace` parses every imported library, to check what TypeScript already does.
+  { files: [`${MOBILE}/**`], extends: [expo], rules: { 'import/namespace': 'off' } },
   { files: ['**/*.{ts,tsx}'], extends: [typescript.configs.recommended] },
   {
     settings: { 'import/resolver': { typescript: { project: `${MOBILE}/tsconfig.json` } } },
