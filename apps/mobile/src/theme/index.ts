@@ -1,5 +1,6 @@
+export { BAND_TONES } from './bandTones';
 export * from './metrics';
-export { TONES, type Palette, type Tone } from './palette';
+export { TONES, WASHES, type Palette, type Tone, type WashedTone } from './palette';
 export { themedStyles } from './themedStyles';
 export { AXIS_FONT, TYPE, type TextVariant } from './typeScale';
 export { useAppFonts } from './useAppFonts';

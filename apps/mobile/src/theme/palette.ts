@@ -10,6 +10,9 @@ export const LIGHT = {
   accentWash: '#F3E1D7',
   inkOnAccent: '#FFFDF9',
   good: '#3F6B48',
+  goodWash: '#DFECDB',
+  calm: '#2D6472',
+  calmWash: '#DDECEC',
   caution: '#7D5F12',
   cautionWash: '#F5EBD0',
   problem: '#A13F45',
@@ -33,6 +36,9 @@ export const DARK: Palette = {
   accentWash: '#43332B',
   inkOnAccent: '#241610',
   good: '#9CC4A1',
+  goodWash: '#28382B',
+  calm: '#8FC4CF',
+  calmWash: '#23373B',
   caution: '#DDC07A',
   cautionWash: '#3A321E',
   problem: '#E59A9C',
@@ -50,8 +56,19 @@ export const TONES = {
   accent: 'accent',
   reversed: 'inkOnAccent',
   good: 'good',
+  calm: 'calm',
   caution: 'caution',
   problem: 'problem',
 } as const satisfies Record<string, keyof Palette>;
 
 export type Tone = keyof typeof TONES;
+
+/** The tones that have a ground of their own, and its palette entry. */
+export const WASHES = {
+  good: 'goodWash',
+  calm: 'calmWash',
+  caution: 'cautionWash',
+  problem: 'problemWash',
+} as const satisfies Partial<Record<Tone, keyof Palette>>;
+
+export type WashedTone = keyof typeof WASHES;

@@ -6,6 +6,13 @@ export const report = {
   views: { label: 'Period', night: 'Night', week: 'Week', month: 'Month' },
   previous: { night: 'Previous night', week: 'Previous week', month: 'Previous month' },
   next: { night: 'Next night', week: 'Next week', month: 'Next month' },
+  bands: {
+    veryGood: 'Very good',
+    good: 'Good',
+    fair: 'Fair',
+    low: 'Unsettled',
+    short: 'Short sleep',
+  },
   pickNight: 'Night',
   strip: 'Seven nights',
   stripCell: '{{date}}, {{weekday}}: {{value}}',

@@ -9,6 +9,13 @@ export const report: Translated<typeof english> = {
   views: { label: '期間', night: '日別', week: '週別', month: '月別' },
   previous: { night: '前の日', week: '前の週', month: '前の月' },
   next: { night: '次の日', week: '次の週', month: '次の月' },
+  bands: {
+    veryGood: 'とても良い',
+    good: '良い',
+    fair: 'まずまず',
+    low: '眠りが浅め',
+    short: '睡眠が短め',
+  },
   pickNight: '日付',
   strip: '7日間の記録',
   stripCell: '{{date}}（{{weekday}}）：{{value}}',

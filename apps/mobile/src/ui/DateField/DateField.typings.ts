@@ -8,8 +8,8 @@ export interface IDateFieldProps {
   min?: LocalDate;
   /** The last date that can be picked. */
   max?: LocalDate;
-  /** Shown in place of the formatted date. */
-  text?: string;
+  /** Shown in place of the formatted date. A list wraps between its parts, and keeps each whole. */
+  text?: string | readonly string[];
   /** A form's labelled box, or just the date and a chevron, with the label only read aloud. */
   variant?: 'field' | 'inline';
 }

@@ -17,5 +17,7 @@ export const useStyles = themedStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.controlEdge,
   },
-  selected: { borderColor: palette.accent, backgroundColor: palette.accentWash },
+  checked: { borderColor: palette.accent, backgroundColor: palette.accentWash },
+  // The padding gives back what the border takes, so the row keeps its height.
+  current: { borderWidth: 2, borderColor: palette.ink, paddingVertical: SPACE.tight + 1 },
 }));

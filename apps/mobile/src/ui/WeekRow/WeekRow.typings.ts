@@ -1,8 +1,12 @@
+import type { WashedTone } from '@/theme';
+
 export interface IWeekDay {
   /** Read by screen readers in place of the two lines. */
   label: string;
   /** A small line above `text`. */
   heading?: string;
   text: string;
+  /** Fills the day with this colour. */
+  tone?: WashedTone;
   disabled?: boolean;
 }

@@ -12,5 +12,6 @@ export const useStyles = themedStyles((palette) => ({
     borderColor: palette.controlEdge,
     backgroundColor: palette.card,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  part: { maxWidth: '100%' },
 }));

@@ -19,11 +19,11 @@ export function DateFace({ field, ...tappable }: IDateFaceProps): ReactElement {
   const format = useFormat();
   const { t } = useTranslation();
   const { label, value, variant = 'field' } = field;
-  const text = field.text ?? format.dateWithWeekday(value);
+  const parts = [field.text ?? format.dateWithWeekday(value)].flat();
   const isField = variant === 'field';
   return (
     <Tappable
-      aria-label={t('common.labelled', { label, value: text })}
+      aria-label={t('common.labelled', { label, value: parts.join('') })}
       style={styles.face}
       {...tappable}
     >
@@ -33,9 +33,13 @@ export function DateFace({ field, ...tappable }: IDateFaceProps): ReactElement {
         </AppText>
       )}
       <View style={[styles.row, isField && styles.box]}>
-        <AppText tone={isField ? 'ink' : 'soft'} style={styles.text}>
-          {text}
-        </AppText>
+        <View style={styles.text}>
+          {parts.map((part) => (
+            <AppText key={part} tone={isField ? 'ink' : 'soft'} style={styles.part}>
+              {part}
+            </AppText>
+          ))}
+        </View>
         <Icon name={isField ? 'calendar' : 'chevron-down'} size={18} tone="soft" />
       </View>
     </Tappable>

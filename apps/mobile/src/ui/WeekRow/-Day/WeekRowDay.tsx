@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { usePalette, WASHES } from '@/theme';
+
 import { AppText } from '../../AppText';
 import { Tappable } from '../../Tappable';
 import { useStyles } from '../WeekRow.styles';
@@ -17,8 +19,11 @@ interface IWeekRowDayProps extends IWeekDay {
 const MAX_FONT_SCALE = { heading: 1.2, text: 1.4 };
 
 export function WeekRowDay(props: IWeekRowDayProps): ReactElement {
-  const { role, label, heading, text, disabled, isSelected, isOnOneLine, onPress } = props;
+  const { role, label, heading, text, tone, disabled, isSelected, isOnOneLine, onPress } = props;
   const styles = useStyles();
+  const palette = usePalette();
+  const wash = tone && palette[WASHES[tone]];
+  const isChecked = isSelected && role === 'checkbox';
   return (
     <Tappable
       role={role}
@@ -29,11 +34,17 @@ export function WeekRowDay(props: IWeekRowDayProps): ReactElement {
       onPress={onPress}
       style={[styles.day, isOnOneLine ? styles.ofSeven : styles.ofFour]}
     >
-      <View style={[styles.face, isSelected && styles.selected]}>
+      <View
+        style={[
+          styles.face,
+          wash !== undefined && { backgroundColor: wash, borderColor: wash },
+          isSelected && (isChecked ? styles.checked : styles.current),
+        ]}
+      >
         {heading !== undefined && (
           <AppText
             variant="axis"
-            tone={isSelected ? 'accent' : 'soft'}
+            tone={isChecked ? 'accent' : (tone ?? 'soft')}
             maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
           >
             {heading}
@@ -41,7 +52,7 @@ export function WeekRowDay(props: IWeekRowDayProps): ReactElement {
         )}
         <AppText
           variant={isSelected || heading !== undefined ? 'sentenceStrong' : 'sentence'}
-          tone={isSelected ? 'accent' : 'ink'}
+          tone={isChecked ? 'accent' : (tone ?? 'ink')}
           maxFontSizeMultiplier={MAX_FONT_SCALE.text}
         >
           {text}
