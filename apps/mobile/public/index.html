@@ -47,6 +47,10 @@
         content-visibility: hidden;
       }
       @media (prefers-reduced-motion: reduce) {
+        * {
+          animation-duration: 1ms !important;
+          animation-iteration-count: 1 !important;
+        }
         [style*='transition'] {
           transition-duration: 1ms !important;
         }

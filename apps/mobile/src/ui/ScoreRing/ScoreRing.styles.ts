@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 export const DIAMETER = 92;
+export const STROKE = 8;
 
 export const styles = StyleSheet.create({
   ring: { width: DIAMETER, height: DIAMETER },

@@ -17,7 +17,7 @@ export function ScoreRing({ score }: { score: number | null }): ReactElement {
       aria-label={score === null ? t('common.noScore') : t('common.score', { score })}
       style={styles.ring}
     >
-      <ScoreRingArc percent={score ?? 0} diameter={DIAMETER} />
+      <ScoreRingArc percent={score ?? 0} />
       {/* The ring's library centres its children with a style that React Native has removed. */}
       <View style={styles.centre}>
         <AppText

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { useTranslation } from '@/copy';
 
-import { PULSE, useStyles } from './Skeleton.styles';
+import { Fade } from '../Fade';
+import { useStyles } from './Skeleton.styles';
 
 interface ISkeletonProps {
   /** The height of the content that is loading, so that the page does not jump. */
@@ -13,13 +13,12 @@ interface ISkeletonProps {
 export function Skeleton({ height }: ISkeletonProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const isMotionReduced = useReducedMotion();
   return (
-    <Animated.View
+    <Fade kind="pulse"
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[styles.block, { height }, !isMotionReduced && PULSE]}
+      style={[styles.block, { height }]}
     />
   );
 }

@@ -1,6 +1,4 @@
-import { COLUMN_WIDTH, CORNER, FADE_MS, SPACE, themedStyles } from '@/theme';
-
-export const FADE_IN = { animationName: { from: { opacity: 0 } }, animationDuration: FADE_MS };
+import { COLUMN_WIDTH, CORNER, SPACE, themedStyles } from '@/theme';
 
 export const useStyles = themedStyles((palette) => ({
   host: {

@@ -1,11 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../AppText';
+import { Fade } from '../Fade';
 import { Tappable } from '../Tappable';
-import { FADE_IN, useStyles } from './ToastHost.styles';
+import { useStyles } from './ToastHost.styles';
 import { hideToast, useToastStore } from './toastStore';
 
 const SHOWN_MS = 5000;
@@ -34,7 +34,7 @@ export function ToastHost(): ReactElement {
   return (
     <View role="status" style={[styles.host, { bottom: insets.bottom + LIFT }]}>
       {toast && (
-        <Animated.View style={[styles.toast, FADE_IN]}>
+        <Fade kind="appear" style={styles.toast}>
           <AppText style={styles.message}>{toast.message}</AppText>
           {toast.action && (
             <Tappable onPress={act} style={styles.action}>
@@ -43,7 +43,7 @@ export function ToastHost(): ReactElement {
               </AppText>
             </Tappable>
           )}
-        </Animated.View>
+        </Fade>
       )}
     </View>
   );

@@ -5,26 +5,20 @@ import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-rean
 
 import { FADE_MS, usePalette } from '@/theme';
 
-const STROKE = 8;
+import { DIAMETER, STROKE } from '../ScoreRing.styles';
 
 // On every render the ring's library makes a call that Reanimated 4 warns of, though it still works.
 if (__DEV__) LogBox.ignoreLogs(['createAnimatedPropAdapter']);
 else configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
-export function ScoreRingArc({
-  percent,
-  diameter,
-}: {
-  percent: number;
-  diameter: number;
-}): ReactElement {
+export function ScoreRingArc({ percent }: { percent: number }): ReactElement {
   const { accent, hairline } = usePalette();
   return (
     <CircularProgressBase
       value={percent}
       initialValue={percent}
       duration={FADE_MS}
-      radius={diameter / 2}
+      radius={DIAMETER / 2}
       activeStrokeWidth={STROKE}
       inActiveStrokeWidth={STROKE}
       activeStrokeColor={percent > 0 ? accent : hairline}

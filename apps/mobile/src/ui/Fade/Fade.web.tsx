@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { KEYFRAMES, TIMINGS } from './Fade.const';
+import type { IFadeProps } from './Fade.typings';
+
+// React Native's types lack react-native-web's CSS animations.
+const animation = (kind: IFadeProps['kind']): ViewStyle =>
+  ({ animationKeyframes: [KEYFRAMES[kind]], ...TIMINGS[kind] }) as ViewStyle;
+
+const styles = StyleSheet.create({ appear: animation('appear'), pulse: animation('pulse') });
+
+/** With reduced motion, a rule in `public/index.html` turns the animation off. */
+export function Fade({ kind, style, ...view }: IFadeProps): ReactElement {
+  return <View style={[style, styles[kind]]} {...view} />;
+}

@@ -1,0 +1,1 @@
+export { Swipeable, type SwipeableMethods } from './Swipeable';
