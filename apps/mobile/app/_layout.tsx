@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { GuardedStack } from '@/features/shell/ui/GuardedStack';
 import { Startup } from '@/providers/Startup';
@@ -7,8 +8,10 @@ export { CrashScreen as ErrorBoundary } from '@/features/shell/ui/CrashScreen';
 
 export default function AppLayout(): ReactElement {
   return (
-    <Startup>
-      <GuardedStack />
-    </Startup>
+    <GestureHandlerRootView>
+      <Startup>
+        <GuardedStack />
+      </Startup>
+    </GestureHandlerRootView>
   );
 }

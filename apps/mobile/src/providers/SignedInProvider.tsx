@@ -8,6 +8,7 @@ import { useAuth } from '@/store/auth';
 import { MattressContext } from '@/store/MattressContext';
 import { SignedInContext } from '@/store/SignedInContext';
 import { ACCOUNT_KEY, DEVICE_KEY } from '@/store/queryKeys';
+import { Deferred } from '@/ui/Deferred';
 
 import { AccountSync } from './AccountSync';
 import { MattressSync } from './MattressSync';
@@ -40,7 +41,11 @@ export function SignedInProvider({ children }: { children: ReactNode }): ReactEl
           <AccessContext value={access}>
             {signedIn && <AccountSync />}
             {children}
-            {access === 'linked' && <MattressSync />}
+            {access === 'linked' && (
+              <Deferred>
+                <MattressSync />
+              </Deferred>
+            )}
           </AccessContext>
         </MattressContext>
       </SignedInContext>

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { KEYFRAMES, TIMINGS } from './Fade.const';
 import type { IFadeProps } from './Fade.typings';
 
 // React Native's types lack react-native-web's CSS animations.
-const animation = (kind: IFadeProps['kind']): ViewStyle =>
-  ({ animationKeyframes: [KEYFRAMES[kind]], ...TIMINGS[kind] }) as ViewStyle;
+const animation = (kind: IFadeProps['kind']): object =>
+  ({ animationKeyframes: [KEYFRAMES[kind]], ...TIMINGS[kind] });
 
 const styles = StyleSheet.create({ appear: animation('appear'), pulse: animation('pulse') });
 

@@ -14,7 +14,8 @@ export function Skeleton({ height }: ISkeletonProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <Fade kind="pulse"
+    <Fade
+      kind="pulse"
       accessible
       role="progressbar"
       aria-label={t('common.loading')}

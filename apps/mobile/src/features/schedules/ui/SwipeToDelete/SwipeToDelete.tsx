@@ -1,10 +1,10 @@
 import { useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useTranslation } from '@/copy';
 import { AppText } from '@/ui/AppText';
 import { Icon } from '@/ui/Icon';
+import { Swipeable, type SwipeableMethods } from '@/ui/Swipeable';
 
 import { DELETE_DISTANCE, useStyles } from './SwipeToDelete.styles';
 

@@ -12,11 +12,13 @@ import Svg from 'react-native-svg';
 
 import { useFormat, useTranslation } from '@/copy';
 import { openReport } from '@/features/common/lib/nightLinks';
+import { useNightWeek } from '@/hooks/useNights';
 import { useIsLargeText } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Card, useCardWidth } from '@/ui/Card';
 import { ScoreRing } from '@/ui/ScoreRing';
 
+import { periodOf } from '../../../lib/periods';
 import { useReportWords } from '../../../lib/useReportWords';
 import { StageLanes } from '../../StageLanes';
 import { styles } from './LastNightBlockCard.styles';
@@ -41,6 +43,8 @@ export function LastNightBlockCard({
   const { t } = useTranslation();
   const { width, onLayout } = useCardWidth();
   const isStacked = useIsLargeText();
+  // Reads the report's first week ahead, so that the report opens without a skeleton.
+  useNightWeek(periodOf('week', lastNight, lastNight).from);
   const { nightOf, asleepMin, score, points } = session;
   const notes = [
     nightOf !== lastNight && t('report.asleep', { duration: format.duration(asleepMin) }),

@@ -10,6 +10,7 @@ import { phoneTimeZone } from '@/platform/phoneTimeZone';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { ChipTabs } from '@/ui/ChipTabs';
+import { Deferred } from '@/ui/Deferred';
 import { ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
 import { Skeleton } from '@/ui/Skeleton';
@@ -83,18 +84,21 @@ export function NightViewSessions({
           {t('report.zone', { zone: session.timeZone })}
         </AppText>
       )}
-      <NightTotals session={session} usual={usual} />
-      {session.score !== null && <ScoreParts night={session} score={session.score} />}
-      {packed && packed.cycles > 0 && <CycleList session={packed} />}
-      {session.score !== null && !isReadOnly && (
-        <Card rows variant="wash">
-          <ListRow
-            icon="message-circle"
-            title={t('report.comment')}
-            onPress={() => leaveFor(commentLink(night))}
-          />
-        </Card>
-      )}
+      {/* These are below the fold, so the graphs need not wait for them. */}
+      <Deferred>
+        <NightTotals session={session} usual={usual} />
+        {session.score !== null && <ScoreParts night={session} score={session.score} />}
+        {packed && packed.cycles > 0 && <CycleList session={packed} />}
+        {session.score !== null && !isReadOnly && (
+          <Card rows variant="wash">
+            <ListRow
+              icon="message-circle"
+              title={t('report.comment')}
+              onPress={() => leaveFor(commentLink(night))}
+            />
+          </Card>
+        )}
+      </Deferred>
     </>
   );
 }

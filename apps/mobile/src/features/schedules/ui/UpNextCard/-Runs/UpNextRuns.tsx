@@ -15,6 +15,7 @@ import { MattressTimeNote } from '@/features/common/ui/MattressTimeNote';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import { Deferred } from '@/ui/Deferred';
 import { Divider } from '@/ui/Divider';
 import { ListRow } from '@/ui/ListRow';
 import { Tappable } from '@/ui/Tappable';
@@ -124,7 +125,8 @@ export function UpNextRuns({
           </View>
         ))}
       </Card>
-      {runs.length > 0 && <MattressTimeNote />}
+      {/* The first request for the phone's time zone is slow. */}
+      <Deferred>{runs.length > 0 && <MattressTimeNote />}</Deferred>
     </>
   );
 }
