@@ -5,8 +5,10 @@ import { KEYFRAMES, TIMINGS } from './Fade.const';
 import type { IFadeProps } from './Fade.typings';
 
 // React Native's types lack react-native-web's CSS animations.
-const animation = (kind: IFadeProps['kind']): object =>
-  ({ animationKeyframes: [KEYFRAMES[kind]], ...TIMINGS[kind] });
+const animation = (kind: IFadeProps['kind']): object => ({
+  animationKeyframes: [KEYFRAMES[kind]],
+  ...TIMINGS[kind],
+});
 
 const styles = StyleSheet.create({ appear: animation('appear'), pulse: animation('pulse') });
 

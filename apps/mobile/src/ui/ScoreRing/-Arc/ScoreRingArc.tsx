@@ -3,7 +3,7 @@ import { LogBox } from 'react-native';
 import { CircularProgressBase } from 'react-native-circular-progress-indicator';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
-import { FADE_MS, usePalette } from '@/theme';
+import { FADE_MS, TONES, usePalette, type Tone } from '@/theme';
 
 import { DIAMETER, STROKE } from '../ScoreRing.styles';
 
@@ -11,8 +11,8 @@ import { DIAMETER, STROKE } from '../ScoreRing.styles';
 if (__DEV__) LogBox.ignoreLogs(['createAnimatedPropAdapter']);
 else configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
-export function ScoreRingArc({ percent }: { percent: number }): ReactElement {
-  const { accent, hairline } = usePalette();
+export function ScoreRingArc({ percent, tone }: { percent: number; tone: Tone }): ReactElement {
+  const palette = usePalette();
   return (
     <CircularProgressBase
       value={percent}
@@ -21,8 +21,8 @@ export function ScoreRingArc({ percent }: { percent: number }): ReactElement {
       radius={DIAMETER / 2}
       activeStrokeWidth={STROKE}
       inActiveStrokeWidth={STROKE}
-      activeStrokeColor={percent > 0 ? accent : hairline}
-      inActiveStrokeColor={hairline}
+      activeStrokeColor={percent > 0 ? palette[TONES[tone]] : palette.hairline}
+      inActiveStrokeColor={palette.hairline}
     />
   );
 }
