@@ -35,6 +35,11 @@ export async function startStandIn({ now = DEFAULT_NOW, ...settings }: StandInOp
     port: 0,
     adminToken,
     now: clock.now,
+    makerPages: {
+      join: 'https://example.com/join',
+      passwordReset: 'https://example.com/password',
+      help: 'https://example.com/help',
+    },
     ...settings,
   });
   const mattresses = new Map<string, StandInMattress>();

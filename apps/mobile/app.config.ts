@@ -12,6 +12,7 @@ const icon = (name: string): string => `./assets/icons/${name}.png`;
 const config: ExpoConfig = {
   name: 'Smart Mattress',
   slug: 'smart-mattress',
+  version: '0.1.0',
   scheme: 'smartmattress',
   icon: icon('app'),
   userInterfaceStyle: 'automatic',

@@ -12,6 +12,7 @@ import type { z } from 'zod';
 import { guardRoutes, type AccessOptions } from './access/guardRoutes';
 import { accountHandlers } from './accounts/routes';
 import { ApiError, invalidField } from './ApiError';
+import { listZones } from './calendar/listZones';
 import { changeHandlers } from './changes/routes';
 import { coachHandlers } from './coach/routes';
 import { commandHandlers } from './commands/routes';
@@ -42,6 +43,10 @@ export interface AppOptions extends AccessOptions {
 
 const HANDLERS: Handlers = {
   'GET /health': async ({ db }) => void (await sql`select 1`.execute(db)),
+  'GET /maker-pages': async ({ makerPages }) => makerPages,
+  'GET /time-zones': async ({ now }, { query }) => ({
+    zones: await listZones(query.locale, now()),
+  }),
   ...accountHandlers,
   ...changeHandlers,
   ...coachHandlers,

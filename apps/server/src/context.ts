@@ -1,3 +1,4 @@
+import type { MakerPages } from '@smart-mattress/contract';
 import type { Instant } from '@smart-mattress/domain';
 
 import type { Store } from './db/store';
@@ -8,4 +9,5 @@ export interface Context extends Store {
   /** The only clock that rules read. Long polls wait on real timers. */
   now(): Instant;
   heartbeats: Heartbeats;
+  makerPages: MakerPages;
 }

@@ -1,3 +1,4 @@
+import type { MakerPages } from '@smart-mattress/contract';
 import { HOUR_MS, type Instant } from '@smart-mattress/domain';
 import type { FastifyInstance } from 'fastify';
 
@@ -21,6 +22,7 @@ export interface ServerOptions extends AppOptions {
   now?: () => Instant;
   /** Without one, the built-in writer writes every comment. */
   coachModel?: ModelOptions;
+  makerPages?: Partial<MakerPages>;
 }
 
 export interface RunningServer {
@@ -53,8 +55,14 @@ function keepStoringHeartbeats(app: FastifyInstance, { heartbeats }: Context): v
 
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
   const { database, port = 0, host = '127.0.0.1', now = Date.now } = options;
+  const { join = null, passwordReset = null, help = null } = options.makerPages ?? {};
   const store = await openStore(database);
-  const context: Context = { ...store, now, heartbeats: new Heartbeats(store.write) };
+  const context: Context = {
+    ...store,
+    now,
+    heartbeats: new Heartbeats(store.write),
+    makerPages: { join, passwordReset, help },
+  };
   let app: FastifyInstance | undefined;
   let closing: Promise<void> | undefined;
   const close = (): Promise<void> =>

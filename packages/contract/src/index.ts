@@ -10,6 +10,7 @@ export * from './errors';
 export * from './history';
 export * from './notifications';
 export * from './primitives';
+export * from './reference';
 export * from './route';
 export * from './routes';
 export * from './savings';

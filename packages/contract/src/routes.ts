@@ -10,6 +10,7 @@ import { CONTROLLER_ROUTES } from './controller';
 import { DEVICE_ROUTES } from './devices';
 import { HISTORY_ROUTES } from './history';
 import { NOTIFICATION_ROUTES } from './notifications';
+import { REFERENCE_ROUTES } from './reference';
 import type { RouteTable } from './route';
 import { SAVINGS_ROUTES } from './savings';
 import { SCHEDULE_ROUTES } from './schedules';
@@ -28,6 +29,7 @@ export const ROUTES = {
   ...CHECK_IN_ROUTES,
   ...NOTIFICATION_ROUTES,
   ...CHANGE_ROUTES,
+  ...REFERENCE_ROUTES,
   ...CONTROLLER_ROUTES,
   ...BACK_OFFICE_ROUTES,
 } satisfies RouteTable;

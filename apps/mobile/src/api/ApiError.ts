@@ -9,6 +9,7 @@ export class ApiError extends Error {
   constructor(
     readonly status: number,
     body?: ErrorBody,
+    readonly retryAfterMs?: number,
   ) {
     super(body?.message ?? 'The server could not be reached');
     this.code = body?.code ?? 'network';

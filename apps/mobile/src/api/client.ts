@@ -36,7 +36,9 @@ interface ClientOptions {
 function toApiError(error: unknown): ApiError {
   const response = isAxiosError<ErrorBody | undefined>(error) ? error.response : undefined;
   // A proxy or a Wi-Fi portal also sends 4xx pages; only our own refusals have a code.
-  return new ApiError(response?.status ?? 0, response?.data?.code ? response.data : undefined);
+  const body = response?.data?.code ? response.data : undefined;
+  const retryAfterMs = Number(response?.headers['retry-after']) * SECOND_MS || undefined;
+  return new ApiError(response?.status ?? 0, body, retryAfterMs);
 }
 
 export function createClient(options: ClientOptions): Client {

@@ -14,6 +14,8 @@ const server = shareTestServer();
 const RULES: Record<string, Access> = {
   'GET /health': 'public',
   'GET /openapi.json': 'public',
+  'GET /maker-pages': 'public',
+  'GET /time-zones': 'member',
   'POST /auth/login': 'public',
   'POST /auth/logout': 'signedIn',
   'GET /account': 'signedIn',

@@ -10,6 +10,8 @@ Settings, from the environment:
   TRUSTED_PROXIES              addresses or CIDR ranges whose X-Forwarded-For is believed
   COACH_MODEL_URL              an OpenAI-compatible API of your own, to write coach comments
   COACH_MODEL, COACH_MODEL_KEY its model's name and its key, where it needs them
+  JOIN_URL, PASSWORD_RESET_URL the maker's pages that the app links to
+  HELP_URL                     the same, for help and for closing an account
   LOG_LEVEL                    debug, info, warn, error or silent (info)`;
 
 export function serveCommand(): Command {

@@ -31,6 +31,7 @@ describe('a mistake gives one line that names the cause', () => {
     ['postgres:// URL', [...SERVE, '--database', 'mysql://']],
     ['RATE_LIMIT_PER_MINUTE', SERVE, { RATE_LIMIT_PER_MINUTE: 'many' }],
     ['TRUSTED_PROXIES', SERVE, { TRUSTED_PROXIES: 'true' }],
+    ['HELP_URL: must be an https URL', SERVE, { HELP_URL: 'javascript:alert(1)' }],
     ['LOG_LEVEL', SERVE, { LOG_LEVEL: 'loud' }],
     ['set together', SERVE, { TLS_CERT_FILE: scratch('junk') }],
     [
@@ -52,6 +53,18 @@ describe('a mistake gives one line that names the cause', () => {
     expect(
       await expectOneLine([...SERVE, '--database', database], {}, 'ECONNREFUSED'),
     ).not.toContain('hunter2');
+  });
+});
+
+it("gives anyone the maker's pages that are set", async () => {
+  const { url } = await cli.serve(':memory:', {
+    JOIN_URL: ' https://example.com/入会 ',
+    HELP_URL: '',
+  });
+  expect(await (await fetch(`${url}/maker-pages`)).json()).toEqual({
+    join: 'https://example.com/%E5%85%A5%E4%BC%9A',
+    passwordReset: null,
+    help: null,
   });
 });
 

@@ -7,6 +7,10 @@ import { z } from 'zod';
 import type { AppOptions } from '../app';
 import type { ServerOptions } from '../index';
 
+const webPage = z
+  .url({ protocol: /^https$/, normalize: true, error: 'must be an https URL' })
+  .optional();
+
 const environment = z.object({
   ADMIN_TOKEN: z
     .string()
@@ -37,6 +41,9 @@ const environment = z.object({
     .optional(),
   COACH_MODEL: z.string().optional(),
   COACH_MODEL_KEY: z.string().optional(),
+  JOIN_URL: webPage,
+  PASSWORD_RESET_URL: webPage,
+  HELP_URL: webPage,
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
@@ -55,7 +62,7 @@ function readTls(certFile?: string, keyFile?: string): AppOptions['tls'] {
 /** The server's settings from the environment, where a blank value counts as unset. */
 export function readSettings(
   env: NodeJS.ProcessEnv,
-): AppOptions & Pick<ServerOptions, 'coachModel'> {
+): AppOptions & Pick<ServerOptions, 'coachModel' | 'makerPages'> {
   const { data, error } = environment.safeParse(
     Object.fromEntries(
       Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]),
@@ -73,6 +80,11 @@ export function readSettings(
     coachModel: data.COACH_MODEL_URL
       ? { url: data.COACH_MODEL_URL, name: data.COACH_MODEL, key: data.COACH_MODEL_KEY }
       : undefined,
+    makerPages: {
+      join: data.JOIN_URL,
+      passwordReset: data.PASSWORD_RESET_URL,
+      help: data.HELP_URL,
+    },
     logger: pino({ level: data.LOG_LEVEL }, process.stderr),
   };
 }

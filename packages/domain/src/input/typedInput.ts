@@ -16,11 +16,15 @@ export function normalizeEmail(typed: string): string {
   return typed.normalize('NFKC').trim().toLowerCase();
 }
 
-/** Zone names have underscores where people type spaces. Letter case is left to the server. */
-export function normalizeTimeZone(typed: string): string {
-  return typed
-    .normalize('NFKC')
-    .trim()
-    .replace(/\s*\/\s*/g, '/')
-    .replace(/\s+/g, '_');
+const HIRAGANA = /[\u3041-\u3096]/g;
+const HIRAGANA_TO_KATAKANA = 0x60;
+
+/** Evens out width, letter case, accents, separators and the two kana, for both sides of a search. */
+export function normalizeSearch(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036F_/・]/g, '')
+    .replace(SEPARATORS, '')
+    .replace(HIRAGANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA))
+    .toLowerCase();
 }

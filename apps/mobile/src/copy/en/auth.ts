@@ -14,6 +14,16 @@ export const auth = {
     '{{count}} change has not been sent yet and will be lost. The mattress keeps the alarms it has now.',
   signOutUnsent_other:
     '{{count}} changes have not been sent yet and will be lost. The mattress keeps the alarms it has now.',
+  signOutLapsed:
+    'The reports saved on this phone will be removed. You can read them again once your plan is active.',
+  lockedOut_one: 'There have been too many tries. You can try again in {{count}} minute.',
+  lockedOut_other: 'There have been too many tries. You can try again in {{count}} minutes.',
+  pages: {
+    join: 'Join or renew the plan',
+    passwordReset: 'Reset your password',
+    help: 'Help and account closure',
+    notOpened: 'The page couldn’t be opened. Its address is {{url}}',
+  },
   membership: {
     title: 'Membership required',
     message:

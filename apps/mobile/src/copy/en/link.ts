@@ -9,6 +9,8 @@ export const link = {
   codeInvalid: 'The pairing code has 6 digits.',
   submit: 'Link',
   linked: 'Your mattress is linked',
+  alreadyLinked:
+    'This mattress is already linked to another account. Its last owner can unlink it, or the maker’s support can release it.',
   pastReports: 'Read past reports',
   unlink: 'Unlink the mattress',
   unlinkTitle: 'Unlink the mattress?',

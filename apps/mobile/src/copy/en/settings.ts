@@ -5,10 +5,16 @@ export const settings = {
   name: 'Name',
   nameInvalid: 'Please enter a name of at most {{max}} characters.',
   timeZone: 'Time zone',
-  timeZoneHint: 'Such as Asia/Tokyo. Alarms keep their times and ring by the new zone’s clock.',
-  timeZoneInvalid: 'We don’t know that time zone. It is written like Asia/Tokyo.',
+  zoneSearch: 'City or country',
+  zoneNoMatch: 'No zone matches. The country or a large city nearby may find it.',
+  zoneMore: 'These are the first {{shown}} of {{all}} zones. Typing narrows the list.',
+  zoneCurrent: 'Current',
+  zoneChangeNote:
+    'Alarms and heater timers keep their times, and will run by the clock of {{zone}}.',
+  zoneChooseAnother: 'Choose another zone',
   usePhoneZone: 'Use this phone’s zone, {{zone}}',
   serial: 'Serial number',
   firmware: 'Firmware',
   account: 'Account',
+  version: 'App version {{version}}',
 } as const;

@@ -13,11 +13,21 @@ export const auth: Translated<typeof english> = {
     'このアプリは会員プランにご加入の方専用です。ご加入はメーカーのウェブサイトで承っています。',
   signOut: 'ログアウト',
   signOutTitle: 'ログアウトしますか',
-  signOutAnyway: '変更を破棄してログアウト',
+  signOutAnyway: 'このままログアウト',
   signOutUnsent_one:
     '未送信の変更が{{count}}件あります。ログアウトすると失われ、マットレスの予約は今のままになります。',
   signOutUnsent_other:
     '未送信の変更が{{count}}件あります。ログアウトすると失われ、マットレスの予約は今のままになります。',
+  signOutLapsed:
+    'このスマートフォンに保存済みのレポートは消去されます。会員プランが有効になると、再びご覧いただけます。',
+  lockedOut_one: '試行回数が上限に達しました。{{count}}分後に、もう一度お試しください。',
+  lockedOut_other: '試行回数が上限に達しました。{{count}}分後に、もう一度お試しください。',
+  pages: {
+    join: '会員プランの加入・更新',
+    passwordReset: 'パスワードの再設定',
+    help: 'ヘルプ・退会の手続き',
+    notOpened: 'ページを開けませんでした。アドレスは {{url}} です。',
+  },
   membership: {
     title: '会員プランへのご加入が必要です',
     message:

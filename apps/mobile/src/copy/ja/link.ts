@@ -12,6 +12,8 @@ export const link: Translated<typeof english> = {
   codeInvalid: 'ペアリングコードは数字6桁で入力してください。',
   submit: '連携する',
   linked: 'マットレスを連携しました',
+  alreadyLinked:
+    'このマットレスは、すでに別のアカウントと連携されています。前の持ち主の方か、メーカーのサポートに解除をご依頼ください。',
   pastReports: 'これまでのレポートを見る',
   unlink: 'マットレスの連携を解除',
   unlinkTitle: '連携を解除しますか',

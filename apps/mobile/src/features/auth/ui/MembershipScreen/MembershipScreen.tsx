@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { SignOutButton } from '@/features/common/ui/SignOutButton';
+import { MakerPageButton } from '@/features/link/ui/MakerPageButton';
 import { PastReportsButton } from '@/features/link/ui/PastReportsButton';
 import { UnlinkButton } from '@/features/link/ui/UnlinkButton';
 import { useAccount } from '@/hooks/useAccount';
@@ -41,6 +42,7 @@ export function MembershipScreen(): ReactElement {
         busy={recheck.isPending}
         onPress={() => recheck.mutate()}
       />
+      <MakerPageButton page="join" />
       <PastReportsButton label={t('auth.membership.savedReports')} />
       {device && (
         <Card>
@@ -48,6 +50,7 @@ export function MembershipScreen(): ReactElement {
           <UnlinkButton device={device} label={t('auth.membership.stopAlarms')} />
         </Card>
       )}
+      <MakerPageButton page="help" />
       <SignOutButton />
     </Page>
   );

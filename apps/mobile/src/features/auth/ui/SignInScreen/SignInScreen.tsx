@@ -6,6 +6,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from '@/copy';
 import { LanguageChoice } from '@/features/common/ui/LanguageChoice';
+import { MakerPageButton } from '@/features/link/ui/MakerPageButton';
 import { useErrorText } from '@/hooks/useErrorText';
 import { signIn, useAuth } from '@/store/auth';
 import { AppText } from '@/ui/AppText';
@@ -64,9 +65,14 @@ export function SignInScreen(): ReactElement {
       />
       {error && <Notice tone="problem" message={errorText(error)} />}
       <Button label={t('auth.title')} busy={isPending} onPress={() => void submit()} />
-      <AppText variant="note" tone="soft" centered style={styles.note}>
-        {t('auth.joinNote')}
-      </AppText>
+      <MakerPageButton page="passwordReset" />
+      <View style={styles.note}>
+        <AppText variant="note" tone="soft" centered>
+          {t('auth.joinNote')}
+        </AppText>
+        <MakerPageButton page="join" />
+        <MakerPageButton page="help" />
+      </View>
       <LanguageChoice />
     </Page>
   );

@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { useIsMember } from '@/hooks/useAccount';
 import { useErrorText } from '@/hooks/useErrorText';
+import { useNightIndex } from '@/hooks/useNightIndex';
 import { useEditCount } from '@/hooks/useOutbox';
 import { signOut } from '@/store/auth';
 import { Button } from '@/ui/Button';
@@ -14,6 +16,14 @@ export function SignOutButton(): ReactElement {
   const unsent = useEditCount();
   const [isLeaving, setIsLeaving] = useState(false);
   const errorText = useErrorText();
+  const isMember = useIsMember();
+  const hasReports = Boolean(useNightIndex().data?.oldestNight);
+  const warning = [
+    unsent > 0 && t('auth.signOutUnsent', { count: unsent }),
+    !isMember && hasReports && t('auth.signOutLapsed'),
+  ]
+    .filter(Boolean)
+    .join('\n\n');
 
   function leave(): void {
     signOut().catch((error: unknown) => {
@@ -25,16 +35,16 @@ export function SignOutButton(): ReactElement {
 
   // The last edit may also be sent while the question is open.
   useEffect(() => {
-    if (isLeaving && unsent === 0) leaveUnasked();
-  }, [isLeaving, unsent]);
+    if (isLeaving && !warning) leaveUnasked();
+  }, [isLeaving, warning]);
 
   return (
     <>
       <Button label={t('auth.signOut')} variant="quiet" onPress={() => setIsLeaving(true)} />
       <ConfirmSheet
-        visible={isLeaving && unsent > 0}
+        visible={isLeaving && warning !== ''}
         title={t('auth.signOutTitle')}
-        message={t('auth.signOutUnsent', { count: unsent })}
+        message={warning}
         confirmLabel={t('auth.signOutAnyway')}
         onConfirm={leave}
         onCancel={() => setIsLeaving(false)}

@@ -13,6 +13,7 @@ import { Notice } from '@/ui/Notice';
 import { Page } from '@/ui/Page';
 
 import { useClaim } from '../../lib/useClaim';
+import { MakerPageButton } from '../MakerPageButton';
 import { PastReportsButton } from '../PastReportsButton';
 
 export function LinkScreen(): ReactElement {
@@ -57,9 +58,15 @@ export function LinkScreen(): ReactElement {
         enterKeyHint="go"
         onSubmitEditing={() => void submit()}
       />
-      {error && <Notice tone="problem" message={errorText(error)} />}
+      {error && (
+        <Notice
+          tone="problem"
+          message={errorText(error, { already_linked: t('link.alreadyLinked') })}
+        />
+      )}
       <Button label={t('link.submit')} busy={isPending} onPress={() => void submit()} />
       <PastReportsButton label={t('link.pastReports')} />
+      <MakerPageButton page="help" />
       <SignOutButton />
     </Page>
   );

@@ -1,12 +1,15 @@
+import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { LanguageChoice } from '@/features/common/ui/LanguageChoice';
 import { SignOutButton } from '@/features/common/ui/SignOutButton';
+import { MakerPageButton } from '@/features/link/ui/MakerPageButton';
 import { UnlinkButton } from '@/features/link/ui/UnlinkButton';
 import { NotificationChoices } from '@/features/notifications/ui/NotificationChoices';
 import { useAccount } from '@/hooks/useAccount';
 import { useMattress } from '@/hooks/useMattress';
+import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
 import { Page } from '@/ui/Page';
@@ -32,7 +35,12 @@ export function AppSettingsScreen(): ReactElement {
           <ListRow title={account.displayName} detail={account.email} />
         </Card>
       )}
+      <MakerPageButton page="passwordReset" />
+      <MakerPageButton page="help" />
       <SignOutButton />
+      <AppText variant="note" tone="soft" centered>
+        {t('settings.version', { version: Constants.expoConfig?.version ?? '' })}
+      </AppText>
     </Page>
   );
 }

@@ -6,11 +6,13 @@ import { Card } from '@/ui/Card';
 import { Divider } from '@/ui/Divider';
 import { ListRow } from '@/ui/ListRow';
 
-import { MattressDetailsEditor, type EditedDetail } from './-Editor';
+import { MattressDetailsNameSheet } from './-NameSheet';
+import { MattressDetailsZoneSheet } from './-ZoneSheet';
 
 export function MattressDetails({ device }: { device: Device }): ReactElement {
   const { t } = useTranslation();
-  const [edited, setEdited] = useState<EditedDetail | null>(null);
+  const [edited, setEdited] = useState<'name' | 'timeZone' | null>(null);
+  const close = (): void => setEdited(null);
   return (
     <>
       <Card rows>
@@ -26,12 +28,11 @@ export function MattressDetails({ device }: { device: Device }): ReactElement {
         <Divider />
         <ListRow title={t('settings.firmware')} value={device.firmware} />
       </Card>
-      {edited && (
-        <MattressDetailsEditor
-          detail={edited}
-          current={device[edited]}
-          onClose={() => setEdited(null)}
-        />
+      {edited === 'name' && (
+        <MattressDetailsNameSheet current={device.name} linkId={device.linkId} onClose={close} />
+      )}
+      {edited === 'timeZone' && (
+        <MattressDetailsZoneSheet current={device.timeZone} onClose={close} />
       )}
     </>
   );

@@ -1,0 +1,1 @@
+export { MakerPageButton } from './MakerPageButton';

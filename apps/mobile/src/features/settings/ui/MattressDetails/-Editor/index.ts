@@ -1,1 +1,0 @@
-export { MattressDetailsEditor, type EditedDetail } from './MattressDetailsEditor';

@@ -1,0 +1,1 @@
+export { MattressDetailsNameSheet } from './MattressDetailsNameSheet';

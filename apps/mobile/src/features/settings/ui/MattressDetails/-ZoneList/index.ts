@@ -1,0 +1,1 @@
+export { MattressDetailsZoneList } from './MattressDetailsZoneList';

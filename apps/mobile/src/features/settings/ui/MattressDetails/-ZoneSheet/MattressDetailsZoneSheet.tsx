@@ -1,0 +1,56 @@
+import { useState, type ReactElement } from 'react';
+
+import { useTranslation } from '@/copy';
+import { useChangeZone } from '@/hooks/useDevice';
+import { useErrorText } from '@/hooks/useErrorText';
+import { AppText } from '@/ui/AppText';
+import { BottomSheet } from '@/ui/BottomSheet';
+import { Button } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+
+import { MattressDetailsZoneList } from '../-ZoneList';
+
+interface IMattressDetailsZoneSheetProps {
+  current: string;
+  onClose: () => void;
+}
+
+/** A choice is saved in a second step, since a stray tap would move every alarm. */
+export function MattressDetailsZoneSheet({
+  current,
+  onClose,
+}: IMattressDetailsZoneSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const errorText = useErrorText();
+  const [zone, setZone] = useState<string | null>(null);
+  const { mutate, reset, isPending, error } = useChangeZone();
+
+  function choose(chosen: string | null): void {
+    reset();
+    setZone(chosen);
+  }
+
+  return (
+    <BottomSheet visible title={t('settings.timeZone')} busy={isPending} onClose={onClose}>
+      {zone === null ? (
+        <MattressDetailsZoneList current={current} onChoose={choose} />
+      ) : (
+        <>
+          <AppText>{t('settings.zoneChangeNote', { zone })}</AppText>
+          {error && <Notice tone="problem" message={errorText(error)} />}
+          <Button
+            label={t('common.save')}
+            busy={isPending}
+            onPress={() => mutate(zone, { onSuccess: onClose })}
+          />
+          <Button
+            label={t('settings.zoneChooseAnother')}
+            variant="quiet"
+            disabled={isPending}
+            onPress={() => choose(null)}
+          />
+        </>
+      )}
+    </BottomSheet>
+  );
+}

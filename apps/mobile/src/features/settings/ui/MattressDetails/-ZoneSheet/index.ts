@@ -1,0 +1,1 @@
+export { MattressDetailsZoneSheet } from './MattressDetailsZoneSheet';
