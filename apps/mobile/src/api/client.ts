@@ -1,6 +1,12 @@
 import type { ErrorBody, RouteAnswer, RouteName, RouteRequest } from '@smart-mattress/contract';
 import { SECOND_MS } from '@smart-mattress/domain';
-import { create, isAxiosError, isCancel } from 'axios';
+import {
+  create,
+  isAxiosError,
+  isCancel,
+  type AxiosInstance,
+  type CreateAxiosDefaults,
+} from 'axios';
 
 import { ApiError } from './ApiError';
 
@@ -43,13 +49,15 @@ function toApiError(error: unknown): ApiError {
 
 export function createClient(options: ClientOptions): Client {
   const { baseUrl, token, lifetime, onOutcome, onError } = options;
-  const http = create({
+  const defaults: CreateAxiosDefaults = {
     baseURL: baseUrl,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
     responseType: 'json',
     // Otherwise a portal's HTML page with status 200 would pass for an answer.
     transitional: { silentJSONParsing: false },
-  });
+  };
+  // Created by the first call, so that the first screen does not wait for axios to load.
+  let http: AxiosInstance | undefined;
 
   return async (route: string, { params = {}, query, body, signal }: AnyRequest) => {
     const [method, path = ''] = route.split(' ');
@@ -61,6 +69,7 @@ export function createClient(options: ClientOptions): Client {
     if (signals.some((each) => each?.aborted)) abort();
     const slowTimer = setTimeout(() => onOutcome?.('slow'), SLOW_MS + waitMs);
     try {
+      http ??= create(defaults);
       const { data } = await http.request({
         method,
         url: path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name]!)),

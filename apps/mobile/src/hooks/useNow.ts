@@ -12,7 +12,9 @@ export function useNow(): Instant {
     const renew = (): void => setNow(serverNow());
     const timer = setTimeout(renew, MINUTE_MS - (now % MINUTE_MS));
     const foreground = AppState.addEventListener('change', renew);
-    const stopWatchingSkew = usePreferences.subscribe(renew);
+    const stopWatchingSkew = usePreferences.subscribe(({ clockSkew }, before) => {
+      if (clockSkew !== before.clockSkew) renew();
+    });
     return () => {
       clearTimeout(timer);
       foreground.remove();
