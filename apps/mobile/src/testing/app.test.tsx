@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 
 import { i18n } from '@/copy';
 
-import { killApp, launchApp, passTime, setAppState } from './app';
+import { bridge, killApp, launchApp, passTime, setAppState } from './app';
 
 async function launch() {
   launchApp();
@@ -21,6 +21,7 @@ test('a killed app loses its modules, timers, listeners and unfinished writes', 
   AppState.addEventListener('change', heard);
   const database = await openDatabaseAsync('notes.db');
   await database.execAsync(`CREATE TABLE notes (text); INSERT INTO notes VALUES ('kept')`);
+  bridge.delayMs = 5;
   await new Promise<void>((inserted) =>
     database.withTransactionAsync(async () => {
       await database.runAsync(`INSERT INTO notes VALUES ('lost')`);

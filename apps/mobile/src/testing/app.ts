@@ -8,7 +8,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { i18n } from '@/copy';
 
 import { forgetAppModules, loadAppModule } from './appModules';
-import { bridge, endProcess, whileAlive } from './native/appProcess';
+import { bridge, endProcess, hasOpenNativeCalls, whileAlive } from './native/appProcess';
 import { storedValues } from './native/asyncStorage';
 import { textFiles } from './native/fileSystem';
 import { resetNotifications } from './native/notifications';
@@ -22,6 +22,8 @@ export { phone, setAppState, setConnected } from './native/phone';
 export { bridge, standIn };
 
 const ROUTES = relative(process.cwd(), resolve(__dirname, '../../app'));
+const USUAL_BRIDGE_DELAY_MS = 1;
+const FRAME_MS = 16;
 
 // `renderRouter` takes its place.
 jest.mock('expo-router/entry', () => ({}));
@@ -36,7 +38,7 @@ export let wire: Wire;
 
 beforeEach(async () => {
   forgetAppModules();
-  bridge.delayMs = 1;
+  bridge.delayMs = USUAL_BRIDGE_DELAY_MS;
   wire = await startWire(await startRemoteStandIn());
   process.env.EXPO_PUBLIC_SERVER_URL = wire.url;
 });
@@ -58,10 +60,20 @@ export function launchApp(initialUrl = '/') {
   return app;
 }
 
-/** Loses the app's modules, timers, listeners and unfinished calls. Keeps what reached the disk. */
+async function finishQuickWrites() {
+  if (bridge.delayMs > USUAL_BRIDGE_DELAY_MS) return;
+  do await new Promise((resume) => setTimeout(resume, FRAME_MS));
+  while (hasOpenNativeCalls());
+}
+
+/**
+ * Loses the app's modules, timers, listeners and unfinished calls. No thumb is quicker than the
+ * usual storage, so a test that wants to die in the middle of a write first raises `bridge.delayMs`.
+ */
 export async function killApp() {
+  await finishQuickWrites();
   await endProcess(cleanupAsync);
-  jest.useRealTimers();
+  jest.clearAllTimers();
   wire.hangUp();
   rollBackOpenTransactions();
   forgetAppModules();

@@ -5,6 +5,7 @@ import { setImmediate, setTimeout } from 'node:timers/promises';
 export const bridge = { delayMs: 0 };
 
 let life = { hasEnded: false };
+let openCalls = 0;
 const listenerSets: Set<unknown>[] = [];
 
 const never = () => new Promise<never>(() => undefined);
@@ -21,9 +22,15 @@ export function nativeCall<Args extends unknown[], T>(work: (...args: Args) => T
   return (...args: Args) => {
     const caller = life;
     const crossing = bridge.delayMs ? setTimeout(bridge.delayMs) : setImmediate();
-    return crossing.then(() => (caller.hasEnded ? never() : work(...args)));
+    openCalls++;
+    return crossing.then(() => {
+      openCalls--;
+      return caller.hasEnded ? never() : work(...args);
+    });
   };
 }
+
+export const hasOpenNativeCalls = () => openCalls > 0;
 
 /** Something that the system tells the app. A killed app stops listening. */
 export function systemEvent<T>() {
