@@ -105,6 +105,7 @@ export async function startStandIn({ now = DEFAULT_NOW, ...settings }: StandInOp
     if (powerCut) for (const mattress of all) mattress.reboot();
     for (const { runner } of online) runner.setOnline(true);
     await Promise.all(all.map(({ runner }) => runner.settle()));
+    server.wakePolls();
   }
 
   return {
