@@ -43,6 +43,7 @@ export async function startStandIn({ now = DEFAULT_NOW, ...settings }: StandInOp
     ...settings,
   });
   const mattresses = new Map<string, StandInMattress>();
+  const secrets = new Map<string, string>();
   let serials = 0;
   let members = 0;
 
@@ -89,6 +90,7 @@ export async function startStandIn({ now = DEFAULT_NOW, ...settings }: StandInOp
     const { secret } = await succeed(adminToken, 'POST', '/admin/mattresses', { serial });
     const mattress = standInMattress(server.url, secret, clock);
     mattresses.set(serial, mattress);
+    secrets.set(serial, secret);
     mattress.runner.setOnline(true);
     await mattress.runner.settle();
     return { serial, pairingCode: mattress.controller.memory.pairingCode! };
@@ -131,7 +133,7 @@ export async function startStandIn({ now = DEFAULT_NOW, ...settings }: StandInOp
       const [member, mattress] = await Promise.all([addMember({ locale }), addMattress()]);
       await succeed(member.token, 'POST', '/devices/claim', { ...mattress, timeZone });
       await find(mattress.serial).runner.settle();
-      return { ...member, serial: mattress.serial };
+      return { ...member, serial: mattress.serial, secret: secrets.get(mattress.serial)! };
     },
 
     /**
