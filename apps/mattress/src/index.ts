@@ -3,6 +3,7 @@ export type { Behaviour } from './controller/behaviour';
 export * from './controller/Controller';
 export type { Memory, MemoryStore } from './controller/memory';
 export type { Reading } from './controller/sensor';
+export * from './nights/generateLife';
 export * from './nights/generateNight';
 export * from './nights/Nightbook';
 export * from './nights/readNightFile';

@@ -1,5 +1,6 @@
 // The cycle model is imported as `/cycles`.
 export * from './checkIn';
+export * from './coach';
 export * from './device';
 export * from './history';
 export * from './input';

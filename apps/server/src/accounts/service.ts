@@ -95,6 +95,7 @@ export function changeAccount(
       await setGoalFrom(trx, id, month, monthlyGoal);
     }
     await announce(trx, id, monthlyGoal === undefined ? ['account'] : ['account', 'savings']);
+    if (locale) announce(trx, id, ['comments']);
     return getAccount(trx, id);
   });
 }
@@ -126,7 +127,7 @@ export async function saveMember(
       membershipActive: membershipActive === undefined ? undefined : Number(membershipActive),
     });
     if (passwordHash) await deleteTokens(trx, 'accountId', id);
-    await announce(trx, id, ['account']);
+    await announce(trx, id, locale ? ['account', 'comments'] : ['account']);
     return getAccount(trx, id);
   });
 }

@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { digestOf } from '../hashing';
 import { announceNights } from '../nights/service';
 import { upsertCheckIn } from './queries';
+import { requestRewrites } from './service';
 
 /** A second rating for the same morning takes the place of the first. It travels with its night. */
 export async function saveCheckIn(
@@ -16,7 +17,9 @@ export async function saveCheckIn(
   await write(async (trx) => {
     const account = await lockAccount(trx, ownerId);
     await upsertCheckIn(trx, { ownerId, date, rating });
-    await announceNights(trx, account, [nightBefore(date)], now());
+    const nightOf = nightBefore(date);
+    await announceNights(trx, account, [nightOf], now());
+    await requestRewrites(trx, { ownerId, nightOf }, now());
   });
   return { id: digestOf('checkIn', ownerId, date), ownerId, date, rating };
 }

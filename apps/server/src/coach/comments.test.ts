@@ -1,4 +1,4 @@
-import { DAY_MS } from '@smart-mattress/domain';
+import { DAY_MS, toIso } from '@smart-mattress/domain';
 import { describe, expect, it } from 'vitest';
 
 import { outcomeOf } from '../testing/client';
@@ -106,6 +106,74 @@ describe('comments', () => {
     const [comment] = await settledComments(member);
     expect(comment.summary).toContain('1 h 20 min');
     expect(comment.text).toContain('1 out of 5');
+  });
+
+  it('follows the language of the account, and tells its phones', async () => {
+    const { member, mattress } = await server.addSleeper();
+    await mattress.upload(night(LAST_NIGHT));
+    const [japanese] = await settledComments(member);
+    const { cursor } = await member.read('/changes');
+    await member.ok('PATCH', '/account', { locale: 'en' });
+    expect((await member.read(`/changes?cursor=${cursor}`)).topics).toContain('comments');
+    expect((await member.read('/comments')).comments).toMatchObject([
+      { id: japanese.id, locale: 'en', text: expect.stringContaining('7 h 12 min') },
+    ]);
+  });
+
+  it('takes back a best score when a better, earlier night arrives, until that is taken out', async () => {
+    const { member, mattress } = await server.addSleeper();
+    await member.ok('PATCH', '/account', { locale: 'en' });
+    for (let back = 11; back > 1; back--)
+      await mattress.upload(night(LAST_NIGHT - back * DAY_MS, { asleep: 410, deep: 60 }));
+    await mattress.upload(night(LAST_NIGHT));
+    const [before] = await settledComments(member);
+    expect(before.summary).toContain('last 11 scores');
+
+    await mattress.upload(night(LAST_NIGHT - DAY_MS, { asleep: 468, deep: 120 }));
+    expect((await member.read('/comments')).comments[0].text).not.toContain('scores');
+    const [, { sessionId }] = await settledComments(member);
+    await member.ok('PUT', `/sessions/${sessionId}/correction`, { excluded: true });
+    expect((await member.read('/comments')).comments[0]).toEqual(before);
+  });
+
+  it('follows a rating that comes later, and a change of it', async () => {
+    const { member, mattress } = await server.addSleeper();
+    await mattress.upload(night(LAST_NIGHT));
+    await settledComments(member);
+    for (const rating of [1, 5]) {
+      await member.ok('POST', '/checkins', { date: '2027-01-11', rating });
+      const { status, body } = await member.call('GET', '/comments');
+      expect([status, body.comments[0].text.match(/5段階の\d/g)]).toEqual([
+        200,
+        [`5段階の${rating}`],
+      ]);
+    }
+  });
+
+  it('reads the same in whatever order the nights and ratings arrive', async () => {
+    const steps = Array.from({ length: 24 }, (_, index) => {
+      const inBedAt = LAST_NIGHT - (23 - index) * DAY_MS;
+      const asleep = 300 + ((index * 37) % 150);
+      return {
+        recording: night(inBedAt, { asleep, deep: index }),
+        inBedAt,
+        rating: 1 + (index % 3),
+      };
+    });
+    async function readAfter(order: typeof steps) {
+      const { member, mattress } = await server.addSleeper();
+      for (const { recording, inBedAt, rating } of order) {
+        await mattress.upload(recording);
+        await member.ok('POST', '/checkins', {
+          date: toIso(inBedAt + DAY_MS).slice(0, 10),
+          rating,
+        });
+      }
+      return (await settledComments(member)).map(({ text }) => text);
+    }
+    const inOrder = await readAfter(steps);
+    expect(inOrder.join()).toContain('医師');
+    expect(await readAfter(steps.map((_, index) => steps[(index * 7) % 24]))).toEqual(inOrder);
   });
 
   it('pages newest first, from the start or from a night, for the owner alone', async () => {

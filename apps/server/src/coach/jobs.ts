@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import type { Locale } from '@smart-mattress/contract';
 import { MINUTE_MS, SECOND_MS, type Instant } from '@smart-mattress/domain';
 
 import { lockAccount } from '../accounts/queries';
@@ -7,17 +8,11 @@ import { announce } from '../changes/announce';
 import type { Context } from '../context';
 import type { CommentJobRow, Trx } from '../db/schema';
 import { notifyReportReady } from '../notifications/service';
-import {
-  deleteNight,
-  findJob,
-  hasNewerNights,
-  insertComment,
-  readBrief,
-  updateJob,
-  type NightKey,
-} from './queries';
-import { builtInWriter } from './writers/builtInWriter';
-import type { Brief, Draft } from './writers/writer';
+import { digestOfOutline, readOutline } from './outlines';
+import { deleteNight, findComment, findJob, hasNewerNights } from './queries';
+import { insertComment, updateJob, type NightKey } from './queries';
+import type { Outline } from './rules/outlineComment';
+import { writeBuiltIn, type Wording } from './writers/builtInWriter';
 
 /** The pause after each failed call to the model. After the last, the built-in writer steps in. */
 const PAUSES_MS = [10 * SECOND_MS, 30 * SECOND_MS, 0];
@@ -26,28 +21,39 @@ const MAX_WAIT_MS = 10 * MINUTE_MS;
 /** Of a long backfill, the model is asked about this many of the newest nights. */
 const MODEL_NIGHTS = 31;
 
-/** A job leased to one call to the model. */
-export interface Lease {
+/** A job, and what its comment is to say. */
+export interface Task {
   job: CommentJobRow;
-  brief: Brief;
+  outline: Outline;
+  locale: Locale;
 }
 
-async function finish(trx: Trx, { job, brief }: Lease, draft: Draft, now: Instant): Promise<void> {
+interface ModelState {
+  leaseMs: number;
+  /** Whether this process can make no more calls for now. */
+  isBusy: boolean;
+}
+
+async function finish(
+  trx: Trx,
+  { job, outline }: Task,
+  wording: Wording,
+  now: Instant,
+): Promise<void> {
   const { ownerId, nightOf, sessionId, sessionDigest } = job;
-  const { tone, locale } = brief.facts;
   await deleteNight(trx, 'commentJobs', job);
+  await deleteNight(trx, 'comments', job);
   await insertComment(trx, {
     ownerId,
     nightOf,
     sessionId,
     sessionDigest,
-    tone,
-    locale,
-    ...draft,
-    topics: JSON.stringify(draft.topics),
     createdAt: now,
+    ...wording,
+    outlineDigest: digestOfOutline(outline),
+    needsCheck: 0,
   });
-  await announce(trx, ownerId, ['comments']);
+  announce(trx, ownerId, ['comments']);
 }
 
 async function suitsModel(trx: Trx, job: CommentJobRow, now: Instant): Promise<boolean> {
@@ -55,49 +61,67 @@ async function suitsModel(trx: Trx, job: CommentJobRow, now: Instant): Promise<b
   return !(await hasNewerNights(trx, job, MODEL_NIGHTS));
 }
 
+/** The words that need no call to the model, or null when it is to be asked. */
+async function findWording(
+  trx: Trx,
+  { job, outline, locale }: Task,
+  hasModel: boolean,
+  now: Instant,
+): Promise<Wording | null> {
+  const stored = await findComment(trx, job);
+  if (stored?.locale === locale && stored.outlineDigest === digestOfOutline(outline)) return stored;
+  return hasModel && (await suitsModel(trx, job, now)) ? null : writeBuiltIn(outline, locale);
+}
+
 /**
- * Takes a job if it is still due; the account's lock lets only one process do so. It is leased for
- * the model when `leaseMs` is given and the job suits it, and is otherwise written on the spot.
+ * Takes a job if it is still due; the account's lock lets only one process do so. The report is
+ * announced at once. The comment is then written on the spot, queued, or leased for the model.
  */
 export function takeJob(
   { write, now }: Context,
   night: NightKey,
-  leaseMs?: number,
-): Promise<Lease | null> {
+  model?: ModelState,
+): Promise<Task | null> {
   return write(async (trx) => {
     const { locale } = await lockAccount(trx, night.ownerId);
     const job = await findJob(trx, night);
     if (!job || job.dueAt > now()) return null;
     await notifyReportReady(trx, job, now());
-    const brief = await readBrief(trx, job, locale);
-    if (leaseMs === undefined || !(await suitsModel(trx, job, now()))) {
-      await finish(trx, { job, brief }, await builtInWriter(brief), now());
+    const task = { job, locale, outline: await readOutline(trx, job) };
+    const wording = await findWording(trx, task, model !== undefined, now());
+    if (wording) {
+      await finish(trx, task, wording, now());
       return null;
     }
-    const changes = { attempts: job.attempts + 1, claim: randomUUID(), dueAt: now() + leaseMs };
-    await updateJob(trx, job, changes);
-    return { job: { ...job, ...changes }, brief };
+    if (!model || model.isBusy) {
+      await updateJob(trx, job, { isQueued: 1 });
+      return null;
+    }
+    const lease = { attempts: job.attempts + 1, claim: randomUUID(), dueAt: now() + model.leaseMs };
+    await updateJob(trx, job, { ...lease, isQueued: 0 });
+    return { ...task, job: { ...job, ...lease } };
   });
 }
 
 /** Does nothing if the session has changed meanwhile, or the lease has passed to another call. */
 export function endLease(
   { write, now }: Context,
-  lease: Lease,
-  outcome: Draft | 'failed' | 'interrupted',
+  task: Task,
+  outcome: Wording | 'failed' | 'interrupted',
 ): Promise<void> {
-  const { job } = lease;
+  const { job } = task;
   return write(async (trx) => {
-    await lockAccount(trx, job.ownerId);
+    const { locale } = await lockAccount(trx, job.ownerId);
     if ((await findJob(trx, job))?.claim !== job.claim) return;
-    if (typeof outcome === 'object') return finish(trx, lease, outcome, now());
-    await updateJob(
-      trx,
-      job,
-      outcome === 'failed'
-        ? { claim: null, dueAt: now() + PAUSES_MS[job.attempts - 1]! }
-        : { claim: null, dueAt: now(), attempts: job.attempts - 1 },
-    );
+    if (outcome === 'failed') {
+      return updateJob(trx, job, { claim: null, dueAt: now() + PAUSES_MS[job.attempts - 1]! });
+    }
+    const isStillWanted =
+      outcome !== 'interrupted' &&
+      locale === task.locale &&
+      digestOfOutline(await readOutline(trx, job)) === digestOfOutline(task.outline);
+    if (isStillWanted) return finish(trx, task, outcome, now());
+    await updateJob(trx, job, { claim: null, dueAt: now(), attempts: job.attempts - 1 });
   });
 }
 

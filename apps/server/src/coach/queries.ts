@@ -1,11 +1,8 @@
 import type { Locale } from '@smart-mattress/contract';
-import { shiftDate, DAYS_PER_WEEK } from '@smart-mattress/domain';
 import type { Instant, LocalDate } from '@smart-mattress/domain';
 
 import type { CommentJobRow, CommentRow, Db, Schema, Trx } from '../db/schema';
-import { listNightsUpTo } from '../nights/service';
-import { factsOf } from './facts';
-import type { Brief } from './writers/writer';
+import type { CommentSubject } from '../db/tables/coach';
 
 export type NightKey = Pick<CommentJobRow, 'ownerId' | 'nightOf'>;
 
@@ -20,8 +17,18 @@ export function findJob(
     .executeTakeFirst();
 }
 
-export async function insertJob(trx: Trx, job: CommentJobRow): Promise<void> {
-  await trx.insertInto('commentJobs').values(job).execute();
+/** A job that the night already has is left as it is. */
+export async function insertJob(
+  trx: Trx,
+  { ownerId, nightOf, sessionId, sessionDigest }: CommentSubject,
+  readyAt: Instant,
+): Promise<void> {
+  const untried = { readyAt, dueAt: readyAt, attempts: 0, claim: null, isQueued: 0 };
+  await trx
+    .insertInto('commentJobs')
+    .values({ ownerId, nightOf, sessionId, sessionDigest, ...untried })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 /** Makes the owner's failed jobs due. A job that is leased, or not yet ready, is left. */
@@ -58,42 +65,74 @@ export async function deleteNight(
     .execute();
 }
 
-/** The session that the night's comment, written or awaited, is about. */
-export function findSubject(
+export function findComment(
   db: Db,
   { ownerId, nightOf }: NightKey,
-): Promise<Pick<CommentRow, 'sessionId' | 'sessionDigest'> | undefined> {
-  const columns = ['sessionId', 'sessionDigest'] as const;
+): Promise<CommentRow | undefined> {
   return db
     .selectFrom('comments')
-    .select(columns)
+    .selectAll()
     .where((eb) => eb.and({ ownerId, nightOf }))
-    .unionAll(
-      db
-        .selectFrom('commentJobs')
-        .select(columns)
-        .where((eb) => eb.and({ ownerId, nightOf })),
-    )
     .executeTakeFirst();
 }
 
-export function listDueJobs(db: Db, now: Instant, limit: number): Promise<NightKey[]> {
+/** Marks up to `count` comments, from that night's on, and gives them. */
+export function markForCheck(
+  trx: Trx,
+  { ownerId, nightOf }: NightKey,
+  count: number,
+): Promise<(CommentSubject & Pick<CommentRow, 'source'>)[]> {
+  const nights = trx
+    .selectFrom('comments')
+    .select('nightOf')
+    .where('ownerId', '=', ownerId)
+    .where('nightOf', '>=', nightOf)
+    .orderBy('nightOf')
+    .limit(count);
+  return trx
+    .updateTable('comments')
+    .set({ needsCheck: 1 })
+    .where('ownerId', '=', ownerId)
+    .where('nightOf', 'in', nights)
+    .returning(['ownerId', 'nightOf', 'sessionId', 'sessionDigest', 'source'])
+    .execute();
+}
+
+export type DueJob = NightKey & Pick<CommentJobRow, 'isQueued'>;
+
+export function listDueJobs(
+  db: Db,
+  now: Instant,
+  limit: number,
+  withQueued: boolean,
+): Promise<DueJob[]> {
   return db
     .selectFrom('commentJobs')
-    .select(['ownerId', 'nightOf'])
+    .select(['ownerId', 'nightOf', 'isQueued'])
     .where('dueAt', '<=', now)
+    .$if(!withQueued, (query) => query.where('isQueued', '=', 0))
     .orderBy('dueAt')
     .orderBy('nightOf')
     .limit(limit)
     .execute();
 }
 
-/** Newest night first. */
-export function listJobs(db: Db, ownerId: string, limit: number): Promise<CommentJobRow[]> {
+/** The jobs of nights that have no comment yet, newest night first. */
+export function listFirstJobs(db: Db, ownerId: string, limit: number): Promise<CommentJobRow[]> {
   return db
     .selectFrom('commentJobs')
     .selectAll()
     .where('ownerId', '=', ownerId)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('comments')
+            .select('comments.nightOf')
+            .where('comments.ownerId', '=', ownerId)
+            .whereRef('comments.nightOf', '=', 'commentJobs.nightOf'),
+        ),
+      ),
+    )
     .orderBy('nightOf', 'desc')
     .limit(limit)
     .execute();
@@ -120,6 +159,15 @@ export function listComments(
     .execute();
 }
 
+export async function readLocale(db: Db, ownerId: string): Promise<Locale> {
+  const { locale } = await db
+    .selectFrom('accounts')
+    .select('locale')
+    .where('id', '=', ownerId)
+    .executeTakeFirstOrThrow();
+  return locale;
+}
+
 export async function hasNewerNights(
   db: Db,
   { ownerId, nightOf }: NightKey,
@@ -134,28 +182,6 @@ export async function hasNewerNights(
     .offset(count - 1)
     .executeTakeFirst();
   return last !== undefined;
-}
-
-export async function readBrief(db: Db, key: NightKey, locale: Locale): Promise<Brief> {
-  const { ownerId, nightOf } = key;
-  const morning = shiftDate(nightOf, 1);
-  const nights = await listNightsUpTo(db, ownerId, nightOf);
-  const ratings = await db
-    .selectFrom('checkIns')
-    .select(['date', 'rating'])
-    .where('ownerId', '=', ownerId)
-    .where((eb) => eb.between('date', shiftDate(morning, -DAYS_PER_WEEK), morning))
-    .execute();
-  const nearby = await db
-    .selectFrom('comments')
-    .select('topics')
-    .where('ownerId', '=', ownerId)
-    .where('nightOf', 'in', [shiftDate(nightOf, -1), morning])
-    .execute();
-  return {
-    facts: factsOf(locale, nights.at(-1)!, nights, ratings),
-    nearbyTopics: nearby.flatMap(({ topics }) => JSON.parse(topics)),
-  };
 }
 
 export async function upsertCheckIn(trx: Trx, row: Schema['checkIns']): Promise<void> {

@@ -12,7 +12,9 @@ import type { CommentRow, Trx } from '../db/schema';
 import { wakeOnCommit } from '../db/store';
 import { digestOf } from '../hashing';
 import { requireDateCursor } from '../http/requireDateCursor';
-import { deleteNight, endPauses, findSubject, insertJob, listComments, listJobs } from './queries';
+import { bringUpToDate, HISTORY_NIGHTS } from './outlines';
+import { deleteNight, endPauses, findComment, findJob, insertJob } from './queries';
+import { listComments, listFirstJobs, markForCheck, type NightKey } from './queries';
 
 /** The wake-up key that every process's worker waits on. */
 export const COACH_KEY = 'coach';
@@ -24,7 +26,21 @@ function digestOfSubject({ scored, asleepMin }: Night<SessionSummary>): string |
   return digestOf(scored.digest, asleepMin);
 }
 
-/** Asks for a new comment unless the night is as it was commented on. The account is locked. */
+/**
+ * Has the comments that rest on a changed night or rating checked whenever they are read. The
+ * night's own, and any that a model worded, are also written again. The account is locked.
+ */
+export async function requestRewrites(trx: Trx, changed: NightKey, now: Instant): Promise<void> {
+  for (const comment of await markForCheck(trx, changed, HISTORY_NIGHTS)) {
+    if (comment.source === 'model' || comment.nightOf === changed.nightOf) {
+      await insertJob(trx, comment, now);
+      wakeOnCommit(trx, COACH_KEY);
+    }
+  }
+  announce(trx, changed.ownerId, ['comments']);
+}
+
+/** For a night that has changed. The account is locked. */
 export async function requestComment(
   trx: Trx,
   ownerId: string,
@@ -33,8 +49,10 @@ export async function requestComment(
 ): Promise<void> {
   const { nightOf, scored } = slept;
   const night = { ownerId, nightOf };
+  await requestRewrites(trx, night, now);
+
   const sessionDigest = digestOfSubject(slept);
-  const subject = await findSubject(trx, night);
+  const subject = (await findComment(trx, night)) ?? (await findJob(trx, night));
   if (subject?.sessionId === scored?.id && subject?.sessionDigest === sessionDigest) return;
   if (subject) {
     await deleteNight(trx, 'comments', night);
@@ -42,18 +60,9 @@ export async function requestComment(
   }
   if (scored && sessionDigest) {
     const readyAt = Math.max(now, reportDueAt(slept)!);
-    await insertJob(trx, {
-      ...night,
-      sessionId: scored.id,
-      sessionDigest,
-      readyAt,
-      dueAt: readyAt,
-      attempts: 0,
-      claim: null,
-    });
+    await insertJob(trx, { ...night, sessionId: scored.id, sessionDigest }, readyAt);
     wakeOnCommit(trx, COACH_KEY);
   }
-  await announce(trx, night.ownerId, ['comments']);
 }
 
 function toComment(row: CommentRow): CoachComment {
@@ -87,9 +96,9 @@ export async function getComments(
   const { db, now, wakeups } = context;
   requireDateCursor(cursor);
   // Jobs first: one that ends between the two reads is then in both lists, never in neither.
-  const jobs = await listJobs(db, ownerId, MAX_PENDING_LISTED);
+  const jobs = await listFirstJobs(db, ownerId, MAX_PENDING_LISTED);
   const rows = await listComments(db, ownerId, cursor ? shiftDate(cursor, -1) : until, limit + 1);
-  const comments = rows.slice(0, limit).map(toComment);
+  const comments = (await bringUpToDate(db, ownerId, rows.slice(0, limit))).map(toComment);
   const pending = jobs.filter((job) => !rows.some(({ nightOf }) => nightOf === job.nightOf));
 
   if (pending.some(({ dueAt }) => dueAt <= now())) wakeups.wake(COACH_KEY);
@@ -103,6 +112,6 @@ export async function getComments(
     comments,
     pendingSessionIds: pending.map(({ sessionId }) => sessionId),
     pendingNights: pending.map(({ nightOf }) => nightOf),
-    next: rows.length > limit ? comments.at(-1)!.nightOf : null,
+    next: rows.length > limit ? rows[limit - 1]!.nightOf : null,
   };
 }

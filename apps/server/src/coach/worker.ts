@@ -2,11 +2,10 @@ import { MINUTE_MS, SECOND_MS } from '@smart-mattress/domain';
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { Context } from '../context';
-import { endLease, postponeJob, takeJob, type Lease } from './jobs';
-import { listDueJobs, type NightKey } from './queries';
+import { endLease, postponeJob, takeJob, type Task } from './jobs';
+import { listDueJobs, type DueJob } from './queries';
 import { COACH_KEY } from './service';
-import type { ModelOptions } from './writers/modelWriter';
-import type { Writer } from './writers/writer';
+import type { ModelOptions, ModelWriter } from './writers/modelWriter';
 
 /** Jobs also fall due by the clock alone, with no wake-up. */
 const LOOK_EVERY = { ms: SECOND_MS, onHangUp(): void {} };
@@ -28,37 +27,36 @@ export async function startCoach(
   const logFailure = (error: Error): void =>
     log.warn({ stack: error.stack }, 'a comment job failed');
 
-  async function askModel(writer: Writer, lease: Lease, call: AbortController): Promise<void> {
+  const isBusy = (): boolean => calls.size >= MODEL_CALLS_AT_ONCE;
+
+  async function askModel(writer: ModelWriter, task: Task, call: AbortController): Promise<void> {
     const timer = setTimeout(() => call.abort(), timeoutMs);
-    const outcome = await writer(lease.brief, call.signal).catch((error: Error) => {
+    const outcome = await writer(task.outline, task.locale, call.signal).catch((error: Error) => {
       if (wakeups.isClosing) return 'interrupted' as const;
-      // A parser's or a model server's message may quote the facts, so only ours is logged.
-      const { status } = error as { status?: number };
-      const cause = error.constructor === Error ? error.message : error.constructor.name;
-      log.warn(
-        { cause: call.signal.aborted ? 'time-out' : cause, status },
-        'the model gave no comment',
-      );
+      const cause = call.signal.aborted ? 'time-out' : error.message;
+      log.warn({ cause }, 'the model gave no comment');
       return 'failed' as const;
     });
     clearTimeout(timer);
-    await endLease(context, lease, outcome).catch(logFailure);
+    await endLease(context, task, outcome).catch(logFailure);
     calls.delete(call);
     wakeups.wake(COACH_KEY);
   }
 
-  async function work(night: NightKey): Promise<void> {
-    const lease = await takeJob(context, night, modelWriter && timeoutMs + LEASE_MARGIN_MS);
-    if (!lease || !modelWriter) return;
+  /** Never waits for the model, so that a report's notification cannot queue behind it. */
+  async function work(job: DueJob): Promise<void> {
+    if (job.isQueued && isBusy()) return;
+    const state = modelWriter && { leaseMs: timeoutMs + LEASE_MARGIN_MS, isBusy: isBusy() };
+    const task = await takeJob(context, job, state);
+    if (!task || !modelWriter) return;
     const call = new AbortController();
     if (wakeups.isClosing) call.abort();
-    calls.set(call, askModel(modelWriter, lease, call));
-    if (calls.size >= MODEL_CALLS_AT_ONCE) await Promise.race(calls.values());
+    calls.set(call, askModel(modelWriter, task, call));
   }
 
   async function workOnDueJobs(): Promise<void> {
     const due = await wakeups.waitForNews(COACH_KEY, LOOK_EVERY, async () => {
-      const answer = await listDueJobs(db, now(), JOBS_PER_LOOK);
+      const answer = await listDueJobs(db, now(), JOBS_PER_LOOK, !isBusy());
       return { answer, isNews: answer.length > 0 };
     });
     for (const night of due) {

@@ -1,12 +1,12 @@
 import type { SessionSummary } from '@smart-mattress/contract';
-import { groupIntoNights, morningAfter, toIso, USUAL_NIGHTS } from '@smart-mattress/domain';
-import type { Instant, LocalDate, Night } from '@smart-mattress/domain';
+import { morningAfter, toIso } from '@smart-mattress/domain';
+import type { Instant, LocalDate } from '@smart-mattress/domain';
 
 import { updateAccount } from '../accounts/queries';
 import { isHolidayIn } from '../calendar/calendar';
 import { announce } from '../changes/announce';
 import type { AccountRow, Db, Trx } from '../db/schema';
-import { listScoredDates, listSessions, markNightChanged } from './queries';
+import { listSessions, markNightChanged } from './queries';
 import type { NightChoice, ScoredSessionRow } from './queries';
 
 export function toSummary(row: ScoredSessionRow): SessionSummary {
@@ -45,16 +45,6 @@ export async function listSummaries(
   nights: NightChoice,
 ): Promise<SessionSummary[]> {
   return (await listSessions(db, ownerId, nights)).map(toSummary);
-}
-
-/** Oldest first: the nights up to `date`, and enough of them for its usual though some are naps. */
-export async function listNightsUpTo(
-  db: Db,
-  ownerId: string,
-  date: LocalDate,
-): Promise<Night<SessionSummary>[]> {
-  const from = (await listScoredDates(db, ownerId, date, 2 * USUAL_NIGHTS)).at(-1) ?? date;
-  return groupIntoNights(await listSummaries(db, ownerId, { from, to: date }));
 }
 
 /** Sends these nights to the owner's phones again, and stores the balance. `account` is locked. */

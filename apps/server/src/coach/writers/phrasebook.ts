@@ -1,37 +1,17 @@
 import type { Locale } from '@smart-mattress/contract';
 
-import type { Concern, Topic } from './observations';
-
-/** The suggestion that answers each concern, in any language. */
-export const REMEDIES = {
-  noSleep: 'checkSensor',
-  missing: 'keepSignal',
-  short: 'makeRoom',
-  shorter: 'makeRoom',
-  lighter: 'deepen',
-  shallow: 'deepen',
-  slower: 'windDown',
-  slow: 'windDown',
-  restless: 'settle',
-  awake: 'settle',
-  lateBedtime: 'keepRhythm',
-  falling: 'keepRhythm',
-  feltTired: 'goGently',
-  tiredLately: 'goGently',
-} as const satisfies Record<Concern, string>;
+import type { Advice } from '../rules/chooseAdvice';
+import type { Topic } from '../rules/outlineComment';
 
 /**
- * Each list has at least two wordings, taken in turn by date. `{n}` is the observation's figure,
- * `{time}` the same as a duration, and `{score}` and `{asleep}` are the night's.
+ * Each list has at least two wordings, taken in turn by date. All of a topic's make the same claim,
+ * and no more than its rule has checked. `{n}`, `{time}` and `{nap}` are its figures. Only advice
+ * that a shift worker never gets may speak of the evening, the night or the morning.
  */
 export interface Phrasebook {
-  observations: Record<Topic, string[]>;
-  suggestions: Record<(typeof REMEDIES)[Concern], string[]>;
-  totals: string[];
-  /** These two take the place of `totals` when the time asleep is itself a topic. */
-  scoreAlone: string[];
-  scoreDespiteLength: string[];
-  encouragements: string[];
+  topics: Record<Topic, string[]>;
+  advice: Record<Advice, string[]>;
+  doctor: string[];
   /** Goes between sentences. */
   gap: string;
 }

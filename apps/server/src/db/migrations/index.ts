@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 
 import { addRunHistory } from './addRunHistory';
+import { addCommentOutlines } from './addCommentOutlines';
 import { addCorrections } from './addCorrections';
 import { addScheduleFields } from './addScheduleFields';
 import { createCoachTables } from './createCoachTables';
@@ -15,4 +16,5 @@ export const MIGRATIONS: Record<string, (db: Kysely<unknown>) => Promise<void>> 
   scheduleFields: addScheduleFields,
   corrections: addCorrections,
   runHistory: addRunHistory,
+  commentOutlines: addCommentOutlines,
 };

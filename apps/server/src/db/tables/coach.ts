@@ -1,10 +1,10 @@
 import type { CoachComment, PushToken } from '@smart-mattress/contract';
 import type { Instant, LocalDate } from '@smart-mattress/domain';
 
-import type { Json } from './columns';
+import type { Flag } from './columns';
 
 /** A night's scored session, as it was when its comment was asked for. */
-interface CommentSubject {
+export interface CommentSubject {
   ownerId: string;
   nightOf: LocalDate;
   sessionId: string;
@@ -20,12 +20,16 @@ export interface CommentJobRow extends CommentSubject {
   attempts: number;
   /** Names the call that holds the lease. */
   claim: string | null;
+  /** Its report has been announced, and it waits for a call to the model to come free. */
+  isQueued: Flag;
 }
 
 export interface CommentRow
   extends CommentSubject, Pick<CoachComment, 'text' | 'summary' | 'tone' | 'locale' | 'source'> {
-  /** What it spoke of, so that the nights beside it can speak of something else. */
-  topics: Json;
+  /** Of the outline that its words were made from. Null for a comment from format 2. */
+  outlineDigest: string | null;
+  /** A night or a rating that it may rest on has changed since it was written. */
+  needsCheck: Flag;
   createdAt: Instant;
 }
 
