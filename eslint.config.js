@@ -58,6 +58,7 @@ const APP_FEATURES = [
   'report',
   'savings',
   'control',
+  'history',
   'schedules',
   'notifications',
   'link',

@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { followChanges } from '@/store/followChanges';
 import { useNetwork } from '@/store/network';
-import { ACCOUNT_KEY } from '@/store/queryKeys';
+import { ACCOUNT_KEY, DEVICE_KEY } from '@/store/queryKeys';
 import { refresh } from '@/store/refresh';
 
 import { useAccount } from './useAccount';
@@ -11,6 +11,8 @@ import { useIsForeground } from './useIsForeground';
 import { useSignedIn } from './useSignedIn';
 
 const HEALTH_CHECK_DELAY_MS = 2 * SECOND_MS;
+/** A lapsed member has no feed, and must still learn that their alarm is ringing. */
+const LAPSED_POLL_MS = 5 * SECOND_MS;
 const POLL_MS = MAX_WAIT_SECONDS * SECOND_MS;
 
 /** After one lost call, the held poll could take 25 s to show that the server is still there. */
@@ -40,7 +42,14 @@ export function useServerChanges(): void {
   useEffect(() => {
     if (!isForeground) return;
     // The feed starts by reading everything again, the account included, but is for members only.
-    if (isLapsed) return void refresh(signedIn.queries, ACCOUNT_KEY);
+    if (isLapsed) {
+      for (const key of [ACCOUNT_KEY, DEVICE_KEY]) void refresh(signedIn.queries, key);
+      const timer = setInterval(
+        () => signedIn.queries.refetchQueries({ queryKey: DEVICE_KEY }, { cancelRefetch: false }),
+        LAPSED_POLL_MS,
+      );
+      return () => clearInterval(timer);
+    }
     const following = new AbortController();
     void followChanges(signedIn, following.signal);
     return () => following.abort();

@@ -16,6 +16,8 @@ export interface SavingsSeen {
 interface SignInPreferences {
   savingsSeen: SavingsSeen | null;
   pushToken: PushToken | null;
+  /** The set time and outcome of the last missed alarm that Home has mentioned. */
+  mentionedAlarm: string | null;
 }
 
 /** Kept until another account signs in. */
@@ -35,7 +37,11 @@ interface Preferences extends AccountPreferences {
   checkInDates: Record<string, string>;
 }
 
-const SIGN_IN_DEFAULTS: SignInPreferences = { savingsSeen: null, pushToken: null };
+const SIGN_IN_DEFAULTS: SignInPreferences = {
+  savingsSeen: null,
+  pushToken: null,
+  mentionedAlarm: null,
+};
 const ACCOUNT_DEFAULTS: AccountPreferences = {
   ...SIGN_IN_DEFAULTS,
   notifications: { alarm: false, report: false },

@@ -9,6 +9,8 @@ const HEADING = {
 } as const;
 
 export const TYPE = {
+  /** The time on the ringing screen. */
+  clock: { ...HEADING, fontSize: 88, lineHeight: 104 },
   /** The one number that a screen is about. */
   display: { ...HEADING, fontSize: 48, lineHeight: 58 },
   /** The sentence that opens a screen; also an alarm's time. */

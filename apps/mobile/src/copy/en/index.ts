@@ -4,6 +4,7 @@ import { coach } from './coach';
 import { common } from './common';
 import { control } from './control';
 import { errors } from './errors';
+import { history } from './history';
 import { home } from './home';
 import { link } from './link';
 import { notifications } from './notifications';
@@ -20,6 +21,7 @@ export const en = {
   common,
   control,
   errors,
+  history,
   home,
   link,
   notifications,

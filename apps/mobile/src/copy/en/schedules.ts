@@ -108,14 +108,6 @@ export const schedules = {
     resumes: 'Starts again',
     clear: 'Remove the away dates',
   },
-  history: {
-    title: 'Recently',
-    rang: 'Alarm rang',
-    warmed: 'Bed warmed',
-    missed: { alarm: 'Alarm missed', heater: 'Warm-up missed' },
-    missedWhy: 'The mattress may have had no power',
-    more: 'Show earlier',
-  },
   editor: {
     addTitle: 'New schedule',
     editTitle: 'Edit schedule',

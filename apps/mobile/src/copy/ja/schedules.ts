@@ -111,14 +111,6 @@ export const schedules: Translated<typeof english> = {
     resumes: '再開',
     clear: '不在期間を解除',
   },
-  history: {
-    title: '動作履歴',
-    rang: 'アラームが鳴りました',
-    warmed: 'ヒーターが作動しました',
-    missed: { alarm: 'アラームが鳴りませんでした', heater: 'ヒーターが作動しませんでした' },
-    missedWhy: '電源が切れていた可能性があります',
-    more: 'さらに表示',
-  },
   editor: {
     addTitle: '予約を追加',
     editTitle: '予約を編集',

@@ -49,8 +49,8 @@ test('alarm notifications follow what the mattress holds, once each, until it is
   await untilMondaysAt('06:30');
 
   await standIn.setOnline(serial, false);
-  await standIn.call(token, 'PUT', '/schedules/wake', { ...MONDAYS, time: '07:00' });
   await killApp();
+  await standIn.call(token, 'PUT', '/schedules/wake', { ...MONDAYS, time: '07:00' });
   expect(system.scheduled).toHaveLength(3);
   launchApp('/schedules');
   await screen.findAllByText('07:00');

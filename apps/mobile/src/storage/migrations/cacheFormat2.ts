@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Connection } from '../database';
+import { addFieldsToCachedDevice } from './addDeviceFields';
 import { addFieldsToCachedNights } from './addFieldsToCachedNights';
 import { addFieldsToCachedSchedules } from './addScheduleFields';
 
@@ -56,6 +57,7 @@ export async function upgradeCacheToFormat2(connection: Connection): Promise<voi
   await movePhoneStateToPreferences(connection);
   await connection.execAsync(DROP_COPIES);
   await addFieldsToCachedSchedules(connection);
+  await addFieldsToCachedDevice(connection);
   await addFieldsToCachedNights(connection);
   await connection.execAsync(GROUP_COMMENTS_BY_MONTH);
   await connection.execAsync(HAND_ANSWERS_TO_PERSISTER);

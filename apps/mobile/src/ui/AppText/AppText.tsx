@@ -14,7 +14,11 @@ interface IAppTextProps extends TextProps {
 }
 
 /** Text that is large already grows less with the phone's text size, so that it still fits. */
-const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = { display: 1.4, headline: 1.7 };
+const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = {
+  clock: 1,
+  display: 1.4,
+  headline: 1.7,
+};
 
 export function AppText({
   variant = 'sentence',

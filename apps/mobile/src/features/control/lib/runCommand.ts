@@ -3,7 +3,7 @@ import { COMMAND_LIFETIME_MS, SECOND_MS, toIso } from '@smart-mattress/domain';
 
 import { isTransient } from '@/api/ApiError';
 import type { Client } from '@/api/client';
-import { CLOCK_TOLERANCE_MS, serverNow } from '@/store/serverClock';
+import { CLOCK_TOLERANCE_MS, serverNow, setServerTime } from '@/store/serverClock';
 
 export type CommandOutcome = Exclude<Command['status'], 'pending'>;
 
@@ -13,9 +13,18 @@ export async function runCommand(client: Client, action: CommandAction): Promise
   const { signal } = deadline;
   const timer = setTimeout(() => deadline.abort(), COMMAND_LIFETIME_MS);
   // Allows for the phone's clock error, so that a command shown as timed out can never run.
-  const expiresAt = toIso(serverNow() + COMMAND_LIFETIME_MS - CLOCK_TOLERANCE_MS);
+  const endsOnPhone = Date.now() + COMMAND_LIFETIME_MS - CLOCK_TOLERANCE_MS;
+  function post(): Promise<Command> {
+    const expiresAt = toIso(serverNow() + endsOnPhone - Date.now());
+    return client('POST /device/commands', { body: { ...action, expiresAt }, signal });
+  }
   try {
-    let command = await client('POST /device/commands', { body: { ...action, expiresAt }, signal });
+    let command = await post();
+    // It had expired on arrival, so it was never delivered, and the phone has the time wrong.
+    if (command.status === 'timeout') {
+      setServerTime(Date.parse(command.sentAt));
+      command = await post();
+    }
     while (command.status === 'pending') {
       try {
         // The server holds the answer for up to a second, or until the mattress acknowledges.

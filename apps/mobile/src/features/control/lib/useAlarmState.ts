@@ -1,18 +1,9 @@
-import { RING_MS } from '@smart-mattress/domain';
-
 import { useMattress } from '@/hooks/useMattress';
 import { useNow } from '@/hooks/useNow';
 
-/**
- * Null when no alarm is going, or when the mattress's last report is too old to trust. A failed
- * call does not clear it, so the Stop button stays on screen for another try.
- */
-export function useAlarmState(): 'ringing' | 'snoozed' | null {
-  const { online, lastSeenAt, ringing, snoozedUntil } = useMattress();
-  const now = useNow();
-  const mayRingAfter = (instant: string | null): boolean =>
-    online && instant !== null && now < Date.parse(instant) + RING_MS;
+import { alarmStateOf, type AlarmState } from './alarmStateOf';
 
-  if (ringing && mayRingAfter(lastSeenAt)) return 'ringing';
-  return mayRingAfter(snoozedUntil) ? 'snoozed' : null;
+/** Null when no alarm is ringing, resting or snoozed. */
+export function useAlarmState(): AlarmState | null {
+  return alarmStateOf(useMattress(), useNow());
 }

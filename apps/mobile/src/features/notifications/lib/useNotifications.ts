@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 
 import { useFormat, useLocale, useTranslation } from '@/copy';
 import { reportLink } from '@/features/common/lib/nightLinks';
-import { useDueAlarms } from '@/features/schedules/lib/useDueAlarms';
+import { showRingingScreen } from '@/features/control/lib/ringingScreenStore';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useSignedIn } from '@/hooks/useSignedIn';
 import { notifier } from '@/platform/notifier';
@@ -14,7 +14,8 @@ import { refresh } from '@/store/refresh';
 
 import { PERMISSION_KEY } from './permissionKey';
 import { createLocalPushGateway } from './pushGateway';
-import { scheduleAlarms } from './scheduleAlarms';
+import { ALARM_PATH, scheduleAlarms } from './scheduleAlarms';
+import { useDueAlarms } from './useDueAlarms';
 import { useIsNotifying } from './useNotificationChoice';
 import { useUnsentReminder } from './useUnsentReminder';
 
@@ -67,6 +68,12 @@ function useReportNotifications(): void {
   }, [gateway, isOn, t, format]);
 }
 
+/** An alarm's Stop goes over whatever is open, so that no unsaved edit is lost. */
+function openPath(path: string): void {
+  if (path === ALARM_PATH) showRingingScreen();
+  else router.navigate(path as Href);
+}
+
 /** Runs while a member has a mattress. */
 export function useNotifications(): void {
   const { queries } = useSignedIn();
@@ -74,7 +81,7 @@ export function useNotifications(): void {
   useAlarmNotifications();
   useReportNotifications();
   useUnsentReminder();
-  useEffect(() => notifier.onOpen((path) => router.navigate(path as Href)), []);
+  useEffect(() => notifier.onOpen(openPath), []);
   // The permission may have been changed in the system's settings.
   useEffect(() => {
     if (isForeground) void refresh(queries, PERMISSION_KEY);

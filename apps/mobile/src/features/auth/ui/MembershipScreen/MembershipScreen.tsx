@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from '@/copy';
 import { SignOutButton } from '@/features/common/ui/SignOutButton';
 import { MakerPageButton } from '@/features/link/ui/MakerPageButton';
+import { AlarmCard } from '@/features/control/ui/AlarmCard';
+import { HeaterOffCard } from '@/features/control/ui/HeaterOffCard';
 import { PastReportsButton } from '@/features/link/ui/PastReportsButton';
 import { UnlinkButton } from '@/features/link/ui/UnlinkButton';
 import { useAccount } from '@/hooks/useAccount';
@@ -27,6 +29,8 @@ export function MembershipScreen(): ReactElement {
 
   return (
     <Page headerless centered>
+      {device && <AlarmCard inPage />}
+      {device && <HeaterOffCard />}
       <BrandMark size={56} />
       <AppText variant="headline" heading={1}>
         {t('auth.membership.title')}

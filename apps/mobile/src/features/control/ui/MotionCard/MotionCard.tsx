@@ -26,8 +26,8 @@ export function MotionCard({ state, disabled }: IMotionCardProps): ReactElement 
   const isMoving = motionProgram !== 'none';
   const isPending = motion.isPending || stop.isPending;
   const program = motion.pendingPayload?.program ?? motionProgram;
-  // Only `stop` overtakes a pending start, and it would also end a ringing or snoozed alarm.
-  const hasAlarm = state.ringing || state.snoozedUntil !== null;
+  // Only `stop` overtakes a pending start, and it would also end an alarm that is under way.
+  const hasAlarm = state.ringing || state.snoozedUntil !== null || state.alarm !== null;
   const canStop = program !== 'none' && !stop.isPending && !(motion.isPending && hasAlarm);
 
   return (

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { TopBar } from '@/features/common/ui/TopBar';
-import { RingingCard } from '@/features/control/ui/RingingCard';
+import { AlarmCard } from '@/features/control/ui/AlarmCard';
 import { Page } from '@/ui/Page';
 
 import { closeEditor } from '../../lib/routes';
@@ -22,7 +22,7 @@ export function EditorScreen(): ReactElement {
         kind="back"
         onPress={closeEditor}
       >
-        <RingingCard />
+        <AlarmCard />
       </TopBar>
       {plans ? (
         <EditorForm

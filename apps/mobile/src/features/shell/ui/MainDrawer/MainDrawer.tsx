@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { TopBar } from '@/features/common/ui/TopBar';
-import { RingingCard } from '@/features/control/ui/RingingCard';
+import { AlarmCard } from '@/features/control/ui/AlarmCard';
 import { usePalette } from '@/theme';
 
 import { DRAWER_ITEMS } from '../../lib/drawerItems';
@@ -14,7 +14,7 @@ function header({ navigation, options }: DrawerHeaderProps): ReactElement {
   return (
     <TopBar title={options.title ?? ''} kind="menu" onPress={navigation.openDrawer}>
       {/* On whichever screen the app was left the night before. */}
-      <RingingCard />
+      <AlarmCard />
     </TopBar>
   );
 }

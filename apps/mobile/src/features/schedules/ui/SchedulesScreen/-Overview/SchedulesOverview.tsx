@@ -9,6 +9,7 @@ import {
 import { Fragment, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { RunHistory } from '@/features/history/ui/RunHistory';
 import { MattressTimeNote } from '@/features/common/ui/MattressTimeNote';
 import { AppText } from '@/ui/AppText';
 import { EmptyState } from '@/ui/EmptyState';
@@ -22,7 +23,6 @@ import { weekAhead } from '../../../lib/weekAhead';
 import { AwayCard } from '../../AwayCard';
 import { MismatchNotice } from '../../MismatchNotice';
 import { RefusedCard } from '../../RefusedCard';
-import { RunHistory } from '../../RunHistory';
 import { ScheduleRow } from '../../ScheduleRow';
 import { WeekAhead } from '../../WeekAhead';
 

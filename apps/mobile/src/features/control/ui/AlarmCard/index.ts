@@ -1,0 +1,1 @@
+export { AlarmCard } from './AlarmCard';

@@ -1,0 +1,1 @@
+export { HeaterOffCard } from './HeaterOffCard';

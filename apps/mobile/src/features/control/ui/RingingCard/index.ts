@@ -1,1 +1,0 @@
-export { RingingCard } from './RingingCard';

@@ -1,0 +1,1 @@
+export { RingingLayer } from './RingingLayer';

@@ -1,0 +1,1 @@
+export { RingingScreen } from './RingingScreen';

@@ -1,0 +1,1 @@
+export { TryStrengthButton } from './TryStrengthButton';

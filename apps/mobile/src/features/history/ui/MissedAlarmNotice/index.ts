@@ -1,0 +1,1 @@
+export { MissedAlarmNotice } from './MissedAlarmNotice';

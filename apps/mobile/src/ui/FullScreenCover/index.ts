@@ -1,0 +1,1 @@
+export { FullScreenCover } from './FullScreenCover';
