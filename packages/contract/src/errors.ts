@@ -24,6 +24,7 @@ export const ERROR_STATUS = {
   schedule_duplicate: 422,
   heater_overlaps_alarm: 422,
   zone_drops_run: 422,
+  wish_limit: 422,
   too_many_attempts: 429,
   internal: 500,
   unavailable: 503,

@@ -5,6 +5,7 @@ import type { CoachTables } from './tables/coach';
 import type { CommandTables } from './tables/commands';
 import type { HistoryTables } from './tables/history';
 import type { MattressTables } from './tables/mattresses';
+import type { SavingsTables } from './tables/savings';
 import type { ScheduleTables } from './tables/schedules';
 import type { SleepTables } from './tables/sleep';
 
@@ -23,6 +24,7 @@ export interface Schema
     CommandTables,
     HistoryTables,
     MattressTables,
+    SavingsTables,
     ScheduleTables,
     SleepTables {
   migrations: { name: string };

@@ -21,6 +21,8 @@ const WATCHED = [
   'links',
   'zoneChanges',
   'awayRanges',
+  'markedAwayRanges',
+  'wishes',
   'schedules',
   'deletedSchedules',
   'scheduleEdits',

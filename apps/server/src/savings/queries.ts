@@ -1,5 +1,4 @@
-import type { SavingsTerms } from '@smart-mattress/contract';
-import type { LocalDate } from '@smart-mattress/domain';
+import type { AwayRange, GoalChange, LocalDate, NightPoints, Wish } from '@smart-mattress/domain';
 
 import type { Db, PointsEntryRow, Trx } from '../db/schema';
 
@@ -48,20 +47,86 @@ export async function readLedger(
   };
 }
 
-export async function readTerms(db: Db, ownerId: string): Promise<SavingsTerms> {
-  const [goals, away] = await Promise.all([
-    db
-      .selectFrom('monthlyGoals')
-      .select(['month', 'points'])
-      .where('ownerId', '=', ownerId)
-      .orderBy('month')
-      .execute(),
-    db
-      .selectFrom('awayRanges')
-      .select(['fromDate as from', 'toDate as to'])
-      .where('ownerId', '=', ownerId)
-      .orderBy('fromDate')
-      .execute(),
-  ]);
-  return { goals, away };
+/** Newest night first. */
+export function listPointsSince(db: Db, ownerId: string, from: LocalDate): Promise<NightPoints[]> {
+  return db
+    .selectFrom('pointsEntries')
+    .select(['nightOf', 'points'])
+    .where('ownerId', '=', ownerId)
+    .where('nightOf', '>=', from)
+    .orderBy('nightOf', 'desc')
+    .execute();
+}
+
+export function listGoals(db: Db, ownerId: string): Promise<GoalChange[]> {
+  return db
+    .selectFrom('monthlyGoals')
+    .select(['month', 'points'])
+    .where('ownerId', '=', ownerId)
+    .orderBy('month')
+    .execute();
+}
+
+export function listAwayRanges(
+  db: Db,
+  table: 'awayRanges' | 'markedAwayRanges',
+  ownerId: string,
+): Promise<AwayRange[]> {
+  return db
+    .selectFrom(table)
+    .select(['fromDate as from', 'toDate as to'])
+    .where('ownerId', '=', ownerId)
+    .orderBy('fromDate')
+    .execute();
+}
+
+/** Deletes the marked ranges that overlap or touch this one, and returns them. */
+export function deleteMarkedRangesNear(
+  trx: Trx,
+  ownerId: string,
+  { from, to }: AwayRange,
+): Promise<AwayRange[]> {
+  return trx
+    .deleteFrom('markedAwayRanges')
+    .where('ownerId', '=', ownerId)
+    .where('fromDate', '<=', to)
+    .where('toDate', '>=', from)
+    .returning(['fromDate as from', 'toDate as to'])
+    .execute();
+}
+
+export async function insertMarkedRange(
+  trx: Trx,
+  ownerId: string,
+  { from, to }: AwayRange,
+): Promise<void> {
+  await trx
+    .insertInto('markedAwayRanges')
+    .values({ ownerId, fromDate: from, toDate: to })
+    .execute();
+}
+
+export function listWishes(db: Db, ownerId: string): Promise<Wish[]> {
+  return db
+    .selectFrom('wishes')
+    .select(['id', 'name', 'points', 'fromDate as from'])
+    .where('ownerId', '=', ownerId)
+    .execute();
+}
+
+export async function upsertWish(
+  trx: Trx,
+  ownerId: string,
+  { id, name, points, from }: Wish,
+): Promise<void> {
+  const fields = { name, points, fromDate: from };
+  await trx
+    .insertInto('wishes')
+    .values({ ownerId, id, ...fields })
+    .onConflict((conflict) => conflict.columns(['ownerId', 'id']).doUpdateSet(fields))
+    .execute();
+}
+
+export async function deleteWish(trx: Trx, ownerId: string, id: string): Promise<void> {
+  await trx.deleteFrom('wishes').where('ownerId', '=', ownerId).where('id', '=', id).execute();
 }

@@ -9,6 +9,7 @@ const READS = [
   '/schedules/history',
   '/sessions?from=2027-01-01&to=2027-01-31&epochs=packed',
   '/points',
+  '/savings',
 ];
 
 /** A member who has done a little of everything. */
@@ -20,6 +21,8 @@ export async function addHousehold(server: TestServer) {
     timeZone: 'Asia/Seoul',
     away: { from: '2027-02-01', to: '2027-02-05' },
   });
+  await member.ok('PUT', '/savings/wishes/spa', { name: '温泉', points: 80, from: '2027-01-01' });
+  await member.ok('PATCH', '/savings/away', { from: '2027-01-05', to: '2027-01-07', isAway: true });
   await member.ok('POST', '/schedules', alarm('06:00', { id: 'wake' }));
   await member.ok(
     'PUT',

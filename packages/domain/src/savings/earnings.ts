@@ -1,17 +1,20 @@
 import type { AwayRange } from '../schedule';
-import { canBeScored, pointsFor } from '../sleep';
+import { canBeScored, hasProvisionalPoints, pointsFor } from '../sleep';
 import type { Correction, Night, ScoreInputs, SleepSession } from '../sleep';
-import type { LocalDate } from '../time';
+import type { Instant, LocalDate } from '../time';
 
 export const MAX_NIGHT_POINTS = pointsFor(100);
 /** "Recently" means this many of the newest scored nights. */
 export const RECENT_NIGHTS = 14;
 
-/** One line of the ledger. */
-export interface Earning {
+export interface NightPoints {
   nightOf: LocalDate;
-  score: number;
   points: number;
+}
+
+/** One line of the ledger. */
+export interface Earning extends NightPoints {
+  score: number;
   replacedShorter: boolean;
 }
 
@@ -42,6 +45,11 @@ export function earningsOf(sessions: readonly SessionResult[]): ScoredNight[] {
       return { nightOf, score, points, replacedShorter, inBedMin, asleepMin, deepMin, onsetMin };
     })
     .sort((a, b) => (a.nightOf < b.nightOf ? 1 : -1));
+}
+
+/** From the newest nights. There is one at most, since a night is over before the next begins. */
+export function findProvisionalNight(nights: readonly Night[], now: Instant): LocalDate | null {
+  return nights.find((night) => hasProvisionalPoints(night, now))?.nightOf ?? null;
 }
 
 export function sumPoints(items: readonly { points: number }[]): number {

@@ -1,5 +1,5 @@
 import type { ErrorCode } from '@smart-mattress/contract';
-import { MAX_SCHEDULES_PER_TYPE } from '@smart-mattress/domain';
+import { MAX_SCHEDULES_PER_TYPE, MAX_WISHES } from '@smart-mattress/domain';
 
 export const errors = {
   title: 'That didn’t work',
@@ -28,6 +28,7 @@ export const errors = {
   zone_drops_run:
     'In that time zone, an alarm or warm-up set for today would already be past. Please move or skip it first.',
   not_supported: 'The mattress needs a software update for this.',
+  wish_limit: `Up to ${MAX_WISHES} wishes are kept. Deleting one makes room for another.`,
   too_many_attempts: 'There have been too many tries. Please wait a little and try again.',
   internal: 'Something went wrong on our side. Please try again in a moment.',
   unavailable: 'The service is unavailable just now. Please try again in a moment.',

@@ -1,4 +1,4 @@
-import { MAX_SCHEDULES_PER_TYPE } from '@smart-mattress/domain';
+import { MAX_SCHEDULES_PER_TYPE, MAX_WISHES } from '@smart-mattress/domain';
 
 import type { errors as english } from '../en/errors';
 import type { Translated } from '../translated';
@@ -31,6 +31,7 @@ export const errors: Translated<typeof english> = {
   zone_drops_run:
     'そのタイムゾーンでは、今日の予約の時刻がすでに過ぎています。先に時刻を変えるか、スキップしてください。',
   not_supported: 'この機能を使うには、マットレスのソフトウェア更新が必要です。',
+  wish_limit: `ごほうびは${MAX_WISHES}件まで保存できます。どれかを削除すると、新しく追加できます。`,
   too_many_attempts: '試行回数が上限に達しました。しばらくしてから、もう一度お試しください。',
   internal: 'サーバーで問題が発生しました。しばらくしてから、もう一度お試しください。',
   unavailable: 'ただいまサービスをご利用いただけません。しばらくしてから、もう一度お試しください。',

@@ -6,6 +6,7 @@ import { addCorrections } from './addCorrections';
 import { addScheduleFields } from './addScheduleFields';
 import { createCoachTables } from './createCoachTables';
 import { createCoreTables } from './createCoreTables';
+import { createSavingsTables } from './createSavingsTables';
 import { makeTopicsRows } from './makeTopicsRows';
 
 /** Applied in this order. A released migration is never edited or renamed: add another. */
@@ -17,4 +18,5 @@ export const MIGRATIONS: Record<string, (db: Kysely<unknown>) => Promise<void>> 
   corrections: addCorrections,
   runHistory: addRunHistory,
   commentOutlines: addCommentOutlines,
+  savings: createSavingsTables,
 };
