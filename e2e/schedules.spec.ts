@@ -38,11 +38,16 @@ async function setTime(page: Page, time: string) {
 async function addAlarm(page: Page, time: string) {
   await button(page, /^Add/).click();
   await setTime(page, time);
-  await page.getByRole('radio', { name: 'Weekdays' }).click();
   await button(page, 'Save').click();
 }
 
-async function swipeLeft(page: Page, target: Locator, by: 'touch' | 'mouse', distance = 200) {
+async function swipeLeft(
+  page: Page,
+  target: Locator,
+  by: 'touch' | 'mouse',
+  distance = 200,
+  end = 'touchEnd',
+) {
   await target.hover();
   const box = (await target.boundingBox())!;
   const [x, y] = [box.x + box.width - 90, box.y + box.height - 20];
@@ -55,7 +60,7 @@ async function swipeLeft(page: Page, target: Locator, by: 'touch' | 'mouse', dis
     if (by === 'touch') await touch('touchMove', { x: x - moved, y });
     else await page.mouse.move(x - moved, y);
   }
-  await (by === 'touch' ? touch('touchEnd') : page.mouse.up());
+  await (by === 'touch' ? touch(end) : page.mouse.up());
 }
 
 test('acceptance check 6: schedule while the device is offline', async ({
@@ -69,7 +74,7 @@ test('acceptance check 6: schedule while the device is offline', async ({
     page.getByRole('main').getByText('Add an alarm or heater timer').last(),
   ).toBeVisible();
   await addAlarm(page, '06:30');
-  await expect(row(page, '06:30')).toContainText(/Weekdays.*Pending.*back on Wi-Fi/);
+  await expect(row(page, '06:30')).toContainText(/Pending.*Weekdays.*back on Wi-Fi/);
   await expect(page.getByRole('heading', { name: 'The mattress has no alarm' })).toBeVisible();
 
   await standIn.setOnline(sleeper.serial, true);
@@ -81,7 +86,7 @@ test('acceptance check 6: schedule while the device is offline', async ({
     const { state, log } = await standIn.mattress(sleeper.serial);
     expect(state).toMatchObject({ ringing: true, heaterOn: false });
     expect(log).toMatchObject([{ kind: 'rang', at: '2027-01-11T21:30:00.000Z' }]);
-    await expect(page.getByText('Alarm rang')).toBeVisible();
+    await expect(page.getByText('Your alarm is ringing')).toBeVisible();
   });
 });
 
@@ -93,7 +98,7 @@ test('acceptance check 7: sixth alarm refused', async ({ page, sleeper }) => {
   await expect(page.getByText(/^Not saved\. The limit is 5 alarms/)).toBeVisible();
 
   await page.getByRole('radio', { name: 'Heater timer' }).click();
-  await expect(page.getByText('Warms 06:00–06:30, tomorrow')).toBeVisible();
+  await expect(page.getByText('Set to warm 06:00–06:30, tomorrow.')).toBeVisible();
   await button(page, 'Save').click();
   await expect(row(page, '06:30')).toContainText('Synced');
   expect((await sleeper.saved()).filter(({ type }) => type === 'alarm')).toHaveLength(5);
@@ -116,15 +121,18 @@ for (const by of ['touch', 'mouse'] as const) {
   });
 }
 
-test('a short drag neither deletes nor opens the row', async ({ page, sleeper }) => {
-  await sleeper.add('06:30');
+test('a short swipe only reveals Delete, and a cancelled long one deletes nothing', async ({
+  page,
+  sleeper,
+}) => {
+  for (const time of ['06:30', '07:30']) await sleeper.add(time);
   await openSchedules(page, sleeper);
-  await swipeLeft(page, row(page, '06:30'), 'mouse', 25);
-  await expect(async () => {
-    await page.getByRole('switch', { name: '06:30 alarm' }).click({ timeout: 1000 });
-    await expect(page.getByRole('switch', { checked: false })).toBeVisible({ timeout: 5000 });
-  }).toPass();
-  await expect.poll(sleeper.held).toMatchObject([{ enabled: false }]);
+  await swipeLeft(page, row(page, '06:30'), 'touch', 200, 'touchCancel');
+  await swipeLeft(page, row(page, '07:30'), 'touch', 110);
+  await expect(button(page, 'Delete')).toHaveCount(1);
+  expect(await sleeper.saved()).toHaveLength(2);
+  await button(page, 'Delete').click();
+  await expect.poll(sleeper.held).toMatchObject([{ time: '06:30' }]);
 });
 
 test('a time is changed from Home in two taps, and is not lost unasked', async ({
@@ -137,9 +145,9 @@ test('a time is changed from Home in two taps, and is not lost unasked', async (
   await setTime(page, '07:15');
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
-  await expect(page.getByText(/^Rings tomorrow at 07:15, in 10\sh/)).toBeVisible();
+  await expect(page.getByText(/^Set for tomorrow at 07:15, in 10\sh/)).toBeVisible();
   await button(page, 'Save').click();
-  await expect(button(page, /^Next alarm/)).toContainText(/07:15.*Synced/);
+  await expect(button(page, /^Next alarm/)).toContainText(/07:15.*On the mattress/);
 
   await button(page, /^Next alarm/).click();
   await setTime(page, '09:00');
@@ -209,7 +217,7 @@ test('away dates show what they skip, and reach the mattress', async ({
     /Skipped: 2 alarms.*First: Wed 13 Jan 06:30.*Last: Thu 14 Jan.*Starts again: Fri 15 Jan/,
   );
   await button(page, 'Save').click();
-  await expect(page.getByRole('img', { name: /Wed 13 Jan: Alarm 06:30 \(Away\)/ })).toBeVisible();
+  await expect(button(page, 'Wed 13 Jan, Away, Alarm 06:30 (skipped)')).toBeVisible();
   await expect(page.getByText(/still ring Wednesday at 06:30.*away dates/).last()).toBeVisible();
 
   await standIn.setOnline(sleeper.serial, true);

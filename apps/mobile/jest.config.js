@@ -12,9 +12,6 @@ const project = (platform, files) => ({
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
-    // The source, which Metro takes too: the compiled copy's callbacks are not made worklets.
-    '^react-native-gesture-handler/ReanimatedSwipeable$':
-      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^axios$': require.resolve('axios'),
   },
   transform: { '\\.[jt]sx?$': transformer(platform), '\\.[cm]js$': transformer(platform) },

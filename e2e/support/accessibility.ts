@@ -14,7 +14,10 @@ function findFaultsInPage(tapSize) {
   const small = controls.flatMap((control) => {
     const { width, height } = control.getBoundingClientRect();
     if (control.closest('[aria-hidden=true]') || width === 0) return [];
-    const fits = Math.min(width, height) >= tapSize - 0.5;
+    // A week cannot wrap, so on the narrowest phones a day takes a seventh of the screen.
+    const isDay = control.closest('[data-testid=calendar-days]');
+    const leastWidth = isDay ? Math.min(tapSize, innerWidth / 7) : tapSize;
+    const fits = width >= leastWidth - 0.5 && height >= tapSize - 0.5;
     return fits ? [] : `${width}x${height}: ${control.ariaLabel ?? control.textContent}`;
   });
   const clipped = [...document.querySelectorAll('main [dir=auto]')]

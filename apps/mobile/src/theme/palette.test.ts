@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { describe, expect, test } from 'vitest';
 
+import { ALARM_COLORS } from './alarmColors';
 import { DARK, LIGHT } from './palette';
 
 // WCAG 2's relative luminance and contrast ratio.
@@ -42,12 +43,19 @@ test('the measure gives the published ratios', () => {
 describe.each([
   ['light', LIGHT],
   ['dark', DARK],
-])('the %s palette', (_name, palette) => {
+])('the %s palette', (name, palette) => {
   const below = (least, list) =>
     list.filter(([mark, ground]) => contrast(palette[mark], palette[ground]) < least);
 
   test('text has a contrast of 4.5 on its grounds', () => {
     expect(below(4.5, TEXT)).toEqual([]);
+  });
+
+  test('each alarm’s day on the calendar can be read', () => {
+    const ratios = ALARM_COLORS[name].flatMap(({ ink, wash }) =>
+      [ink, palette.softInk].map((text) => contrast(text, wash)),
+    );
+    expect(Math.min(...ratios)).toBeGreaterThanOrEqual(4.5);
   });
 
   test('control edges and chart marks have a contrast of 3', () => {

@@ -37,3 +37,12 @@ export function withRunRestored<Fields extends ScheduleFields>(
     ? { ...unskipped, keptHolidays: sortedUnique([...schedule.keptHolidays, date]) }
     : unskipped;
 }
+
+/** The three lists of exceptions, with the run of `date` back as the schedule usually has it. */
+export function withoutExceptionOn(
+  schedule: ScheduleFields,
+  date: LocalDate,
+): Pick<ScheduleFields, 'moves' | 'skipDates' | 'keptHolidays'> {
+  const { moves, skipDates } = withMove(withSkip(schedule, date, false), date, null);
+  return { moves, skipDates, keptHolidays: schedule.keptHolidays.filter((kept) => kept !== date) };
+}

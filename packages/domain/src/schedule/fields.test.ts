@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { aSchedule, calendarOf, TOKYO } from '../testing/fixtures';
-import { rearmed, withDatesFixed } from './fields';
+import { withoutOnceDate, withDatesFixed } from './fields';
 import { nextOccurrence } from './occurrences';
 import { isActive } from './once';
 import type { IdentifiedSchedule } from './schedule';
@@ -15,7 +15,7 @@ const saved = (changes: Partial<IdentifiedSchedule>) => ({
 test('a one-off keeps the date that it has until it is set afresh', () => {
   const once = aSchedule({ days: [], onceOn: '2027-01-09', skipDates: ['2027-01-12'] });
   expect(saved(once).onceOn).toBe('2027-01-09');
-  expect(saved(rearmed(once))).toMatchObject({ onceOn: '2027-01-12', skipDates: [] });
+  expect(saved(withoutOnceDate(once))).toMatchObject({ onceOn: '2027-01-12', skipDates: [] });
 });
 
 test('saving drops past dates, moves and skips, but not a run that was moved into today', () => {

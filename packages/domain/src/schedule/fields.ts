@@ -78,7 +78,7 @@ export function withDatesFixed(
 }
 
 /** Clears a one-off's date, move and skips, so that it is saved for the next such time. */
-export function rearmed<Fields extends ScheduleFields>(schedule: Fields): Fields {
+export function withoutOnceDate<Fields extends ScheduleFields>(schedule: Fields): Fields {
   if (repeatOf(schedule) !== 'once') return schedule;
   return { ...schedule, onceOn: null, moves: [], skipDates: [], skipHolidays: false };
 }

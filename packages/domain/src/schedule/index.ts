@@ -5,6 +5,7 @@ export * from './comparePlans';
 export * from './fields';
 export * from './findRefusal';
 export * from './lateRuns';
+export * from './listExceptions';
 export * from './nearestFreeTime';
 export * from './occurrences';
 export * from './once';

@@ -1,2 +1,2 @@
 export { ToastHost } from './ToastHost';
-export { hideToast, showToast } from './toastStore';
+export { hideToast, showToast, useToastStore } from './toastStore';

@@ -11,7 +11,7 @@ import type { Plans } from './usePlans';
 const GRACE_MS = 3 * SECOND_MS;
 
 export interface Mismatch extends Differences {
-  cause: 'onPhone' | 'mattressOffline' | 'unconfirmed';
+  cause: 'onPhone' | 'mattressOffline' | 'unconfirmed' | 'unsupported';
 }
 
 function useHasLasted(isTrue: boolean): boolean {
@@ -36,9 +36,16 @@ export function useMismatch(plans: Plans | null): Mismatch | null {
   if (!plans || !differences) return null;
 
   const { mattress, items } = plans;
+  const isUnsupported = [...differences.missing, ...differences.leftOver].some((run) =>
+    items.some(({ id, state }) => id === run.scheduleId && state === 'unsupported'),
+  );
   const isOnItsWay =
-    isPhoneOnline && mattress.online && items.every(({ state }) => state !== 'error');
+    isPhoneOnline &&
+    mattress.online &&
+    !isUnsupported &&
+    items.every(({ state }) => state !== 'error');
   if (isOnItsWay && !hasLasted) return null;
   if (hasUnsentEdits) return { ...differences, cause: 'onPhone' };
+  if (isUnsupported) return { ...differences, cause: 'unsupported' };
   return { ...differences, cause: mattress.online ? 'unconfirmed' : 'mattressOffline' };
 }

@@ -7,7 +7,12 @@ import { useEdits } from '@/hooks/useOutbox';
 
 import { heldPlan } from './heldPlan';
 import { scheduleEdits } from './outbox/scheduleEdits';
-import { intendedSchedules, scheduleItems, type ScheduleItem } from './outbox/scheduleItems';
+import {
+  intendedSchedules,
+  markUnsupported,
+  scheduleItems,
+  type ScheduleItem,
+} from './outbox/scheduleItems';
 import { useScheduleList } from './useScheduleList';
 
 export interface Plans {
@@ -31,7 +36,9 @@ export function usePlans(): Plans | null {
   const edits = useEdits(scheduleEdits);
   const now = useNow();
   if (!list) return null;
-  const items = scheduleItems(list.schedules, edits, mattress.linkId);
+  const items = scheduleItems(list.schedules, edits, mattress.linkId).map((item) =>
+    markUnsupported(item, list.held, mattress.utcOffsets, now),
+  );
   return {
     items,
     wanted: { schedules: intendedSchedules(items), calendar: mattress },

@@ -1,82 +1,68 @@
-import {
-  BLANK_SCHEDULE,
-  fieldsOf,
-  findRefusal,
-  isActive,
-  isSameFields,
-  nearestFreeTime,
-  rearmed,
-  withDatesFixed,
-} from '@smart-mattress/domain';
+import { findDisplaced, findRefusal, isSameFields, NEW_SCHEDULE_ID } from '@smart-mattress/domain';
 import type {
   IdentifiedSchedule,
   Instant,
-  ScheduleFields,
+  LocalDate,
   SchedulePlan,
   ScheduleRefusal,
-  ScheduleType,
 } from '@smart-mattress/domain';
 import { useState } from 'react';
-import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
-import { EVERY_DAY, WEEKDAYS } from './daySets';
-import type { ScheduleItem } from './outbox/scheduleItems';
+import { findProblem, impliedChanges, suggestValues, toFields, toValues } from './editorValues';
+import type { EditorProblem, EditorValues } from './editorValues';
 
-const NEW_ID = 'new';
-const SUGGESTION_STEP_MIN = 30;
-const DEFAULTS = {
-  alarm: { time: '07:00', days: WEEKDAYS },
-  heater: { time: '22:30', days: EVERY_DAY },
-};
-
-interface ScheduleForm extends Pick<UseFormReturn<ScheduleFields>, 'handleSubmit'> {
-  /** The form's values as they would be saved now. */
+interface ScheduleForm {
+  repeat: EditorValues['repeat'];
+  /** What Save would store. A new one-off has the id of the spent one whose place it takes. */
   draft: IdentifiedSchedule;
+  problem: EditorProblem | null;
   refusal: ScheduleRefusal | null;
   isChanged: boolean;
-  set(changes: Partial<ScheduleFields>): void;
+  isOnlyTimeChanged: boolean;
+  set(changes: Partial<EditorValues>): void;
 }
 
-function suggestSchedule(type: ScheduleType, wanted: SchedulePlan, now: Instant): ScheduleFields {
-  const preset = { ...BLANK_SCHEDULE, ...DEFAULTS[type], type, id: NEW_ID };
-  const { utcOffsets } = wanted.calendar;
-  const free = nearestFreeTime(preset, wanted.schedules, utcOffsets, now, SUGGESTION_STEP_MIN);
-  return fieldsOf({ ...preset, time: free ?? preset.time });
-}
-
+/** With nothing `opened`, the form is for a new schedule: a one-off if it has a `date`. */
 export function useScheduleForm(
-  opened: ScheduleItem | null,
+  opened: IdentifiedSchedule | null,
+  date: LocalDate | null,
   wanted: SchedulePlan,
   now: Instant,
 ): ScheduleForm {
-  const { utcOffsets } = wanted.calendar;
+  const { schedules, calendar } = wanted;
+  const { utcOffsets } = calendar;
   const [initial] = useState(() =>
-    opened
-      ? fieldsOf({ ...opened, enabled: isActive(opened, utcOffsets, now) })
-      : suggestSchedule('alarm', wanted, now),
+    opened ? toValues(opened, utcOffsets, now) : suggestValues('alarm', date, wanted, now),
   );
-  const form = useForm<ScheduleFields>({ defaultValues: initial });
-  const values = useWatch({ control: form.control }) as ScheduleFields;
-  const { touchedFields } = form.formState;
-  const draft = { ...withDatesFixed(rearmed(values), utcOffsets, now), id: opened?.id ?? NEW_ID };
+  const form = useForm<EditorValues>({ defaultValues: initial });
+  const values = useWatch({ control: form.control }) as EditorValues;
+  const fields = toFields(values, utcOffsets, now);
+  const place = opened ?? findDisplaced(fields, schedules, utcOffsets, now);
+  const draft = { ...fields, id: place?.id ?? NEW_SCHEDULE_ID };
+  const isSameButForTime =
+    values.repeat === initial.repeat && isSameFields({ ...values, time: initial.time }, initial);
 
-  function assign(changes: Partial<ScheduleFields>, shouldTouch: boolean): void {
-    for (const name of Object.keys(changes) as (keyof ScheduleFields)[]) {
-      if (shouldTouch || !touchedFields[name]) form.setValue(name, changes[name]!, { shouldTouch });
+  function assign(changes: Partial<EditorValues>, shouldTouch: boolean): void {
+    for (const name of Object.keys(changes) as (keyof EditorValues)[]) {
+      if (shouldTouch || !form.getFieldState(name).isTouched) {
+        form.setValue(name, changes[name]!, { shouldTouch });
+      }
     }
   }
 
   return {
+    repeat: values.repeat,
     draft,
-    refusal: findRefusal(draft, wanted.schedules, utcOffsets, now),
-    isChanged: !isSameFields(values, initial),
-    handleSubmit: form.handleSubmit,
+    problem: findProblem(values, utcOffsets, now),
+    refusal: findRefusal(draft, schedules, utcOffsets, now),
+    isChanged: !isSameButForTime || values.time !== initial.time,
+    isOnlyTimeChanged: isSameButForTime && values.time !== initial.time,
     set(changes) {
       assign(changes, true);
-      // Picking a time or days turns the schedule on, unless the sleeper has set the switch.
-      if (changes.time || changes.days) assign({ enabled: true }, false);
+      assign(impliedChanges(values, changes, utcOffsets, now), false);
       if (changes.type && !opened) {
-        const { time, days } = suggestSchedule(changes.type, wanted, now);
+        const { time, days } = suggestValues(changes.type, date, wanted, now);
         assign({ time, days }, false);
       }
     },

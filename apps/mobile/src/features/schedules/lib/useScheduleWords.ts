@@ -1,13 +1,17 @@
 import {
   DAY_MS,
   HEATER_RUN_MIN,
-  isActive,
+  isRunAhead,
+  isSpent,
+  listExceptions,
   MINUTE_MS,
+  NEW_SCHEDULE_ID,
   nextOccurrence,
+  repeatOf,
+  startOf,
   toMinutes,
   toTimeOfDay,
   toWallTime,
-  type IdentifiedSchedule,
   type Instant,
   type Occurrence,
   type ScheduleFields,
@@ -28,23 +32,31 @@ interface ScheduleWords {
   when(at: Instant): string;
   /** 7 h 20 min; null when it is a day or more away. */
   countdown(at: Instant): string | null;
-  /** 22:00–22:30 */
-  span(run: Occurrence): string;
   /** 06:30 alarm */
-  name(schedule: ScheduleFields): string;
-  /** Weekdays, or Once, tomorrow. */
+  name(schedule: Pick<ScheduleFields, 'type' | 'time'>): string;
+  /** Weekdays; 9 dates, until 5 Feb; or Once, tomorrow. */
   days(schedule: ScheduleFields): string;
   level(type: ScheduleType, level: number): string;
-  /** Weekdays · Gentle · Skips holidays */
+  /** Gentle · 20 min window · Skips holidays */
+  options(schedule: ScheduleFields): string;
+  /** Skips 12 Jan, or 12 Jan at 05:30. */
+  exception(run: Occurrence): string;
+  /** The first few of those, or '' when there are none. */
+  exceptions(schedule: ScheduleFields): string;
+  /** Work · Weekdays · Gentle */
   details(schedule: ScheduleFields): string;
-  /** Rings tomorrow at 06:30, in 7 h 20 min */
-  outcome(schedule: IdentifiedSchedule): string;
+  /** Set for tomorrow at 06:30, in 7 h 20 min. It does not claim that the mattress has it. */
+  setFor(type: ScheduleType, at: Instant): string;
+  /** `setFor` its next run, or why there is none. */
+  outcome(schedule: ScheduleFields): string;
   refusal(refusal: ScheduleRefusal): string;
   list(parts: readonly (string | false | null)[]): string;
 }
 
 const STRENGTHS = ['gentle', 'medium', 'strong'] as const;
 const CLASH_KEYS = { alarm: 'heatOverAlarm', heater: 'alarmInHeat' } as const;
+/** A row names this many skips and moves, and counts the rest. */
+const NAMED_EXCEPTIONS = 2;
 
 export function useScheduleWords(): ScheduleWords {
   const mattress = useMattress();
@@ -60,49 +72,77 @@ export function useScheduleWords(): ScheduleWords {
     when: (at) => t('schedules.when', { day: words.day(at), time: words.time(at) }),
     countdown: (at) =>
       at - now < DAY_MS ? format.duration(Math.ceil((at - now) / MINUTE_MS)) : null,
-    span: (run) => t('schedules.span', { from: words.time(run.startsAt), to: words.time(run.at) }),
     name: ({ type, time }) => t(`schedules.name.${type}`, { time }),
-    days: (schedule) =>
-      schedule.onceOn !== null && isActive(schedule, utcOffsets, now)
-        ? t('schedules.list.once', { day: format.relativeDay(schedule.onceOn, today) })
-        : format.weekdays(schedule.days),
+    days(schedule) {
+      const { days, dates, onceOn } = schedule;
+      if (repeatOf(schedule) === 'dates') {
+        const next = dates.findIndex((date) => isRunAhead(schedule, date, utcOffsets, now));
+        const last = format.dateShort(dates.at(-1)!);
+        if (next < 0) return t('schedules.list.noDatesLeft');
+        return t('schedules.list.dates', { count: dates.length - next, last });
+      }
+      return onceOn !== null && !isSpent(schedule, utcOffsets, now)
+        ? t('schedules.list.once', { day: format.relativeDay(onceOn, today) })
+        : format.weekdays(days);
+    },
     level: (type, level) =>
       type === 'alarm'
         ? t(`schedules.levels.${STRENGTHS[level - 1]!}`)
         : t('schedules.heatLevel', { level }),
-    details(schedule) {
-      const { type, time, level, skipHolidays, skipDates } = schedule;
-      const start = toTimeOfDay(toMinutes(time) - HEATER_RUN_MIN);
-      const clock = today + words.time(now);
-      const dates = skipDates.filter((date) => date + time > clock).map(format.dateShort);
-      return words.list([
-        words.days(schedule),
-        type === 'heater' && t('schedules.list.from', { time: start }),
+    options: ({ type, level, wakeWindowMin, skipHolidays }) =>
+      words.list([
         words.level(type, level),
+        wakeWindowMin > 0 && t('schedules.list.window', { minutes: wakeWindowMin }),
         skipHolidays && t('schedules.list.skipsHolidays'),
-        dates.length > 0 && t('schedules.list.skips', { dates: dates.join(t('common.comma')) }),
+      ]),
+    exception: ({ skip, landsOn, time }) =>
+      skip
+        ? t('schedules.list.skips', { date: format.dateShort(landsOn) })
+        : t('schedules.when', { day: format.dateShort(landsOn), time }),
+    exceptions(schedule) {
+      const runs = listExceptions({ ...schedule, id: NEW_SCHEDULE_ID }, mattress, now);
+      const unnamed = runs.length - NAMED_EXCEPTIONS;
+      return words.list([
+        ...runs.slice(0, NAMED_EXCEPTIONS).map(words.exception),
+        unnamed > 0 && t('schedules.list.moreChanges', { count: unnamed }),
       ]);
     },
-    outcome(schedule) {
-      const next = nextOccurrence([schedule], mattress, now);
-      if (!next) return t(schedule.enabled ? 'schedules.editor.paused' : 'schedules.editor.off');
-      if (next.type === 'heater') {
-        return t('schedules.editor.warms', {
-          span: words.span(next),
-          day: words.day(next.startsAt),
-        });
-      }
-      const [when, duration] = [words.when(next.at), words.countdown(next.at)];
-      return duration
-        ? t('schedules.editor.ringsIn', { when, duration })
-        : t('schedules.editor.rings', { when });
+    details(schedule) {
+      const start = toTimeOfDay(toMinutes(schedule.time) - HEATER_RUN_MIN);
+      return words.list([
+        schedule.label,
+        words.days(schedule),
+        schedule.type === 'heater' && t('schedules.list.from', { time: start }),
+        words.options(schedule),
+      ]);
     },
-
+    setFor(type, at) {
+      if (type === 'heater') {
+        const from = Math.max(now, startOf(type, at));
+        const span = t('schedules.span', { from: words.time(from), to: words.time(at) });
+        return t('schedules.setToWarm', { span, day: words.day(from) });
+      }
+      const [when, duration] = [words.when(at), words.countdown(at)];
+      return duration
+        ? t('schedules.setForIn', { when, duration })
+        : t('schedules.setFor', { when });
+    },
+    outcome(fields) {
+      const schedules = [{ ...fields, id: NEW_SCHEDULE_ID }];
+      const next = nextOccurrence(schedules, mattress, now);
+      if (next) return words.setFor(next.type, next.at);
+      if (!fields.enabled) return t('schedules.editor.off');
+      const isPaused = nextOccurrence(schedules, { ...mattress, away: null }, now) !== null;
+      return t(isPaused ? 'schedules.editor.paused' : 'schedules.editor.allSkipped');
+    },
     refusal(refusal) {
       if (refusal.code === 'schedule_limit') return t('errors.schedule_limit');
-      const { code, other } = refusal;
+      const { code, other, otherRun } = refusal;
       const key = code === 'schedule_duplicate' ? code : CLASH_KEYS[other.type];
-      return t(`schedules.refusal.${key}`, { name: words.name(other), days: words.days(other) });
+      return t(`schedules.refusal.${key}`, {
+        name: words.name(otherRun ?? other),
+        days: otherRun ? format.dateWithWeekday(otherRun.landsOn) : words.days(other),
+      });
     },
     list: (parts) => parts.filter(Boolean).join(t('common.separator')),
   };

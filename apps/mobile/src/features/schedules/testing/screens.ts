@@ -1,5 +1,7 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { i18n } from '@/copy';
 import { phone, press, wire } from '@/testing/app';
@@ -14,9 +16,9 @@ jest.mock('@react-native-community/datetimepicker', () => {
   return { __esModule: true, default: show, DateTimePickerAndroid: { open: show } };
 });
 
-export const nextAlarm = (pattern) =>
+export const nextAlarm = (pattern, name = /^Next alarm/) =>
   waitFor(() => {
-    const found = screen.getByRole('button', { name: /^Next alarm/ });
+    const found = screen.getByRole('button', { name });
     expect(found).toHaveTextContent(pattern);
     return found;
   });
@@ -32,6 +34,16 @@ export const gone = (text) => waitFor(() => expect(screen.queryAllByText(text)).
 export const shown = (text) => screen.findAllByText(text);
 export const isWrite = ({ method, path }) => method !== 'GET' && path.startsWith('/schedules');
 export const breakWrites = (fate) => (wire.fate = (call) => (isWrite(call) ? fate : 'pass'));
+
+/** Drags the list's only row, and ends the drag with `end`. */
+export const swipe = (end) =>
+  act(async () =>
+    fireGestureHandler(getByGestureTestId('swipe-to-delete'), [
+      { state: State.BEGAN },
+      { state: State.ACTIVE },
+      { state: State.END, ...end },
+    ]),
+  );
 
 /** The last, since Home offers to add one too. */
 export const pressAdd = async () =>

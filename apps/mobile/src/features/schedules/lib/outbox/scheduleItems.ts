@@ -1,13 +1,16 @@
-import type { Schedule } from '@smart-mattress/contract';
-import { fieldsOf } from '@smart-mattress/domain';
-import type { IdentifiedSchedule, SyncState } from '@smart-mattress/domain';
+import type { PlannedSchedule, Schedule } from '@smart-mattress/contract';
+import { holdsEveryRunField } from '@smart-mattress/domain';
+import type { IdentifiedSchedule, Instant, SyncState, UtcOffsets } from '@smart-mattress/domain';
 
 import type { EditRefusal } from '@/storage/outbox';
 
 import type { ScheduleEdit } from './edits';
 
-/** `waiting`: not sent yet. `refused`: the server would not take it. The rest are the server's. */
-export type ItemState = SyncState | 'waiting' | 'refused';
+/**
+ * `waiting`: not sent yet. `refused`: the server would not take it. `unsupported`: the mattress has
+ * it, but without fields that its firmware does not know. The rest are the server's.
+ */
+export type ItemState = SyncState | 'waiting' | 'refused' | 'unsupported';
 
 /** A schedule as this phone last left it. */
 export interface ScheduleItem extends IdentifiedSchedule {
@@ -27,8 +30,7 @@ export function scheduleItems(
 ): ScheduleItem[] {
   const items = new Map<string, ScheduleItem>();
   for (const saved of schedules) {
-    const { id, revision, syncState: state } = saved;
-    items.set(id, { ...fieldsOf(saved), id, revision, state, refusal: null, saved });
+    items.set(saved.id, { ...saved, state: saved.syncState, refusal: null, saved });
   }
   for (const edit of edits.filter((each) => each.linkId === linkId)) {
     const { scheduleId: id, fields, base: revision, refusal = null } = edit;
@@ -38,6 +40,19 @@ export function scheduleItems(
     else if (!refusal) items.delete(id);
   }
   return [...items.values()].sort((a, b) => (a.time + a.id < b.time + b.id ? -1 : 1));
+}
+
+/** Such an item would otherwise read as pending for ever. */
+export function markUnsupported(
+  item: ScheduleItem,
+  held: readonly PlannedSchedule[],
+  offsets: UtcOffsets,
+  now: Instant,
+): ScheduleItem {
+  const copy = held.find(({ id, revision }) => id === item.id && revision === item.revision);
+  const isUnsupported =
+    item.state === 'pending' && copy && !holdsEveryRunField(item, copy, offsets, now);
+  return isUnsupported ? { ...item, state: 'unsupported' } : item;
 }
 
 /** What the server will have once the queue is sent: a refused edit changes nothing. */

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { linkedDate } from '@/features/common/lib/nightLinks';
 import { TopBar } from '@/features/common/ui/TopBar';
 import { AlarmCard } from '@/features/control/ui/AlarmCard';
 import { Page } from '@/ui/Page';
@@ -13,7 +14,7 @@ import { EditorForm } from './-Form';
 
 export function EditorScreen(): ReactElement {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id, date } = useLocalSearchParams<{ id?: string; date?: string }>();
   const plans = usePlans();
   return (
     <>
@@ -28,10 +29,10 @@ export function EditorScreen(): ReactElement {
         <EditorForm
           key={id}
           id={id}
+          date={linkedDate(date) ?? null}
           items={plans.items}
           wanted={plans.wanted}
           now={plans.now}
-          isMattressOnline={plans.mattress.online}
         />
       ) : (
         <Page>

@@ -5,13 +5,14 @@ import { View } from 'react-native';
 import { useTranslation } from '@/copy';
 import type { EditRefusal } from '@/storage/outbox';
 import { AppText } from '@/ui/AppText';
-import { Button } from '@/ui/Button';
+import type { IAction } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 
 import { UNSAVED } from '../../lib/outbox/edits';
 import type { ScheduleItem } from '../../lib/outbox/scheduleItems';
 import { openEditor } from '../../lib/routes';
 import { useScheduleWords } from '../../lib/useScheduleWords';
+import { ButtonRow } from '../ButtonRow';
 import { SyncBadge } from '../SyncBadge';
 import { useStyles } from './RefusedCard.styles';
 
@@ -53,24 +54,20 @@ export function RefusedCard({
   }
 
   function summary(schedule: ScheduleFields): string {
-    return words.list([words.details(schedule), !schedule.enabled && t('schedules.refusal.off')]);
+    return words.list([
+      words.details(schedule),
+      words.exceptions(schedule),
+      !schedule.enabled && t('schedules.refusal.off'),
+    ]);
   }
 
-  function choice(label: string, decide: () => unknown): ReactElement {
+  function choice(label: string, decide: () => unknown): IAction {
     async function onPress(): Promise<void> {
       setIsDeciding(true);
       await decide();
       setIsDeciding(false);
     }
-    return (
-      <Button
-        label={label}
-        variant="outline"
-        disabled={isDeciding}
-        onPress={onPress}
-        style={styles.choice}
-      />
-    );
+    return { label, onPress };
   }
 
   const canFix = !isDeleted && !isConflict;
@@ -91,13 +88,16 @@ export function RefusedCard({
           })}
         </AppText>
       )}
-      <View style={styles.choices}>
-        {isDeleted && choice(t('schedules.refusal.addAgain'), onAddAgain)}
-        {isConflict && choice(t('schedules.refusal.keepMine'), onResend)}
-        {canFix && choice(t('schedules.list.edit'), () => openEditor(item.id))}
-        {canFix && choice(t('common.retry'), onResend)}
-        {choice(t(`schedules.refusal.${isConflict ? 'keepTheirs' : 'discard'}`), onDiscard)}
-      </View>
+      <ButtonRow
+        disabled={isDeciding}
+        actions={[
+          isDeleted && choice(t('schedules.refusal.addAgain'), onAddAgain),
+          isConflict && choice(t('schedules.refusal.keepMine'), onResend),
+          canFix && choice(t('schedules.list.edit'), () => openEditor(item.id)),
+          canFix && choice(t('common.retry'), onResend),
+          choice(t(`schedules.refusal.${isConflict ? 'keepTheirs' : 'discard'}`), onDiscard),
+        ]}
+      />
     </Card>
   );
 }

@@ -17,17 +17,19 @@ import { styles } from './ScheduleRow.styles';
 
 interface IScheduleRowProps {
   item: ScheduleItem;
-  /** False also for a one-off whose time has passed. */
+  /** An alarm's colour on the calendar. */
+  color: string | undefined;
+  /** False also for a schedule whose last run has passed. */
   isOn: boolean;
   isMattressOnline: boolean;
   onToggle: (enabled: boolean) => void;
-  /** Resolves to false when the schedule could not be deleted. */
-  onDelete: () => Promise<boolean>;
+  onDelete: () => void;
   onResend: () => void;
 }
 
 export function ScheduleRow({
   item,
+  color,
   isOn,
   isMattressOnline,
   onToggle,
@@ -37,6 +39,7 @@ export function ScheduleRow({
   const { t } = useTranslation();
   const words = useScheduleWords();
   const isSwiping = useRef(false);
+  const exceptions = words.exceptions(item);
 
   return (
     <SwipeToDelete onDelete={onDelete} onSwiping={(value) => (isSwiping.current = value)}>
@@ -48,13 +51,22 @@ export function ScheduleRow({
           onPress={() => isSwiping.current || openEditor(item.id)}
           style={styles.body}
         >
-          <AppText variant="headline" tone={isOn ? 'ink' : 'soft'}>
-            {item.time}
-          </AppText>
+          <View style={styles.heading}>
+            {color && <View style={[styles.dot, { backgroundColor: color }]} />}
+            <AppText variant="headline" tone={isOn ? 'ink' : 'soft'}>
+              {item.time}
+            </AppText>
+            <SyncBadge state={item.state} />
+          </View>
           <AppText variant="note" tone="soft">
             {words.details(item)}
           </AppText>
-          <SyncBadge state={item.state} />
+          {exceptions !== '' && <AppText variant="noteStrong">{exceptions}</AppText>}
+          {item.state === 'unsupported' && (
+            <AppText variant="note" tone="caution">
+              {t('schedules.state.unsupportedNote')}
+            </AppText>
+          )}
           {item.state === 'pending' && !isMattressOnline && (
             <AppText variant="note" tone="caution">
               {t('schedules.state.wifiNote')}

@@ -6,6 +6,7 @@ import { Button } from '@/ui/Button';
 import { Page } from '@/ui/Page';
 
 import { openEditor } from '../../lib/routes';
+import { useAlarmHeadline } from '../../lib/useAlarmHeadline';
 import { useMismatch } from '../../lib/useMismatch';
 import { usePlans } from '../../lib/usePlans';
 import { SchedulesPlaceholder } from '../SchedulesPlaceholder';
@@ -15,6 +16,7 @@ export function SchedulesScreen(): ReactElement {
   const { t } = useTranslation();
   const plans = usePlans();
   const mismatch = useMismatch(plans);
+  const headline = useAlarmHeadline(plans);
   const add = plans && (
     <Button
       label={t(plans.items.length > 0 ? 'schedules.add' : 'schedules.addShort')}
@@ -24,8 +26,9 @@ export function SchedulesScreen(): ReactElement {
   );
   return (
     <Page onRefresh={useRefreshAll()} footer={add}>
-      {plans ? (
+      {plans && headline ? (
         <SchedulesOverview
+          headline={headline.text}
           items={plans.items}
           wanted={plans.wanted}
           now={plans.now}

@@ -5,18 +5,20 @@ import { useTranslation } from '@/copy';
 import { AppText } from '@/ui/AppText';
 import { Icon } from '@/ui/Icon';
 
-import type { ItemState } from '../../lib/outbox/scheduleItems';
 import { styles } from './SyncBadge.styles';
 
 const LOOKS = {
   waiting: { icon: 'smartphone', tone: 'caution' },
   pending: { icon: 'clock', tone: 'caution' },
   synced: { icon: 'check', tone: 'good' },
+  held: { icon: 'check', tone: 'good' },
+  warming: { icon: 'thermometer', tone: 'good' },
+  unsupported: { icon: 'alert-triangle', tone: 'caution' },
   error: { icon: 'alert-circle', tone: 'problem' },
   refused: { icon: 'alert-circle', tone: 'problem' },
 } as const;
 
-export function SyncBadge({ state }: { state: ItemState }): ReactElement {
+export function SyncBadge({ state }: { state: keyof typeof LOOKS }): ReactElement {
   const { t } = useTranslation();
   const { icon, tone } = LOOKS[state];
   return (

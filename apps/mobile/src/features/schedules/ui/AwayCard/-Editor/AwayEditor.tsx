@@ -55,20 +55,20 @@ export function AwayEditor({ plan, now, current, onClose }: IAwayEditorProps): R
 
   function line(key: 'first' | 'last' | 'resumes', run?: Occurrence | null): ReactElement | null {
     if (!run) return null;
-    const value = `${format.dateWithWeekday(run.date)} ${words.time(run.at)}`;
+    const value = `${format.dateWithWeekday(run.landsOn)} ${words.time(run.at)}`;
     return (
       <AppText variant="note">
         {t('common.labelled', {
           label: t(`schedules.away.${key}`),
-          value: words.list([value, t(`schedules.week.mark.${run.type}`)]),
+          value: words.list([value, t(`schedules.run.${run.type}`)]),
         })}
       </AppText>
     );
   }
 
   const counts = words.list([
-    alarms > 0 && t('schedules.week.alarms', { count: alarms }),
-    warmUps > 0 && t('schedules.week.warmUps', { count: warmUps }),
+    alarms > 0 && t('schedules.away.alarms', { count: alarms }),
+    warmUps > 0 && t('schedules.away.warmUps', { count: warmUps }),
   ]);
 
   return (

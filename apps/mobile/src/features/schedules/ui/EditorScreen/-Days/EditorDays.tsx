@@ -2,17 +2,15 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFormat, useTranslation } from '@/copy';
-import { Chip } from '@/ui/Chip';
+import { Button } from '@/ui/Button';
 import { WeekRow } from '@/ui/WeekRow';
 
 import { EVERY_DAY, WEEKDAYS, WEEKENDS } from '../../../lib/daySets';
 import { styles } from './EditorDays.styles';
 
-/** In pairs, so that a narrow phone shows two and two. */
-const DAY_SETS = [
-  [WEEKDAYS, WEEKENDS],
-  [EVERY_DAY, []],
-];
+const PRESETS = [WEEKDAYS, WEEKENDS, EVERY_DAY];
+/** In the calendar's order. */
+const SHOWN_DAYS = [...WEEKDAYS, 6, 0];
 
 interface IEditorDaysProps {
   /** In order; 0 is Sunday. */
@@ -24,35 +22,30 @@ export function EditorDays({ days, onChange }: IEditorDaysProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <View style={styles.block}>
+    <>
       <WeekRow
-        label={t('schedules.editor.repeat')}
+        label={t('schedules.editor.days')}
         role="checkbox"
-        days={EVERY_DAY.map((day) => ({
+        days={SHOWN_DAYS.map((day) => ({
           label: format.weekday(day, 'long'),
           text: format.weekday(day, 'narrow'),
         }))}
-        selected={days}
-        onPress={(day) =>
-          onChange(EVERY_DAY.filter((each) => days.includes(each) !== (each === day)))
+        selected={days.map((day) => SHOWN_DAYS.indexOf(day))}
+        onPress={(index) =>
+          onChange(EVERY_DAY.filter((day) => days.includes(day) !== (day === SHOWN_DAYS[index])))
         }
       />
-      <View role="radiogroup" aria-label={t('schedules.editor.repeat')} style={styles.presets}>
-        {DAY_SETS.map((pair, index) => (
-          <View key={index} style={styles.presets}>
-            {pair.map((preset) => (
-              <Chip
-                key={preset.join()}
-                role="radio"
-                label={format.weekdays(preset)}
-                selected={preset.join() === days.join()}
-                onPress={() => onChange(preset)}
-                style={styles.preset}
-              />
-            ))}
-          </View>
+      <View style={styles.presets}>
+        {PRESETS.map((preset) => (
+          <Button
+            key={preset.join()}
+            variant="quiet"
+            label={format.weekdays(preset)}
+            onPress={() => onChange(preset)}
+            style={styles.preset}
+          />
         ))}
       </View>
-    </View>
+    </>
   );
 }

@@ -1,54 +1,68 @@
-import { MAX_LEVEL, rearmed, SCHEDULE_TYPES } from '@smart-mattress/domain';
-import type { Instant, ScheduleFields, SchedulePlan } from '@smart-mattress/domain';
+import {
+  listExceptions,
+  MAX_LABEL_LENGTH,
+  nextOccurrence,
+  repeatOf,
+  SCHEDULE_TYPES,
+} from '@smart-mattress/domain';
+import type { IdentifiedSchedule, Instant, LocalDate, SchedulePlan } from '@smart-mattress/domain';
 import { useRef, useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { MattressTimeNote } from '@/features/common/ui/MattressTimeNote';
-import { useReachability } from '@/hooks/useReachability';
+import { AppText } from '@/ui/AppText';
+import { BottomSheet } from '@/ui/BottomSheet';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
 import { ChipTabs } from '@/ui/ChipTabs';
 import { ConfirmSheet } from '@/ui/ConfirmSheet';
-import { Divider } from '@/ui/Divider';
 import { EmptyState } from '@/ui/EmptyState';
-import { LevelSlider } from '@/ui/LevelSlider';
-import { ListRow } from '@/ui/ListRow';
+import { Notice } from '@/ui/Notice';
 import { Page } from '@/ui/Page';
 import { TimeField } from '@/ui/TimeField';
 import { showToast } from '@/ui/Toast';
-import { Toggle } from '@/ui/Toggle';
 
-import { EditorDays } from '../-Days';
+import { EditorExceptions } from '../-Exceptions';
+import { EditorOptions } from '../-Options';
 import { EditorOutcome } from '../-Outcome';
-import { EditorSkips } from '../-Skips';
+import { EditorRepeat } from '../-Repeat';
 import type { ScheduleItem } from '../../../lib/outbox/scheduleItems';
 import { useLeaveGuard } from '../../../lib/useLeaveGuard';
 import { useScheduleActions } from '../../../lib/useScheduleActions';
 import { useScheduleForm } from '../../../lib/useScheduleForm';
 import { useScheduleWords } from '../../../lib/useScheduleWords';
+import { MoveRunForm } from '../../MoveRunForm';
 
 interface IEditorFormProps {
   /** Undefined for a new schedule. */
   id: string | undefined;
+  /** Makes a new schedule a one-off on this date. */
+  date: LocalDate | null;
   items: readonly ScheduleItem[];
   wanted: SchedulePlan;
   now: Instant;
-  isMattressOnline: boolean;
 }
 
-export function EditorForm(props: IEditorFormProps): ReactElement {
-  const { id, items, wanted, now, isMattressOnline } = props;
+export function EditorForm({ id, date, items, wanted, now }: IEditorFormProps): ReactElement {
   const { t } = useTranslation();
   const words = useScheduleWords();
   const actions = useScheduleActions();
   // Kept as it was opened, so that a change from another phone meanwhile shows as a conflict.
   const [opened] = useState(() => items.find((item) => item.id === id) ?? null);
-  const { draft, refusal, isChanged, handleSubmit, set } = useScheduleForm(opened, wanted, now);
-  const guard = useLeaveGuard(isChanged);
+  const form = useScheduleForm(opened, date, wanted, now);
+  const { draft, repeat, problem, refusal, set } = form;
+  const guard = useLeaveGuard(form.isChanged);
   const [isClosing, setIsClosing] = useState(false);
+  const [isMovingOnce, setIsMovingOnce] = useState(false);
   const isPressed = useRef(false);
-  const canReachMattress = useReachability() === 'online' && isMattressOnline;
-  const repeats = draft.days.length > 0;
+  const problemText =
+    problem && t(`schedules.editor.problem.${problem}`, { limit: MAX_LABEL_LENGTH });
+  const exceptions = listExceptions(draft, wanted.calendar, now);
+  const changesEveryTime =
+    opened !== null &&
+    opened.time !== draft.time &&
+    repeat !== 'once' &&
+    repeat === repeatOf(opened);
+  const nextRun = changesEveryTime ? nextOccurrence([opened], wanted.calendar, now) : null;
 
   /** A second tap can come before the next render, and must not add a second schedule. */
   async function finish(edit: () => Promise<boolean>): Promise<void> {
@@ -60,28 +74,16 @@ export function EditorForm(props: IEditorFormProps): ReactElement {
     setIsClosing(false);
   }
 
-  async function submit(values: ScheduleFields): Promise<void> {
-    if (isPressed.current) return;
-    if (refusal) {
-      return showToast({
-        message: t('schedules.editor.notSaved', { reason: words.refusal(refusal) }),
-      });
-    }
-    await finish(async () => {
-      const isStored = await actions.save(opened, rearmed(values));
-      // Says when it will really run: the time wheel may have been turning, or a date skipped.
-      const outcome = canReachMattress ? words.outcome(draft) : t('schedules.editor.notThereYet');
-      if (isStored) showToast({ message: t('schedules.editor.saved', { outcome }) });
-      return isStored;
-    });
+  function save(schedule: IdentifiedSchedule): Promise<void> {
+    const target = opened ?? items.find((item) => item.id === schedule.id) ?? null;
+    return finish(() => actions.save(target, schedule));
   }
 
-  function switchRow(name: 'enabled' | 'skipHolidays'): ReactElement {
-    const label = t(`schedules.editor.${name}`);
-    const toggle = (
-      <Toggle label={label} value={draft[name]} onChange={(on) => set({ [name]: on })} />
-    );
-    return <ListRow title={label} trailing={toggle} />;
+  function submit(): void {
+    if (isPressed.current) return;
+    const reason = problemText ?? (refusal && words.refusal(refusal));
+    if (reason) showToast({ message: t('schedules.notSaved', { reason }) });
+    else void save(draft);
   }
 
   if (id && !opened) {
@@ -92,52 +94,60 @@ export function EditorForm(props: IEditorFormProps): ReactElement {
     );
   }
 
+  const timeLabel = t(`schedules.editor.time.${draft.type}`);
+  const typeChoice = (
+    <ChipTabs
+      kind="choice"
+      label={t('schedules.editor.type')}
+      options={SCHEDULE_TYPES.map((value) => ({ value, label: t(`schedules.type.${value}`) }))}
+      value={draft.type}
+      onChange={(type) => set({ type })}
+    />
+  );
+
   return (
-    <Page footer={<Button label={t('common.save')} onPress={() => handleSubmit(submit)()} />}>
-      <ChipTabs
-        kind="choice"
-        label={t('schedules.editor.type')}
-        options={SCHEDULE_TYPES.map((value) => ({ value, label: t(`schedules.type.${value}`) }))}
-        value={draft.type}
-        onChange={(type) => set({ type })}
-      />
-      <TimeField
-        label={t(`schedules.editor.time.${draft.type}`)}
-        value={draft.time}
-        onChange={(time) => set({ time })}
-      />
+    <Page footer={<Button label={t('common.save')} onPress={submit} />}>
+      {!opened && typeChoice}
+      <AppText variant="noteStrong" tone="soft" centered aria-hidden>
+        {timeLabel}
+      </AppText>
+      <TimeField label={timeLabel} value={draft.time} onChange={(time) => set({ time })} />
       <MattressTimeNote />
-      <EditorDays days={draft.days} onChange={(days) => set({ days })} />
-      <EditorOutcome
-        draft={draft}
-        // Once saved, a new schedule is in the list and would clash with itself.
-        refusal={isClosing ? null : refusal}
-        wanted={wanted}
-        now={now}
-        onPickTime={(time) => set({ time })}
-      />
-      <Card>
-        <LevelSlider
-          label={t(`schedules.editor.level.${draft.type}`)}
-          value={draft.level}
-          max={MAX_LEVEL}
-          describe={(level) => words.level(draft.type, level)}
-          onChange={(level) => set({ level })}
-        />
-      </Card>
-      <Card rows>
-        {switchRow('enabled')}
-        {repeats && <Divider />}
-        {repeats && switchRow('skipHolidays')}
-      </Card>
-      {repeats && (
-        <EditorSkips
-          draft={draft}
-          calendar={wanted.calendar}
-          now={now}
-          onChange={(skipDates) => set({ skipDates })}
+      {nextRun && (
+        <Notice
+          icon="repeat"
+          message={t('schedules.editor.everyTime', { days: words.days(draft) })}
+          action={
+            form.isOnlyTimeChanged
+              ? {
+                  label: t('schedules.editor.onlyOnce', { day: words.day(nextRun.at) }),
+                  onPress: () => setIsMovingOnce(true),
+                }
+              : undefined
+          }
         />
       )}
+      <EditorRepeat repeat={repeat} draft={draft} wanted={wanted} now={now} onChange={set} />
+      {problemText ? (
+        <Notice message={problemText} />
+      ) : (
+        <EditorOutcome
+          draft={draft}
+          // Once saved, a new schedule is in the list and would clash with itself.
+          refusal={isClosing ? null : refusal}
+          wanted={wanted}
+          now={now}
+          onPickTime={(time) => set({ time })}
+          onMerge={save}
+        />
+      )}
+      {exceptions.length > 0 && <EditorExceptions draft={draft} runs={exceptions} onChange={set} />}
+      <EditorOptions
+        draft={draft}
+        nameError={problem === 'longName' ? problemText! : undefined}
+        onChange={set}
+        typeChoice={opened && typeChoice}
+      />
       {opened && (
         <Button
           label={t('common.delete')}
@@ -145,6 +155,24 @@ export function EditorForm(props: IEditorFormProps): ReactElement {
           icon="trash-2"
           onPress={() => finish(() => actions.remove(opened))}
         />
+      )}
+      {isMovingOnce && nextRun && (
+        <BottomSheet
+          visible
+          title={t('schedules.once.title')}
+          onClose={() => setIsMovingOnce(false)}
+        >
+          <MoveRunForm
+            runKey={nextRun}
+            plan={wanted}
+            now={now}
+            initialTime={draft.time}
+            onDone={() => {
+              setIsMovingOnce(false);
+              guard.leave();
+            }}
+          />
+        </BottomSheet>
       )}
       <ConfirmSheet
         visible={guard.isAsking}

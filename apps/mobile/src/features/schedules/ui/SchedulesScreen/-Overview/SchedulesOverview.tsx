@@ -1,7 +1,6 @@
 import {
   isActive,
   MAX_SCHEDULES_PER_TYPE,
-  nextOfType,
   SCHEDULE_TYPES,
   type Instant,
   type SchedulePlan,
@@ -16,17 +15,18 @@ import { EmptyState } from '@/ui/EmptyState';
 import { SectionHeader } from '@/ui/SectionHeader';
 
 import type { ScheduleItem } from '../../../lib/outbox/scheduleItems';
+import { useAlarmColors } from '../../../lib/useAlarmColors';
 import type { Mismatch } from '../../../lib/useMismatch';
 import { useScheduleActions } from '../../../lib/useScheduleActions';
-import { useScheduleWords } from '../../../lib/useScheduleWords';
-import { weekAhead } from '../../../lib/weekAhead';
 import { AwayCard } from '../../AwayCard';
 import { MismatchNotice } from '../../MismatchNotice';
 import { RefusedCard } from '../../RefusedCard';
+import { RotaEndNotice } from '../../RotaEndNotice';
+import { ScheduleCalendar } from '../../ScheduleCalendar';
 import { ScheduleRow } from '../../ScheduleRow';
-import { WeekAhead } from '../../WeekAhead';
 
 interface ISchedulesOverviewProps {
+  headline: string;
   items: readonly ScheduleItem[];
   wanted: SchedulePlan;
   now: Instant;
@@ -35,22 +35,11 @@ interface ISchedulesOverviewProps {
 }
 
 export function SchedulesOverview(props: ISchedulesOverviewProps): ReactElement {
-  const { items, wanted, now, mismatch, isMattressOnline } = props;
+  const { headline, items, wanted, now, mismatch, isMattressOnline } = props;
   const { t } = useTranslation();
-  const words = useScheduleWords();
+  const colors = useAlarmColors(wanted.schedules);
   const actions = useScheduleActions();
   const notice = mismatch && <MismatchNotice mismatch={mismatch} />;
-
-  /** While the mattress holds another plan, this counts down to the alarm that will really ring. */
-  function headline(): string {
-    const asked = nextOfType(wanted, 'alarm', now);
-    const next = mismatch ? mismatch.nextHeldAlarm : asked;
-    if (!next) return t(asked ? 'schedules.headline.noneHeld' : 'schedules.headline.none');
-    const duration = words.countdown(next.at);
-    return duration
-      ? t('schedules.headline.soon', { duration })
-      : t('schedules.headline.later', { when: words.when(next.at) });
-  }
 
   function row(item: ScheduleItem): ReactElement {
     const { refusal } = item;
@@ -68,6 +57,7 @@ export function SchedulesOverview(props: ISchedulesOverviewProps): ReactElement 
       <ScheduleRow
         key={item.id}
         item={item}
+        color={colors.get(item.id)?.ink}
         isOn={isActive(item, wanted.calendar.utcOffsets, now)}
         isMattressOnline={isMattressOnline}
         onToggle={(enabled) => actions.setEnabled(item, enabled)}
@@ -91,11 +81,12 @@ export function SchedulesOverview(props: ISchedulesOverviewProps): ReactElement 
   return (
     <>
       <AppText variant="headline" heading={2}>
-        {headline()}
+        {headline}
       </AppText>
       <MattressTimeNote />
       {notice}
-      <WeekAhead days={weekAhead(wanted, now)} />
+      <RotaEndNotice plan={wanted} now={now} />
+      <ScheduleCalendar plan={wanted} now={now} />
       {SCHEDULE_TYPES.map((type) => {
         const rows = items.filter((item) => item.type === type);
         const used = wanted.schedules.filter((schedule) => schedule.type === type).length;

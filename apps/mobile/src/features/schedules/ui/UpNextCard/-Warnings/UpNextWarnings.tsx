@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { Notice } from '@/ui/Notice';
 
 import type { ScheduleItem } from '../../../lib/outbox/scheduleItems';
+import { openScheduleList } from '../../../lib/routes';
 import type { Mismatch } from '../../../lib/useMismatch';
 import { useScheduleWords } from '../../../lib/useScheduleWords';
 import { MismatchNotice } from '../../MismatchNotice';
@@ -36,7 +36,7 @@ export function UpNextWarnings(props: IUpNextWarningsProps): ReactElement {
           message={problems.join('\n')}
           action={{
             label: t('schedules.truth.review'),
-            onPress: () => router.navigate('/schedules'),
+            onPress: openScheduleList,
           }}
         />
       )}

@@ -1,0 +1,33 @@
+import { nextOfType, type Occurrence } from '@smart-mattress/domain';
+
+import { useTranslation } from '@/copy';
+
+import { useMismatch } from './useMismatch';
+import type { Plans } from './usePlans';
+import { useScheduleWords } from './useScheduleWords';
+
+interface AlarmHeadline {
+  /** Next alarm in 7 h 49 min */
+  text: string;
+  /** The alarm that it counts down to. */
+  alarm: Occurrence | null;
+}
+
+/** Counts down to the alarm that the mattress holds, whatever has been asked for since. */
+export function useAlarmHeadline(plans: Plans | null): AlarmHeadline | null {
+  const { t } = useTranslation();
+  const words = useScheduleWords();
+  const mismatch = useMismatch(plans);
+  if (!plans) return null;
+  const asked = nextOfType(plans.wanted, 'alarm', plans.now);
+  const alarm = nextOfType(plans.held, 'alarm', plans.now);
+  if (asked?.at !== alarm?.at && !mismatch) {
+    return { text: t('schedules.headline.sending'), alarm: null };
+  }
+  if (!alarm) return { text: t(`schedules.headline.${asked ? 'noneHeld' : 'none'}`), alarm };
+  const duration = words.countdown(alarm.at);
+  const text = duration
+    ? t('schedules.headline.soon', { duration })
+    : t('schedules.headline.later', { when: words.when(alarm.at) });
+  return { text, alarm };
+}

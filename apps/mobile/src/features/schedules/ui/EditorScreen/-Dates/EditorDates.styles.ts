@@ -1,0 +1,5 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACE } from '@/theme';
+
+export const styles = StyleSheet.create({ header: { paddingVertical: SPACE.snug } });

@@ -1,0 +1,1 @@
+export { EditorDates } from './EditorDates';

@@ -1,0 +1,1 @@
+export { EditorExceptions } from './EditorExceptions';

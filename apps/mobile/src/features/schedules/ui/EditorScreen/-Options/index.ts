@@ -1,0 +1,1 @@
+export { EditorOptions } from './EditorOptions';

@@ -1,0 +1,1 @@
+export { EditorRepeat } from './EditorRepeat';

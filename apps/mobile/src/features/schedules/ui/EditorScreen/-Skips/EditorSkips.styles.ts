@@ -1,8 +1,0 @@
-import { StyleSheet } from 'react-native';
-
-import { SPACE } from '@/theme';
-
-export const styles = StyleSheet.create({
-  dates: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.snug },
-  date: { flexGrow: 1, minWidth: '45%' },
-});

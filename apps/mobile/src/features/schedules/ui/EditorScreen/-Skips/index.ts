@@ -1,1 +1,0 @@
-export { EditorSkips } from './EditorSkips';

@@ -1,0 +1,1 @@
+export { MoveRunSteps } from './MoveRunSteps';

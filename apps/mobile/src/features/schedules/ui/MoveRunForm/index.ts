@@ -1,0 +1,1 @@
+export { MoveRunForm } from './MoveRunForm';

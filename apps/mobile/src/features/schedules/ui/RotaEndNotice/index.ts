@@ -1,0 +1,1 @@
+export { RotaEndNotice } from './RotaEndNotice';

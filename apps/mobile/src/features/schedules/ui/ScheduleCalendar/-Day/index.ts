@@ -1,0 +1,1 @@
+export { ScheduleCalendarDay } from './ScheduleCalendarDay';

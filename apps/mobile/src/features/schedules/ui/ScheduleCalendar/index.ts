@@ -1,0 +1,1 @@
+export { ScheduleCalendar } from './ScheduleCalendar';

@@ -1,0 +1,1 @@
+export { UpNextRun } from './UpNextRun';

@@ -1,1 +1,0 @@
-export { UpNextRuns } from './UpNextRuns';

@@ -1,0 +1,1 @@
+export { UpNextSilenced } from './UpNextSilenced';

@@ -1,0 +1,1 @@
+export { WarmBySheet } from './WarmBySheet';

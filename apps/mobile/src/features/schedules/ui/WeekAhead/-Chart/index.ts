@@ -1,1 +1,0 @@
-export { WeekAheadChart } from './WeekAheadChart';

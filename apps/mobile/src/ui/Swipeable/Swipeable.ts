@@ -1,4 +1,0 @@
-export {
-  default as Swipeable,
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';

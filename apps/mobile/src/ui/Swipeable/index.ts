@@ -1,1 +1,0 @@
-export { Swipeable, type SwipeableMethods } from './Swipeable';
