@@ -1,5 +1,5 @@
 // Generates both native projects in a scratch folder, which needs no platform SDK, and checks that
-// they ask for no more than the app uses: npx tsx scripts/check-phone-build.ts
+// they ask for what the app uses, and no more: npx tsx scripts/check-phone-build.ts
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
@@ -77,13 +77,36 @@ function checkIos(project: string): void {
     'com.apple.developer.usernotifications.time-sensitive',
   ]);
   assert.deepEqual(
-    keysOf(info).filter((key) => /UsageDescription$|^UIBackgroundModes$/.test(key)),
+    keysOf(info).filter((key) => key.endsWith('UsageDescription')),
     // The development client's, to find a bundler. A build phase strips it from releases.
     ['NSLocalNetworkUsageDescription'],
   );
   assert.match(read(`${target}.xcodeproj`, 'project.pbxproj'), /Strip Local Network Keys/);
   assert.ok(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/.test(info), 'iOS allows HTTP.');
   assert.match(read(target, 'Supporting/ja.lproj/InfoPlist.strings'), /CFBundleDisplayName/);
+  assert.match(info, /RCTAsyncStorageExcludeFromBackup<\/key>\s*<true\/>/);
+}
+
+function checkIosLaunch(project: string): void {
+  const info = read(project, 'ios/SmartMattress/Info.plist');
+  const delegate = read(project, 'ios/SmartMattress/AppDelegate.swift');
+  const listOf = (key: string): string[] =>
+    matches(info.split(`<key>${key}</key>`)[1]?.split('</array>')[0] ?? '', /<string>(.+?)</g);
+
+  assert.match(info, /UIApplicationSceneManifest[^]+EXExpoAppSceneDelegate/);
+  // The scene delegate stops the app without the first, and starts React Native itself.
+  assert.match(delegate, /class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+  assert.doesNotMatch(delegate, /startReactNative/);
+  // Expo adds `fetch` to every app that has expo-task-manager.
+  assert.deepEqual(listOf('UIBackgroundModes'), ['fetch', 'processing']);
+  assert.deepEqual(listOf('BGTaskSchedulerPermittedIdentifiers'), [
+    'com.expo.modules.backgroundtask.processing',
+  ]);
+}
+
+function checkNodeRange(): void {
+  const rangeOf = (folder: string): string => JSON.parse(read(folder, 'package.json')).engines.node;
+  assert.equal(rangeOf(ROOT), rangeOf(join(MODULES, 'react-native')));
 }
 
 const scratch = mkdtempSync(join(tmpdir(), 'phone-build-'));
@@ -91,7 +114,9 @@ try {
   prebuild(scratch);
   checkAndroid(scratch);
   checkIos(scratch);
-  console.log('The Android and iOS projects ask only for what the app uses.');
+  checkIosLaunch(scratch);
+  checkNodeRange();
+  console.log('The Android and iOS projects ask for what the app uses, and no more.');
 } finally {
   rmSync(scratch, { recursive: true });
 }

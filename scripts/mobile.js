@@ -12,6 +12,5 @@ if (!url) {
 
 installIfNeeded();
 console.log(`The app will talk to ${url}`);
-const args = process.argv.slice(2);
-const target = args.includes('--dev-client') ? [] : ['--go'];
-runExpo(['start', ...target, ...args], { EXPO_PUBLIC_SERVER_URL: url });
+// Expo serves a development build, since the app has expo-dev-client, unless it is given --go.
+runExpo(['start', ...process.argv.slice(2)], { EXPO_PUBLIC_SERVER_URL: url });

@@ -29,7 +29,11 @@ const config: ExpoConfig = {
     supportsTablet: true,
     // Lets an alarm's notification through Sleep Focus.
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      // Databases that are found without async-storage are known by this to come from a backup.
+      RCTAsyncStorageExcludeFromBackup: true,
+    },
   },
   android: {
     package: APP_ID,
@@ -55,6 +59,9 @@ const config: ExpoConfig = {
   experiments: { baseUrl: '/app', reactCompiler: true },
   plugins: [
     'expo-router',
+    'expo-background-task',
+    // iOS 27 ends an app at launch unless it has a scene manifest.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-localization', { supportedLocales: ['en', 'ja'] }],
     ['expo-notifications', { icon: icon('notification'), color: ACCENT }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
