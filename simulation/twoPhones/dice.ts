@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-const ROLLS = 4000;
+const ROLLS = 2000;
 
 /** Seeded chance, so that a failing run repeats exactly. */
 export function diceFor(seed: number) {

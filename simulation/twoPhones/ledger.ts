@@ -1,5 +1,9 @@
+import assert from 'node:assert/strict';
+
 import { findRefusal, isSpent, shiftDate } from '@smart-mattress/domain';
 import { expect } from 'vitest';
+
+import { inTokyo, wallTimesOf } from './wallTimesOf';
 
 interface Edit {
   phone: string;
@@ -9,8 +13,28 @@ interface Edit {
   wasShownRefused: boolean;
 }
 
+const FIRST_MARK = '2030-01-01';
+
 /** A far-off skip date marks each edit, so that it can be followed into the server. */
-export const markOf = (schedule: any): string => schedule?.skipDates[0];
+export const markOf = (schedule: any): string => schedule?.skipDates.at(-1);
+
+export const withMark = (fields: any, mark: string) => ({
+  ...fields,
+  skipDates: [...fields.skipDates.filter((date: string) => date < FIRST_MARK), mark],
+});
+
+/** A schedule that reads as synced must be one that the mattress will run as it is saved. */
+export function expectSyncedToBeTrue({ schedules, held }: any, now: number) {
+  const runsOf = (schedule: any) =>
+    wallTimesOf(schedule)
+      .filter((time) => time > inTokyo(now))
+      .map((time) => `${time} ${schedule.type} ${schedule.level} ${schedule.wakeWindowMin}`)
+      .join();
+  for (const schedule of schedules.filter(({ syncState }) => syncState === 'synced')) {
+    const copy = held.find(({ id }) => id === schedule.id);
+    assert.equal(runsOf(copy), runsOf(schedule));
+  }
+}
 
 /** Every edit that a phone confirmed, against every version that the server ever stored. */
 export function createLedger() {
@@ -21,7 +45,7 @@ export function createLedger() {
   let lastStored: any[] = [];
 
   return {
-    nextMark: () => shiftDate('2030-01-01', edits.size),
+    nextMark: () => shiftDate(FIRST_MARK, edits.size),
     noteEdit: (mark: string, edit: Omit<Edit, 'wasShownRefused'>) =>
       edits.set(mark, { ...edit, wasShownRefused: false }),
     noteDelete: (id: string) => deleted.add(id),
@@ -30,8 +54,8 @@ export function createLedger() {
     noteStored(schedules: any[], utcOffsets: any, now: number) {
       for (const schedule of schedules) {
         const [{ id }, mark] = [schedule, markOf(schedule)];
-        expect(findRefusal(schedule, schedules, utcOffsets, now), 'a rule is broken').toBeNull();
-        expect(gone.has(id), 'a deleted schedule came back').toBe(false);
+        assert(!findRefusal(schedule, schedules, utcOffsets, now), 'a rule is broken');
+        assert(!gone.has(id), 'a deleted schedule came back');
         const history = versions.get(id) ?? [];
         const replaced = history.at(-1);
         if (replaced === mark) continue;
@@ -69,3 +93,5 @@ export function createLedger() {
     },
   };
 }
+
+export type Ledger = ReturnType<typeof createLedger>;

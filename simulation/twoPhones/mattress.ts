@@ -1,3 +1,4 @@
+import { syncAnswer } from '@smart-mattress/contract';
 import { MINUTE_MS, toIso } from '@smart-mattress/domain';
 import { Controller } from '@smart-mattress/mattress';
 import { volatileMemory } from '@smart-mattress/mattress/testing';
@@ -5,10 +6,19 @@ import { expect } from 'vitest';
 
 import type { Client } from '@/api/client';
 
-const TOKYO_MS = 9 * 60 * MINUTE_MS;
+import { inTokyo, wallTimesOf } from './wallTimesOf';
+
+const FIRST_FIELDS = 'id revision type time days level enabled onceOn skipDates skipHolidays';
+
+/** A plan as the first firmware keeps it. */
+const dropNewerFields = (plan: any) =>
+  plan && {
+    ...plan,
+    schedules: JSON.parse(JSON.stringify(plan.schedules, FIRST_FIELDS.split(' '))),
+  };
 
 /** The real controller, watched by a plain reading of "each alarm that it holds rings once". */
-export function startMattress(client: Client, clock: { now: number }) {
+export function startMattress(client: Client, clock: { now: number }, isOldFirmware: boolean) {
   const store = volatileMemory();
   const told: string[] = [];
   const due: string[] = [];
@@ -23,13 +33,17 @@ export function startMattress(client: Client, clock: { now: number }) {
       },
     });
   let controller = boot();
+  let listed = { plan: controller.memory.plan, alarms: [] as { id: string; times: string[] }[] };
 
   function alarmsAt(minute: number) {
-    const local = new Date(minute + TOKYO_MS);
-    const [date, time] = [toIso(+local).slice(0, 10), toIso(+local).slice(11, 16)];
-    return (controller.memory.plan?.schedules ?? [])
-      .filter((item) => item.type === 'alarm' && item.enabled && item.time === time)
-      .filter(({ days, onceOn }) => days.includes(local.getUTCDay()) || onceOn === date)
+    const plan = controller.memory.plan;
+    if (plan !== listed.plan) {
+      const alarms = plan!.schedules.filter(({ type }) => type === 'alarm');
+      listed = { plan, alarms: alarms.map((item) => ({ id: item.id, times: wallTimesOf(item) })) };
+    }
+    const time = inTokyo(minute);
+    return listed.alarms
+      .filter(({ times }) => times.includes(time))
       .map(({ id }) => `${id} ${toIso(minute)}`);
   }
 
@@ -44,16 +58,26 @@ export function startMattress(client: Client, clock: { now: number }) {
 
   return {
     memory: () => controller.memory,
+    isOldFirmware: () => isOldFirmware,
+    updateFirmware() {
+      isOldFirmware = false;
+      (controller = boot()).tick();
+    },
     restart: () => void (controller = boot()).tick(),
 
     sync() {
       const caller = controller;
       const call = caller.beginSync();
-      client('POST /controller/sync', { body: call.request }).then(
+      const { request } = call;
+      const body = isOldFirmware
+        ? { ...request, firmware: 'first', held: dropNewerFields(request.held) }
+        : request;
+      client('POST /controller/sync', { body }).then(
         (answer) => {
           if (caller !== controller) return;
           const toldBefore = told.length;
-          caller.finishSync(call, answer);
+          const plan = isOldFirmware ? dropNewerFields(answer.plan) : answer.plan;
+          caller.finishSync(call, syncAnswer.parse({ ...answer, plan }));
           for (const line of told.slice(toldBefore).filter(wasSavedInTime)) allowed.add(line);
         },
         () => undefined,

@@ -30,13 +30,13 @@ export function scheduleItems(
 ): ScheduleItem[] {
   const items = new Map<string, ScheduleItem>();
   for (const saved of schedules) {
-    items.set(saved.id, { ...saved, state: saved.syncState, refusal: null, saved });
+    items.set(saved.id, { state: saved.syncState, refusal: null, saved, ...saved });
   }
   for (const edit of edits.filter((each) => each.linkId === linkId)) {
     const { scheduleId: id, fields, base: revision, refusal = null } = edit;
     const saved = schedules.find((schedule) => schedule.id === id) ?? null;
     const state = refusal ? 'refused' : 'waiting';
-    if (fields) items.set(id, { ...fields, id, revision, state, refusal, saved });
+    if (fields) items.set(id, { id, revision, state, refusal, saved, ...fields });
     else if (!refusal) items.delete(id);
   }
   return [...items.values()].sort((a, b) => (a.time + a.id < b.time + b.id ? -1 : 1));
