@@ -63,7 +63,7 @@ async function expectToOpen(kept: any) {
   expect(await screen.findByRole('switch', { name: /06:30/ })).not.toBeChecked();
   await screen.findAllByText('Waiting on this phone');
   await openScreen('Sleep report');
-  await screen.findByText('How 95 adds up');
+  await screen.findByRole('button', { name: 'How 95 adds up' });
 }
 
 test('what the phone stores today opens whole with no network', async () => {

@@ -1,6 +1,7 @@
 import type { LocalDate } from '../time';
 import { typicalClockTime } from './clockTimes';
 import { isFullNight, sleepHoursOf, type FullNight, type Night } from './night';
+import type { SleepSession } from './session';
 import { awakeMinOf, isOnsetKnown, type SleepTotals } from './totalsOf';
 
 export const USUAL_NIGHTS = 30;
@@ -17,33 +18,57 @@ export function deepPercentOf({ deepMin, asleepMin }: SleepTotals): number {
   return asleepMin && (100 * deepMin) / asleepMin;
 }
 
-/** `asleepMin` and `missingMin` are the whole night's. The rest are its main session's. */
-const NIGHT_FIGURES = {
-  score: ({ main }) => main.score,
-  asleepMin: ({ asleepMin }) => asleepMin,
-  missingMin: ({ missingMin }) => missingMin,
-  inBedMin: ({ main }) => main.inBedMin,
-  efficiency: ({ main }) => efficiencyOf(main),
-  cycles: ({ main }) => main.cycles,
-  deepMin: ({ main }) => main.deepMin,
-  deepPercent: ({ main }) => deepPercentOf(main),
-  lightMin: ({ main }) => main.asleepMin - main.deepMin,
-  awakeMin: ({ main }) => awakeMinOf(main),
-  awakenings: ({ main }) => main.awakenings,
-} satisfies Record<string, (night: FullNight) => number>;
+type KnownFigure =
+  | 'inBedMin'
+  | 'asleepMin'
+  | 'missingMin'
+  | 'efficiency'
+  | 'cycles'
+  | 'deepMin'
+  | 'deepPercent'
+  | 'lightMin'
+  | 'awakeMin'
+  | 'awakenings';
 
-/** Unrounded means. */
-export interface NightAverages extends Record<keyof typeof NIGHT_FIGURES, number> {
+export interface Figures extends Record<KnownFigure, number> {
+  /** Null when it is not known. */
+  onsetMin: number | null;
+}
+
+export function sessionFiguresOf(session: SleepSession): Figures {
+  const { inBedMin, asleepMin, missingMin, cycles, deepMin, awakenings } = session;
+  return {
+    inBedMin,
+    asleepMin,
+    missingMin,
+    cycles,
+    deepMin,
+    awakenings,
+    efficiency: efficiencyOf(session),
+    deepPercent: deepPercentOf(session),
+    lightMin: asleepMin - deepMin,
+    awakeMin: awakeMinOf(session),
+    onsetMin: isOnsetKnown(session) ? session.onsetMin : null,
+  };
+}
+
+/** `asleepMin` and `missingMin` are the whole night's. The rest are its main session's. */
+export function nightFiguresOf({ main, asleepMin, missingMin }: FullNight): Figures {
+  return { ...sessionFiguresOf(main), asleepMin, missingMin };
+}
+
+/** Unrounded means, each over the nights on which the figure is known. */
+export interface NightAverages extends Figures {
+  score: number;
   /** How many nights are behind them. */
   nights: number;
-  /** Over the nights on which it is known. */
-  onsetMin: number | null;
   /** Typical clock times. Null when they vary: say so, and compare nothing with them. */
   bedtime: number | null;
   risingTime: number | null;
 }
 
-function mean(values: readonly number[]): number {
+function mean(values: readonly number[]): number | null {
+  if (values.length === 0) return null;
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
@@ -51,13 +76,14 @@ function mean(values: readonly number[]): number {
 export function averageNights(nights: readonly Night[]): NightAverages | null {
   const full = nights.filter(isFullNight);
   if (full.length === 0) return null;
-  const means = Object.entries(NIGHT_FIGURES).map(([name, read]) => [name, mean(full.map(read))]);
-  const onsets = full.flatMap(({ main }) => (isOnsetKnown(main) ? main.onsetMin : []));
+  const figures = full.map(nightFiguresOf);
+  const names = Object.keys(figures[0]!) as (keyof Figures)[];
+  const means = names.map((name) => [name, mean(figures.flatMap((night) => night[name] ?? []))]);
   const hours = full.flatMap((night) => sleepHoursOf(night) ?? []);
   return {
     ...Object.fromEntries(means),
     nights: full.length,
-    onsetMin: onsets.length > 0 ? mean(onsets) : null,
+    score: mean(full.map(({ main }) => main.score)),
     bedtime: typicalClockTime(hours.map(({ bedtime }) => bedtime)),
     risingTime: typicalClockTime(hours.map(({ risingTime }) => risingTime)),
   };

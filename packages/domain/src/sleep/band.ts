@@ -7,7 +7,7 @@ export const BAND_FLOORS = { veryGood: 85, good: 70, fair: 55, low: 0 } as const
 /** How a night went. `short` is a good score from too little sleep, which is never called good. */
 export type Band = keyof typeof BAND_FLOORS | 'short';
 
-/** `slept` is the night's total, or a period's average. */
+/** `slept` is the whole night's. */
 export function bandOf(score: number, slept: Pick<Night, 'asleepMin' | 'missingMin'>): Band {
   if (score < BAND_FLOORS.fair) return 'low';
   if (score < BAND_FLOORS.good) return 'fair';

@@ -14,4 +14,3 @@ export * from './stageRuns';
 export * from './summarisePeriod';
 export * from './takeaway';
 export * from './totalsOf';
-export * from './usual';

@@ -1,11 +1,11 @@
-import { MINUTE_MS, offsetAt, shiftDate, toInstant, toWallTime } from '../time';
+import { shiftDate, toInstant, toWallTime } from '../time';
 import type { Instant, LocalDate, UtcOffsets } from '../time';
 import { JOIN_GAP_MS } from './joinRecordings';
 
 const NIGHT_STARTS_AT = '18:00';
 /** Before this hour the sleeper's day has not turned yet. */
 export const DAY_STARTS_AT = '04:00';
-const MORNING_STARTS_AT = '05:00';
+export const MORNING_STARTS_AT = '05:00';
 const NOON = '12:00';
 
 /** The night in which an instant lies. A session belongs to the night of its middle. */
@@ -42,19 +42,4 @@ export function lastNightAt(
 export function closesAt(outOfBedAt: Instant, offsets: UtcOffsets): Instant {
   const { time } = toWallTime(offsets, outOfBedAt);
   return time >= MORNING_STARTS_AT && time < NOON ? outOfBedAt : outOfBedAt + JOIN_GAP_MS;
-}
-
-/** The session that stands for its night: the scored one, or else the longest. */
-export function mainSession<T extends { score: number | null; inBedMin: number }>(
-  night: readonly T[],
-): T | undefined {
-  return (
-    night.find(({ score }) => score !== null) ??
-    [...night].sort((a, b) => b.inBedMin - a.inBedMin)[0]
-  );
-}
-
-/** Clock minutes from the start of a night's date, so that 01:00 follows 23:00. */
-export function minutesIntoNight(night: LocalDate, instant: Instant, offsets: UtcOffsets): number {
-  return Math.floor((instant - Date.parse(night)) / MINUTE_MS) + offsetAt(offsets, instant);
 }

@@ -15,8 +15,9 @@ const week = (work: string, weekend = work) =>
   );
 
 test('short weeknights and late weekends are measured and named', () => {
-  expect(week('01:00 a10 l320', '02:30 a10 l520')).toMatchObject({
+  expect(week('01:00 a10 d80 l240', '02:30 a10 d130 l390')).toMatchObject({
     pattern: 'shortThenLate',
+    band: 'short',
     shortfallMin: 5 * 100 - 2 * 100,
     nightsAtGoal: 2,
     freeDayShiftMin: 190,

@@ -1,5 +1,6 @@
 import { weekdayOf } from '../time';
 import { averageNights, type NightAverages } from './averages';
+import { bandOf, type Band } from './band';
 import { clockDifference, clockMinutesAt, typicalClockTime } from './clockTimes';
 import { placeInRange } from './healthyRanges';
 import { isFullNight, sleepHoursOf, type FullNight, type Night } from './night';
@@ -47,6 +48,8 @@ interface PeriodFigures {
 export interface PeriodSummary extends PeriodFigures {
   /** The first in the order of its type that holds. */
   pattern: SleepPattern;
+  /** Of the average score. It is `short` when half of the nights were, however long the others. */
+  band: Band;
 }
 
 export function isBeforeFreeDay({ nightOf, sessions }: Night): boolean {
@@ -117,5 +120,12 @@ export function summarisePeriod(nights: readonly Night[], goalMin: number): Peri
     freeDayShiftMin: hasBothKinds ? clockDifference(freeMiddle, workMiddle) : null,
     risings: { steady: risingTimes.filter(isSteady).length, all: risingTimes.length },
   };
-  return { ...figures, pattern: findPattern(figures, catchesUp(work, free, goalMin)) };
+  const byLength = [...full].sort(
+    (a, b) => a.asleepMin + a.missingMin - (b.asleepMin + b.missingMin),
+  );
+  return {
+    ...figures,
+    pattern: findPattern(figures, catchesUp(work, free, goalMin)),
+    band: bandOf(Math.round(averages.score), byLength[Math.ceil(full.length / 2) - 1]!),
+  };
 }

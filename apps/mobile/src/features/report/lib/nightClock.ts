@@ -3,8 +3,8 @@ import {
   EPOCH_MS,
   MINUTE_MS,
   MINUTES_PER_DAY,
-  minutesIntoNight,
   offsetAt,
+  sessionSpanOf,
   toMinutes,
   toTimeOfDay,
   toWallTime,
@@ -70,8 +70,11 @@ export function clockChangeOf(
   return { epoch: (at - start) / EPOCH_MS, from, to };
 }
 
+/** Clock minutes from the start of its night's date, so that 01:00 follows 23:00. */
 export function bedMinutesOf(session: SessionSummary): { bed: number; rise: number } {
-  const minutesOf = (instant: string): number =>
-    minutesIntoNight(session.nightOf, Date.parse(instant), session.utcOffsets);
-  return { bed: minutesOf(session.inBedAt), rise: minutesOf(session.outOfBedAt) };
+  const minutesOf = (instant: number): number =>
+    Math.floor((instant - Date.parse(session.nightOf)) / MINUTE_MS) +
+    offsetAt(session.utcOffsets, instant);
+  const { from, to } = sessionSpanOf(session);
+  return { bed: minutesOf(from), rise: minutesOf(to) };
 }

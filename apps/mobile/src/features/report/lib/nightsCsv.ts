@@ -1,31 +1,19 @@
 import type { SessionSummary } from '@smart-mattress/contract';
-import { measureOf, toWallTime } from '@smart-mattress/domain';
+import { isCorrected, sessionFiguresOf, sessionKindOf, toWallTime } from '@smart-mattress/domain';
+import type { SessionKind } from '@smart-mattress/domain';
 import { csvFormatRow } from 'd3-dsv';
 
-type Cell = string | number | null;
+import type { RatedNight } from '@/storage/nightReader';
 
 /** Without it, Excel in Japan reads the file as Shift_JIS. */
 const BYTE_ORDER_MARK = '\ufeff';
 const FORMULA_START = /^[\s=+\-@＝＋－＠]/;
 
-function localTime(session: SessionSummary, instant: string): string {
-  const { date, time } = toWallTime(session.utcOffsets, Date.parse(instant));
-  return `${date} ${time}`;
-}
-
-function cellsOf(session: SessionSummary): Record<CsvColumn, Cell> {
-  return {
-    ...session,
-    inBedAt: localTime(session, session.inBedAt),
-    outOfBedAt: localTime(session, session.outOfBedAt),
-    lightMin: measureOf(session, 'lightMin'),
-    awakeMin: measureOf(session, 'awakeMin'),
-    simulated: Number(session.simulated),
-  };
-}
-
 const COLUMNS = [
   'nightOf',
+  'nightAsleepMin',
+  'rating',
+  'kind',
   'inBedAt',
   'outOfBedAt',
   'timeZone',
@@ -40,22 +28,44 @@ const COLUMNS = [
   'missingMin',
   'awakenings',
   'cycles',
+  'corrected',
   'simulated',
 ] as const;
-type CsvColumn = (typeof COLUMNS)[number];
+type Column = (typeof COLUMNS)[number];
+type Cell = string | number | null | undefined;
+type Row = Partial<Record<Column, Cell>>;
+type Translate = (word: `csv.columns.${Column}` | `kinds.${SessionKind}`) => string;
+
+function localTime(session: SessionSummary, instant: string): string {
+  const { date, time } = toWallTime(session.utcOffsets, Date.parse(instant));
+  return `${date} ${time}`;
+}
+
+/** What belongs to the whole night is on its first row only, so that a column's sum is right. */
+function rowsOf({ nightOf, sessions, asleepMin, rating }: RatedNight, translate: Translate): Row[] {
+  const [first, ...rest] = sessions.map((session) => ({
+    ...session,
+    ...sessionFiguresOf(session),
+    kind: translate(`kinds.${sessionKindOf(session)}`),
+    inBedAt: localTime(session, session.inBedAt),
+    outOfBedAt: localTime(session, session.outOfBedAt),
+    corrected: Number(isCorrected(session)),
+    simulated: Number(session.simulated),
+  }));
+  const counts = sessions.some(({ correction }) => !correction?.excluded);
+  return [{ ...first, nightOf, rating, nightAsleepMin: counts ? asleepMin : null }, ...rest];
+}
 
 function asText(cell: Cell): string {
   if (typeof cell !== 'string') return String(cell ?? '');
   return FORMULA_START.test(cell) ? `'${cell}` : cell;
 }
 
-export function nightsCsv(
-  sessions: readonly SessionSummary[],
-  headingOf: (column: CsvColumn) => string,
-): string {
-  const rows = sessions.map(cellsOf).map((cells) => COLUMNS.map((column) => cells[column]));
-  const lines = [COLUMNS.map(headingOf), ...rows].map(
-    (row) => `${csvFormatRow(row.map(asText))}\r\n`,
-  );
+export function nightsCsv(nights: readonly RatedNight[], translate: Translate): string {
+  const headings = COLUMNS.map((column) => translate(`csv.columns.${column}`));
+  const rows = nights
+    .flatMap((night) => rowsOf(night, translate))
+    .map((row) => COLUMNS.map((column) => row[column]));
+  const lines = [headings, ...rows].map((row) => `${csvFormatRow(row.map(asText))}\r\n`);
   return BYTE_ORDER_MARK + lines.join('');
 }

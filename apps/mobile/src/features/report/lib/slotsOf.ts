@@ -1,18 +1,15 @@
-import type { SessionSummary } from '@smart-mattress/contract';
-import { mainSession, type LocalDate } from '@smart-mattress/domain';
+import { toNight, type LocalDate } from '@smart-mattress/domain';
+
+import type { RatedNight } from '@/storage/nightReader';
 
 import { datesOf, type Period } from './periods';
 
-export interface Slot {
-  date: LocalDate;
-  /** The session that stands for the night, if it has any. */
-  session: SessionSummary | undefined;
+/** That date's night, or an empty one. */
+export function nightOn(date: LocalDate, nights: readonly RatedNight[]): RatedNight {
+  return nights.find(({ nightOf }) => nightOf === date) ?? { ...toNight(date, []), rating: null };
 }
 
-/** One for every date, so that a missing night keeps its place. */
-export function slotsOf(period: Period, sessions: readonly SessionSummary[]): Slot[] {
-  return datesOf(period).map((date) => ({
-    date,
-    session: mainSession(sessions.filter(({ nightOf }) => nightOf === date)),
-  }));
+/** A night for every date, so that a missing one keeps its place. */
+export function slotsOf(period: Period, nights: readonly RatedNight[]): RatedNight[] {
+  return datesOf(period).map((date) => nightOn(date, nights));
 }

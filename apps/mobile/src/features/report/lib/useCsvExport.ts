@@ -14,10 +14,10 @@ export function useCsvExport(): { start: () => void; isBusy: boolean } {
   const { t } = useTranslation();
   const { mutate, isPending } = useMutation({
     async mutationFn() {
-      const sessions = await nights.read((reader) => reader.all());
+      const all = await nights.read((reader) => reader.range());
       await shareCsv(
         FILE_NAME,
-        nightsCsv(sessions, (column) => t(`report.csv.columns.${column}`)),
+        nightsCsv(all, (word) => t(`report.${word}`)),
       );
     },
     onError: () => showToast({ message: t('report.csv.failed') }),

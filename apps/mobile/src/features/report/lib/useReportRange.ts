@@ -16,7 +16,7 @@ export function useReportRange(endsAtNewest = false): ReportRange | null | undef
   const index = useNightIndex().data;
   const lastNight = useLastNight()?.date;
   const oldest = index?.oldestNight;
-  const newestNight = index?.latest[0]?.nightOf;
+  const newestNight = index?.newestNight;
   if (!lastNight) return undefined;
   if (!oldest || !newestNight) return null;
   return {

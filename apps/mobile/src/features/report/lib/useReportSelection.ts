@@ -20,13 +20,21 @@ interface ReportSelection extends Selection {
 
 /**
  * The tab and night that the report shows. They are local state, because a change of route would
- * render the whole navigator. Leaving the screen resets them.
+ * render the whole navigator. Going to another screen of the drawer resets them, but a screen
+ * that opens over the report does not.
  */
 export function useReportSelection(): ReportSelection {
   const navigation = useNavigation();
   const linkedNight = linkedDate(useLocalSearchParams().night);
   const [chosen, setChosen] = useState<Selection | null>(null);
-  useEffect(() => navigation.addListener('blur', () => setChosen(null)), [navigation]);
+  useEffect(
+    () =>
+      navigation.addListener('blur', () => {
+        const { routes, index } = navigation.getState()!;
+        if (routes[index]?.name !== 'report') setChosen(null);
+      }),
+    [navigation],
+  );
 
   const selection: Selection =
     chosen && chosen.linkedNight === linkedNight

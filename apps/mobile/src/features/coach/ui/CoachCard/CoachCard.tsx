@@ -14,16 +14,22 @@ import { styles } from './CoachCard.styles';
 
 interface ICoachCardProps {
   night: LocalDate;
+  /** Takes the place of going straight to the comment. */
+  onPress?: () => void;
 }
 
 /** A night's comment in short, or nothing when it has none. */
-export function CoachCard({ night }: ICoachCardProps): ReactElement | null {
+export function CoachCard({ night, onPress }: ICoachCardProps): ReactElement | null {
   const { t } = useTranslation();
   const found = useNightComment(night);
   if (found === null) return null;
   const comment = found === 'onItsWay' ? undefined : found;
   return (
-    <Card variant="wash" onPress={() => router.navigate(commentLink(night))} style={styles.card}>
+    <Card
+      variant="wash"
+      onPress={onPress ?? (() => router.navigate(commentLink(night)))}
+      style={styles.card}
+    >
       <View style={styles.words}>
         <AppText variant="noteStrong" tone="accent">
           {t('coach.fromCoach')}

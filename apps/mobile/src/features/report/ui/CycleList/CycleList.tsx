@@ -1,38 +1,41 @@
-import type { PackedSession } from '@smart-mattress/contract';
-import { totalsOf } from '@smart-mattress/domain';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import type { SessionSummary } from '@smart-mattress/contract';
+import { deepMinBetween } from '@smart-mattress/domain';
+import { Fragment, type ReactElement } from 'react';
 
 import { useFormat, useTranslation } from '@/copy';
 import { AppText } from '@/ui/AppText';
-import { Card } from '@/ui/Card';
+import { Divider } from '@/ui/Divider';
 import { ListRow } from '@/ui/ListRow';
-import { SectionHeader } from '@/ui/SectionHeader';
 
 import { useReportWords } from '../../lib/useReportWords';
+import { styles } from './CycleList.styles';
 
-export function CycleList({ session }: { session: PackedSession }): ReactElement {
+interface ICycleListProps {
+  session: SessionSummary;
+  stages: string;
+}
+
+export function CycleList({ session, stages }: ICycleListProps): ReactElement {
   const format = useFormat();
   const words = useReportWords();
   const { t } = useTranslation();
   return (
-    <Card>
-      <SectionHeader title={t('report.cycles.title')} note={t('report.cycles.note')} inCard />
-      <View>
-        {session.cycleBounds.map(([start, end], index) => (
+    <>
+      {session.cycleBounds.map(([start, end], index) => (
+        <Fragment key={start}>
+          <Divider />
           <ListRow
-            key={index}
             title={t('report.cycles.name', { number: index + 1 })}
             detail={words.span(session, start, end)}
             value={t('report.cycles.deep', {
-              duration: format.duration(totalsOf(session.stages.slice(start, end)).deepMin),
+              duration: format.duration(deepMinBetween(stages, start, end)),
             })}
           />
-        ))}
-      </View>
-      <AppText variant="note" tone="soft">
+        </Fragment>
+      ))}
+      <AppText variant="note" tone="soft" style={styles.about}>
         {t('report.cycles.about')}
       </AppText>
-    </Card>
+    </>
   );
 }

@@ -1,27 +1,32 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
-import { useFormat, useTranslation } from '@/copy';
+import { useTranslation } from '@/copy';
 import { Awaiting } from '@/features/common/ui/Awaiting';
 import { useLastNight } from '@/hooks/useLastNight';
 import { useNightIndex } from '@/hooks/useNightIndex';
-import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 
+import { OwnerQuestion } from '../OwnerQuestion';
 import { LastNightBlockCard } from './-Card';
+import { LastNightBlockHeadline } from './-Headline';
 
-/** Home's opening sentence and card. */
-export function LastNightBlock(): ReactElement {
-  const format = useFormat();
+interface ILastNightBlockProps {
+  /** For when Home is about something else: no headline, no graph and no shortcomings. */
+  isBrief?: boolean;
+  /** Goes at the foot of the brief card. */
+  children?: ReactNode;
+}
+
+/** Home's sentence and card about the latest sleep. */
+export function LastNightBlock({ isBrief = false, children }: ILastNightBlockProps): ReactElement {
   const { t } = useTranslation();
   const index = useNightIndex();
   const lastNight = useLastNight();
-  if (!lastNight) return <Awaiting query={index} title={t('report.unavailable')} height={216} />;
-
-  const { date, latest } = lastNight;
-  const shown = latest?.main;
-  const session = latest?.nightOf === date ? shown : undefined;
-  if (!shown) {
+  if (!lastNight || !index.data) {
+    return <Awaiting query={index} title={t('report.unavailable')} height={isBrief ? 80 : 216} />;
+  }
+  if (index.data.newestNight === null) {
     return (
       <Card>
         <EmptyState icon="moon" title={t('report.empty')} />
@@ -29,19 +34,21 @@ export function LastNightBlock(): ReactElement {
     );
   }
 
-  function headline(): string {
-    if (!session) return t('report.noDataLastNight');
-    if (session.asleepMin === 0) return t('report.noSleep');
-    return t('report.slept', { duration: format.duration(session.asleepMin) });
+  const { date, latest, isUnconfirmed } = lastNight;
+  if (latest && isUnconfirmed) {
+    return <OwnerQuestion sessions={latest.sessions.filter(({ correction }) => !correction)} />;
   }
-
-  const stages = index.data?.packed.find(({ id }) => id === shown.id)?.stages;
+  const stages = index.data.packed.find(({ id }) => id === latest?.main?.id)?.stages;
   return (
     <>
-      <AppText variant="headline" heading={2}>
-        {headline()}
-      </AppText>
-      <LastNightBlockCard session={shown} stages={stages} lastNight={date} />
+      {!isBrief && (
+        <LastNightBlockHeadline date={date} latest={latest} recent={index.data.recent} />
+      )}
+      {latest && (
+        <LastNightBlockCard night={latest} stages={stages} lastNight={date} isBrief={isBrief}>
+          {children}
+        </LastNightBlockCard>
+      )}
     </>
   );
 }

@@ -5,13 +5,20 @@ import { View } from 'react-native';
 
 import { useFormat, useTranslation } from '@/copy';
 import { AppText } from '@/ui/AppText';
+import { Button } from '@/ui/Button';
 import { Card, useCardWidth } from '@/ui/Card';
 
 import { clockChangeOf, clockSpan } from '../../lib/nightClock';
 import { NightGraphsDrawing } from './-Drawing';
 import { NightGraphsScrubber } from './-Scrubber';
 
-export function NightGraphs({ session }: { session: PackedSession }): ReactElement {
+interface INightGraphsProps {
+  session: PackedSession;
+  /** Offered after a slow start, which the mattress cannot tell from reading in bed. */
+  onTrim: (() => void) | undefined;
+}
+
+export function NightGraphs({ session, onTrim }: INightGraphsProps): ReactElement {
   const format = useFormat();
   const { t } = useTranslation();
   const { width, onLayout } = useCardWidth();
@@ -37,10 +44,23 @@ export function NightGraphs({ session }: { session: PackedSession }): ReactEleme
           {t('report.graph.gap', { duration: missed })}
         </AppText>
       )}
+      {session.simulated && (
+        <AppText variant="note" tone="soft">
+          {t('report.simulated')}
+        </AppText>
+      )}
       {clockChange && (
         <AppText variant="note" tone="soft">
           {t('report.graph.clockChange', { from: clockChange.from, to: clockChange.to })}
         </AppText>
+      )}
+      {onTrim && kind === 'slowStart' && (
+        <Button
+          variant="quiet"
+          icon="edit-2"
+          label={t('report.correction.hint')}
+          onPress={onTrim}
+        />
       )}
     </Card>
   );

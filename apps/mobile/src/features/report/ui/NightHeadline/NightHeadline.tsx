@@ -1,98 +1,99 @@
-import type { SessionSummary } from '@smart-mattress/contract';
-import {
-  isShortSleep,
-  MIN_SCORED_MIN,
-  SHORT_SLEEP_MIN,
-  type Averages,
-} from '@smart-mattress/domain';
-import type { ReactElement } from 'react';
+import { hasProvisionalPoints, nightBandOf } from '@smart-mattress/domain';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFormat, useTranslation } from '@/copy';
-import { useIsLargeText } from '@/theme';
+import { BandLabel } from '@/features/common/ui/BandLabel';
+import { useNow } from '@/hooks/useNow';
+import type { RatedNight } from '@/storage/nightReader';
+import { BAND_TONES, useIsLargeText } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Icon } from '@/ui/Icon';
-import { Notice } from '@/ui/Notice';
 import { ScoreRing } from '@/ui/ScoreRing';
 import { Tappable } from '@/ui/Tappable';
 
 import { useReportWords } from '../../lib/useReportWords';
+import { ScoreSheet } from '../ScoreSheet';
 import { styles } from './NightHeadline.styles';
 
-/** A smaller difference from the usual time asleep is not worth a remark. */
-const NOTABLE_MIN = 10;
-
 interface INightHeadlineProps {
-  session: SessionSummary;
-  usual: Averages | null;
+  /** It has at least one session. */
+  night: RatedNight;
   /** Left out when the member cannot open Savings. */
-  onOpenSavings?: () => void;
+  onOpenSavings: (() => void) | undefined;
 }
 
-export function NightHeadline({
-  session,
-  usual,
-  onOpenSavings,
-}: INightHeadlineProps): ReactElement {
+/** The whole night at a glance: all the time slept, its score and its points. */
+export function NightHeadline({ night, onOpenSavings }: INightHeadlineProps): ReactElement {
   const format = useFormat();
   const words = useReportWords();
   const { t } = useTranslation();
   const isStacked = useIsLargeText();
-  const { asleepMin, inBedMin, score, points } = session;
+  const isProvisional = hasProvisionalPoints(night, useNow());
+  const [isExplaining, setIsExplaining] = useState(false);
+  const { asleepMin, napMin, scored } = night;
+  const own = night.sessions.filter(({ correction }) => !correction?.excluded);
+  const lead = night.main ?? scored ?? own[0] ?? night.sessions[0]!;
+  const band = nightBandOf(night);
+  const duration = format.duration(asleepMin);
+  const total = t(napMin > 0 ? 'report.totalWithNaps' : 'report.total');
 
-  function versus(usualMin: number): string {
-    const change = asleepMin - Math.round(usualMin);
-    if (Math.abs(change) < NOTABLE_MIN) return t('report.versusUsual.same');
-    const duration = format.duration(Math.abs(change));
-    return t(`report.versusUsual.${change > 0 ? 'more' : 'less'}`, { duration });
-  }
-
-  function remark(): string | null {
-    const limit = (minutes: number): { duration: string } => ({
-      duration: format.duration(minutes),
-    });
-    if (inBedMin < MIN_SCORED_MIN) return t('report.tooShort', limit(MIN_SCORED_MIN));
-    if (score === null) return t('report.notLongest');
-    return isShortSleep(session) ? t('report.shortSleep', limit(SHORT_SLEEP_MIN)) : null;
-  }
-
-  const note = remark();
+  const tone = scored?.points ? 'accent' : 'soft';
   const earned = (
-    <AppText variant="sentenceStrong" tone={points ? 'accent' : 'soft'} style={styles.earned}>
-      {words.points(points)}
+    <AppText variant="sentenceStrong" tone={tone} style={styles.earned}>
+      {words.points(scored && scored.points, isProvisional)}
     </AppText>
   );
+  const ring = <ScoreRing score={scored && scored.score} tone={band ? BAND_TONES[band] : 'soft'} />;
 
   return (
-    <>
-      <View style={isStacked ? styles.stack : styles.row}>
-        <View style={!isStacked && styles.words}>
-          <AppText variant="note" tone="soft">
-            {words.span(session)}
-            {session.simulated && t('common.separator') + t('report.simulated')}
+    <View style={isStacked ? styles.stack : styles.row}>
+      <View style={!isStacked && styles.words}>
+        <AppText variant="note" tone="soft">
+          {asleepMin > lead.asleepMin ? total : words.title(lead)}
+        </AppText>
+        {own.length > 0 ? (
+          <AppText variant="headline" heading={2} aria-label={t('report.asleep', { duration })}>
+            {duration}
           </AppText>
-          <AppText
-            variant="headline"
-            heading={2}
-            aria-label={t('report.asleep', { duration: format.duration(asleepMin) })}
-          >
-            {format.duration(asleepMin)}
+        ) : (
+          <AppText variant="headline" heading={2}>
+            {t('report.correction.notCounted')}
           </AppText>
-          <AppText variant="note" tone="soft">
-            {usual ? versus(usual.asleepMin) : t('report.measures.asleepMin')}
-          </AppText>
-          {onOpenSavings && points !== null ? (
+        )}
+        <View style={styles.outcome}>
+          {band && <BandLabel band={band} />}
+          {onOpenSavings && scored ? (
             <Tappable role="link" onPress={onOpenSavings} style={styles.points}>
               {earned}
-              <Icon name="chevron-right" size={18} tone={points ? 'accent' : 'soft'} />
+              <Icon name="chevron-right" size={18} tone={tone} />
             </Tappable>
           ) : (
-            <View style={styles.points}>{earned}</View>
+            earned
           )}
         </View>
-        <ScoreRing score={score} />
       </View>
-      {note !== null && <Notice message={note} />}
-    </>
+      {scored ? (
+        <Tappable
+          aria-label={t('report.score.title', { score: scored.score })}
+          onPress={() => setIsExplaining(true)}
+        >
+          {ring}
+          <View style={styles.hint}>
+            <Icon name="info" size={14} tone="soft" />
+          </View>
+        </Tappable>
+      ) : (
+        ring
+      )}
+      {scored && (
+        <ScoreSheet
+          session={scored}
+          band={band}
+          isOpen={isExplaining}
+          onClose={() => setIsExplaining(false)}
+        />
+      )}
+    </View>
   );
 }

@@ -1,36 +1,46 @@
-import { shiftDate, daysBetween, weekdayOf, type LocalDate } from '@smart-mattress/domain';
+import { isFullNight, nightBandOf, weekdayOf, type LocalDate } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 
 import { useFormat, useTranslation } from '@/copy';
-import type { NightWeek } from '@/hooks/useNights';
+import type { RatedNight } from '@/storage/nightReader';
+import { BAND_TONES } from '@/theme';
 import { WeekRow } from '@/ui/WeekRow';
 
-import { slotsOf } from '../../lib/slotsOf';
+import { useReportWords } from '../../lib/useReportWords';
 
 interface INightStripProps {
-  week: NightWeek;
+  /** Seven, oldest first. */
+  nights: readonly RatedNight[];
   selected: LocalDate;
   /** Dates before this one cannot be chosen. */
   first: LocalDate;
   onSelect: (date: LocalDate) => void;
 }
 
-export function NightStrip({ week, selected, first, onSelect }: INightStripProps): ReactElement {
+export function NightStrip({ nights, selected, first, onSelect }: INightStripProps): ReactElement {
   const format = useFormat();
+  const words = useReportWords();
   const { t } = useTranslation();
 
-  const days = slotsOf(week, week.sessions).map(({ date, session }) => {
-    const score = session?.score ?? null;
-    const value =
-      score === null
-        ? t(session ? 'report.notScored' : 'report.noData')
-        : t('report.stripScore', { score });
-    const weekday = format.weekday(weekdayOf(date));
+  const days = nights.map((night) => {
+    const { nightOf, sessions, scored, isCorrected } = night;
+    const band = nightBandOf(night);
+    const score = isFullNight(night) ? night.main.score : null;
+    const other = scored ?? sessions[0];
+    const unscored = other ? words.kind(other) : t('report.noData');
+    const value = words.list(
+      band && score !== null
+        ? t('report.stripScore', { score, band: t(`report.bands.${band}`) })
+        : unscored,
+      isCorrected && t('report.correction.mark'),
+    );
+    const weekday = format.weekday(weekdayOf(nightOf));
     return {
-      label: t('report.stripCell', { date: format.dateShort(date), weekday, value }),
+      label: t('report.stripCell', { date: format.dateShort(nightOf), weekday, value }),
       heading: weekday,
-      text: String(score ?? (session ? '○' : '–')),
-      disabled: date < first,
+      text: `${score ?? (other ? '○' : '–')}${isCorrected ? '*' : ''}`,
+      tone: band ? BAND_TONES[band] : undefined,
+      disabled: nightOf < first,
     };
   });
 
@@ -39,8 +49,8 @@ export function NightStrip({ week, selected, first, onSelect }: INightStripProps
       label={t('report.strip')}
       role="tab"
       days={days}
-      selected={[daysBetween(week.from, selected)]}
-      onPress={(index) => onSelect(shiftDate(week.from, index))}
+      selected={[nights.findIndex(({ nightOf }) => nightOf === selected)]}
+      onPress={(index) => onSelect(nights[index]!.nightOf)}
     />
   );
 }

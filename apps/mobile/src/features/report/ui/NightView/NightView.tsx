@@ -1,28 +1,30 @@
-import { shiftDate, mainSession, type LocalDate } from '@smart-mattress/domain';
+import { isByDay, morningAfter, shiftDate, type LocalDate } from '@smart-mattress/domain';
 import { useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { Awaiting } from '@/features/common/ui/Awaiting';
 import { useNightWeek } from '@/hooks/useNights';
 import { DateField } from '@/ui/DateField';
-import { EmptyState } from '@/ui/EmptyState';
 import { Stepper } from '@/ui/Stepper';
 
 import { clampDate, periodOf } from '../../lib/periods';
+import { nightOn, slotsOf } from '../../lib/slotsOf';
+import { splitAtDates } from '../../lib/splitAtDates';
 import type { ReportRange } from '../../lib/useReportRange';
 import { useReportWords } from '../../lib/useReportWords';
 import { NightStrip } from '../NightStrip';
-import { NightViewSessions } from './-Sessions';
+import { NightViewEmpty } from './-Empty';
+import { NightViewReport } from './-Report';
 
 interface INightViewProps {
   date: LocalDate;
   range: ReportRange;
-  /** Leaves out the links to Savings and the coach. */
-  isReadOnly: boolean;
   onSelect: (date: LocalDate) => void;
+  /** Goes to a screen of the drawer. Without it the report has no links, and changes nothing. */
+  onLeave?: (link: string, night: LocalDate) => void;
 }
 
-export function NightView({ date, range, isReadOnly, onSelect }: INightViewProps): ReactElement {
+export function NightView({ date, range, onSelect, onLeave }: INightViewProps): ReactElement {
   const words = useReportWords();
   const { t } = useTranslation();
   const query = useNightWeek(periodOf('week', date, range.to).from);
@@ -33,10 +35,16 @@ export function NightView({ date, range, isReadOnly, onSelect }: INightViewProps
   if (isLoaded && shown !== date) setShown(date);
   if (!week) return <Awaiting query={query} title={t('report.unavailable')} height={520} />;
 
-  const night = isLoaded ? date : clampDate(shown, week);
-  const main = mainSession(week.sessions.filter(({ nightOf }) => nightOf === night));
+  const night = nightOn(isLoaded ? date : clampDate(shown, week), week.nights);
+  const { nightOf, main } = night;
+  const datesOf = (one: LocalDate): string => words.dates(one, morningAfter(one), range.lastNight);
+  const isLastNight = nightOf === range.lastNight;
+  const name = words.list(
+    isLastNight && t(main && isByDay(main) ? 'report.latest' : 'report.lastNight'),
+    datesOf(nightOf),
+  );
   const openNewest = {
-    label: t('report.openNewest', { dates: words.night(range.newestNight, range.lastNight) }),
+    label: t('report.openNewest', { dates: datesOf(range.newestNight) }),
     onPress: () => onSelect(range.newestNight),
   };
 
@@ -51,22 +59,32 @@ export function NightView({ date, range, isReadOnly, onSelect }: INightViewProps
         <DateField
           variant="inline"
           label={t('report.pickNight')}
-          text={words.night(night, range.lastNight)}
-          value={night}
+          text={splitAtDates(name)}
+          value={nightOf}
           min={range.from}
           max={range.to}
           onChange={onSelect}
         />
       </Stepper>
-      <NightStrip week={week} selected={night} first={range.from} onSelect={onSelect} />
-      {main ? (
-        <NightViewSessions week={week} main={main} isReadOnly={isReadOnly} />
+      <NightStrip
+        nights={slotsOf(week, week.nights)}
+        selected={nightOf}
+        first={range.from}
+        onSelect={onSelect}
+      />
+      {night.sessions.length > 0 ? (
+        <NightViewReport
+          night={night}
+          week={week}
+          onLeave={onLeave && ((link) => onLeave(link, nightOf))}
+        />
       ) : (
-        <EmptyState
-          icon="moon"
-          title={t(night === range.lastNight ? 'report.noDataLastNight' : 'report.noDataThatNight')}
-          message={isReadOnly ? undefined : t('report.noDataHelp')}
-          action={night > range.newestNight ? openNewest : undefined}
+        <NightViewEmpty
+          date={nightOf}
+          rating={night.rating}
+          isLastNight={isLastNight}
+          isReadOnly={!onLeave}
+          action={nightOf > range.newestNight ? openNewest : undefined}
         />
       )}
     </>

@@ -1,21 +1,16 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { TopBar } from '@/features/common/ui/TopBar';
 
+import { closeScreen } from '../../lib/routes';
 import { ReportScreen } from '../ReportScreen';
-
-function close(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 export function PastReportsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <TopBar title={t('report.pastTitle')} kind="back" onPress={close} />
+      <TopBar title={t('report.pastTitle')} kind="back" onPress={closeScreen} />
       <ReportScreen isReadOnly />
     </>
   );

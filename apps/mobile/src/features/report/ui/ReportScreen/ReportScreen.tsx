@@ -1,4 +1,5 @@
 import type { LocalDate } from '@smart-mattress/domain';
+import { router } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
@@ -10,14 +11,21 @@ import { EmptyState } from '@/ui/EmptyState';
 import { Page, type IPageScroll } from '@/ui/Page';
 
 import { clampDate } from '../../lib/periods';
-import { useReportSelection } from '../../lib/useReportSelection';
+import { openNightOverTrend } from '../../lib/routes';
 import { useReportRange } from '../../lib/useReportRange';
+import { useReportSelection } from '../../lib/useReportSelection';
 import { ExportButton } from '../ExportButton';
 import { NightView } from '../NightView';
 import { TrendView } from '../TrendView';
 
 const VIEWS = ['night', 'week', 'month'] as const;
 const TO_TOP = { y: 0, animated: false };
+
+function leaveReport(link: string, night: LocalDate): void {
+  // Puts the night in the route, so that Back returns to it. The history needs a frame to record it.
+  router.setParams({ night });
+  requestAnimationFrame(() => router.navigate(link));
+}
 
 interface IReportScreenProps {
   /** For a lapsed or unlinked member: the report ends at the newest night and has no links. */
@@ -31,8 +39,9 @@ export function ReportScreen({ isReadOnly = false }: IReportScreenProps): ReactE
   const refreshAll = useRefreshAll();
   const { view, date: chosenDate, linkedNight, select } = useReportSelection();
   const scroll = useRef<IPageScroll>(null);
-  const openNight = (date: LocalDate): void => select({ view: 'night', date });
-  useEffect(() => void scroll.current?.scrollTo(TO_TOP), [linkedNight, view]);
+  const showNight = (date: LocalDate): void => select({ view: 'night', date });
+  // As a clean-up, since scrolling on the first draw would force an early layout.
+  useEffect(() => () => scroll.current?.scrollTo(TO_TOP), [linkedNight, view]);
 
   const tabs = (
     <ChipTabs
@@ -52,9 +61,21 @@ export function ReportScreen({ isReadOnly = false }: IReportScreenProps): ReactE
       <>
         {tabs}
         {view === 'night' ? (
-          <NightView date={date} range={range} isReadOnly={isReadOnly} onSelect={openNight} />
+          <NightView
+            date={date}
+            range={range}
+            onSelect={showNight}
+            onLeave={isReadOnly ? undefined : leaveReport}
+          />
         ) : (
-          <TrendView key={view} kind={view} startDate={date} range={range} onOpen={openNight} />
+          <TrendView
+            key={view}
+            kind={view}
+            date={date}
+            range={range}
+            onStep={(next) => select({ date: next })}
+            onOpen={isReadOnly ? showNight : openNightOverTrend}
+          />
         )}
         <ExportButton />
       </>

@@ -1,91 +1,108 @@
-import { DAYS_PER_WEEK, weekdayOf, type LocalDate } from '@smart-mattress/domain';
+import { DAYS_PER_WEEK, weekdayOf, type LocalDate, type Night } from '@smart-mattress/domain';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
 
 import { useFormat } from '@/copy';
 import { AXIS_FONT, usePalette } from '@/theme';
-import { AppText } from '@/ui/AppText';
-import { Card, useCardWidth } from '@/ui/Card';
+import { useCardWidth } from '@/ui/Card';
 import { TouchLayer } from '@/ui/TouchLayer';
 
 import { BASELINE, LABEL_WIDTH } from '../../lib/chart';
-import type { Slot } from '../../lib/slotsOf';
+import type { Bar } from '../../lib/nightGeometry';
 
-const TOP = 20;
-const PLOT_BOTTOM = 150;
-const HEIGHT = PLOT_BOTTOM + 26;
+const PLOT_HEIGHT = 128;
+const DATES_HEIGHT = 24;
+/** Above the plot, with and without a row of captions. */
+const TOP = { captioned: 30, plain: 10 };
+const WIDEST_BAR = 20;
 
 interface IScales {
   xOf: (slot: number) => number;
   yOf: (value: number) => number;
-  slotWidth: number;
+  /** Where a night's bar stands, from side to side. */
+  barOf: (slot: number) => Bar;
+  /** A path across the whole plot at this value. */
+  lineAt: (value: number) => string;
 }
 
 interface ITrendChartProps {
-  takeaway: string;
   /** For screen readers. */
   summary: string;
-  slots: readonly Slot[];
+  slots: readonly Night[];
   /** The grid lines, from the top one to the bottom one. */
   levels: readonly { value: number; label: string }[];
+  /** One for each slot. They stand in a row above the plot, where no line can cross them. */
+  captions?: readonly string[];
+  plotHeight?: number;
   onOpen: (date: LocalDate) => void;
   children: (scales: IScales) => ReactNode;
 }
 
-/** The card, grid and dates of a chart with one slot a night. A tap opens the night under it. */
+/** The grid and dates of a chart with one slot a night. A tap opens the night under it. */
 export function TrendChart({
-  takeaway,
   summary,
   slots,
   levels,
+  captions,
+  plotHeight = PLOT_HEIGHT,
   onOpen,
   children,
 }: ITrendChartProps): ReactElement {
   const palette = usePalette();
   const format = useFormat();
   const { width, onLayout } = useCardWidth();
+  const plotTop = captions ? TOP.captioned : TOP.plain;
+  const height = plotTop + plotHeight + DATES_HEIGHT;
   const slotWidth = (width - LABEL_WIDTH) / slots.length;
+  const barWidth = Math.min(WIDEST_BAR, slotWidth * 0.7);
   const [top, bottom] = [levels[0]!.value, levels.at(-1)!.value];
   const xOf = (slot: number): number => LABEL_WIDTH + (slot + 0.5) * slotWidth;
-  const yOf = (value: number): number =>
-    TOP + ((value - top) / (bottom - top)) * (PLOT_BOTTOM - TOP);
+  const yOf = (value: number): number => plotTop + ((value - top) / (bottom - top)) * plotHeight;
+  const barOf = (slot: number): Bar => ({ x: xOf(slot) - barWidth / 2, width: barWidth });
+  const lineAt = (value: number): string => `M${LABEL_WIDTH} ${yOf(value)}H${width}`;
   const isWeek = slots.length === DAYS_PER_WEEK;
 
   function openAt(x: number): void {
-    const slot = slots[Math.floor((x - LABEL_WIDTH) / slotWidth)];
-    if (slot?.session) onOpen(slot.date);
+    const night = slots[Math.floor((x - LABEL_WIDTH) / slotWidth)];
+    if (night?.sessions.length) onOpen(night.nightOf);
   }
 
   return (
-    <Card>
-      <AppText>{takeaway}</AppText>
-
-      <View accessible role="img" aria-label={summary} onLayout={onLayout}>
-        <Svg width={width} height={HEIGHT}>
-          <Path
-            d={levels.map(({ value }) => `M${LABEL_WIDTH} ${yOf(value)}H${width}`).join('')}
-            stroke={palette.hairline}
-          />
-          <G {...AXIS_FONT} fill={palette.softInk}>
-            {levels.map(({ value, label }) => (
-              <Text key={value} y={yOf(value) + BASELINE}>
-                {label}
-              </Text>
-            ))}
+    <View accessible role="img" aria-label={summary} onLayout={onLayout}>
+      <Svg width={width} height={height}>
+        <Path d={levels.map(({ value }) => lineAt(value)).join('')} stroke={palette.hairline} />
+        <G {...AXIS_FONT} fill={palette.softInk}>
+          {levels.map(({ value, label }) => (
+            <Text key={value} y={yOf(value) + BASELINE}>
+              {label}
+            </Text>
+          ))}
+          <G textAnchor="middle">
             {slots.map(
-              ({ date }, index) =>
-                (isWeek || index % DAYS_PER_WEEK === 0) && (
-                  <Text key={date} x={xOf(index)} y={HEIGHT - BASELINE} textAnchor="middle">
-                    {isWeek ? format.weekday(weekdayOf(date)) : String(index + 1)}
+              ({ nightOf }, slot) =>
+                (isWeek || slot % DAYS_PER_WEEK === 0) && (
+                  <Text key={nightOf} x={xOf(slot)} y={height - BASELINE}>
+                    {isWeek ? format.weekday(weekdayOf(nightOf)) : String(slot + 1)}
                   </Text>
                 ),
             )}
-            {children({ xOf, yOf, slotWidth })}
+            {captions?.map((caption, slot) => (
+              <Text
+                key={slot}
+                x={xOf(slot)}
+                y={TOP.plain + BASELINE}
+                fill={palette.ink}
+                fontWeight="700"
+              >
+                {caption}
+              </Text>
+            ))}
           </G>
-        </Svg>
-        <TouchLayer onPoint={openAt} />
-      </View>
-    </Card>
+        </G>
+        {children({ xOf, yOf, barOf, lineAt })}
+      </Svg>
+      <TouchLayer onPoint={openAt} />
+    </View>
   );
 }

@@ -1,61 +1,61 @@
-import {
-  shiftDate,
-  averagesOf,
-  type Averages,
-  type LocalDate,
-  type Measure,
-} from '@smart-mattress/domain';
-import { useState, type ReactElement } from 'react';
+import { averageNights, shiftDate, summarisePeriod, type LocalDate } from '@smart-mattress/domain';
+import type { ReactElement } from 'react';
 
 import { useFormat, useTranslation } from '@/copy';
 import { Awaiting } from '@/features/common/ui/Awaiting';
 import { useNights } from '@/hooks/useNights';
+import { useSleepGoal } from '@/hooks/useSleepGoal';
 import { AppText } from '@/ui/AppText';
 import { EmptyState } from '@/ui/EmptyState';
-import { SectionHeader } from '@/ui/SectionHeader';
-import { StatGrid, StatTile } from '@/ui/StatTile';
 import { Stepper } from '@/ui/Stepper';
 
-import { clampDate, periodOf, type PeriodKind } from '../../lib/periods';
+import { datesOf, periodOf, type PeriodKind } from '../../lib/periods';
 import { slotsOf } from '../../lib/slotsOf';
 import type { ReportRange } from '../../lib/useReportRange';
 import { useReportWords } from '../../lib/useReportWords';
 import { BedtimeBars } from '../BedtimeBars';
+import { FigureRows } from '../FigureRows';
+import { Fold } from '../Fold';
+import { RatingTrend } from '../RatingTrend';
 import { ScoreTrend } from '../ScoreTrend';
+import { SleptTrend } from '../SleptTrend';
 import { TrendViewNights } from './-Nights';
 
-const MEASURES: Measure[] = ['asleepMin', 'deepMin', 'onsetMin', 'awakenings'];
+const AVERAGES = ['asleepMin', 'efficiency', 'onsetMin', 'deepMin', 'awakenings'] as const;
 
 interface ITrendViewProps {
   kind: PeriodKind;
-  /** It starts on the period that holds this night. */
-  startDate: LocalDate;
+  /** The period that holds this night is shown. */
+  date: LocalDate;
   range: ReportRange;
+  /** Gets a night of the period to show instead. */
+  onStep: (date: LocalDate) => void;
   onOpen: (date: LocalDate) => void;
 }
 
-export function TrendView({ kind, startDate, range, onOpen }: ITrendViewProps): ReactElement {
+export function TrendView({ kind, date, range, onStep, onOpen }: ITrendViewProps): ReactElement {
   const format = useFormat();
   const words = useReportWords();
   const { t } = useTranslation();
-  const [steppedTo, setSteppedTo] = useState<LocalDate>();
-  const wanted = periodOf(kind, clampDate(steppedTo ?? startDate, range), range.to);
-  const query = useNights(periodOf(kind, shiftDate(wanted.from, -1), range.to).from, wanted.to);
+  const goalMin = useSleepGoal();
+  // An evening nap opens the coming night, which must not push a slept one out of the week.
+  const last = range.to < range.lastNight ? range.to : range.lastNight;
+  const wanted = periodOf(kind, date < last ? date : last, last);
+  const query = useNights(periodOf(kind, shiftDate(wanted.from, -1), last).from, wanted.to);
   if (!query.data) return <Awaiting query={query} title={t('report.unavailable')} height={520} />;
 
   // Uses the answer's dates: while a new period loads, the query still holds the previous one.
   const { to, nights } = query.data;
-  const sessions = nights.flatMap((night) => night.sessions);
   const period = periodOf(kind, to, to);
-  const slots = slotsOf(period, sessions);
-  const now = averagesOf(sessions.filter(({ nightOf }) => nightOf >= period.from));
-  const before = averagesOf(sessions.filter(({ nightOf }) => nightOf < period.from));
+  const slots = slotsOf(period, nights);
+  const summary = summarisePeriod(slots, goalMin);
+  const before = averageNights(nights.filter(({ nightOf }) => nightOf < period.from));
 
-  function compare(current: Averages, earlier: Averages): string {
-    const change = Math.round(current.score) - Math.round(earlier.score);
-    const parts = { change: Math.abs(change), before: t(`report.trend.before.${kind}`) };
-    if (change === 0) return t('report.trend.level', parts);
-    return t(change > 0 ? 'report.trend.higher' : 'report.trend.lower', parts);
+  /** Goes to the middle of the next period, so that the other tab opens inside it. */
+  function step(direction: -1 | 1): void {
+    const beside = shiftDate(direction < 0 ? wanted.from : wanted.to, direction);
+    const dates = datesOf(periodOf(kind, beside, last));
+    onStep(dates.includes(last) ? last : dates[Math.floor(dates.length / 2)]!);
   }
 
   return (
@@ -63,49 +63,36 @@ export function TrendView({ kind, startDate, range, onOpen }: ITrendViewProps): 
       <Stepper
         labels={{ previous: t(`report.previous.${kind}`), next: t(`report.next.${kind}`) }}
         hasPrevious={wanted.from > range.from}
-        hasNext={wanted.to < range.to}
-        onStep={(direction) =>
-          setSteppedTo(shiftDate(direction < 0 ? wanted.from : wanted.to, direction))
-        }
+        hasNext={wanted.to < last}
+        onStep={step}
       >
         <AppText tone="soft" centered aria-live="polite">
           {kind === 'month' ? format.month(to) : words.dates(period.from, to, range.lastNight)}
         </AppText>
       </Stepper>
-      {now ? (
+      {summary ? (
         <>
           <AppText variant="headline" heading={2}>
-            {t('report.trend.average', { score: Math.round(now.score) })}
+            {t(`report.trend.patterns.${summary.pattern}`)}
           </AppText>
-          <ScoreTrend
-            slots={slots}
-            comparison={before ? compare(now, before) : undefined}
-            onOpen={onOpen}
-          />
-          <BedtimeBars slots={slots} onOpen={onOpen} />
-          <SectionHeader
-            title={t('report.trend.averages')}
-            note={t('report.trend.nights', { count: now.nights })}
-          />
-          <StatGrid>
-            {MEASURES.map((measure) => (
-              <StatTile
-                key={measure}
-                label={t(`report.measures.${measure}`)}
-                value={words.measure(measure, now[measure], true)}
-                note={
-                  before
-                    ? t(`report.trend.was.${kind}`, {
-                        value: words.measure(measure, before[measure], true),
-                      })
-                    : undefined
-                }
-              />
-            ))}
-          </StatGrid>
+          <SleptTrend slots={slots} summary={summary} goalMin={goalMin} onOpen={onOpen} />
+          <ScoreTrend kind={kind} slots={slots} summary={summary} before={before} onOpen={onOpen} />
+          <BedtimeBars slots={slots} summary={summary} onOpen={onOpen} />
         </>
       ) : (
         <EmptyState icon="moon" title={t('report.trend.none')} />
+      )}
+      <RatingTrend slots={slots} onOpen={onOpen} />
+      {summary && (
+        <Fold title={t('report.trend.averages', { count: summary.averages.nights })}>
+          <FigureRows
+            names={AVERAGES}
+            figures={summary.averages}
+            isAverage
+            compared={before}
+            describeCompared={(value) => t(`report.trend.was.${kind}`, { value })}
+          />
+        </Fold>
       )}
       <TrendViewNights slots={slots} onOpen={onOpen} />
     </>

@@ -17,6 +17,8 @@ export function GuardedStack(): ReactElement {
         <Stack.Protected guard={access === 'linked'}>
           <Stack.Screen name="(drawer)" />
           <Stack.Screen name="schedule" />
+          <Stack.Screen name="night" />
+          <Stack.Screen name="correct" />
         </Stack.Protected>
         <Stack.Protected guard={access === 'signedOut'}>
           <Stack.Screen name="sign-in" />

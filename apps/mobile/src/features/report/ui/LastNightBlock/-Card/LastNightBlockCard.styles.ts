@@ -6,4 +6,5 @@ export const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.roomy },
   stack: { gap: SPACE.snug },
   words: { flex: 1 },
+  summary: { alignItems: 'flex-start', gap: SPACE.hair },
 });

@@ -1,21 +1,27 @@
-import type { SessionSummary } from '@smart-mattress/contract';
 import {
-  isShortSleep,
-  SHORT_SLEEP_MIN,
+  hasProvisionalPoints,
+  isByDay,
+  morningAfter,
+  nightBandOf,
   stageRunsOf,
   STAGES,
+  toWallTime,
   type LocalDate,
 } from '@smart-mattress/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { useFormat, useTranslation } from '@/copy';
 import { openReport } from '@/features/common/lib/nightLinks';
+import { BandLabel } from '@/features/common/ui/BandLabel';
 import { useNightWeek } from '@/hooks/useNights';
-import { useIsLargeText } from '@/theme';
+import { useNow } from '@/hooks/useNow';
+import type { RatedNight } from '@/storage/nightReader';
+import { BAND_TONES, useIsLargeText } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Card, useCardWidth } from '@/ui/Card';
+import { Icon } from '@/ui/Icon';
 import { ScoreRing } from '@/ui/ScoreRing';
 
 import { periodOf } from '../../../lib/periods';
@@ -26,56 +32,98 @@ import { styles } from './LastNightBlockCard.styles';
 const LANE_HEIGHT = 12;
 
 interface ILastNightBlockCardProps {
-  /** Last night's session, or the newest other one when last night has none. */
-  session: SessionSummary;
-  /** Undefined while its epochs are not on the phone. */
+  /** Last night, or the newest before it. It has a main session. */
+  night: RatedNight;
+  /** The main session's. Undefined while its epochs are not on the phone. */
   stages: string | undefined;
   lastNight: LocalDate;
+  isBrief: boolean;
+  /** Goes at the foot of the brief card. */
+  children: ReactNode;
 }
 
 export function LastNightBlockCard({
-  session,
+  night,
   stages,
   lastNight,
+  isBrief,
+  children,
 }: ILastNightBlockCardProps): ReactElement {
   const format = useFormat();
   const words = useReportWords();
   const { t } = useTranslation();
   const { width, onLayout } = useCardWidth();
   const isStacked = useIsLargeText();
+  const isProvisional = hasProvisionalPoints(night, useNow());
   // Reads the report's first week ahead, so that the report opens without a skeleton.
   useNightWeek(periodOf('week', lastNight, lastNight).from);
-  const { nightOf, asleepMin, score, points } = session;
+
+  const { nightOf, scored, asleepMin } = night;
+  const main = night.main!;
+  const band = nightBandOf(night);
+  const isLastNight = nightOf === lastNight;
+  const { date: bedDate } = toWallTime(main.utcOffsets, Date.parse(main.inBedAt));
+  const title = isByDay(main)
+    ? words.list(words.kind(main), words.dates(bedDate, bedDate, lastNight))
+    : words.list(
+        isLastNight && t('report.lastNight'),
+        words.dates(nightOf, morningAfter(nightOf), lastNight),
+      );
+  const asleep = t('report.asleep', { duration: format.duration(asleepMin) });
+  const points = words.points(scored && scored.points, isProvisional);
+  const corrected = night.isCorrected && t('report.correction.mark');
+  const open = (): void => openReport(nightOf);
+
+  if (isBrief) {
+    return (
+      <Card onPress={open}>
+        <View style={styles.row}>
+          <View style={styles.words}>
+            <AppText variant="note" tone="soft">
+              {words.list(title, corrected)}
+            </AppText>
+            <AppText variant="section">{asleep}</AppText>
+            <AppText variant="note" tone="soft">
+              {words.list(scored && t('report.scoreOf', { score: scored.score }), points)}
+            </AppText>
+          </View>
+          <Icon name="chevron-right" size={18} tone="soft" />
+        </View>
+        {children}
+      </Card>
+    );
+  }
+
+  const parts = [...night.sleeps, ...night.naps];
   const notes = [
-    nightOf !== lastNight && t('report.asleep', { duration: format.duration(asleepMin) }),
-    score !== null &&
-      isShortSleep(session) &&
-      t('report.underHours', { duration: format.duration(SHORT_SLEEP_MIN) }),
-    session.simulated && t('report.simulated'),
+    ...(parts.length > 1 ? parts : []).map((part) =>
+      words.list(
+        words.kind(part),
+        format.duration(part.asleepMin),
+        part !== main && words.when(part),
+      ),
+    ),
+    words.list(!isLastNight && asleep, corrected, main.simulated && t('report.simulated')),
   ].filter(Boolean);
 
   return (
-    <Card onPress={() => openReport(nightOf)}>
+    <Card onPress={open}>
       <View style={isStacked ? styles.stack : styles.row}>
-        <ScoreRing score={score} />
-        <View style={!isStacked && styles.words}>
+        <ScoreRing score={scored && scored.score} tone={band ? BAND_TONES[band] : 'soft'} />
+        <View style={[styles.summary, !isStacked && styles.words]}>
           <AppText variant="note" tone="soft">
-            {words.night(nightOf, lastNight)}
+            {title}
           </AppText>
-          <AppText variant="section">{words.span(session)}</AppText>
-          <AppText variant="sentenceStrong" tone={points ? 'accent' : 'soft'}>
-            {words.points(points)}
+          <AppText variant="section">{words.span(main)}</AppText>
+          {band && <BandLabel band={band} />}
+          <AppText variant="sentenceStrong" tone={scored?.points ? 'accent' : 'soft'}>
+            {points}
           </AppText>
-          {notes.length > 0 && (
-            <AppText variant="note" tone="soft">
-              {notes.join('\n')}
-            </AppText>
-          )}
         </View>
       </View>
-      <View aria-hidden onLayout={onLayout}>
-        <Svg width={width} height={STAGES.length * LANE_HEIGHT}>
-          {stages && (
+      {stages !== undefined && (
+        <View aria-hidden onLayout={onLayout}>
+          <Svg width={width} height={STAGES.length * LANE_HEIGHT}>
             <StageLanes
               runs={stageRunsOf(stages)}
               width={width}
@@ -83,9 +131,14 @@ export function LastNightBlockCard({
               laneHeight={LANE_HEIGHT}
               barHeight={9}
             />
-          )}
-        </Svg>
-      </View>
+          </Svg>
+        </View>
+      )}
+      {notes.length > 0 && (
+        <AppText variant="note" tone="soft">
+          {notes.join('\n')}
+        </AppText>
+      )}
     </Card>
   );
 }

@@ -1,4 +1,4 @@
-import { MAX_MOVEMENT, measureOf, STAGES } from '@smart-mattress/domain';
+import { MAX_MOVEMENT, sessionFiguresOf, STAGES } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Path, Text } from 'react-native-svg';
@@ -61,12 +61,13 @@ export function NightGraphsDrawing({ session, runs, width }: INightPlotProps): R
   });
 
   const peak = Math.max(0, ...columns.map((column) => column.peak));
+  const { lightMin, awakeMin } = sessionFiguresOf(session);
   const summary = [
     t('report.graph.summary', {
       span: words.span(session),
       deep: format.duration(session.deepMin),
-      light: format.duration(measureOf(session, 'lightMin')),
-      awake: format.duration(measureOf(session, 'awakeMin')),
+      light: format.duration(lightMin),
+      awake: format.duration(awakeMin),
     }),
     peak === 0
       ? t('report.graph.still')

@@ -1,0 +1,6 @@
+/** Where a night's name may wrap: after "Last night", and between two dates that each have a month. */
+const BREAK = /( · |・| – |〜(?=\d+[月年]))/g;
+
+export function splitAtDates(name: string): string[] {
+  return name.replace(BREAK, '$1\n').split('\n');
+}

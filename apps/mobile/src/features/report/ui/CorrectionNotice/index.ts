@@ -1,0 +1,1 @@
+export { CorrectionNotice } from './CorrectionNotice';

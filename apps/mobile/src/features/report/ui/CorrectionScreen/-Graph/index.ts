@@ -1,0 +1,1 @@
+export { CorrectionGraph } from './CorrectionGraph';

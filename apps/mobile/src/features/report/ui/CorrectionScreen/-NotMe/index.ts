@@ -1,0 +1,1 @@
+export { CorrectionNotMe } from './CorrectionNotMe';

@@ -1,0 +1,1 @@
+export { CorrectionPreview } from './CorrectionPreview';

@@ -1,0 +1,1 @@
+export { CorrectionTime } from './CorrectionTime';

@@ -1,0 +1,1 @@
+export { LastNightBlockHeadline } from './LastNightBlockHeadline';

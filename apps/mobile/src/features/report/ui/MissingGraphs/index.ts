@@ -1,0 +1,1 @@
+export { MissingGraphs } from './MissingGraphs';

@@ -1,0 +1,1 @@
+export { MorningRating } from './MorningRating';

@@ -1,0 +1,1 @@
+export { NightFiguresRow } from './NightFiguresRow';

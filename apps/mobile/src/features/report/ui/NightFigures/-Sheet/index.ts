@@ -1,0 +1,1 @@
+export { NightFiguresSheet } from './NightFiguresSheet';

@@ -1,0 +1,1 @@
+export { NightRow } from './NightRow';

@@ -1,1 +1,0 @@
-export { NightTotals } from './NightTotals';

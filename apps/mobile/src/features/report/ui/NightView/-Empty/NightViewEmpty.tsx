@@ -1,0 +1,39 @@
+import type { LocalDate } from '@smart-mattress/domain';
+import type { ReactElement } from 'react';
+
+import { useTranslation } from '@/copy';
+import type { IAction } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+
+import { useEmptyNightReason } from '../../../lib/useEmptyNightReason';
+import { MorningRating } from '../../MorningRating';
+
+interface INightViewEmptyProps {
+  date: LocalDate;
+  rating: number | null;
+  isLastNight: boolean;
+  isReadOnly: boolean;
+  action: IAction | undefined;
+}
+
+export function NightViewEmpty({
+  date,
+  rating,
+  isLastNight,
+  isReadOnly,
+  action,
+}: INightViewEmptyProps): ReactElement {
+  const { t } = useTranslation();
+  const reason = useEmptyNightReason(date);
+  return (
+    <>
+      <EmptyState
+        icon="moon"
+        title={t(isLastNight ? 'report.noDataLastNight' : 'report.noDataThatNight')}
+        message={reason && !isReadOnly ? t(`report.noDataReasons.${reason}`) : undefined}
+        action={action}
+      />
+      {rating !== null && <MorningRating night={date} rating={rating} isReadOnly={isReadOnly} />}
+    </>
+  );
+}

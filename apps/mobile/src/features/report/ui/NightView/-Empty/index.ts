@@ -1,0 +1,1 @@
+export { NightViewEmpty } from './NightViewEmpty';

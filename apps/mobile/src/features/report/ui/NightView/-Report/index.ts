@@ -1,0 +1,1 @@
+export { NightViewReport } from './NightViewReport';

@@ -1,1 +1,0 @@
-export { NightViewSessions } from './NightViewSessions';

@@ -1,0 +1,1 @@
+export { OwnerQuestion } from './OwnerQuestion';

@@ -1,0 +1,1 @@
+export { RatingTrend } from './RatingTrend';

@@ -1,0 +1,1 @@
+export { ScorePart } from './ScorePart';

@@ -1,1 +1,0 @@
-export { ScorePartsSheet } from './ScorePartsSheet';

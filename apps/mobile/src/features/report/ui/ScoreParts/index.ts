@@ -1,1 +1,0 @@
-export { ScoreParts } from './ScoreParts';

@@ -1,0 +1,1 @@
+export { SessionRemark } from './SessionRemark';

@@ -1,0 +1,1 @@
+export { SessionTotals } from './SessionTotals';

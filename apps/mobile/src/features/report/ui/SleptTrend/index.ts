@@ -1,0 +1,1 @@
+export { SleptTrend } from './SleptTrend';
