@@ -12,10 +12,14 @@ const NEVER_BEGAN = ['noPower', 'clockJump', 'notReceived', 'refused', 'unreport
 interface Start {
   /** The true time. */
   when: number;
+  ownTime: number;
+  hasEnded: boolean;
   /** The disk has not taken it yet. */
   isUnsaved: boolean;
   /** The power went before the disk took it. */
   isForgotten: boolean;
+  /** The controller’s clock has since been set back to over 30 minutes before it. */
+  isVoid: boolean;
 }
 
 /**
@@ -25,7 +29,8 @@ interface Start {
  * disk would not take.
  */
 export function createObserver(clocks: Clocks) {
-  const counts = { rang: 0, early: 0, late: 0, misled: 0, rangAgain: 0, heatedEpochs: 0 };
+  const counts = { rang: 0, early: 0, late: 0, heatedEpochs: 0 };
+  const beyondControl = { misled: 0, rangAgainUnsaved: 0, rangAgainMisled: 0, heatResumedLate: 0 };
   const starts = new Map<string, Start>();
   /** Runs whose set time passed, on the controller's clock, while it held them. */
   const owed = new Map<string, { type: string; at: number }>();
@@ -34,6 +39,7 @@ export function createObserver(clocks: Clocks) {
   let seenTime = clocks.now;
   let savedAt = clocks.now;
   let heatDeadline = 0;
+  let heatAllowance = 0;
   let motionDeadline = 0;
   let hasHeardServer = false;
   let serverWrongSince: number | null = null;
@@ -57,8 +63,9 @@ export function createObserver(clocks: Clocks) {
     assert(lateBy <= HALF_HOUR_MS || run.cause === 'lateArrival', `${name} rang too late`);
     assert(lateBy <= MINUTE_MS || run.cause !== null, `${name} rang late for no reason`);
     const earlier = starts.get(name);
-    assert(!earlier || earlier.isForgotten, `${name} rang twice`);
-    counts[earlier ? 'rangAgain' : 'rang']++;
+    assert(!earlier || earlier.isForgotten || earlier.isVoid, `${name} rang twice`);
+    if (earlier) beyondControl[earlier.isVoid ? 'rangAgainMisled' : 'rangAgainUnsaved']++;
+    else counts.rang++;
     if (lateBy < 0) counts.early++;
     if (lateBy > MINUTE_MS) counts.late++;
   }
@@ -68,8 +75,7 @@ export function createObserver(clocks: Clocks) {
     for (const [name, { at }] of owed) {
       if (at > now - HALF_HOUR_MS && !starts.has(name)) owed.delete(name);
     }
-    if (seenTime - now <= HALF_HOUR_MS) return;
-    for (const start of starts.values()) start.isForgotten = true;
+    for (const start of starts.values()) start.isVoid ||= start.ownTime - now > HALF_HOUR_MS;
   }
 
   function checkReason(name: string, line: any) {
@@ -78,10 +84,10 @@ export function createObserver(clocks: Clocks) {
     if (!NEVER_BEGAN.includes(line.outcome)) {
       assert(start, `${name} is said to have begun`);
       const error = Math.abs(Date.parse(line.startedAt) - start.when);
-      assert(error <= 2 * MINUTE_MS || counts.misled || hasForgotten, `${name} has a wrong start`);
-      assert(line.outcome !== 'started' || counts.misled || hasForgotten, `${name} has no end`);
-    } else if (start) assert(start.isForgotten, `${name} began, but reads ${line.outcome}`);
-    else if (counts.misled || hasForgotten) return;
+      assert(error <= 2 * MINUTE_MS || beyondControl.misled || hasForgotten, `${name} has a wrong start`);
+      assert(line.outcome !== 'started' || beyondControl.misled || hasForgotten, `${name} has no end`);
+    } else if (start) assert(start.isForgotten || start.isVoid, `${name} began, but reads ${line.outcome}`);
+    else if (beyondControl.misled || hasForgotten) return;
     else if (line.outcome === 'noPower') {
       const [from, to] = line.type === 'alarm' ? [at, at + HALF_HOUR_MS] : [at - HALF_HOUR_MS, at];
       const isInCut = cuts.some((cut) => cut.from < from + MINUTE_MS && cut.to > to - MINUTE_MS);
@@ -116,7 +122,7 @@ export function createObserver(clocks: Clocks) {
       if (!isOnline && Math.abs(slowBy) > MINUTE_MS) mayBeMisled = true;
       // A clock that ran slow in the cut hides that much of it, during which nothing was on.
       const hidden = Math.max(0, Math.min(slowBy, clocks.now - savedAt));
-      if (controller.memory.manualHeat || controller.memory.timers.length) heatDeadline += hidden;
+      if (controller.memory.manualHeat || controller.memory.timers.length) heatAllowance += hidden;
       if (controller.memory.motion) motionDeadline += hidden;
     },
 
@@ -127,11 +133,13 @@ export function createObserver(clocks: Clocks) {
     },
 
     noteActivity(activity: Activity, controller: Controller, isUnsaved: boolean) {
+      const ended = activity.kind === 'ended' && starts.get(nameOf(activity.run));
+      if (ended) Object.assign(ended, { hasEnded: true, isUnsaved });
       if (activity.kind !== 'rang' && activity.kind !== 'warmed') return;
       if (activity.kind === 'rang') noteRing(activity, controller);
       else heatDeadline = Math.max(heatDeadline, clocks.now + activity.at - controller.now());
       assert(activity.at - controller.now() <= HALF_HOUR_MS, `${nameOf(activity)} began too soon`);
-      starts.set(nameOf(activity), { when: clocks.now, isUnsaved, isForgotten: false });
+      starts.set(nameOf(activity), { when: clocks.now, ownTime: controller.now(), hasEnded: false, isUnsaved, isForgotten: false, isVoid: false });
     },
 
     /** Called after each step of the controller. */
@@ -139,20 +147,30 @@ export function createObserver(clocks: Clocks) {
       const now = controller.now();
       if (Math.abs(now - clocks.now) > MINUTE_MS) {
         assert(mayBeMisled, 'the controller’s clock is wrong, though it could know better');
-        counts.misled = 1;
+        beyondControl.misled = 1;
       }
       if (now < seenTime) followStepBack(now);
       for (const run of plainRuns(held, seenTime, now)) owed.set(nameOf(run), run);
       seenTime = now;
       held = controller.memory.plan?.schedules ?? [];
 
+      const ringing = controller.memory.alarms.map(nameOf);
+      assert.equal(new Set(ringing).size, ringing.length, 'an alarm is under way twice');
+      for (const name of ringing.filter((each) => starts.get(each)!.hasEnded)) {
+        assert(starts.get(name)!.isForgotten, `${name} came back after its end`);
+        starts.get(name)!.hasEnded = false;
+        beyondControl.rangAgainUnsaved++;
+      }
+
       const { heaterOn, motionProgram } = controller.state;
-      assert(!heaterOn || clocks.now < heatDeadline, 'the heat outlasts its length');
+      assert(!heaterOn || clocks.now < heatDeadline + heatAllowance, 'the heat outlasts its length');
       assert(
         motionProgram === 'none' || clocks.now < motionDeadline,
         'the motion outlasts its length',
       );
       if (heaterOn) counts.heatedEpochs++;
+      else heatAllowance = 0;
+      if (heaterOn && clocks.now >= heatDeadline) beyondControl.heatResumedLate = 1;
     },
 
     /** `asked` are the runs that were saved when their time came. */
@@ -169,7 +187,7 @@ export function createObserver(clocks: Clocks) {
       }
       for (const run of asked) assert(hasLine(run), `${nameOf(run)} was asked for and has no line`);
       for (const [name, line] of lines) checkReason(name, line);
-      return counts;
+      return { ...counts, ...beyondControl };
     },
   };
 }

@@ -32,6 +32,8 @@ export interface ClockStep {
   byMs: number;
   /** Times noted from here on were wrong by `byMs`. Earlier ones were right. */
   wrongSince: Instant;
+  /** The hardware clock agreed with the old time, so what ran by that time probably ran rightly. */
+  isDoubtful: boolean;
 }
 
 /** How far the server's clock may be ahead of the controller's. */
@@ -111,11 +113,12 @@ export class Clock {
     if (wrongSince !== null) this.disagreesSince = null;
     if (!wasHeld) this.checkedAt = answeredAt;
     else if (isUnclear || Math.abs(byMs) > DRIFT_MS) this.checkedAt = -Infinity;
+    const isDoubtful = this.isSet && Math.abs(this.hardwareOffset) <= HARDWARE_AGREEMENT_MS;
     this.offset += byMs;
     this.isSet = true;
     this.isGuessed = false;
     return {
-      step: { byMs, wrongSince: wrongSince ?? Infinity },
+      step: { byMs, wrongSince: wrongSince ?? Infinity, isDoubtful },
       serverLead: isDrift
         ? { least: 0, most: 0 }
         : { least: lead.least - byMs, most: lead.most - byMs },

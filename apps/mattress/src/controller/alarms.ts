@@ -79,6 +79,7 @@ export function stopAlarms(
         triesFrom: now + snoozeMin * MINUTE_MS,
         snoozes: alarm.snoozes + 1,
         isWithdrawn: false,
+        isReported: false,
       });
     }
   }

@@ -31,9 +31,9 @@ function undoRunsAhead(memory: Memory, now: Instant): Memory {
 
 /** Moves the times in the memory along with the clock, which has just stepped to `now`. */
 export function applyClockStep(before: Memory, step: ClockStep, now: Instant): Memory {
-  const { byMs, wrongSince } = step;
+  const { byMs, wrongSince, isDoubtful } = step;
   if (byMs === 0) return before;
-  const memory = byMs < 0 ? undoRunsAhead(before, now) : before;
+  const memory = byMs < 0 && !isDoubtful ? undoRunsAhead(before, now) : before;
   const shift = (instant: Instant): Instant => (instant >= wrongSince ? instant + byMs : instant);
 
   // Heat and motion follow every step back, so that no clock can make them last longer.

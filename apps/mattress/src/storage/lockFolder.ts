@@ -27,6 +27,8 @@ async function removeLockFromTheFuture(path: string): Promise<void> {
 export async function lockFolder(folder: string): Promise<() => Promise<void>> {
   mkdirSync(folder, { recursive: true });
   const options = optionsFor(folder);
+  // Without a listener of ours, the library ends the process when a write passes a file size limit.
+  process.on('SIGXFSZ', () => {});
   try {
     await removeLockFromTheFuture(options.lockfilePath);
     return await lockfile.lock(folder, {

@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 
 import { afterAll, expect, it, vi } from 'vitest';
@@ -90,6 +91,35 @@ it('a controller killed at any moment keeps its plan and its unsent nights', asy
   }
   simulate();
   await vi.waitFor(async () => expect(await nightCount()).toBe(300), PATIENTLY);
+});
+
+it('a controller outlives a full disk, and boots with its heat off when its clock is lost', async () => {
+  const { url } = await cli.serve(':memory:');
+  const member = await addMember(url);
+  const args = ['simulate', '--server', url, '--data', scratch('unlucky')];
+  const controller = cli.run([...args, '--play', NIGHT_FILE], { ADMIN_TOKEN });
+  const [, serial, pairingCode] = await printed(controller, /Serial (\w+), pairing code (\d+)/);
+  await member.ok('POST', '/devices/claim', { serial, pairingCode, timeZone: 'UTC' });
+  await member.ok('POST', '/device/commands', { kind: 'setHeater', payload: { on: true } });
+  await printed(controller, /Playing a night[^]*Heater on/);
+
+  // Room for the start of the file only, so that each write is cut short.
+  execFileSync('prlimit', [`--pid=${controller.child.pid}`, '--fsize=100:']);
+  const [editedAt, dueAt] = [600_000, 120_000].map((ago) => new Date(Date.now() - ago).toISOString());
+  await member.ok('POST', '/schedules', alarm(dueAt!.slice(11, 16), { editedAt }));
+  await printed(controller, /Cannot save[^]*ALARM .* only now reached the mattress/);
+  await controller.stop();
+  const saved = JSON.parse(readFileSync(scratch('unlucky/memory.json'), 'utf8'));
+  expect(saved.manualHeat).not.toBeNull();
+
+  const setClockBack = 'const now = Date.now, by = now() - 946684800000; Date.now = () => now() - by';
+  const preload = ['--import', `data:text/javascript,${setClockBack}`];
+  const rebooted = cli.run([...args, '--offline'], {}, preload);
+  await printed(rebooted, /is linked/);
+  await vi.waitFor(() => {
+    expect(JSON.parse(readFileSync(scratch('unlucky/memory.json'), 'utf8')).manualHeat).toBeNull();
+  }, PATIENTLY);
+  expect(rebooted.output.stdout).not.toContain('Heater on');
 });
 
 it('a mistyped serial can be corrected, until the server has answered to it', async () => {
