@@ -84,9 +84,16 @@ export function createObserver(clocks: Clocks) {
     if (!NEVER_BEGAN.includes(line.outcome)) {
       assert(start, `${name} is said to have begun`);
       const error = Math.abs(Date.parse(line.startedAt) - start.when);
-      assert(error <= 2 * MINUTE_MS || beyondControl.misled || hasForgotten, `${name} has a wrong start`);
-      assert(line.outcome !== 'started' || beyondControl.misled || hasForgotten, `${name} has no end`);
-    } else if (start) assert(start.isForgotten || start.isVoid, `${name} began, but reads ${line.outcome}`);
+      assert(
+        error <= 2 * MINUTE_MS || beyondControl.misled || hasForgotten,
+        `${name} has a wrong start`,
+      );
+      assert(
+        line.outcome !== 'started' || beyondControl.misled || hasForgotten,
+        `${name} has no end`,
+      );
+    } else if (start)
+      assert(start.isForgotten || start.isVoid, `${name} began, but reads ${line.outcome}`);
     else if (beyondControl.misled || hasForgotten) return;
     else if (line.outcome === 'noPower') {
       const [from, to] = line.type === 'alarm' ? [at, at + HALF_HOUR_MS] : [at - HALF_HOUR_MS, at];
@@ -139,7 +146,14 @@ export function createObserver(clocks: Clocks) {
       if (activity.kind === 'rang') noteRing(activity, controller);
       else heatDeadline = Math.max(heatDeadline, clocks.now + activity.at - controller.now());
       assert(activity.at - controller.now() <= HALF_HOUR_MS, `${nameOf(activity)} began too soon`);
-      starts.set(nameOf(activity), { when: clocks.now, ownTime: controller.now(), hasEnded: false, isUnsaved, isForgotten: false, isVoid: false });
+      starts.set(nameOf(activity), {
+        when: clocks.now,
+        ownTime: controller.now(),
+        hasEnded: false,
+        isUnsaved,
+        isForgotten: false,
+        isVoid: false,
+      });
     },
 
     /** Called after each step of the controller. */
@@ -163,7 +177,10 @@ export function createObserver(clocks: Clocks) {
       }
 
       const { heaterOn, motionProgram } = controller.state;
-      assert(!heaterOn || clocks.now < heatDeadline + heatAllowance, 'the heat outlasts its length');
+      assert(
+        !heaterOn || clocks.now < heatDeadline + heatAllowance,
+        'the heat outlasts its length',
+      );
       assert(
         motionProgram === 'none' || clocks.now < motionDeadline,
         'the motion outlasts its length',

@@ -105,14 +105,17 @@ it('a controller outlives a full disk, and boots with its heat off when its cloc
 
   // Room for the start of the file only, so that each write is cut short.
   execFileSync('prlimit', [`--pid=${controller.child.pid}`, '--fsize=100:']);
-  const [editedAt, dueAt] = [600_000, 120_000].map((ago) => new Date(Date.now() - ago).toISOString());
+  const [editedAt, dueAt] = [600_000, 120_000].map((ago) =>
+    new Date(Date.now() - ago).toISOString(),
+  );
   await member.ok('POST', '/schedules', alarm(dueAt!.slice(11, 16), { editedAt }));
   await printed(controller, /Cannot save[^]*ALARM .* only now reached the mattress/);
   await controller.stop();
   const saved = JSON.parse(readFileSync(scratch('unlucky/memory.json'), 'utf8'));
   expect(saved.manualHeat).not.toBeNull();
 
-  const setClockBack = 'const now = Date.now, by = now() - 946684800000; Date.now = () => now() - by';
+  const setClockBack =
+    'const now = Date.now, by = now() - 946684800000; Date.now = () => now() - by';
   const preload = ['--import', `data:text/javascript,${setClockBack}`];
   const rebooted = cli.run([...args, '--offline'], {}, preload);
   await printed(rebooted, /is linked/);

@@ -18,7 +18,11 @@ export function nextOfType(
   now: Instant,
 ): Occurrence | null {
   const ofType = plan.schedules.filter((schedule) => schedule.type === type);
-  return nextOccurrence(ofType, plan.calendar, now);
+  const next = nextOccurrence(ofType, plan.calendar, now);
+  const isDone = plan.doneEarly?.some(
+    ({ scheduleId, at }) => scheduleId === next?.scheduleId && at === next.at,
+  );
+  return next && isDone ? nextOfType(plan, type, next.at) : next;
 }
 
 /** What will run after `now` and within `days`. */

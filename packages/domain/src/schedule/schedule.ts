@@ -1,4 +1,4 @@
-import type { LocalDate, TimeOfDay, UtcOffsets } from '../time';
+import type { Instant, LocalDate, TimeOfDay, UtcOffsets } from '../time';
 
 export const SCHEDULE_TYPES = ['alarm', 'heater'] as const;
 export type ScheduleType = (typeof SCHEDULE_TYPES)[number];
@@ -69,6 +69,8 @@ export interface Calendar {
 export interface SchedulePlan {
   schedules: readonly IdentifiedSchedule[];
   calendar: Calendar;
+  /** Runs that will not happen at their set time because they already have, as after an early ring. */
+  doneEarly?: readonly { scheduleId: string; at: Instant }[];
 }
 
 export type Repeat = 'weekly' | 'dates' | 'once';

@@ -33,7 +33,7 @@ export const control = {
     ending: 'Your alarm has rung for the last time',
     setFor: 'set for {{time}}',
     causes: {
-      stirring: 'You were stirring, so it rang a little early.',
+      stirring: 'You were stirring, so it rang early.',
       power: 'It rang late, because the power was off.',
       clock: 'It rang late, because the mattress’s clock was off.',
       lateArrival: 'It rang late, because it reached the mattress late.',

@@ -34,4 +34,6 @@ test('an early ring covers an open sheet, a notification leads to Stop, and none
 
   await press('Save');
   await screen.findByText('Attic');
+  await openScreen('Schedules');
+  await screen.findByRole('heading', { name: /^Next alarm.*18\sJan/ });
 });

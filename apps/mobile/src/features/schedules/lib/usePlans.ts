@@ -1,6 +1,7 @@
 import type { Device, ScheduleList } from '@smart-mattress/contract';
 import type { Instant, SchedulePlan } from '@smart-mattress/domain';
 
+import { useRunsDoneEarly } from '@/features/history/lib/useRunsDoneEarly';
 import { useMattress, useSavedMattress } from '@/hooks/useMattress';
 import { useNow } from '@/hooks/useNow';
 import { useEdits } from '@/hooks/useOutbox';
@@ -35,15 +36,16 @@ export function usePlans(): Plans | null {
   const list = useScheduleList().data;
   const edits = useEdits(scheduleEdits);
   const now = useNow();
+  const doneEarly = useRunsDoneEarly();
   if (!list) return null;
   const items = scheduleItems(list.schedules, edits, mattress.linkId).map((item) =>
     markUnsupported(item, list.held, mattress.utcOffsets, now),
   );
   return {
     items,
-    wanted: { schedules: intendedSchedules(items), calendar: mattress },
+    wanted: { schedules: intendedSchedules(items), calendar: mattress, doneEarly },
     saved: { schedules: list.schedules, calendar: savedMattress },
-    held: heldPlan(list, mattress),
+    held: { ...heldPlan(list, mattress), doneEarly },
     heldSettings: list.heldSettings,
     mattress,
     now,

@@ -1,23 +1,22 @@
 import { DEFAULT_SNOOZE_MIN, toIso } from '@smart-mattress/domain';
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, ActivityIndicator, Keyboard, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/copy';
 import { MattressTimeNote } from '@/features/common/ui/MattressTimeNote';
 import { useMattress } from '@/hooks/useMattress';
 import { useNow } from '@/hooks/useNow';
-import { usePalette } from '@/theme';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
-import { Tappable } from '@/ui/Tappable';
 
 import type { AlarmState } from '../../lib/alarmStateOf';
 import { forgetRingingScreenRequest, hideRingingScreen } from '../../lib/ringingScreenStore';
 import { useAlarmStatus } from '../../lib/useAlarmStatus';
 import { useCommand } from '../../lib/useCommand';
 import { useMattressTime } from '../../lib/useMattressTime';
+import { RingingScreenButton } from './-Button';
 import { useStyles } from './RingingScreen.styles';
 
 interface IRingingScreenProps {
@@ -27,7 +26,6 @@ interface IRingingScreenProps {
 export function RingingScreen({ state }: IRingingScreenProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { accent } = usePalette();
   const insets = useSafeAreaInsets();
   const { alarm, occupied } = useMattress();
   const { send, pendingPayload, isPending, failure } = useCommand(
@@ -38,7 +36,6 @@ export function RingingScreen({ state }: IRingingScreenProps): ReactElement {
   const now = useNow();
   const status = useAlarmStatus()(state);
   const isSnoozing = pendingPayload?.snoozeMin !== undefined;
-  const snoozeLabel = t('control.alarm.snooze', { minutes: DEFAULT_SNOOZE_MIN });
   const hide = { label: t('control.alarm.hide'), onPress: hideRingingScreen };
 
   useEffect(() => {
@@ -76,33 +73,24 @@ export function RingingScreen({ state }: IRingingScreenProps): ReactElement {
         {failure !== null && (
           <Notice tone="problem" message={failure} action={hide} style={styles.failure} />
         )}
-        <Button
+        <RingingScreenButton
+          kind="stop"
           label={t('control.alarm.stop')}
-          variant="outline"
           busy={isPending && !isSnoozing}
           disabled={isPending}
           onPress={() => send({})}
-          style={styles.stop}
         />
         <View style={styles.gap} />
         {state.phase === 'snoozed' ? (
           <Button variant="quiet" {...hide} />
         ) : (
-          <Tappable
-            aria-label={snoozeLabel}
-            aria-busy={isSnoozing}
+          <RingingScreenButton
+            kind="snooze"
+            label={t('control.alarm.snooze', { minutes: DEFAULT_SNOOZE_MIN })}
+            busy={isSnoozing}
             disabled={isPending}
             onPress={() => send({ snoozeMin: DEFAULT_SNOOZE_MIN })}
-            style={styles.snooze}
-          >
-            {isSnoozing ? (
-              <ActivityIndicator aria-hidden size="large" color={accent} />
-            ) : (
-              <AppText variant="headline" tone="accent" centered>
-                {snoozeLabel}
-              </AppText>
-            )}
-          </Tappable>
+          />
         )}
       </View>
     </View>

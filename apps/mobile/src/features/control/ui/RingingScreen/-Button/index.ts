@@ -1,0 +1,1 @@
+export { RingingScreenButton } from './RingingScreenButton';
