@@ -33,6 +33,10 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+export function readLocale(): Locale {
+  return i18n.language === 'ja' ? 'ja' : 'en';
+}
+
 export function setLanguage(locale: Locale): void {
   if (locale !== i18n.language) void i18n.changeLanguage(locale);
 }

@@ -2,14 +2,12 @@ import type { Locale } from '@smart-mattress/contract';
 import { useSyncExternalStore } from 'react';
 
 import { FORMATS, type IFormat } from './formats';
-import { i18n } from './i18n';
+import { i18n, readLocale } from './i18n';
 
 function subscribe(onChange: () => void): () => void {
   i18n.on('languageChanged', onChange);
   return () => i18n.off('languageChanged', onChange);
 }
-
-const readLocale = (): Locale => (i18n.language === 'ja' ? 'ja' : 'en');
 
 export function useLocale(): Locale {
   return useSyncExternalStore(subscribe, readLocale);

@@ -5,7 +5,7 @@ import { use } from 'react';
 import { isUnsent } from '@/storage/outbox';
 import { AccessContext } from '@/store/access';
 import { accountEdits } from '@/store/accountEdits';
-import { ACCOUNT_KEY } from '@/store/queryKeys';
+import { accountQuery } from '@/store/serverQueries';
 
 import { useEdits } from './useOutbox';
 import { useSignedIn } from './useSignedIn';
@@ -15,8 +15,7 @@ export function useAccount(): UseQueryResult<Account> {
   const { client } = useSignedIn();
   const unsent = useEdits(accountEdits).filter(isUnsent);
   return useQuery({
-    queryKey: ACCOUNT_KEY,
-    queryFn: ({ signal }) => client('GET /account', { signal }),
+    ...accountQuery(client),
     select: (account) => unsent.reduce<Account>((sum, edit) => ({ ...sum, ...edit }), account),
   });
 }

@@ -2,16 +2,16 @@ import type { Device } from '@smart-mattress/contract';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { UseMutationResult, UseQueryResult } from '@tanstack/react-query';
 
-import { getDevice, unlinkDevice } from '@/api/device';
+import { unlinkDevice } from '@/api/device';
 import { DEVICE_KEY } from '@/store/queryKeys';
 import { storeResult } from '@/store/refresh';
+import { deviceQuery } from '@/store/serverQueries';
 
 import { useSignedIn } from './useSignedIn';
 
 /** The data is null when no mattress is linked. */
 export function useDevice(): UseQueryResult<Device | null> {
-  const { client } = useSignedIn();
-  return useQuery({ queryKey: DEVICE_KEY, queryFn: ({ signal }) => getDevice(client, signal) });
+  return useQuery(deviceQuery(useSignedIn().client));
 }
 
 export function useChangeZone(): UseMutationResult<Device, Error, string> {

@@ -1,8 +1,7 @@
 import type { Device } from '@smart-mattress/contract';
 import { use } from 'react';
 
-import { isUnsent } from '@/storage/outbox';
-import { deviceEdits } from '@/store/deviceEdits';
+import { deviceEdits, withUnsentEdits } from '@/store/deviceEdits';
 import { MattressContext } from '@/store/MattressContext';
 
 import { useEdits } from './useOutbox';
@@ -16,8 +15,5 @@ export function useSavedMattress(): Device {
 
 /** The same, with this phone's unsent name and away dates laid over it. */
 export function useMattress(): Device {
-  const device = useSavedMattress();
-  return useEdits(deviceEdits)
-    .filter((edit) => isUnsent(edit) && edit.linkId === device.linkId)
-    .reduce<Device>((sum, edit) => ({ ...sum, ...edit }), device);
+  return withUnsentEdits(useSavedMattress(), useEdits(deviceEdits));
 }

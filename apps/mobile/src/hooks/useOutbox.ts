@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { isUnsent, QUEUE_NAMES, type QueuedEdit } from '@/storage/outbox';
 import { useNetwork } from '@/store/network';
-import type { EditKind } from '@/store/sendEdits';
+import { hasUnsentPlanEdits, type EditKind } from '@/store/sendEdits';
 
 import { useSignedIn } from './useSignedIn';
 
@@ -38,9 +38,6 @@ export function useSendingState(): 'done' | 'sending' | 'failing' {
   });
 }
 
-/** Whether an unsent edit changes when the mattress rings or warms. */
 export function useHasUnsentPlanEdits(): boolean {
-  return useStore(useSignedIn().outbox.queues, ({ scheduleEdits = [], deviceEdits = [] }) =>
-    [...scheduleEdits, ...deviceEdits.filter((edit) => 'away' in edit)].some(isUnsent),
-  );
+  return useStore(useSignedIn().outbox.queues, hasUnsentPlanEdits);
 }

@@ -1,8 +1,8 @@
 import * as Notifications from 'expo-notifications';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
-import { i18n } from '@/copy';
-
+import { prepareAlarmButtons } from './alarmButtons';
+import { isAlarmChannelMuted, prepareChannel } from './notificationChannels';
 import type { NotificationPermission, Notifier, PhoneNotification } from './notifier.typings';
 
 Notifications.setNotificationHandler({
@@ -16,16 +16,8 @@ Notifications.setNotificationHandler({
 });
 
 /** These pass Sleep Focus: by morning it is too late to hear that an alarm was not sent. */
-const isUrgent = (kind: PhoneNotification['kind']): boolean => kind !== 'report';
-
-/** Android lists each kind by name in its settings. On iOS this does nothing. */
-async function nameChannel(kind: PhoneNotification['kind']): Promise<void> {
-  const { HIGH, DEFAULT } = Notifications.AndroidImportance;
-  await Notifications.setNotificationChannelAsync(kind, {
-    name: i18n.t(`notifications.${kind}.label`),
-    importance: isUrgent(kind) ? HIGH : DEFAULT,
-  });
-}
+const isUrgent = (kind: PhoneNotification['kind']): boolean =>
+  kind === 'alarm' || kind === 'unsent';
 
 function toPermission({
   granted,
@@ -39,25 +31,31 @@ export const notifier: Notifier = {
   readPermission: async () => toPermission(await Notifications.getPermissionsAsync()),
   async askPermission() {
     // Android 13 shows its prompt only once a channel exists.
-    await Promise.all([nameChannel('alarm'), nameChannel('report')]);
+    await Promise.all([prepareChannel('alarm'), prepareChannel('report')]);
     return toPermission(await Notifications.requestPermissionsAsync());
+  },
+  async isAlarmMuted() {
+    if (Platform.OS === 'android') return isAlarmChannelMuted();
+    return (await Notifications.getPermissionsAsync()).ios?.allowsSound === false;
   },
   openSystemSettings: () => Linking.openSettings(),
   async post({ id, kind, title, body, path, at }) {
-    await nameChannel(kind);
+    const channelId = await prepareChannel(kind);
+    const buttons = kind === 'alarm' && { categoryIdentifier: await prepareAlarmButtons() };
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: {
         title,
         body,
         data: { path },
+        ...buttons,
         sound: isUrgent(kind),
         interruptionLevel: isUrgent(kind) ? 'timeSensitive' : 'active',
       },
       trigger:
         at === undefined
-          ? { channelId: kind }
-          : { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: kind },
+          ? { channelId }
+          : { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId },
     });
   },
   listScheduled: async () =>
@@ -69,7 +67,8 @@ export const notifier: Notifier = {
   dismissAll: () => Notifications.dismissAllNotificationsAsync(),
   onOpen(listener) {
     function open(response: Notifications.NotificationResponse | null): void {
-      const path = response?.notification.request.content.data?.path;
+      if (response?.actionIdentifier !== Notifications.DEFAULT_ACTION_IDENTIFIER) return;
+      const path = response.notification.request.content.data?.path;
       if (typeof path !== 'string') return;
       Notifications.clearLastNotificationResponse();
       listener(path);

@@ -4,8 +4,8 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 export interface PhoneNotification {
   /** A second notification with this id takes the place of the first. */
   id: string;
-  /** `unsent` has no toggle in Settings. */
-  kind: NotificationKind | 'unsent';
+  /** The last two have no toggle in Settings. Only `alarm` and `unsent` make a sound. */
+  kind: NotificationKind | 'unsent' | 'missing';
   title: string;
   body: string;
   /** The route that a tap opens. */
@@ -14,10 +14,17 @@ export interface PhoneNotification {
   at?: number;
 }
 
+export interface AlarmButtonPress {
+  button: 'stop' | 'snooze';
+  notification: Pick<PhoneNotification, 'id' | 'title'>;
+}
+
 /** The system's local notifications. */
 export interface Notifier {
   readPermission(): Promise<NotificationPermission>;
   askPermission(): Promise<NotificationPermission>;
+  /** Whether the system's settings silence or block an alarm's, though the app has permission. */
+  isAlarmMuted(): Promise<boolean>;
   /** Null where the app cannot open them. */
   openSystemSettings: (() => Promise<void>) | null;
   post(notification: PhoneNotification): Promise<void>;

@@ -32,6 +32,7 @@ export const notifier: Notifier = {
     if ('Notification' in window) await Notification.requestPermission();
     return readPermission();
   },
+  isAlarmMuted: async () => false,
   openSystemSettings: null,
   async post(notification) {
     const { id, at } = notification;

@@ -62,6 +62,7 @@ async function expectToOpen(kept: any) {
   await openScreen('Schedules');
   expect(await screen.findByRole('switch', { name: /06:30/ })).not.toBeChecked();
   await screen.findAllByText('Waiting on this phone');
+  await waitFor(() => expect(wire.callsTo('PUT /schedules/*').at(-1)?.body.enabled).toBe(false));
   await openScreen('Sleep report');
   await screen.findByRole('button', { name: 'How 95 adds up' });
 }

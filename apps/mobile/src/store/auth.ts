@@ -8,6 +8,7 @@ import { deleteSharedFiles } from '@/platform/shareCsv';
 import { openCacheDatabase, wipeCache } from '@/storage/cacheDatabase';
 import { forgetCredentials, readCredentials, saveCredentials } from '@/storage/credentials';
 import { NewerDatabaseError } from '@/storage/database';
+import { wipeIfRestored } from '@/storage/install';
 import { wipeOutbox } from '@/storage/outbox';
 import { openOutboxDatabase } from '@/storage/outboxDatabase';
 import { storageProblem, type StorageProblem } from '@/storage/storageProblem';
@@ -52,6 +53,7 @@ async function openStorage(): Promise<Databases> {
   // One after the other: in a browser, two first openings would each set SQLite up.
   const outbox = await openOutboxDatabase();
   const cache = await openCacheDatabase(refillCache);
+  await wipeIfRestored(outbox, cache);
   // Last, since a migration of the cache may add to them.
   await usePreferences.persist.rehydrate();
   return { outbox, cache };

@@ -1,6 +1,6 @@
 import type { Device, DevicePatch } from '@smart-mattress/contract';
 
-import type { QueuedEdit } from '@/storage/outbox';
+import { isUnsent, type QueuedEdit } from '@/storage/outbox';
 
 import { DEVICE_KEY } from './queryKeys';
 import { storeResult } from './refresh';
@@ -16,3 +16,9 @@ export const deviceEdits: EditKind<DeviceEdit> = {
     await storeResult(signedIn, DEVICE_KEY, device);
   },
 };
+
+export function withUnsentEdits(device: Device, edits: readonly DeviceEdit[]): Device {
+  return edits
+    .filter((edit) => isUnsent(edit) && edit.linkId === device.linkId)
+    .reduce<Device>((sum, edit) => ({ ...sum, ...edit }), device);
+}

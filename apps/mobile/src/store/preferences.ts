@@ -18,10 +18,14 @@ interface SignInPreferences {
   pushToken: PushToken | null;
   /** The set time and outcome of the last missed alarm that Home has mentioned. */
   mentionedAlarm: string | null;
+  /** The ids of the notifications posted for alarms that the mattress still lacks. */
+  announcedAlarms: string[];
 }
 
 /** Kept until another account signs in. */
 interface AccountPreferences extends SignInPreferences {
+  /** The offer of alarm notifications, which is made once. */
+  alarmOffer: 'unmade' | 'open' | 'answered';
   /** What the sleeper asked for; the system may still refuse it. */
   notifications: { alarm: boolean; report: boolean };
 }
@@ -41,9 +45,11 @@ const SIGN_IN_DEFAULTS: SignInPreferences = {
   savingsSeen: null,
   pushToken: null,
   mentionedAlarm: null,
+  announcedAlarms: [],
 };
 const ACCOUNT_DEFAULTS: AccountPreferences = {
   ...SIGN_IN_DEFAULTS,
+  alarmOffer: 'unmade',
   notifications: { alarm: false, report: false },
 };
 

@@ -1,11 +1,23 @@
 import type { QueryClient, QueryKey, Updater } from '@tanstack/react-query';
 
+import type { ServerQuery } from './serverQueries';
 import type { SignedIn } from './signedIn';
 
 /** Reads again from the start: an answer already on its way may predate the change. */
 export async function refresh(queries: QueryClient, queryKey: QueryKey): Promise<void> {
   await queries.cancelQueries({ queryKey });
   await queries.invalidateQueries({ queryKey });
+}
+
+/** Reads again though no screen asks, and resolves once the answer is on disk. */
+export async function fetchAndStore<T>(
+  { queries, answers }: SignedIn,
+  query: ServerQuery<T>,
+): Promise<T> {
+  await queries.cancelQueries({ queryKey: query.queryKey });
+  const answer = await queries.fetchQuery({ ...query, staleTime: 0 });
+  await answers.persistQueryByKey(query.queryKey, queries);
+  return answer;
 }
 
 /** Puts the result of a write in the cache, and resolves once that is on disk. */

@@ -1,6 +1,6 @@
 import { isRefusal } from '@/api/ApiError';
 import { isUnsent } from '@/storage/outbox';
-import type { EditRefusal, QueueChange, QueuedEdit, QueueName } from '@/storage/outbox';
+import type { EditRefusal, QueueChange, QueuedEdit, QueueName, Queues } from '@/storage/outbox';
 
 import { keepRepeating, waitUntil } from './keepRepeating';
 import type { SignedIn } from './signedIn';
@@ -12,6 +12,11 @@ export interface EditKind<Edit extends QueuedEdit> {
   send(signedIn: SignedIn, edit: Edit, signal?: AbortSignal): Promise<void>;
   /** Whether a later edit holds all that a refused one did, which then need not be shown. */
   replaces?(later: Edit, refused: Edit): boolean;
+}
+
+/** Whether an unsent edit changes when the mattress rings or warms. */
+export function hasUnsentPlanEdits({ scheduleEdits = [], deviceEdits = [] }: Queues): boolean {
+  return [...scheduleEdits, ...deviceEdits.filter((edit) => 'away' in edit)].some(isUnsent);
 }
 
 function withRefusal<Edit extends QueuedEdit>(
@@ -45,6 +50,14 @@ export function sendNextEdit<Edit extends QueuedEdit>(
       await outbox.update(kind.queue, withRefusal(kind, edit, error));
     }
   });
+}
+
+/** Sends a kind's edits until none is unsent. Rejects at the first that is kept for another try. */
+export async function sendWaitingEdits(
+  signedIn: SignedIn,
+  kind: EditKind<QueuedEdit>,
+): Promise<void> {
+  while (signedIn.outbox.read(kind.queue).some(isUnsent)) await sendNextEdit(signedIn, kind);
 }
 
 /** Sends a kind's edits, now and as more come, until `signal` aborts. */

@@ -11,9 +11,10 @@ import { forgetAppModules, loadAppModule } from './appModules';
 import { bridge, endProcess, hasOpenNativeCalls, whileAlive } from './native/appProcess';
 import { storedValues } from './native/asyncStorage';
 import { textFiles } from './native/fileSystem';
-import { resetNotifications } from './native/notifications';
+import { deliverDueNotifications, resetNotifications } from './native/notifications';
 import { phone, resetPhone } from './native/phone';
 import { files, rollBackOpenTransactions } from './native/sqlite';
+import { definedTasks, expoBackgroundTask, registeredTasks, runTask } from './native/tasks';
 import { standIn, startRemoteStandIn } from './remoteStandIn';
 import { printOnlyVisibleText } from './visibleText';
 import { startWire, type Wire } from './wire';
@@ -47,7 +48,7 @@ afterEach(async () => {
   await killApp();
   wire.close();
   await standIn.close();
-  for (const store of [storedValues, files, textFiles]) store.clear();
+  for (const store of [storedValues, files, textFiles, registeredTasks]) store.clear();
   resetPhone();
   resetNotifications();
 });
@@ -58,6 +59,19 @@ export function launchApp(initialUrl = '/') {
   loadAppModule(require('../../index'));
   printOnlyVisibleText(app);
   return app;
+}
+
+/** Loads the script and mounts no screen, as the system does for a task. */
+export function launchWithoutScreen() {
+  phone.appState = 'background';
+  loadAppModule(require('../../index'));
+}
+
+/** Starts a killed app for its background task, and ends it the moment that the task is done. */
+export async function runBackgroundTask() {
+  launchWithoutScreen();
+  expect(await runTask('periodic')).toBe(expoBackgroundTask.BackgroundTaskResult.Success);
+  await endApp();
 }
 
 async function finishQuickWrites() {
@@ -72,17 +86,24 @@ async function finishQuickWrites() {
  */
 export async function killApp() {
   await finishQuickWrites();
+  await endApp();
+}
+
+async function endApp() {
   await endProcess(cleanupAsync);
   jest.clearAllTimers();
   wire.hangUp();
   rollBackOpenTransactions();
+  definedTasks.clear();
   forgetAppModules();
+  phone.appState = 'active';
 }
 
 /** Lets time pass at once for the server, the mattresses, the phone's clock and the app's timers. */
 export async function passTime(ms: number) {
   await standIn.setNow(new Date(Date.parse(await standIn.now()) + ms).toISOString());
   phone.clockAheadMs += ms;
+  deliverDueNotifications();
   act(() => jest.advanceTimersByTime(ms));
 }
 

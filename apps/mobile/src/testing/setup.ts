@@ -44,13 +44,15 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 jest.mock('expo-notifications', () => require('./native/notifications').expoNotifications);
+jest.mock('expo-task-manager', () => require('./native/tasks').expoTaskManager);
+jest.mock('expo-background-task', () => require('./native/tasks').expoBackgroundTask);
 
 jest.mock('@react-native-community/netinfo', () => {
   const { connectionChanges, phone: settings } = require('./native/phone');
   return {
     configure: () => undefined,
     addEventListener(listener: (state: object) => void) {
-      listener({ isConnected: settings.isConnected });
+      listener({ isConnected: settings.isConnected, type: settings.networkType });
       return connectionChanges.add(listener);
     },
   };

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { launchSignedIn, openScreen, press, standIn, type } from '@/testing/app';
+import { launchSignedIn, openScreen, passTime, press, standIn, type } from '@/testing/app';
 import { system, tapNotification } from '@/testing/native/notifications';
 
 const ALARM = { type: 'alarm', time: '09:30', days: [1], level: 1, enabled: true };
@@ -23,7 +23,7 @@ test('an early ring covers an open sheet, a notification leads to Stop, and none
   await screen.findByText('You were stirring, so it rang a little early.');
   expect(screen.getByText(/^Work.*set for 09:30$/)).toBeOnTheScreen();
 
-  await standIn.setNow('2027-01-11T09:26+09:00');
+  await passTime(6 * 60_000);
   await waitFor(() => expect(screen.queryByText('Your alarm is ringing')).toBeNull());
   act(() => tapNotification(todays));
   await screen.findByRole('button', { name: 'Snooze 9 min' });

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
+import { addAlarm } from '@/features/schedules/testing/screens';
 import { signOut, useAuth } from '@/store/auth';
-import { serverNow } from '@/store/serverClock';
 import {
   killApp,
   launchApp,
@@ -17,33 +17,83 @@ import {
 import { system, tapNotification } from '@/testing/native/notifications';
 
 import { standardNight } from '../../../../../testing/nights';
+import {
+  MONDAYS,
+  mondaysAt,
+  openSettings,
+  scheduledTimes,
+  untilScheduled,
+} from './testing/notifications';
 
-const MONDAYS = { id: 'wake', type: 'alarm', time: '06:30', days: [1], level: 2, enabled: true };
 const toggle = (name: string) => screen.getByRole('switch', { name });
-
-async function openSettings() {
-  const member = await standIn.addSleeper();
-  await standIn.call(member.token, 'POST', '/schedules', MONDAYS);
-  await launchSignedIn(member);
-  await openScreen('Settings');
-  return member;
-}
-
-/** In Tokyo, to the minute, by the server's clock, from which the phone's is far off. */
-function scheduledTimes() {
-  const toTokyo = serverNow() - Date.now() + 9 * 3_600_000 + 30_000;
-  return system.scheduled.map(({ trigger }) =>
-    new Date(trigger.date! + toTokyo).toISOString().slice(5, 16),
-  );
-}
-
-const untilMondaysAt = (time: string) =>
+const untilMondaysAt = (time: string) => untilScheduled(mondaysAt(time));
+const untilBodiesAre = (body: string) =>
   waitFor(() =>
-    expect(scheduledTimes()).toEqual(['01-18', '01-25', '02-01'].map((date) => `${date}T${time}`)),
+    expect(system.scheduled.map(({ content }) => content.body)).toEqual(Array(3).fill(body)),
   );
+const OFFER = 'Notify this phone too?';
 
-test('alarm notifications follow what the mattress holds, once each, until it is unlinked', async () => {
-  const { token, serial } = await openSettings();
+test('the first alarm brings an offer, and Settings says when it would make no sound', async () => {
+  system.channels.alarm = { name: 'Alarm', importance: 6 };
+  await launchSignedIn(await standIn.addSleeper());
+  await openScreen('Schedules');
+  expect(screen.queryByText(OFFER)).toBeNull();
+  await addAlarm('06:30');
+  await screen.findByText(OFFER);
+  expect(system.prompts).toBe(0);
+  await press('Notify me');
+  await waitFor(async () => expect(await scheduledTimes()).toContain('01-12T06:30'));
+  expect(system.prompts).toBe(1);
+  expect(screen.queryByText(OFFER)).toBeNull();
+
+  const [{ content, trigger }] = system.scheduled;
+  await openScreen('Settings');
+  expect(toggle('Alarm')).toBeChecked();
+  expect(screen.queryByText(/will make no sound/)).toBeNull();
+  act(() => setAppState('background'));
+  if (Platform.OS === 'android') {
+    const channel = system.channels[trigger.channelId];
+    expect(channel).toMatchObject({ audioAttributes: { usage: 4 }, enableVibrate: true });
+    expect(system.channels.alarm).toBeUndefined();
+    channel.importance = 2;
+  } else {
+    expect(content).toMatchObject({ sound: true, interruptionLevel: 'timeSensitive' });
+    system.allowsSound = false;
+  }
+  act(() => setAppState('active'));
+  await screen.findByText('Alarm notifications will make no sound');
+});
+
+test('a declined offer is not made again, and a refused channel does not stop the toggle', async () => {
+  system.refusesChannels = true;
+  await openSettings({
+    ...MONDAYS,
+    label: 'Flight',
+    days: [],
+    dates: ['2027-01-13', '2027-01-15'],
+    moves: [{ date: '2027-01-13', to: '2027-01-13T04:50' }],
+  });
+  await openScreen('Schedules');
+  const switchOffAndOn = async () => {
+    for (const checked of [true, false]) {
+      fireEvent.press(await screen.findByRole('switch', { name: /06:30|Flight/, checked }));
+    }
+    await screen.findByRole('switch', { name: /06:30|Flight/, checked: true });
+  };
+  await switchOffAndOn();
+  await press('No thanks');
+  await switchOffAndOn();
+  expect(screen.queryByText(OFFER)).toBeNull();
+  expect(system).toMatchObject({ prompts: 0, scheduled: [] });
+
+  await openScreen('Settings');
+  await press('Alarm', 'switch');
+  await untilScheduled(['01-13T04:50', '01-15T06:30']);
+  expect(system.scheduled[0].content.title).toBe('Flight');
+});
+
+test('alarm notifications follow the schedule, held or not, until the mattress is unlinked', async () => {
+  const { token, serial } = await openSettings(MONDAYS);
   expect(system).toMatchObject({ prompts: 0, scheduled: [] });
   await press('Alarm', 'switch');
   await untilMondaysAt('06:30');
@@ -54,17 +104,17 @@ test('alarm notifications follow what the mattress holds, once each, until it is
   expect(system.scheduled).toHaveLength(3);
   launchApp('/schedules');
   await screen.findAllByText('07:00');
-  // Neither the alarm that was withdrawn, nor the one that the mattress does not have yet.
-  await waitFor(() => expect(system.scheduled).toEqual([]));
+  await untilMondaysAt('07:00');
+  await untilBodiesAre('Your mattress may not have this alarm, so it may not ring.');
 
   await standIn.setOnline(serial, true);
-  await untilMondaysAt('07:00');
+  await untilBodiesAre('Your mattress alarm is set for now.');
   await standIn.call(token, 'DELETE', '/device');
   await waitFor(() => expect(system.scheduled).toEqual([]));
 });
 
 test('they follow the language, and end with the toggle and with signing out', async () => {
-  await openSettings();
+  await openSettings(MONDAYS);
   await press('Alarm', 'switch');
   await untilMondaysAt('06:30');
   await press('Alarm', 'switch');
@@ -81,7 +131,7 @@ test('they follow the language, and end with the toggle and with signing out', a
 });
 
 test('leaving the app with an edit unsent brings a reminder, which sending it takes back', async () => {
-  await openSettings();
+  await openSettings(MONDAYS);
   await press('Report ready', 'switch');
   await openScreen('Schedules');
   await screen.findByRole('switch', { name: '06:30 alarm' });
@@ -101,7 +151,7 @@ test('leaving the app with an edit unsent brings a reminder, which sending it ta
 });
 
 test('an alarm keeps its notifications until the edit that ends it has left the phone', async () => {
-  await openSettings();
+  await openSettings(MONDAYS);
   await openScreen('Schedules');
   await screen.findByText('Synced');
   wire.cut();
@@ -117,7 +167,7 @@ test('an alarm keeps its notifications until the edit that ends it has left the 
 test('when denied they stay off, and Settings says how to allow them', async () => {
   system.answer = 'denied';
   const openSystemSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-  await openSettings();
+  await openSettings(MONDAYS);
   await press('Alarm', 'switch');
   await press('Open the phone’s settings');
   expect(openSystemSettings).toHaveBeenCalled();
@@ -133,7 +183,7 @@ test('when denied they stay off, and Settings says how to allow them', async () 
 });
 
 test('a new report notifies, a tap opens it, and signing out wipes the push token', async () => {
-  const { serial } = await openSettings();
+  const { serial } = await openSettings(MONDAYS);
   const { accountId, queries } = useAuth.getState().signedIn!;
   const storedToken = async () =>
     JSON.parse((await AsyncStorage.getItem('preferences'))!).state.pushToken;

@@ -3,6 +3,7 @@ import { COMMAND_LIFETIME_MS, SECOND_MS, toIso } from '@smart-mattress/domain';
 
 import { isTransient } from '@/api/ApiError';
 import type { Client } from '@/api/client';
+import { pause } from '@/store/pause';
 import { CLOCK_TOLERANCE_MS, serverNow, setServerTime } from '@/store/serverClock';
 
 export type CommandOutcome = Exclude<Command['status'], 'pending'>;
@@ -32,7 +33,7 @@ export async function runCommand(client: Client, action: CommandAction): Promise
         command = await client('GET /device/commands/:id', request);
       } catch (error) {
         if (!isTransient(error)) throw error;
-        await new Promise((resume) => setTimeout(resume, SECOND_MS));
+        await pause(SECOND_MS);
       }
     }
     return command.status;

@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 
+import type { Client } from '@/api/client';
 import { usePreferences } from '@/store/preferences';
 import type { SignedIn } from '@/store/signedIn';
 
@@ -20,6 +21,11 @@ const PLATFORM = Platform.select<PushToken['platform']>({
   android: 'android',
   default: 'web',
 });
+
+/** It takes no signal: the server hands a message over once, so no answer may be dropped. */
+export async function collectMessages(client: Client): Promise<PushMessage[]> {
+  return (await client('POST /notifications/collect', {})).messages;
+}
 
 /** Needs no vendor: it collects from our own server whenever the change feed says to. */
 export function createLocalPushGateway({ client, queries }: SignedIn): PushGateway {
@@ -42,10 +48,8 @@ export function createLocalPushGateway({ client, queries }: SignedIn): PushGatew
       const observer = new QueryObserver(queries, {
         queryKey: ['notifications'],
         refetchOnMount: 'always',
-        // It takes no signal: the server hands a message over once, so no answer may be dropped.
         async queryFn() {
-          const { messages } = await client('POST /notifications/collect', {});
-          messages.forEach((message) => handler(message));
+          for (const message of await collectMessages(client)) handler(message);
           return null;
         },
       });

@@ -2,9 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useFormat, useLocale, useTranslation } from '@/copy';
-import { reportLink } from '@/features/common/lib/nightLinks';
+import { useLocale } from '@/copy';
 import { showRingingScreen } from '@/features/control/lib/ringingScreenStore';
+import { usePlans } from '@/features/schedules/lib/usePlans';
+import { useHistory } from '@/hooks/useHistory';
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { useSignedIn } from '@/hooks/useSignedIn';
 import { notifier } from '@/platform/notifier';
@@ -12,31 +13,29 @@ import { usePreferences } from '@/store/preferences';
 import { LOCAL } from '@/store/queryKeys';
 import { refresh } from '@/store/refresh';
 
+import { announceReport } from './announceReport';
+import { findDueAlarms } from './findDueAlarms';
+import { offerAtFirstAlarm } from './offerAtFirstAlarm';
 import { PERMISSION_KEY } from './permissionKey';
 import { createLocalPushGateway } from './pushGateway';
-import { ALARM_PATH, scheduleAlarms } from './scheduleAlarms';
-import { useDueAlarms } from './useDueAlarms';
+import { ALARM_PATH, cancelAlarms, scheduleAlarms } from './scheduleAlarms';
 import { useIsNotifying } from './useNotificationChoice';
 import { useUnsentReminder } from './useUnsentReminder';
 
-/** Under the 24 days that a browser's timer can wait. */
-const DAYS_AHEAD = 21;
-
 function useAlarmNotifications(): void {
   const isOn = useIsNotifying('alarm');
-  const alarms = useDueAlarms(DAYS_AHEAD);
+  const plans = usePlans();
+  const history = useHistory().data;
   const clockSkew = usePreferences((preferences) => preferences.clockSkew);
   const locale = useLocale();
   // No clean-up: Android unmounts the app when it is swiped away, and these must outlast that.
   useEffect(() => {
-    if (isOn === false) scheduleAlarms([]);
-    else if (isOn && alarms) scheduleAlarms(alarms, clockSkew);
-  }, [isOn, alarms, clockSkew, locale]);
+    if (isOn === false) void cancelAlarms();
+    else if (isOn && plans) void scheduleAlarms(findDueAlarms(plans, history ?? []), clockSkew);
+  }, [isOn, plans, history, clockSkew, locale]);
 }
 
 function useReportNotifications(): void {
-  const { t } = useTranslation();
-  const format = useFormat();
   const signedIn = useSignedIn();
   const isOn = useIsNotifying('report');
   const gateway = createLocalPushGateway(signedIn);
@@ -50,22 +49,7 @@ function useReportNotifications(): void {
     staleTime: 0,
   });
 
-  useEffect(() => {
-    if (!isOn) return;
-    return gateway.onReceive(({ nightOf }) => {
-      const title = t('notifications.report.title');
-      const body = t('notifications.report.body', { night: format.night(nightOf) });
-      notifier
-        .post({
-          id: `report-${nightOf}`,
-          kind: 'report',
-          title,
-          body,
-          path: reportLink(nightOf),
-        })
-        .catch(() => undefined);
-    });
-  }, [gateway, isOn, t, format]);
+  useEffect(() => (isOn ? gateway.onReceive(announceReport) : undefined), [gateway, isOn]);
 }
 
 /** An alarm's Stop goes over whatever is open, so that no unsaved edit is lost. */
@@ -76,12 +60,13 @@ function openPath(path: string): void {
 
 /** Runs while a member has a mattress. */
 export function useNotifications(): void {
-  const { queries } = useSignedIn();
+  const { queries, outbox } = useSignedIn();
   const isForeground = useIsForeground();
   useAlarmNotifications();
   useReportNotifications();
   useUnsentReminder();
   useEffect(() => notifier.onOpen(openPath), []);
+  useEffect(() => offerAtFirstAlarm(outbox), [outbox]);
   // The permission may have been changed in the system's settings.
   useEffect(() => {
     if (isForeground) void refresh(queries, PERMISSION_KEY);

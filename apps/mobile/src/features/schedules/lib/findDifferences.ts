@@ -1,6 +1,15 @@
-import { comparePlans, isSameAway, nextOfType, type Occurrence } from '@smart-mattress/domain';
+import {
+  comparePlans,
+  isSameAway,
+  nextOfType,
+  SECOND_MS,
+  type Occurrence,
+} from '@smart-mattress/domain';
 
-import type { Plans } from './usePlans';
+import type { Plans } from './plansOf';
+
+/** While phone and mattress are online a change arrives within this time, so a warning waits. */
+export const GRACE_MS = 3 * SECOND_MS;
 
 export interface Differences {
   /** The next alarm and the next warm-up, if the mattress will not run them. */

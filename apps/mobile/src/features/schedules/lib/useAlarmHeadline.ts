@@ -3,7 +3,7 @@ import { nextOfType, type Occurrence } from '@smart-mattress/domain';
 import { useTranslation } from '@/copy';
 
 import { useMismatch } from './useMismatch';
-import type { Plans } from './usePlans';
+import type { Plans } from './plansOf';
 import { useScheduleWords } from './useScheduleWords';
 
 interface AlarmHeadline {

@@ -1,14 +1,10 @@
-import { SECOND_MS } from '@smart-mattress/domain';
 import { useEffect, useState } from 'react';
 
 import { useHasUnsentPlanEdits } from '@/hooks/useOutbox';
 import { useReachability } from '@/hooks/useReachability';
 
-import { findDifferences, type Differences } from './findDifferences';
-import type { Plans } from './usePlans';
-
-/** While phone and mattress are online a change arrives within this time, so the warning waits. */
-const GRACE_MS = 3 * SECOND_MS;
+import { findDifferences, GRACE_MS, type Differences } from './findDifferences';
+import type { Plans } from './plansOf';
 
 export interface Mismatch extends Differences {
   cause: 'onPhone' | 'mattressOffline' | 'unconfirmed' | 'unsupported';

@@ -4,13 +4,9 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMattress } from '@/hooks/useMattress';
 import { useSignedIn } from '@/hooks/useSignedIn';
 
-import { scheduleListKey } from './outbox/scheduleEdits';
+import { scheduleListQuery } from './scheduleListQuery';
 
 /** The server's list, without this phone's unsent edits. */
 export function useScheduleList(): UseQueryResult<ScheduleList> {
-  const { client } = useSignedIn();
-  return useQuery({
-    queryKey: scheduleListKey(useMattress().linkId),
-    queryFn: ({ signal }) => client('GET /schedules', { signal }),
-  });
+  return useQuery(scheduleListQuery(useSignedIn().client, useMattress().linkId));
 }

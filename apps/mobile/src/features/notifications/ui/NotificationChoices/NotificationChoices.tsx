@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
-import { useSignedIn } from '@/hooks/useSignedIn';
+import { HAS_BACKGROUND_TASK } from '@/platform/backgroundTask';
 import { notifier } from '@/platform/notifier';
 import type { NotificationKind } from '@/platform/notifier.typings';
 import { usePreferences } from '@/store/preferences';
+import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { Divider } from '@/ui/Divider';
 import { ListRow } from '@/ui/ListRow';
@@ -12,26 +13,25 @@ import { Notice } from '@/ui/Notice';
 import { SectionHeader } from '@/ui/SectionHeader';
 import { Toggle } from '@/ui/Toggle';
 
-import { PERMISSION_KEY } from '../../lib/permissionKey';
-import { useNotificationPermission } from '../../lib/useNotificationChoice';
+import {
+  useChooseNotification,
+  useIsAlarmMuted,
+  useNotificationPermission,
+} from '../../lib/useNotificationChoice';
 
 export function NotificationChoices(): ReactElement {
   const { t } = useTranslation();
-  const { queries } = useSignedIn();
+  const choose = useChooseNotification();
+  const isMuted = useIsAlarmMuted();
   const wanted = usePreferences(({ notifications }) => notifications);
   const permission = useNotificationPermission();
   const { openSystemSettings } = notifier;
+  const openSettings = openSystemSettings
+    ? { label: t('notifications.openSettings'), onPress: () => void openSystemSettings() }
+    : undefined;
   // After a first refusal Android would still ask again, and so does not call it denied.
   const isBlocked =
     permission === 'denied' || (permission === 'undetermined' && (wanted.alarm || wanted.report));
-
-  async function choose(kind: NotificationKind, isOn: boolean): Promise<void> {
-    if (isOn) queries.setQueryData(PERMISSION_KEY, await notifier.askPermission());
-    // Kept though refused, so that allowing it in the system's settings is all that is left to do.
-    usePreferences.setState(({ notifications }) => ({
-      notifications: { ...notifications, [kind]: isOn },
-    }));
-  }
 
   const renderRow = (kind: NotificationKind): ReactElement => (
     <ListRow
@@ -62,13 +62,21 @@ export function NotificationChoices(): ReactElement {
           message={t(
             openSystemSettings ? 'notifications.allowOnPhone' : 'notifications.allowInBrowser',
           )}
-          action={
-            openSystemSettings
-              ? { label: t('notifications.openSettings'), onPress: () => void openSystemSettings() }
-              : undefined
-          }
+          action={openSettings}
         />
       )}
+      {isMuted && (
+        <Notice
+          tone="caution"
+          icon="bell-off"
+          title={t('notifications.muted')}
+          message={t('notifications.allowSound')}
+          action={openSettings}
+        />
+      )}
+      <AppText variant="note" tone="soft">
+        {t(HAS_BACKGROUND_TASK ? 'notifications.whenShut' : 'notifications.onlyWhileOpen')}
+      </AppText>
     </>
   );
 }

@@ -4,17 +4,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from '@/copy';
 import { TopBar } from '@/features/common/ui/TopBar';
 import { AlarmCard } from '@/features/control/ui/AlarmCard';
+import { NotificationOffer } from '@/features/notifications/ui/NotificationOffer';
 import { usePalette } from '@/theme';
 
 import { DRAWER_ITEMS } from '../../lib/drawerItems';
 import { MainDrawerMenu } from './-Menu';
 import { styles } from './MainDrawer.styles';
 
-function header({ navigation, options }: DrawerHeaderProps): ReactElement {
+function header({ navigation, options, route }: DrawerHeaderProps): ReactElement {
   return (
     <TopBar title={options.title ?? ''} kind="menu" onPress={navigation.openDrawer}>
       {/* On whichever screen the app was left the night before. */}
       <AlarmCard />
+      {['index', 'schedules'].includes(route.name) && <NotificationOffer />}
     </TopBar>
   );
 }

@@ -1,12 +1,11 @@
+import type { Device, HistoryRun } from '@smart-mattress/contract';
 import type { SchedulePlan } from '@smart-mattress/domain';
 
-import { useHistory } from '@/hooks/useHistory';
-import { useMattress } from '@/hooks/useMattress';
-
 /** Alarms that rang before their set time, and warm-ups that were ended before theirs. */
-export function useRunsDoneEarly(): SchedulePlan['doneEarly'] {
-  const history = useHistory().data ?? [];
-  const { alarm } = useMattress();
+export function listRunsDoneEarly(
+  history: readonly HistoryRun[],
+  alarm: Device['alarm'],
+): SchedulePlan['doneEarly'] {
   // A warm-up that was cancelled resumes if it is switched on again.
   const ended = history.filter(
     ({ endedAt, outcome }) => endedAt !== null && outcome !== 'cancelled',

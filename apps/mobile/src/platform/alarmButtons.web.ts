@@ -1,0 +1,2 @@
+/** A page's notifications have no buttons. */
+export function onAlarmButton(): void {}

@@ -1,0 +1,15 @@
+import { checkInEdits } from '@/features/checkIn/lib/checkInEdits';
+import { scheduleEdits } from '@/features/schedules/lib/outbox/scheduleEdits';
+import type { QueuedEdit, QueueName } from '@/storage/outbox';
+import { accountEdits } from '@/store/accountEdits';
+import { correctionEdits } from '@/store/correctionEdits';
+import { deviceEdits } from '@/store/deviceEdits';
+import type { EditKind } from '@/store/sendEdits';
+
+export const EDIT_KINDS: Record<QueueName, EditKind<QueuedEdit>> = {
+  scheduleEdits,
+  deviceEdits,
+  accountEdits,
+  checkIns: checkInEdits,
+  corrections: correctionEdits,
+};
