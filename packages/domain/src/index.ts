@@ -3,6 +3,7 @@ export * from './checkIn';
 export * from './coach';
 export * from './device';
 export * from './history';
+export * from './home';
 export * from './input';
 export * from './limits';
 export * from './savings';

@@ -28,6 +28,8 @@ interface AccountPreferences extends SignInPreferences {
   alarmOffer: 'unmade' | 'open' | 'answered';
   /** What the sleeper asked for; the system may still refuse it. */
   notifications: { alarm: boolean; report: boolean };
+  /** The last morning whose check-in was opened as a sheet. */
+  checkInSheetDate: LocalDate | null;
 }
 
 interface Preferences extends AccountPreferences {
@@ -37,7 +39,7 @@ interface Preferences extends AccountPreferences {
   language: Locale | null;
   /** How far the server's clock is ahead of the phone's, in milliseconds. */
   clockSkew: number;
-  /** The last date on which each account was offered the check-in. */
+  /** The last morning whose check-in each account answered or skipped. */
   checkInDates: Record<string, string>;
 }
 
@@ -51,6 +53,7 @@ const ACCOUNT_DEFAULTS: AccountPreferences = {
   ...SIGN_IN_DEFAULTS,
   alarmOffer: 'unmade',
   notifications: { alarm: false, report: false },
+  checkInSheetDate: null,
 };
 
 /** What only this phone knows, and the server could not give again. */

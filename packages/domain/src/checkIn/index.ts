@@ -1,1 +1,2 @@
-export * from './checkInDate';
+export * from './findCheckIn';
+export * from './ratings';

@@ -4,7 +4,7 @@ import { JOIN_GAP_MS } from './joinRecordings';
 
 const NIGHT_STARTS_AT = '18:00';
 /** Before this hour the sleeper's day has not turned yet. */
-export const DAY_STARTS_AT = '04:00';
+const DAY_STARTS_AT = '04:00';
 export const MORNING_STARTS_AT = '05:00';
 const NOON = '12:00';
 

@@ -4,12 +4,13 @@ import type { Translated } from '../translated';
 export const coach: Translated<typeof english> = {
   title: 'コーチのコメント',
   fromCoach: 'コーチから',
+  line: 'コーチ：{{comment}}',
   onItsWay: 'コメントを準備しています',
-  tones: { praise: 'よい眠り', advice: 'アドバイス' },
+  tones: { praise: 'よい調子', advice: 'アドバイス' },
   byModel: 'AIが作成しました',
   showNewest: '最新のコメントを見る',
   noneFor: '{{night}}のコメントは見つかりませんでした。',
   emptyTitle: 'コメントはまだありません',
-  empty: '今夜マットレスで眠ると、翌朝コーチからコメントが届きます。',
+  empty: 'マットレスで眠ると、起きたあとにコーチからコメントが届きます。',
   notMedical: 'コメントは一般的なアドバイスであり、医学的な診断や助言ではありません。',
 };

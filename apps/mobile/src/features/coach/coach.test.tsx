@@ -23,7 +23,7 @@ async function commentsOf(token: string) {
   });
 }
 
-test('Home has last night’s comment alone, which leads to its full text', async () => {
+test('Home has the newest comment, in the language chosen, and it leads to its full text', async () => {
   const member = await standIn.addSleeper();
   await launchSignedIn(member);
   await openScreen('Coach comments');
@@ -32,13 +32,19 @@ test('Home has last night’s comment alone, which leads to its full text', asyn
   await standIn.upload(member.serial, standardNight('2027-01-09T23:00:00+09:00'));
   await screen.findByText((await commentsOf(member.token))[0].text);
   await openScreen('Home');
-  await screen.findByRole('button', { name: 'Control' });
-  expect(screen.queryByText('From your coach')).toBeNull();
 
   await standIn.upload(member.serial, standardNight());
   const [comment] = await commentsOf(member.token);
   fireEvent.press(await screen.findByText(comment.summary));
   expect(await screen.findByText(comment.text)).toBeOnTheScreen();
+
+  await openScreen('Settings');
+  await press('日本語', 'radio');
+  act(() => router.navigate('/'));
+  await waitFor(async () => {
+    const [{ summary }] = await commentsOf(member.token);
+    expect(screen.getByText(summary)).toHaveTextContent(/。$/);
+  });
 });
 
 test('a comment is on its way, above the older ones, until the session closes', async () => {

@@ -88,10 +88,11 @@ const GOOD_NEWS = {
     usual && when(usual.nights >= 7 && score > usual.bestScore, { n: usual.nights + 1 }, Infinity),
   aboveUsual: ({ score, usual }) => usual && beyond('n', score - usual.score, 5),
   longer(facts) {
-    const [{ asleepMin }, usual] = [facts.night, usualAmounts(facts)];
-    return usual && asleepMin <= ENOUGH.high
-      ? beyond('time', asleepMin - usual.asleepMin, 30)
-      : null;
+    const { asleepMin } = facts.night;
+    const usual = usualAmounts(facts);
+    // Sleep that was gained by lying longer in bed is nothing to encourage.
+    if (!usual || layAwake(facts) || asleepMin > ENOUGH.high) return null;
+    return beyond('time', asleepMin - usual.asleepMin, 30);
   },
   lessAwake(facts) {
     const usual = usualAmounts(facts);

@@ -41,8 +41,8 @@ export const english: Phrasebook = {
       'You rated your waking {n} out of 5, which sounds like a tired start.',
     ],
     noDeep: [
-      'The sensor picked up no deep sleep in your main sleep.',
-      'Your main sleep was recorded as light throughout.',
+      'The sensor did not pick up any deep sleep this time.',
+      'Your sleep was recorded as light throughout.',
     ],
     littleDeep: [
       'Your sleep was on the light side, with {time} of deep sleep.',

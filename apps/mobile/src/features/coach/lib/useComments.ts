@@ -36,7 +36,7 @@ function useMonths(months: SavingsMonth[]): Comments {
 
 /** Those of the newest night's month, and of the month before. */
 export function useRecentComments(): Comments {
-  const newest = useNightIndex().data?.latest[0]?.nightOf;
+  const newest = useNightIndex().data?.newestNight;
   return useMonths(newest ? [0, -1].map((by) => shiftMonth(savingsMonthOf(newest), by)) : []);
 }
 

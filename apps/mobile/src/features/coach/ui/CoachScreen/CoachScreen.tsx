@@ -26,7 +26,7 @@ export function CoachScreen(): ReactElement {
 
   const { date: today } = toWallTime(useMattress().utcOffsets, useNow());
   const night = linkedDate(useLocalSearchParams().night);
-  const newestNight = useNightIndex().data?.latest[0]?.nightOf ?? today;
+  const newestNight = useNightIndex().data?.newestNight ?? today;
   // An older night starts the list, so that reaching it takes one call however old it is.
   const isOlder = night !== undefined && night < newestNight;
   const { comments, pendingNights, oldestMonth, showMore } = useCommentList(

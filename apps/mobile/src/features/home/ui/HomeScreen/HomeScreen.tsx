@@ -1,44 +1,88 @@
-import { router } from 'expo-router';
+import { dayPartOf, isAwayAt, suggestBedtime, toWallTime } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useTranslation } from '@/copy';
-import { CheckInSheet } from '@/features/checkIn/ui/CheckInSheet';
+import { CheckIn } from '@/features/checkIn/ui/CheckIn';
 import { CoachCard } from '@/features/coach/ui/CoachCard';
+import { CoachLine } from '@/features/coach/ui/CoachLine';
+import { useAlarmState } from '@/features/control/lib/useAlarmState';
+import { MissedAlarmNotice } from '@/features/history/ui/MissedAlarmNotice';
 import { LastNightBlock } from '@/features/report/ui/LastNightBlock';
+import { SavingsSummary } from '@/features/savings/ui/SavingsSummary';
 import { UpNextCard } from '@/features/schedules/ui/UpNextCard';
 import { useLastNight } from '@/hooks/useLastNight';
 import { useMattress } from '@/hooks/useMattress';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
-import { Button } from '@/ui/Button';
+import { AppText } from '@/ui/AppText';
 import { Page } from '@/ui/Page';
 
+import { chooseFocus } from '../../lib/chooseFocus';
+import { useIsOccupied } from '../../lib/useIsOccupied';
+import { useRoutine } from '../../lib/useRoutine';
+import { BedtimeNote } from '../BedtimeNote';
+import { HomeHeadline } from '../HomeHeadline';
 import { MattressStatus } from '../MattressStatus';
-import { styles } from './HomeScreen.styles';
+import { Shortcuts } from '../Shortcuts';
+import { TurnInCard } from '../TurnInCard';
 
-const SHORTCUTS = ['control', 'report', 'schedules'] as const;
-
+/** The same blocks all day, in the order that suits the sleeper's own hour. */
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
+  const mattress = useMattress();
+  const routine = useRoutine();
   const lastNight = useLastNight();
+  const isOccupied = useIsOccupied();
+  const isWaking = useAlarmState() !== null;
+  const refreshAll = useRefreshAll();
+
+  const { now, utcOffsets, goalMin } = routine;
+  const isAway = isAwayAt(mattress.away, toWallTime(utcOffsets, now));
+  const focus = chooseFocus({ dayPart: dayPartOf(routine), isAway, isOccupied, isWaking });
+  const isBedtime = focus === 'nextSleep' || focus === 'inBed';
+  const advice = focus === 'nextSleep' ? suggestBedtime(routine) : null;
+  const coachedNight = lastNight?.isUnconfirmed ? undefined : lastNight?.latest?.nightOf;
+  const mayAsk = !isAway && !isOccupied && !isWaking && !lastNight?.isUnconfirmed;
+  const checkIn = mayAsk && <CheckIn routine={routine} />;
+
+  // The alarm's card keeps its place in the tree, so that a change of focus closes none of its sheets.
   return (
-    <Page onRefresh={useRefreshAll()}>
-      <MattressStatus device={useMattress()} />
-      <LastNightBlock />
-      {lastNight && <CoachCard night={lastNight.date} />}
-      <UpNextCard />
-      <View style={styles.shortcuts}>
-        {SHORTCUTS.map((route) => (
-          <Button
-            key={route}
-            label={t(`home.${route}`)}
-            variant="outline"
-            onPress={() => router.navigate(`/${route}`)}
-            style={styles.shortcut}
-          />
-        ))}
-      </View>
-      <CheckInSheet />
+    <Page onRefresh={refreshAll}>
+      <MattressStatus device={mattress} />
+      <MissedAlarmNotice />
+      {focus === 'lastNight' ? (
+        <>
+          <LastNightBlock />
+          {isOccupied && (
+            <AppText variant="note" tone="soft">
+              {t('home.reportGrows')}
+            </AppText>
+          )}
+          {coachedNight && <CoachCard night={coachedNight} />}
+          {checkIn}
+        </>
+      ) : (
+        <>
+          <HomeHeadline focus={focus} awayUntil={mattress.away?.to} />
+          {isOccupied && !isAway && <AppText tone="soft">{t('home.reportLater')}</AppText>}
+        </>
+      )}
+      <UpNextCard
+        isLead={isBedtime}
+        alarmNote={
+          advice && <BedtimeNote advice={advice} goalMin={goalMin} utcOffsets={utcOffsets} />
+        }
+      />
+      {isBedtime && <TurnInCard isInBed={isOccupied} />}
+      {focus !== 'lastNight' && (
+        <>
+          <LastNightBlock isBrief>
+            {coachedNight && <CoachLine night={coachedNight} />}
+          </LastNightBlock>
+          {checkIn}
+        </>
+      )}
+      <SavingsSummary />
+      <Shortcuts />
     </Page>
   );
 }

@@ -1,0 +1,1 @@
+export { CoachLine } from './CoachLine';

@@ -1,0 +1,52 @@
+import { screen } from '@testing-library/react-native';
+
+import { launchSignedIn, press, standIn } from '@/testing/app';
+
+import { nightFromTotals, standardNight } from '../../../../../testing/nights';
+
+async function addSleeperWithAlarm(lastNight: ReturnType<typeof standardNight>) {
+  const member = await standIn.addSleeper();
+  const alarm = { type: 'alarm', time: '06:30', days: [2], level: 1, enabled: true };
+  await standIn.call(member.token, 'POST', '/schedules', alarm);
+  await standIn.upload(member.serial, lastNight);
+  return member;
+}
+
+test('Home turns from last night to the next, and offers the action that fits', async () => {
+  const member = await addSleeperWithAlarm(standardNight());
+  await launchSignedIn(member);
+  await screen.findByRole('heading', { name: /You slept/ });
+  expect(screen.queryByText(/turn in|In bed by/)).toBeNull();
+
+  await standIn.setNow('2027-01-11T22:00+09:00');
+  await screen.findByRole('heading', { name: /Next alarm in\s8\sh\s30\smin/ });
+  await screen.findByText(/In bed by 22:40 should meet your 7\sh goal/);
+  await screen.findByText(/^Coach: /);
+  expect(screen.getByText(/Score 95.*45/i)).toBeOnTheScreen();
+  await standIn.moveSleeper(member.serial, 'getUp');
+  await press('Turn the heater on');
+  await screen.findByText(/The bed is warming until/);
+
+  await standIn.moveSleeper(member.serial, 'lieDown');
+  await screen.findByText('Your report comes after you get up.');
+  await press('Start the Sleep-onset motion');
+  await screen.findByText(/The Sleep-onset motion runs until/);
+  expect((await standIn.mattress(member.serial)).state).toMatchObject({
+    heaterOn: true,
+    motionProgram: 'onset',
+  });
+});
+
+test('Home gives no bedtime to someone who lies awake, and says when they are away', async () => {
+  const totals = { inBedMin: 466, asleepMin: 245, deepMin: 50, onsetMin: 36 };
+  const member = await addSleeperWithAlarm(nightFromTotals('2027-01-10T23:00:00+09:00', totals));
+  await standIn.setNow('2027-01-11T21:00+09:00');
+  await launchSignedIn(member);
+  await screen.findByText(/before you feel sleepy\. A steady rising time/);
+  expect(screen.queryByText(/In bed by|goal/)).toBeNull();
+
+  const away = { from: '2027-01-11', to: '2027-01-15' };
+  await standIn.call(member.token, 'PATCH', '/device', { away });
+  await screen.findByRole('heading', { name: /You are away until\sFri\s15\sJan/ });
+  expect(screen.queryByText(/turn in/)).toBeNull();
+});

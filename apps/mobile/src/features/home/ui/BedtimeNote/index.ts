@@ -1,0 +1,1 @@
+export { BedtimeNote } from './BedtimeNote';

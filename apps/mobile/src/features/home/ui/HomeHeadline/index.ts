@@ -1,0 +1,1 @@
+export { HomeHeadline } from './HomeHeadline';

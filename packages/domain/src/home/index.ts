@@ -1,0 +1,3 @@
+export * from './dayPartOf';
+export * from './routine';
+export * from './suggestBedtime';
