@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { placeStars } from '../apps/mobile/src/features/savings/lib/placeStars';
+import { SKY } from '../apps/mobile/src/features/savings/lib/skyCanvas';
 import { nightFromTotals, standardNight } from '../testing/nights';
 import { openScreen, signIn } from './support/app';
 import { expect, test } from './support/fixtures';
@@ -43,8 +45,9 @@ test('acceptance check 8: score and points, on Savings', async ({ page, standIn 
   await openScreen(page, TITLE);
 
   await expect(balance(page)).toHaveText('45');
-  await expect(savings(page)).toContainText('Last night: 95 − 50 = +45');
-  await expect(entries(page)).toHaveText([/10–11 Jan\s*Score 95\s*\+45/]);
+  await expect(savings(page)).toContainText('+45 last night');
+  await expect(savings(page)).toContainText('Each score point above 50 is saved');
+  await expect(entries(page)).toHaveText([/10–11 Jan\s*Score 95 · New\s*\+45/]);
   await entries(page).click();
   await expect(page).toHaveURL(/\/report\?night=2027-01-10$/);
 });
@@ -60,6 +63,28 @@ test('acceptance check 9: short session', async ({ page, standIn }) => {
   await expect(savings(page).getByText(EMPTY)).toBeVisible();
   await expect(entries(page)).toHaveCount(0);
   await expect(savings(page)).not.toContainText(/Score \d/);
+});
+
+test('a tap on a star opens its night, and Back returns to that sky', async ({ page, standIn }) => {
+  const member = await standIn.addSleeper();
+  await standIn.addNights(member.serial, 110);
+  await standIn.call(member.token, 'PUT', '/savings/wishes/tea', { name: 'Tea', points: 500 });
+  await signIn(page, member);
+  await openScreen(page, TITLE);
+  const history = await page.getByRole('heading', { name: 'History' }).boundingBox();
+  expect(history!.y).toBeLessThan(1.5 * page.viewportSize()!.height);
+
+  await page.getByRole('button', { name: 'November 2026' }).click();
+  const november = page.getByTestId('sky-2026-11').getByRole('img').first();
+  await expect(november).toBeInViewport({ ratio: 0.95 });
+  const scale = (await november.boundingBox())!.width / SKY.width;
+  const { x, y } = placeStars('2026-11', 30).places[16]!;
+  await november.tap({ position: { x: x * scale + 3, y: y * scale - 3 } });
+  await expect(page).toHaveURL(/\/report\?night=2026-11-17$/);
+  await page.goBack();
+  await expect(november).toBeInViewport({ ratio: 0.95 });
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page).toHaveURL(/\/savings$/);
 });
 
 test('a long history scrolls to its end offline, though never opened online', async ({

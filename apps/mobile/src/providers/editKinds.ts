@@ -1,4 +1,5 @@
 import { checkInEdits } from '@/features/checkIn/lib/checkInEdits';
+import { awayMarks, wishEdits } from '@/features/savings/lib/savingsEdits';
 import { scheduleEdits } from '@/features/schedules/lib/outbox/scheduleEdits';
 import type { QueuedEdit, QueueName } from '@/storage/outbox';
 import { accountEdits } from '@/store/accountEdits';
@@ -12,4 +13,6 @@ export const EDIT_KINDS: Record<QueueName, EditKind<QueuedEdit>> = {
   accountEdits,
   checkIns: checkInEdits,
   corrections: correctionEdits,
+  wishEdits,
+  awayMarks,
 };

@@ -36,10 +36,12 @@ test('a goal, away dates, a name and the language outlast a slow line, its failu
   await launchSignedIn(member);
   wire.on(/^PATCH/, 'hang');
   await openScreen('Sleep savings');
+  await press(/^Goal and records/);
   await press(/Set a goal/);
   await type('Points a month', '900');
   await press('Save');
   await screen.findByText('45 of 900 points');
+  await press('Back');
   await openScreen('Schedules');
   await press(/Away from home/);
   await press('Save');

@@ -21,7 +21,7 @@ function page(balance: number, points: Record<string, number | null>, fromStart 
 const readLedger = (cache: NightCache) =>
   cache.read(async (nights) => ({
     balance: (await nights.overview())?.balance,
-    points: (await nights.all()).map(({ points }) => points),
+    points: (await nights.entries()).entries.map(({ points }) => points).reverse(),
   }));
 
 test('reads made while pages are stored see all of them or none', async () => {

@@ -2,6 +2,7 @@ import type { Session, SessionChanges } from '@smart-mattress/contract';
 
 import type { Database } from './database';
 import { createNightReader, type NightReader } from './nightReader';
+import { packEntry } from './packedEntries';
 import { NO_NIGHT_EDITS, type UnsentNightEdits } from './unsentNightEdits';
 
 /** A copy of every night's summary and rating, their balance, and the epochs of recent or opened nights. */
@@ -34,8 +35,14 @@ export function createNightCache(
           }
           await run(
             `INSERT OR REPLACE INTO nights
-             SELECT ?, value ->> 'nightOf', value -> 'sessions' FROM json_each(?)`,
-            JSON.stringify(nights),
+             SELECT ?, value ->> 0, value -> 1, value -> 2 FROM json_each(?)`,
+            JSON.stringify(
+              nights.map(({ nightOf, sessions }) => [
+                nightOf,
+                sessions,
+                packEntry(nightOf, sessions),
+              ]),
+            ),
           );
           await run(
             'INSERT OR REPLACE INTO ratings SELECT ?, value ->> 0, value ->> 1 FROM json_each(?)',

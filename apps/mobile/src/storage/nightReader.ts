@@ -3,6 +3,7 @@ import { epochAt, nightBefore, sliceRecording, toNight } from '@smart-mattress/d
 import type { LocalDate, Night, Recording } from '@smart-mattress/domain';
 
 import type { Connection } from './database';
+import { packEntry, unpackEntries, type Entries, type PackedEntry } from './packedEntries';
 import { applyCorrectionEdits, type UnsentNightEdits } from './unsentNightEdits';
 
 /** What the phone's copy of the nights amounts to. Both dates are null when it has no session. */
@@ -32,13 +33,16 @@ export interface NightReader {
   overview(): Promise<NightsOverview | undefined>;
   /** The nights that have a session or a rating, oldest first. Both dates are included. */
   range(from?: LocalDate, to?: LocalDate): Promise<RatedNight[]>;
-  /** Every session, by night and start. */
-  all(): Promise<SessionSummary[]>;
+  /** The ledger's entries, newest first. It reads no sessions, so it is quick for any span. */
+  entries(from?: LocalDate, to?: LocalDate): Promise<Entries>;
   /** The last nights before `date` that have a session, newest first. */
   before(date: LocalDate, nightCount: number): Promise<Night<SessionSummary>[]>;
   /** Leaves out a session whose epochs were never saved, or that has grown since. */
   withEpochs(sessions: readonly SessionSummary[]): Promise<SessionWithEpochs[]>;
 }
+
+const FIRST_DATE = '0000-01-01';
+export const LAST_DATE = '9999-12-31';
 
 type Params = (string | number)[];
 
@@ -73,10 +77,15 @@ export function createNightReader(
     return stored.map((sessions) => applyCorrectionEdits(sessions, corrections));
   }
 
-  async function sumUnsentPoints(): Promise<number> {
-    if (corrections.length === 0) return 0;
+  /** As stored: the nights that have an unsent correction. */
+  async function selectEdited(): Promise<SessionSummary[][]> {
+    if (corrections.length === 0) return [];
     const dates = JSON.stringify(corrections.map(({ nightOf }) => nightOf));
-    const stored = await selectStored('AND night_of IN (SELECT value FROM json_each(?))', dates);
+    return selectStored('AND night_of IN (SELECT value FROM json_each(?))', dates);
+  }
+
+  async function sumUnsentPoints(): Promise<number> {
+    const stored = await selectEdited();
     const corrected = stored.flatMap((sessions) => applyCorrectionEdits(sessions, corrections));
     return sumPointsOf(corrected) - sumPointsOf(stored.flat());
   }
@@ -107,7 +116,7 @@ export function createNightReader(
       return stored && { ...stored, balance: stored.balance + (await sumUnsentPoints()) };
     },
 
-    async range(from = '0000-01-01', to = '9999-12-31') {
+    async range(from = FIRST_DATE, to = LAST_DATE) {
       const [slept, ratings] = await Promise.all([
         selectCorrected('AND night_of BETWEEN ? AND ?', from, to),
         selectRatings(from, to),
@@ -119,7 +128,23 @@ export function createNightReader(
       }));
     },
 
-    all: async () => (await selectCorrected('ORDER BY night_of')).flat(),
+    async entries(from = FIRST_DATE, to = LAST_DATE) {
+      // One text crosses to JavaScript far faster than a row for each night.
+      const [stored] = await connection.getAllAsync<{ list: string | null }>(
+        `SELECT group_concat(entry ORDER BY night_of DESC) AS list FROM nights
+         WHERE account_id = ? AND night_of BETWEEN ? AND ?`,
+        accountId,
+        from,
+        to,
+      );
+      const edited = new Map<LocalDate, PackedEntry>();
+      for (const sessions of await selectEdited()) {
+        const { nightOf } = sessions[0]!;
+        edited.set(nightOf, packEntry(nightOf, applyCorrectionEdits(sessions, corrections)));
+      }
+      const packed: PackedEntry[] = JSON.parse(`[${stored?.list ?? ''}]`);
+      return unpackEntries(packed.map((entry) => edited.get(entry[0]) ?? entry));
+    },
 
     async before(date, nightCount) {
       const clause = 'AND night_of < ? ORDER BY night_of DESC LIMIT ?';

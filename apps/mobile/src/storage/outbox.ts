@@ -12,6 +12,8 @@ export const QUEUE_NAMES = [
   'accountEdits',
   'checkIns',
   'corrections',
+  'wishEdits',
+  'awayMarks',
 ] as const;
 export type QueueName = (typeof QUEUE_NAMES)[number];
 

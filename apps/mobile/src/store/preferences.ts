@@ -10,6 +10,8 @@ export interface SavingsSeen {
   /** The points of each night from `since` on. */
   nights: Record<LocalDate, number>;
   since: LocalDate;
+  /** By id, whether each wish had been seen as reached. */
+  wishes?: Record<string, boolean>;
 }
 
 /** Forgotten on signing out. */

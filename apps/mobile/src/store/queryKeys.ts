@@ -2,6 +2,7 @@
 export const ACCOUNT_KEY = ['account'] as const;
 export const DEVICE_KEY = ['device'] as const;
 export const HISTORY_KEY = ['history', 'runs'] as const;
+export const SAVINGS_TERMS_KEY = ['savings', 'terms'] as const;
 export const NIGHT_SYNC_KEY = ['sessions'] as const;
 
 /** Starts the key of a query that is not kept on disk, such as one that reads the cache itself. */

@@ -46,7 +46,7 @@ test('a first night that is still loading is not mistaken for no night', async (
   await screen.findByRole('button', { name: 'Control' });
   expect(screen.queryByText(FIRST_NIGHT)).toBeNull();
   await openScreen('Sleep savings');
-  await screen.findByText(/^Updated today/);
+  await screen.findByRole('heading', { name: 'Sleep savings' });
   expect(screen.queryByText(FIRST_POINTS)).toBeNull();
   release('pass');
   expect(await screen.findByTestId('savings-balance')).toHaveTextContent('45');

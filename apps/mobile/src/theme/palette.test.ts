@@ -5,6 +5,7 @@ import { describe, expect, test } from 'vitest';
 
 import { ALARM_COLORS } from './alarmColors';
 import { DARK, LIGHT } from './palette';
+import { SKY_COLORS, SKY_GRADIENTS } from './skyColors';
 
 // WCAG 2's relative luminance and contrast ratio.
 function luminance(hex) {
@@ -66,4 +67,11 @@ describe.each([
     const text = readFileSync(join(__dirname, '../..', file), 'utf8');
     expect(text.toUpperCase()).toContain(palette.page);
   });
+});
+
+test('a sky’s caption has a contrast of 4.5, and its stars of 3 in every month', () => {
+  const { ink, softInk, warmHalo, ground, star } = SKY_COLORS;
+  expect([ink, softInk, warmHalo].filter((text) => contrast(text, ground) < 4.5)).toEqual([]);
+  const behindStars = SKY_GRADIENTS.flatMap(([zenith, low]) => [zenith, low]);
+  expect(behindStars.filter((sky) => contrast(star, sky) < 3)).toEqual([]);
 });

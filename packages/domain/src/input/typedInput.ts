@@ -12,6 +12,14 @@ export function normalizeCode(typed: string): string {
   return typed.normalize('NFKC').replace(SEPARATORS, '').toUpperCase();
 }
 
+/** One line with single spaces, whatever was pasted. The letters stay as the sleeper wrote them. */
+export function normalizeName(typed: string): string {
+  return typed
+    .normalize('NFC')
+    .replace(/[\s\u200B\p{Cc}]+/gu, ' ')
+    .trim();
+}
+
 export function normalizeEmail(typed: string): string {
   return typed.normalize('NFKC').trim().toLowerCase();
 }

@@ -1,6 +1,6 @@
 import type { AwayRange } from '../schedule';
-import { canBeScored, hasProvisionalPoints, pointsFor } from '../sleep';
-import type { Correction, Night, ScoreInputs, SleepSession } from '../sleep';
+import { canBeScored, hasProvisionalPoints, pointsFor, sessionKindOf } from '../sleep';
+import type { Night, SessionKind, SleepSession } from '../sleep';
 import type { Instant, LocalDate } from '../time';
 
 export const MAX_NIGHT_POINTS = pointsFor(100);
@@ -12,39 +12,40 @@ export interface NightPoints {
   points: number;
 }
 
-/** One line of the ledger. */
+/** One entry of the ledger. */
 export interface Earning extends NightPoints {
   score: number;
+  /** Of the session that was scored. */
+  kind: SessionKind;
+  isCorrected: boolean;
   replacedShorter: boolean;
 }
 
-export type ScoredNight = Earning & ScoreInputs;
-
-export interface SessionResult extends ScoreInputs {
-  nightOf: LocalDate;
-  score: number | null;
-  points: number | null;
-  correction: Correction | null;
-}
-
 /** Whether a night's scored session stands in for another that would have been scored alone. */
-export function replacesShorter(night: readonly SessionResult[]): boolean {
-  return night.filter(canBeScored).length > 1;
+export function replacesShorter(sessions: readonly SleepSession[]): boolean {
+  return sessions.filter(canBeScored).length > 1;
 }
 
-/** The ledger of these sessions, newest night first. */
-export function earningsOf(sessions: readonly SessionResult[]): ScoredNight[] {
-  const nights = new Map<LocalDate, SessionResult[]>();
-  for (const session of sessions) {
-    nights.set(session.nightOf, [...(nights.get(session.nightOf) ?? []), session]);
-  }
-  return sessions
-    .flatMap(({ nightOf, score, points, inBedMin, asleepMin, deepMin, onsetMin }) => {
-      if (score === null || points === null) return [];
-      const replacedShorter = replacesShorter(nights.get(nightOf)!);
-      return { nightOf, score, points, replacedShorter, inBedMin, asleepMin, deepMin, onsetMin };
-    })
-    .sort((a, b) => (a.nightOf < b.nightOf ? 1 : -1));
+/** Null when nothing of the night is scored. */
+export function earningOf({ nightOf, scored, sessions, isCorrected }: Night): Earning | null {
+  if (!scored) return null;
+  const { score, points } = scored;
+  const replacedShorter = replacesShorter(sessions);
+  return { nightOf, points, score, kind: sessionKindOf(scored), isCorrected, replacedShorter };
+}
+
+/** False for the entry of a nap or a lie-down, which enters no pace and no record. */
+export function isFullNightEarning({ kind }: Earning): boolean {
+  return kind === 'sleep' || kind === 'sleepless';
+}
+
+/** Of equally good nights, the newest. Null when none earned a point. */
+export function findBestNight(newestFirst: readonly Earning[]): Earning | null {
+  return newestFirst.reduce<Earning | null>(
+    (best, entry) =>
+      entry.points > (best?.points ?? 0) && isFullNightEarning(entry) ? entry : best,
+    null,
+  );
 }
 
 /** From the newest nights. There is one at most, since a night is over before the next begins. */

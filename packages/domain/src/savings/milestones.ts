@@ -1,5 +1,6 @@
 import type { LocalDate } from '../time';
-import { RECENT_NIGHTS, sumPoints, type Earning } from './earnings';
+import { isFullNightEarning, RECENT_NIGHTS, sumPoints } from './earnings';
+import type { Tally } from './tally';
 
 export interface Milestone {
   points: number;
@@ -28,21 +29,24 @@ function milestonesAround(balance: number): [reached: number, next: number] {
   return [reached, reached + step];
 }
 
-/** Both the ledger and the result are newest first. */
-export function milestonesReached(ledger: readonly Earning[]): Milestone[] {
+/** Newest first. */
+export function milestonesReached({ settled }: Tally): Milestone[] {
   const reached: Milestone[] = [];
   let total = 0;
-  for (const { nightOf, points } of [...ledger].reverse()) {
-    const [, next] = milestonesAround(total);
+  let [, next] = milestonesAround(total);
+  for (const { nightOf, points } of [...settled].reverse()) {
     total += points;
-    if (total >= next) reached.unshift({ points: next, nightOf });
+    if (total < next) continue;
+    reached.unshift({ points: next, nightOf });
+    [, next] = milestonesAround(total);
   }
   return reached;
 }
 
-export function wayToMilestone(balance: number, newestFirst: readonly Earning[]): MilestoneWay {
+export function wayToMilestone({ settled }: Tally): MilestoneWay {
+  const balance = sumPoints(settled);
   const [reached, next] = milestonesAround(balance);
-  const recent = newestFirst.slice(0, RECENT_NIGHTS);
+  const recent = settled.filter(isFullNightEarning).slice(0, RECENT_NIGHTS);
   const earned = sumPoints(recent);
   const pointsLeft = next - balance;
   return {

@@ -1,11 +1,12 @@
-import type { LocalDate } from '../time';
-import { MAX_NIGHT_POINTS, sumPoints, type Earning } from './earnings';
-import { isGoalNight } from './goal';
+import { shiftDate, type LocalDate } from '../time';
+import { MAX_NIGHT_POINTS } from './earnings';
+import { mostPointsIn } from './goal';
 import { nightsOfMonth, type SavingsMonth } from './months';
-import type { Tally } from './tally';
+import { isGoalNight } from './pace';
+import { totalIn, type Tally } from './tally';
 
 export type GoalStanding =
-  | { kind: 'noGoal' | 'reached' | 'ended' | 'outOfReach' }
+  | { kind: 'noGoal' | 'reached' | 'ended' | 'aboveMonthsMost' | 'outOfReach' }
   | { kind: 'starting' | 'onPace' | 'behind'; pointsPerNight: number };
 
 export interface MonthProgress {
@@ -18,32 +19,30 @@ export interface MonthProgress {
   standing: GoalStanding;
 }
 
-interface MonthFacts {
-  month: SavingsMonth;
-  /** That month's only. */
-  entries: readonly Earning[];
-  goal: number | null;
-  lastNight: LocalDate;
-}
-
 function runningTotals(values: number[]): number[] {
   let total = 0;
   return values.map((value) => (total += value));
 }
 
+/** `overNight` is the newest night that is over by the clock. A later one is over once it is settled. */
+export function firstOpenNight({ settled }: Tally, overNight: LocalDate): LocalDate {
+  const newest = settled[0]?.nightOf ?? overNight;
+  return shiftDate(newest > overNight ? newest : overNight, 1);
+}
+
 export function monthProgress(
-  { month, entries, goal, lastNight }: MonthFacts,
-  history: Pick<Tally, 'entries' | 'firstNight' | 'away'>,
+  month: SavingsMonth,
+  goal: number | null,
+  tally: Tally,
+  overNight: LocalDate,
 ): MonthProgress {
   const nights = nightsOfMonth(month);
+  const { entries, points: total } = totalIn(month, tally.months);
   const earned = new Map(entries.map(({ nightOf, points }) => [nightOf, points]));
-  // Last night may still be on its way, so it counts against the pace only once it has arrived.
-  const counted = nights.filter(
-    (night) => night < lastNight || entries.some(({ nightOf }) => nightOf >= night),
-  );
+  const openNight = firstOpenNight(tally, overNight);
+  const counted = nights.filter((night) => night < openNight);
   const saved = runningTotals(counted.map((night) => earned.get(night) ?? 0));
-  const total = sumPoints(entries);
-  const chances = runningTotals(nights.map((night) => Number(isGoalNight(night, history))));
+  const chances = runningTotals(nights.map((night) => Number(isGoalNight(night, tally))));
   const allChances = chances.at(-1)!;
   const chancesUsed = chances[counted.length - 1] ?? 0;
 
@@ -51,6 +50,7 @@ export function monthProgress(
     if (goal === null) return { kind: 'noGoal' };
     if (total >= goal) return { kind: 'reached' };
     if (counted.length === nights.length) return { kind: 'ended' };
+    if (goal > mostPointsIn(month)) return { kind: 'aboveMonthsMost' };
     const pointsPerNight = Math.ceil((goal - total) / (allChances - chancesUsed));
     if (pointsPerNight > MAX_NIGHT_POINTS) return { kind: 'outOfReach' };
     if (chancesUsed === 0) return { kind: 'starting', pointsPerNight };

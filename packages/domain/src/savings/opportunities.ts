@@ -1,20 +1,20 @@
-import { pointsFor, scoreOf, type ScoreInputs } from '../sleep';
+import { awakeMinOf, isFullNight, isOnsetKnown, pointsFor, scoreOf } from '../sleep';
+import type { Night, SleepTotals } from '../sleep';
 import { RECENT_NIGHTS } from './earnings';
 
-/** Each keeps the time in bed, and moves no more minutes than the night has to give. */
+/**
+ * Nobody can choose to sleep sooner or deeper, but anyone can choose when to be in bed. So each
+ * change keeps the sleep, and takes away some of the time spent awake.
+ */
 const CHANGES = {
-  soonerAsleep(night: ScoreInputs, minutes: number): ScoreInputs {
-    const moved = Math.min(minutes, night.onsetMin);
-    return { ...night, onsetMin: night.onsetMin - moved, asleepMin: night.asleepMin + moved };
+  bedWhenSleepy(night: SleepTotals, minutes: number): SleepTotals {
+    const cut = isOnsetKnown(night) ? Math.min(minutes, night.onsetMin) : 0;
+    return { ...night, onsetMin: night.onsetMin - cut, inBedMin: night.inBedMin - cut };
   },
-  lessAwake: (night: ScoreInputs, minutes: number): ScoreInputs => ({
-    ...night,
-    asleepMin: Math.min(night.asleepMin + minutes, night.inBedMin - night.onsetMin),
-  }),
-  moreDeep: (night: ScoreInputs, minutes: number): ScoreInputs => ({
-    ...night,
-    deepMin: Math.min(night.deepMin + minutes, night.asleepMin),
-  }),
+  upWhenAwake(night: SleepTotals, minutes: number): SleepTotals {
+    const cut = Math.min(minutes, awakeMinOf(night) - night.onsetMin);
+    return { ...night, inBedMin: night.inBedMin - Math.max(0, cut) };
+  },
 };
 
 export interface Opportunity {
@@ -30,9 +30,13 @@ const STEPS_MIN = [10, 20, 30];
  * What the same few minutes would have added to recent nights, most first. It takes the smallest
  * step that is worth a point, and is empty when none is.
  */
-export function findOpportunities(newestFirst: readonly ScoreInputs[]): Opportunity[] {
-  const nights = newestFirst.slice(0, RECENT_NIGHTS).filter(({ asleepMin }) => asleepMin > 0);
-  const earned = (some: ScoreInputs[]): number =>
+export function findOpportunities(newestFirst: readonly Night[]): Opportunity[] {
+  const nights = newestFirst
+    .filter(isFullNight)
+    .slice(0, RECENT_NIGHTS)
+    .map(({ main }) => main)
+    .filter(({ asleepMin }) => asleepMin > 0);
+  const earned = (some: SleepTotals[]): number =>
     some.reduce((sum, night) => sum + pointsFor(scoreOf(night)), 0);
   const byStep = STEPS_MIN.map((minutes) =>
     (Object.keys(CHANGES) as Opportunity['change'][])

@@ -1,6 +1,7 @@
 import type { AwayRange } from '../schedule';
-import { shiftDate, type LocalDate } from '../time';
-import { awayRangeOn, type Earning } from './earnings';
+import { daysBetween, shiftDate, type LocalDate } from '../time';
+import { awayRangeOn, isFullNightEarning } from './earnings';
+import type { Tally } from './tally';
 
 export interface StreakRun {
   nights: number;
@@ -14,52 +15,42 @@ export interface Streaks {
   longest: StreakRun | null;
 }
 
-export const NO_STREAKS: Streaks = { current: null, longest: null };
-
-/** A night's session has its middle by the next evening, and lasts at most a day. */
-const DAYS_UNTIL_NIGHT_IS_OVER = 2;
-
-/** The night that has to earn for the run to go on. */
-function nextDueNight({ to }: StreakRun, away: readonly AwayRange[]): LocalDate {
-  let night = shiftDate(to, 1);
+function nextNightAtHome(after: LocalDate, away: readonly AwayRange[]): LocalDate {
+  let night = shiftDate(after, 1);
   for (let range; (range = awayRangeOn(night, away));) night = range.to;
   return night;
 }
 
-/** The streaks after one more entry, which is later than all before it. */
-export function extendStreaks(
-  { current, longest }: Streaks,
-  { nightOf, points }: Earning,
-  away: readonly AwayRange[],
-): Streaks {
-  const dueNight = current ? nextDueNight(current, away) : '';
-  if (points === 0) return { current: nightOf < dueNight ? current : null, longest };
-  const run =
-    current && nightOf <= dueNight
-      ? { nights: current.nights + 1, from: current.from, to: nightOf }
-      : { nights: 1, from: nightOf, to: nightOf };
-  return { current: run, longest: run.nights > (longest?.nights ?? 0) ? run : longest };
+function hasGapBetween(earlier: LocalDate, later: LocalDate, away: readonly AwayRange[]): boolean {
+  return daysBetween(earlier, later) > 1 && nextNightAtHome(earlier, away) < later;
 }
 
-export interface StreakMoment {
-  lastNight: LocalDate;
-  /** The `nightOf` of the moment when the mattress was last known to have nothing to upload. */
-  heardOn: LocalDate | null;
-}
-
-/** The streaks as they stand now, from those before the newest entry and that entry. */
-export function streaksAt(
-  earlier: Streaks,
-  newest: Earning | undefined,
-  away: readonly AwayRange[],
-  { lastNight, heardOn }: StreakMoment,
-): Streaks {
-  // A poor nap today is not the last word: tonight's sleep will replace it.
-  const counts = newest && (newest.points > 0 || newest.nightOf <= lastNight);
-  const { current, longest } = counts ? extendStreaks(earlier, newest, away) : earlier;
+/** `heardUpTo` is the newest night that was over when the mattress last had nothing to upload. */
+export function streaksOf({ settled, away }: Tally, heardUpTo: LocalDate | null): Streaks {
+  const runs: StreakRun[] = [];
+  let current: StreakRun | null = null;
+  let previous = '';
+  for (const entry of [...settled].reverse()) {
+    const { nightOf, points } = entry;
+    if (current && hasGapBetween(previous, nightOf, away)) current = null;
+    previous = nightOf;
+    if (!isFullNightEarning(entry)) continue;
+    if (points === 0) {
+      if (!awayRangeOn(nightOf, away)) current = null;
+    } else if (current) {
+      current.nights++;
+      current.to = nightOf;
+    } else {
+      current = { nights: 1, from: nightOf, to: nightOf };
+      runs.push(current);
+    }
+  }
+  // A day sleep may still be under way when its night is over, so that night gets one more day.
   const hasLapsed =
-    current !== null &&
-    heardOn !== null &&
-    shiftDate(nextDueNight(current, away), DAYS_UNTIL_NIGHT_IS_OVER) <= heardOn;
-  return { current: hasLapsed ? null : current, longest };
+    current !== null && heardUpTo !== null && nextNightAtHome(previous, away) < heardUpTo;
+  const most = Math.max(...runs.map(({ nights }) => nights));
+  return {
+    current: hasLapsed ? null : current,
+    longest: runs.find(({ nights }) => nights === most) ?? null,
+  };
 }

@@ -1,58 +1,68 @@
 import type { AwayRange } from '../schedule';
 import type { LocalDate } from '../time';
-import type { Earning, ScoredNight } from './earnings';
-import { milestonesReached, type Milestone } from './milestones';
+import type { Earning } from './earnings';
 import { savingsMonthOf, type SavingsMonth } from './months';
-import { extendStreaks, NO_STREAKS, type Streaks } from './streak';
+
+/** Its lists are newest first. */
+export interface Ledger {
+  /** The server's sum of the entries. */
+  balance: number;
+  entries: Earning[];
+  /** Corrected nights that have no entry, such as one that was someone else's. */
+  correctedEmptyNights: LocalDate[];
+}
 
 export interface MonthTotal {
   month: SavingsMonth;
   points: number;
+  entries: Earning[];
 }
 
-export interface Ledger {
-  /** The server's sum of the entries. */
-  balance: number;
-  /** Newest first. */
-  entries: ScoredNight[];
-}
-
-/** A ledger with its statistics. Nothing in it depends on today's date. Lists are newest first. */
+/** A ledger, sorted for goals, wishes, skies and records. Its lists are newest first. */
 export interface Tally extends Ledger {
-  /** Only months that have an entry. */
+  /** The entry of a night that is not over. It is in the balance, and counts nowhere else. */
+  provisional: Earning | null;
+  /** All the other entries. */
+  settled: Earning[];
+  /** Only the months that have a settled entry. */
   months: MonthTotal[];
-  milestones: Milestone[];
   firstNight: LocalDate | null;
-  /** Of equally good nights, the newest. */
-  best: Earning | null;
-  /** Without the newest entry, which `streaksAt` adds. */
-  earlierStreaks: Streaks;
+  /** Planned beforehand or marked afterwards. They may overlap. */
   away: readonly AwayRange[];
 }
 
-function monthTotalsOf(entries: readonly Earning[]): MonthTotal[] {
-  const totals = new Map<SavingsMonth, number>();
-  for (const { nightOf, points } of entries) {
-    const month = savingsMonthOf(nightOf);
-    totals.set(month, (totals.get(month) ?? 0) + points);
+function groupByMonth(entries: readonly Earning[]): MonthTotal[] {
+  const months: MonthTotal[] = [];
+  let total: MonthTotal | undefined;
+  for (const entry of entries) {
+    const month = savingsMonthOf(entry.nightOf);
+    if (total?.month !== month) {
+      total = { month, points: 0, entries: [] };
+      months.push(total);
+    }
+    total.points += entry.points;
+    total.entries.push(entry);
   }
-  return Array.from(totals, ([month, points]) => ({ month, points }));
+  return months;
 }
 
-export function tallyOf({ balance, entries }: Ledger, away: readonly AwayRange[]): Tally {
+export function tallyOf(
+  ledger: Ledger,
+  away: readonly AwayRange[],
+  provisionalNight: LocalDate | null,
+): Tally {
+  const { entries } = ledger;
+  const settled = entries.filter(({ nightOf }) => nightOf !== provisionalNight);
   return {
-    balance,
-    entries,
-    months: monthTotalsOf(entries),
-    milestones: milestonesReached(entries),
+    ...ledger,
+    provisional: entries.find(({ nightOf }) => nightOf === provisionalNight) ?? null,
+    settled,
+    months: groupByMonth(settled),
     firstNight: entries.at(-1)?.nightOf ?? null,
-    best: entries.reduce<Earning | null>(
-      (best, entry) => (entry.points > (best?.points ?? 0) ? entry : best),
-      null,
-    ),
-    earlierStreaks: entries
-      .slice(1)
-      .reduceRight((streaks, entry) => extendStreaks(streaks, entry, away), NO_STREAKS),
     away,
   };
+}
+
+export function totalIn(month: SavingsMonth, months: readonly MonthTotal[]): MonthTotal {
+  return months.find((total) => total.month === month) ?? { month, points: 0, entries: [] };
 }

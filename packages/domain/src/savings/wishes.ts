@@ -34,6 +34,13 @@ export function fillWish(wish: Wish, settled: readonly NightPoints[]): FilledWis
 }
 
 /** By first night. The id breaks a tie, so that the server and every phone give the same order. */
-export function sortWishes(wishes: readonly Wish[]): Wish[] {
+export function sortWishes<W extends Wish>(wishes: readonly W[]): W[] {
   return [...wishes].sort((a, b) => (a.from + a.id < b.from + b.id ? -1 : 1));
+}
+
+/** The newest wish that is not reached, or else the newest. */
+export function findCurrentWish<W extends Partial<FilledWish>>(
+  oldestFirst: readonly W[],
+): W | undefined {
+  return oldestFirst.filter(({ reachedOn }) => !reachedOn).at(-1) ?? oldestFirst.at(-1);
 }

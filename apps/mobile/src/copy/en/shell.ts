@@ -13,6 +13,8 @@ export const shell = {
     accountEdits: 'A change to your goal or language wasn’t saved',
     checkIns: 'Your morning rating wasn’t saved',
     corrections: 'Your correction of a night wasn’t saved',
+    wishEdits: 'A change to a wish wasn’t saved',
+    awayMarks: 'A change to your nights away wasn’t saved',
     earlierMattress: 'It was for a mattress that is no longer linked.',
   },
   waiting: 'The app will open as soon as it can connect.',

@@ -16,6 +16,8 @@ export const shell: Translated<typeof english> = {
     accountEdits: '目標または言語の変更を保存できませんでした',
     checkIns: '目覚めの気分を保存できませんでした',
     corrections: '睡眠の記録の修正を保存できませんでした',
+    wishEdits: 'ごほうびの変更を保存できませんでした',
+    awayMarks: '外泊の記録を保存できませんでした',
     earlierMattress: '連携が解除されたマットレスへの変更でした。',
   },
   waiting: '接続できると、自動で次の画面に進みます。',

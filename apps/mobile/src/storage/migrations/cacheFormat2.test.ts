@@ -12,6 +12,11 @@ vi.mock('expo-sqlite', () => import('@/testing/native/sqlite'));
 vi.mock('@react-native-async-storage/async-storage', () => ({ default: { mergeItem: vi.fn() } }));
 
 const SEEN = { balance: 45, nights: { '2027-01-01': 45 }, since: '' };
+const SESSIONS = [
+  { nightOf: '2027-01-01', points: null, score: null },
+  { nightOf: '2027-01-01', points: 45, score: 95 },
+  { nightOf: '2027-01-02', points: 30, score: 80 },
+];
 const COMMENTED = ['2026-10-31', '2027-01-01', '2027-01-02'];
 const comment = (nightOf: string) => ({ nightOf, text: `「${nightOf}」 "quoted"` });
 
@@ -26,10 +31,11 @@ await format1.write(async (connection) => {
   await insert('documents', 'a', ['device'], null, 1000);
   await insert('documents', 'a', ['sessions'], { latest: [] }, 2000);
   await insert('documents', 'a', ['comments'], { comments: [comment('2027-01-02')] }, 1000);
+  await insert('documents', 'a', ['savings', 'terms'], { goals: [], away: [] }, 1000);
   await insert('documents', 'a', ['savingsSeen'], SEEN, 1000);
   for (const night of COMMENTED) await insert('comments', 'a', night, comment(night));
-  await insert('nights', 'a', '2027-01-01', [{ points: null }, { points: 45 }]);
-  await insert('nights', 'a', '2027-01-02', [{ points: 30 }]);
+  await insert('nights', 'a', '2027-01-01', SESSIONS.slice(0, 2));
+  await insert('nights', 'a', '2027-01-02', SESSIONS.slice(2));
   await insert('night_cursors', 'a', '7_2027-01-02', 1);
   await insert('nights', 'halfRead', '2027-01-01', [{ points: 45 }]);
   await insert('night_cursors', 'halfRead', '1_2027-01-01', 0);
@@ -43,6 +49,7 @@ test('answers and comments are kept, each once', async () => {
   await answers.restoreQueries(queries);
   expect(queries.getQueryData(['account'])).toMatchObject({ id: 'a', sleepGoalMin: 420 });
   expect(queries.getQueryData(['device'])).toBeNull();
+  expect(queries.getQueryData(['savings', 'terms'])).toMatchObject({ wishes: [], markedAway: [] });
   expect(queries.getQueryState(['sessions'])).toMatchObject({ data: null, dataUpdatedAt: 2000 });
   expect(queries.getQueriesData({ queryKey: ['comments'] })).toMatchObject([
     [['comments', '2026-10'], { comments: [comment('2026-10-31')], earlierMonth: null }],
@@ -66,9 +73,18 @@ test('a whole copy of the nights gets its balance, and a half-read one starts ag
 
 test('sessions gain the fields of corrections', async () => {
   const added = { correction: null, recorded: null, missingOnsetMin: 0, beforeHoliday: false };
-  expect(await createNightCache(database, 'a').read((nights) => nights.all())).toEqual(
-    [null, 45, 30].map((points) => ({ points, ...added })),
+  const nights = await createNightCache(database, 'a').read((reader) => reader.range());
+  expect(nights.flatMap(({ sessions }) => sessions)).toEqual(
+    SESSIONS.map((session) => ({ ...session, ...added })),
   );
+});
+
+test('nights gain their entries', async () => {
+  const { entries } = await createNightCache(database, 'a').read((nights) => nights.entries());
+  expect(entries).toMatchObject([
+    { nightOf: '2027-01-02', score: 80, points: 30 },
+    { nightOf: '2027-01-01', score: 95, points: 45 },
+  ]);
 });
 
 test('what only the phone knows moves to its preferences', () => {

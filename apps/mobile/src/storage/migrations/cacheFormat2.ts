@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Connection } from '../database';
 import { addFieldsToCachedDevice } from './addDeviceFields';
 import { addFieldsToCachedNights } from './addFieldsToCachedNights';
+import { addSavingsFields } from './addSavingsFields';
 import { addFieldsToCachedSchedules } from './addScheduleFields';
 
 /** Two values that only this phone has were kept among the server's answers. */
@@ -59,6 +60,7 @@ export async function upgradeCacheToFormat2(connection: Connection): Promise<voi
   await addFieldsToCachedSchedules(connection);
   await addFieldsToCachedDevice(connection);
   await addFieldsToCachedNights(connection);
+  await addSavingsFields(connection);
   await connection.execAsync(GROUP_COMMENTS_BY_MONTH);
   await connection.execAsync(HAND_ANSWERS_TO_PERSISTER);
   await connection.execAsync(STORE_BALANCE_WITH_CURSOR);

@@ -1,6 +1,6 @@
 import type { ViewProps } from 'react-native';
 
 export interface IFadeProps extends ViewProps {
-  /** `appear` fades in once. `pulse` dims and brightens for as long as it is shown. */
-  kind: 'appear' | 'pulse';
+  /** `appear` fades in once, and `emerge` slowly. `pulse` dims and brightens while it is shown. */
+  kind: 'appear' | 'emerge' | 'pulse';
 }

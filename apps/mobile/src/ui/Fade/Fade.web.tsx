@@ -10,7 +10,11 @@ const animation = (kind: IFadeProps['kind']): object => ({
   ...TIMINGS[kind],
 });
 
-const styles = StyleSheet.create({ appear: animation('appear'), pulse: animation('pulse') });
+const styles = StyleSheet.create({
+  appear: animation('appear'),
+  emerge: animation('emerge'),
+  pulse: animation('pulse'),
+});
 
 /** With reduced motion, a rule in `public/index.html` turns the animation off. */
 export function Fade({ kind, style, ...view }: IFadeProps): ReactElement {

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 interface ITouchLayerProps {
-  /** Gets the distance from the left edge. */
-  onPoint: (x: number) => void;
+  /** Gets the distances from the left and top edges. */
+  onPoint: (x: number, y: number) => void;
   /** Follows a finger that moves sideways, as well as a tap. */
   followsDrag?: boolean;
 }
@@ -14,7 +14,7 @@ const DRAG_THRESHOLD = 8;
 
 /** Lies over a graph, as the last child of the view that holds it. */
 export function TouchLayer({ onPoint, followsDrag = false }: ITouchLayerProps): ReactElement {
-  const point = ({ x }: { x: number }): void => onPoint(x);
+  const point = ({ x, y }: { x: number; y: number }): void => onPoint(x, y);
   const tap = Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(point);
   const drag = Gesture.Pan()
     .runOnJS(true)

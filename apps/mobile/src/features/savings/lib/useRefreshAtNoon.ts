@@ -1,4 +1,4 @@
-import { nightOf } from '@smart-mattress/domain';
+import { overNightAt } from '@smart-mattress/domain';
 import { useEffect, useRef } from 'react';
 
 import { useMattress } from '@/hooks/useMattress';
@@ -10,7 +10,7 @@ import { refresh } from '@/store/refresh';
 /** No change announces that a night stayed empty, so each noon the phone asks. */
 export function useRefreshAtNoon(): void {
   const { queries } = useSignedIn();
-  const night = nightOf(useNow(), useMattress().utcOffsets);
+  const night = overNightAt(useNow(), useMattress().utcOffsets);
   const askedOn = useRef(night);
   useEffect(() => {
     if (askedOn.current === night) return;

@@ -1,5 +1,5 @@
-import { shiftDate, nightOf, toWallTime } from '@smart-mattress/domain';
-import type { LocalDate, StreakMoment, WallTime } from '@smart-mattress/domain';
+import { overNightAt, shiftDate, toWallTime } from '@smart-mattress/domain';
+import type { LocalDate, WallTime } from '@smart-mattress/domain';
 
 import { useLastNight } from '@/hooks/useLastNight';
 import { useMattress } from '@/hooks/useMattress';
@@ -7,8 +7,14 @@ import { useNightSync } from '@/hooks/useNightIndex';
 import { useNow } from '@/hooks/useNow';
 import { usePreferences } from '@/store/preferences';
 
-export interface SavingsClock extends StreakMoment {
+export interface SavingsClock {
   today: LocalDate;
+  lastNight: LocalDate;
+  tonight: LocalDate;
+  /** The newest night that is over even if nobody slept. */
+  overNight: LocalDate;
+  /** The same, as of when the mattress and the server were last known to have nothing more. */
+  heardUpTo: LocalDate | null;
   /** When the phone last had all of the server's nights; null if it never has. */
   refreshedAt: WallTime | null;
 }
@@ -27,7 +33,9 @@ export function useSavingsClock(): SavingsClock {
   return {
     today,
     lastNight,
-    heardOn: heard === null ? null : nightOf(heard, utcOffsets),
+    tonight: shiftDate(lastNight, 1),
+    overNight: overNightAt(now, utcOffsets),
+    heardUpTo: heard === null ? null : overNightAt(heard, utcOffsets),
     refreshedAt: hasSynced ? toWallTime(utcOffsets, refreshed) : null,
   };
 }

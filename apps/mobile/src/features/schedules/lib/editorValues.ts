@@ -3,6 +3,7 @@ import {
   fieldsOf,
   isSpent,
   MAX_LABEL_LENGTH,
+  normalizeName,
   nearestFreeTime,
   NEW_SCHEDULE_ID,
   nextDateWithTime,
@@ -64,7 +65,7 @@ export function toFields(values: EditorValues, offsets: UtcOffsets, now: Instant
     days: repeat === 'weekly' ? values.days : [],
     dates: repeat === 'dates' ? values.dates : [],
     // Pasted text can hold line ends and tabs.
-    label: label && label.replace(/[\s\p{Cc}]+/gu, ' ').trim(),
+    label: label && normalizeName(label),
   };
   return withDatesFixed(fields, offsets, now);
 }

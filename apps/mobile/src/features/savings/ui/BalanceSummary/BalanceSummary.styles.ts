@@ -1,18 +1,14 @@
-import { CORNER, SPACE, themedStyles } from '@/theme';
+import { StyleSheet } from 'react-native';
 
-export const useStyles = themedStyles((palette) => ({
-  block: { gap: SPACE.snug },
+import { SPACE } from '@/theme';
+
+export const styles = StyleSheet.create({
+  block: { gap: SPACE.tight },
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: SPACE.snug,
   },
-  news: {
-    marginLeft: 'auto',
-    paddingHorizontal: SPACE.block,
-    paddingVertical: SPACE.tight,
-    borderRadius: CORNER.round,
-    backgroundColor: palette.accentWash,
-  },
-}));
+  unit: { flexGrow: 1 },
+});

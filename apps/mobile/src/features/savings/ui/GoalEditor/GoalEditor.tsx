@@ -1,4 +1,4 @@
-import { MAX_MONTHLY_GOAL, parseGoal } from '@smart-mattress/domain';
+import { mostPointsIn, parsePoints, type SavingsMonth } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -12,12 +12,14 @@ import { FormField } from '@/ui/FormField';
 import { Notice } from '@/ui/Notice';
 
 interface IGoalEditorProps {
+  /** The month from which the goal will hold. */
+  month: SavingsMonth;
   goal: number | null;
   suggested: number | null;
   onClose: () => void;
 }
 
-export function GoalEditor({ goal, suggested, onClose }: IGoalEditorProps): ReactElement {
+export function GoalEditor({ month, goal, suggested, onClose }: IGoalEditorProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
@@ -27,8 +29,12 @@ export function GoalEditor({ goal, suggested, onClose }: IGoalEditorProps): Reac
   const { mutate, isPending, error } = useSaveEdit(accountEdits);
   const save = (monthlyGoal: number | null): void =>
     mutate({ monthlyGoal }, { onSuccess: onClose });
-  const submit = handleSubmit(({ typed }) => save(parseGoal(typed)));
-  const invalid = t('savings.goal.invalid', { max: format.number(MAX_MONTHLY_GOAL) });
+  const most = mostPointsIn(month);
+  const submit = handleSubmit(({ typed }) => save(parsePoints(typed, most)));
+  const invalid = t('savings.goal.invalid', {
+    most: format.number(most),
+    month: format.month(month),
+  });
 
   return (
     <BottomSheet visible title={t('savings.goal.title')} onClose={onClose}>
@@ -37,7 +43,7 @@ export function GoalEditor({ goal, suggested, onClose }: IGoalEditorProps): Reac
         name="typed"
         label={t('savings.goal.label')}
         hint={t('savings.goal.hint')}
-        validate={(typed) => parseGoal(typed) !== null || invalid}
+        validate={(typed) => parsePoints(typed, most) !== null || invalid}
         inputMode="numeric"
         enterKeyHint="done"
         onSubmitEditing={() => void submit()}

@@ -1,43 +1,44 @@
-import { POINTS_THRESHOLD, type Earning } from '@smart-mattress/domain';
+import type { Earning } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useFormat, useTranslation } from '@/copy';
 import { openReport } from '@/features/common/lib/nightLinks';
-import { ListRow } from '@/ui/ListRow';
 
-import { useStyles } from './HistoryLine.styles';
+import type { CardEnds } from '../../lib/historyRows';
+import { HistoryCardPart } from '../HistoryCardPart';
 
-interface IHistoryLineProps {
+interface IHistoryLineProps extends CardEnds {
   entry: Earning;
-  /** A month's lines together make one card. */
-  isFirst: boolean;
-  isLast: boolean;
   isNew: boolean;
+  isProvisional: boolean;
 }
 
-export function HistoryLine({ entry, isFirst, isLast, isNew }: IHistoryLineProps): ReactElement {
-  const styles = useStyles();
+export function HistoryLine({
+  entry,
+  isNew,
+  isProvisional,
+  ...ends
+}: IHistoryLineProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { nightOf, score, points, replacedShorter } = entry;
-  const detail = [
-    t(isNew ? 'savings.history.newScore' : 'savings.history.score', { score }),
-    score === 0 && t('savings.history.noSleep'),
-    score > 0 && points === 0 && t('savings.history.noPoints', { threshold: POINTS_THRESHOLD }),
-    replacedShorter && t('savings.history.replaced'),
+  const { nightOf, score, points, kind, isCorrected, replacedShorter } = entry;
+  const facts = [
+    kind !== 'sleep' && t(`report.kinds.${kind}`),
+    t('savings.history.score', { score }),
+    isProvisional && t('savings.history.provisional'),
+    isCorrected && t('report.correction.mark'),
+    isNew && t('savings.history.new'),
   ];
+  const detail = facts.filter(Boolean).join(t('common.separator'));
   return (
-    <View style={[styles.line, isFirst && styles.first, isLast && styles.last]}>
-      <ListRow
-        testID={`entry-${nightOf}`}
-        title={format.night(nightOf)}
-        detail={detail.filter(Boolean).join('\n')}
-        value={points > 0 ? `+${points}` : '0'}
-        valueTone={points > 0 ? 'accent' : 'soft'}
-        onPress={() => openReport(nightOf)}
-        style={!isLast && styles.divided}
-      />
-    </View>
+    <HistoryCardPart
+      testID={`entry-${nightOf}`}
+      title={format.night(nightOf)}
+      detail={replacedShorter ? `${detail}\n${t('savings.history.replaced')}` : detail}
+      value={points > 0 ? `+${points}` : '0'}
+      valueTone={points > 0 && !isProvisional ? 'accent' : 'soft'}
+      onPress={() => openReport(nightOf)}
+      {...ends}
+    />
   );
 }

@@ -2,13 +2,14 @@ import type { MonthTotal } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useFormat, useTranslation } from '@/copy';
+import { useFormat } from '@/copy';
 import { AppText } from '@/ui/AppText';
 
+import { usePointsText } from '../../lib/usePointsText';
 import { styles } from './HistoryMonth.styles';
 
-export function HistoryMonth({ month, points }: MonthTotal): ReactElement {
-  const { t } = useTranslation();
+export function HistoryMonth({ month, points }: Omit<MonthTotal, 'entries'>): ReactElement {
+  const pointsText = usePointsText();
   const format = useFormat();
   return (
     <View style={styles.row} testID={`subtotal-${month}`}>
@@ -16,7 +17,7 @@ export function HistoryMonth({ month, points }: MonthTotal): ReactElement {
         {format.month(month)}
       </AppText>
       <AppText variant="noteStrong" tone="soft">
-        {t('savings.points', { count: points, points: format.number(points) })}
+        {pointsText(points)}
       </AppText>
     </View>
   );

@@ -1,40 +1,32 @@
-import { goalIn, monthProgress, suggestGoal } from '@smart-mattress/domain';
+import { monthProgress, mostPointsIn, savingsMonthOf, suggestGoal } from '@smart-mattress/domain';
 import type { LocalDate, SavingsMonth, Tally } from '@smart-mattress/domain';
 import { useState, type ReactElement } from 'react';
 
 import { useFormat, useTranslation } from '@/copy';
-import { useAccount } from '@/hooks/useAccount';
-import { useSavingsTerms } from '@/hooks/useSavingsTerms';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 
+import { useGoalIn } from '../../lib/useGoalIn';
 import { GoalEditor } from '../GoalEditor';
 import { MonthGraph } from '../MonthGraph';
 
 interface IMonthSavingsProps {
   tally: Tally;
   month: SavingsMonth;
-  isCurrent: boolean;
-  lastNight: LocalDate;
+  today: LocalDate;
+  overNight: LocalDate;
 }
 
-export function MonthSavings({
-  tally,
-  month,
-  isCurrent,
-  lastNight,
-}: IMonthSavingsProps): ReactElement {
+export function MonthSavings({ tally, month, today, overNight }: IMonthSavingsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [isEditing, setIsEditing] = useState(false);
-  const entries = tally.entries.filter(({ nightOf }) => nightOf.startsWith(month));
-  const currentGoal = useAccount().data?.monthlyGoal ?? null;
-  const goals = useSavingsTerms().data?.goals ?? [];
+  const goal = useGoalIn(month, today);
 
-  const goal = isCurrent ? currentGoal : goalIn(month, goals);
+  const isCurrent = month === savingsMonthOf(today);
   const suggested = isCurrent ? suggestGoal(month, tally) : null;
   const target = goal ?? suggested;
-  const progress = monthProgress({ month, entries, goal: target, lastNight }, tally);
+  const progress = monthProgress(month, target, tally, overNight);
   const { total, standing } = progress;
   const figures = { count: total, points: format.number(total), goal: format.number(target ?? 0) };
   const headline = t(goal === null ? 'savings.points' : 'savings.month.ofGoal', figures);
@@ -43,6 +35,8 @@ export function MonthSavings({
       ? t('savings.month.suggested', figures)
       : t(`savings.month.${standing.kind}`, {
           perNight: 'pointsPerNight' in standing ? standing.pointsPerNight : 0,
+          month: format.month(month),
+          most: format.number(mostPointsIn(month)),
         });
 
   return (
@@ -64,7 +58,12 @@ export function MonthSavings({
         />
       )}
       {isEditing && (
-        <GoalEditor goal={goal} suggested={suggested} onClose={() => setIsEditing(false)} />
+        <GoalEditor
+          month={month}
+          goal={goal}
+          suggested={suggested}
+          onClose={() => setIsEditing(false)}
+        />
       )}
     </>
   );

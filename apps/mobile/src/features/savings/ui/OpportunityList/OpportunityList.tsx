@@ -1,14 +1,15 @@
-import { findOpportunities, RECENT_NIGHTS, type ScoredNight } from '@smart-mattress/domain';
+import { findOpportunities, type Night } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { useTranslation } from '@/copy';
 import { AppText } from '@/ui/AppText';
-import { Card } from '@/ui/Card';
+import { ListRow } from '@/ui/ListRow';
 import { SectionHeader } from '@/ui/SectionHeader';
 
 interface IOpportunityListProps {
   /** Newest first. */
-  recent: readonly ScoredNight[];
+  recent: readonly Night[];
 }
 
 export function OpportunityList({ recent }: IOpportunityListProps): ReactElement | null {
@@ -16,19 +17,18 @@ export function OpportunityList({ recent }: IOpportunityListProps): ReactElement
   const opportunities = findOpportunities(recent);
   if (opportunities.length === 0) return null;
   return (
-    <Card>
-      <SectionHeader inCard title={t('savings.more.title')} />
-      {opportunities.map(({ change, minutes, points }, rank) => (
-        <AppText key={change} variant={rank === 0 ? 'sentenceStrong' : 'sentence'}>
-          {t('savings.more.gain', {
-            change: t(`savings.more.${change}`, { minutes }),
-            count: points,
-          })}
-        </AppText>
+    <View>
+      <SectionHeader title={t('savings.more.title')} />
+      {opportunities.map(({ change, minutes, points }) => (
+        <ListRow
+          key={change}
+          title={t(`savings.more.${change}`)}
+          detail={t('savings.more.gain', { minutes, count: points })}
+        />
       ))}
       <AppText variant="note" tone="soft">
-        {t('savings.more.basis', { count: Math.min(recent.length, RECENT_NIGHTS) })}
+        {t('savings.more.basis')}
       </AppText>
-    </Card>
+    </View>
   );
 }

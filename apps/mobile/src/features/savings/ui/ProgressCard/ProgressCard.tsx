@@ -1,4 +1,5 @@
-import { MONTHS_PER_YEAR, savingsMonthOf, shiftMonth, type Tally } from '@smart-mattress/domain';
+import { firstOpenNight, MONTHS_PER_YEAR, savingsMonthOf } from '@smart-mattress/domain';
+import { shiftMonth, type Tally } from '@smart-mattress/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -24,8 +25,11 @@ export function ProgressCard({ tally, clock }: IProgressCardProps): ReactElement
   const { t } = useTranslation();
   const format = useFormat();
   const [span, setSpan] = useState<(typeof SPANS)[number]>('month');
+  const openMonth = savingsMonthOf(firstOpenNight(tally, clock.overNight));
   // Counted back from today, so that the card moves on when the month turns.
-  const [stepsBack, setStepsBack] = useState(0);
+  const [chosenSteps, setStepsBack] = useState<number | null>(null);
+  const isLastMonthOpen = span === 'month' && openMonth < savingsMonthOf(clock.today);
+  const stepsBack = chosenSteps ?? (isLastMonthOpen ? 1 : 0);
   const length = span === 'month' ? 1 : MONTHS_PER_YEAR;
   const last = shiftMonth(savingsMonthOf(clock.today), -stepsBack * length);
   const first = shiftMonth(last, 1 - length);
@@ -40,7 +44,7 @@ export function ProgressCard({ tally, clock }: IProgressCardProps): ReactElement
         value={span}
         onChange={(value) => {
           setSpan(value);
-          setStepsBack(0);
+          setStepsBack(null);
         }}
       />
       <View style={styles.stepper}>
@@ -56,12 +60,7 @@ export function ProgressCard({ tally, clock }: IProgressCardProps): ReactElement
         </Stepper>
       </View>
       {span === 'month' ? (
-        <MonthSavings
-          tally={tally}
-          month={last}
-          isCurrent={stepsBack === 0}
-          lastNight={clock.lastNight}
-        />
+        <MonthSavings tally={tally} month={last} today={clock.today} overNight={clock.overNight} />
       ) : (
         <YearSavings totals={tally.months} from={first} />
       )}

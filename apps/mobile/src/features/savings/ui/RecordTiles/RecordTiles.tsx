@@ -1,4 +1,5 @@
-import { streaksAt, type LocalDate, type StreakRun, type Tally } from '@smart-mattress/domain';
+import { findBestNight, milestonesReached, streaksOf } from '@smart-mattress/domain';
+import type { LocalDate, StreakRun, Tally } from '@smart-mattress/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -9,6 +10,7 @@ import { BottomSheet } from '@/ui/BottomSheet';
 import { ListRow } from '@/ui/ListRow';
 import { StatGrid, StatTile } from '@/ui/StatTile';
 
+import { usePointsText } from '../../lib/usePointsText';
 import type { SavingsClock } from '../../lib/useSavingsClock';
 
 interface IRecordTilesProps {
@@ -19,11 +21,13 @@ interface IRecordTilesProps {
 export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const pointsText = usePointsText();
   const [sheet, setSheet] = useState<'streak' | 'milestones' | null>(null);
   const close = (): void => setSheet(null);
-  const { best, milestones } = tally;
+  const best = findBestNight(tally.settled);
+  const milestones = milestonesReached(tally);
   const [milestone] = milestones;
-  const { current, longest } = streaksAt(tally.earlierStreaks, tally.entries[0], tally.away, clock);
+  const { current, longest } = streaksOf(tally, clock.heardUpTo);
   const dateOf = (date: LocalDate): string => format.datesSeenFrom(date, date, clock.today);
   const lengthOf = (run: StreakRun | null): string =>
     t('savings.streak.nights', {
@@ -73,6 +77,7 @@ export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
         <BottomSheet visible title={t('savings.streak.title')} onClose={close}>
           <AppText>{t('savings.streak.help')}</AppText>
           <AppText>{t('savings.streak.helpPauses')}</AppText>
+          <AppText>{t('savings.streak.helpAway')}</AppText>
         </BottomSheet>
       )}
       {sheet === 'milestones' && (
@@ -82,7 +87,7 @@ export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
               <ListRow
                 key={points}
                 icon="flag"
-                title={t('savings.points', { count: points, points: format.number(points) })}
+                title={pointsText(points)}
                 detail={format.dateLong(nightOf)}
               />
             ))}

@@ -1,66 +1,70 @@
-import type { Tally } from '@smart-mattress/domain';
+import { currentSkyMonth } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFormat, useTranslation } from '@/copy';
-import { Awaiting } from '@/features/common/ui/Awaiting';
-import { useNightIndex } from '@/hooks/useNightIndex';
-import { AppText } from '@/ui/AppText';
-import { EmptyState } from '@/ui/EmptyState';
+import { Deferred } from '@/ui/Deferred';
 import { SectionHeader } from '@/ui/SectionHeader';
 
+import type { SavingsNews } from '../../lib/savingsNews';
+import type { Savings } from '../../lib/useSavings';
 import { useSavingsClock } from '../../lib/useSavingsClock';
+import { AlbumPreview } from '../AlbumPreview';
 import { BalanceSummary } from '../BalanceSummary';
+import { CurrentSky } from '../CurrentSky';
 import { EarningRule } from '../EarningRule';
-import { OpportunityList } from '../OpportunityList';
-import { ProgressCard } from '../ProgressCard';
-import { RecordTiles } from '../RecordTiles';
+import { RecordsLink } from '../RecordsLink';
+import { StampCard } from '../StampCard';
+import { WishCard } from '../WishCard';
 import { styles } from './SavingsOverview.styles';
 
 interface ISavingsOverviewProps {
-  /** Undefined while the nights are being read. */
-  tally: Tally | undefined;
-  newPoints: number;
+  savings: Savings;
+  news: SavingsNews;
 }
 
 /** All that stands above the history. */
-export function SavingsOverview({ tally, newPoints }: ISavingsOverviewProps): ReactElement {
+export function SavingsOverview({ savings, news }: ISavingsOverviewProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const clock = useSavingsClock();
-  const index = useNightIndex();
-  const balance = tally?.balance;
-  const entries = tally?.entries ?? [];
-  const refreshed = clock.refreshedAt && {
-    day: format.relativeDay(clock.refreshedAt.date, clock.today),
-    time: clock.refreshedAt.time,
-  };
+  const { today, lastNight, heardUpTo, refreshedAt } = useSavingsClock();
+  const { tally, wishes, recent } = savings;
+  const month = currentSkyMonth(tally, lastNight);
+  const refreshed =
+    refreshedAt &&
+    t('savings.refreshed', {
+      day: format.relativeDay(refreshedAt.date, today),
+      time: refreshedAt.time,
+    });
 
   return (
     <View style={styles.column}>
-      {balance === 0 && (
-        <EmptyState
-          icon="trending-up"
-          title={t('savings.empty')}
-          message={t('savings.emptyHelp')}
+      <View>
+        <BalanceSummary
+          balance={tally.balance}
+          hasEntries={tally.entries.length > 0}
+          provisional={tally.provisional}
+          lastNight={recent.find(({ nightOf }) => nightOf === lastNight)}
+          newPoints={news.points}
         />
-      )}
-      {balance ? <BalanceSummary balance={balance} recent={entries} newPoints={newPoints} /> : null}
-      {!tally && <Awaiting query={index} height={280} />}
-      {refreshed && (
-        <AppText variant="note" tone="soft" centered={balance === 0}>
-          {t('savings.refreshed', refreshed)}
-        </AppText>
-      )}
-      {tally && tally.balance > 0 && (
-        <>
-          <ProgressCard tally={tally} clock={clock} />
-          <RecordTiles tally={tally} clock={clock} />
-        </>
-      )}
-      <EarningRule recent={entries} lastNight={clock.lastNight} />
-      {tally && <OpportunityList recent={entries} />}
-      {entries.length > 0 && <SectionHeader title={t('savings.history.title')} />}
+        <EarningRule example={tally.settled[0]} recent={recent} />
+        <CurrentSky
+          month={month}
+          tally={tally}
+          wishes={wishes}
+          today={today}
+          newNights={news.nights}
+        />
+      </View>
+      <WishCard tally={tally} wishes={wishes} celebrated={news.reachedWish} />
+      {recent.length > 0 && <StampCard recent={recent} lastNight={lastNight} />}
+      <Deferred>
+        <RecordsLink tally={tally} heardUpTo={heardUpTo} />
+        <AlbumPreview tally={tally} currentMonth={month} />
+        {tally.entries.length > 0 && (
+          <SectionHeader title={t('savings.history.title')} note={refreshed ?? undefined} />
+        )}
+      </Deferred>
     </View>
   );
 }

@@ -1,25 +1,37 @@
+import { DAYS_PER_WEEK, daysBetween } from '@smart-mattress/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
-import { useFormat, useTranslation } from '@/copy';
+import { useTranslation } from '@/copy';
 import { useNightIndex } from '@/hooks/useNightIndex';
+import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
-import { ListRow } from '@/ui/ListRow';
+import { Icon } from '@/ui/Icon';
 
-/** Home's line about savings. */
+import { useCurrentWish } from '../../lib/useCurrentWish';
+import { usePointsText } from '../../lib/usePointsText';
+import { WishProgress } from '../WishProgress';
+import { styles } from './SavingsSummary.styles';
+
+/** For Home: the balance, and the wish until a week after it is reached. */
 export function SavingsSummary(): ReactElement | null {
   const { t } = useTranslation();
-  const format = useFormat();
-  const balance = useNightIndex().data?.balance;
-  if (!balance) return null;
+  const pointsText = usePointsText();
+  const index = useNightIndex().data;
+  const wish = useCurrentWish();
+  if (!index || (index.balance === 0 && !wish)) return null;
+  const { balance, newestNight } = index;
+  const isOld =
+    wish?.reachedOn && newestNight && daysBetween(wish.reachedOn, newestNight) >= DAYS_PER_WEEK;
   return (
-    <Card rows>
-      <ListRow
-        icon="star"
-        title={t('savings.title')}
-        value={t('savings.points', { count: balance, points: format.number(balance) })}
-        onPress={() => router.navigate('/savings')}
-      />
+    <Card testID="savings-summary" onPress={() => router.navigate('/savings')}>
+      <View style={styles.line}>
+        <AppText style={styles.title}>{t('savings.title')}</AppText>
+        <AppText variant="sentenceStrong">{pointsText(balance)}</AppText>
+        <Icon name="chevron-right" size={18} tone="soft" />
+      </View>
+      {wish && !isOld && <WishProgress isQuiet wish={wish} />}
     </Card>
   );
 }

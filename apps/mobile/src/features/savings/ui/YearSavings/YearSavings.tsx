@@ -1,4 +1,4 @@
-import { MONTHS_PER_YEAR, shiftMonth, sumPoints } from '@smart-mattress/domain';
+import { MONTHS_PER_YEAR, shiftMonth, sumPoints, totalIn } from '@smart-mattress/domain';
 import type { MonthTotal, SavingsMonth } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
@@ -7,6 +7,7 @@ import { useFormat, useTranslation } from '@/copy';
 import { usePalette } from '@/theme';
 import { AppText } from '@/ui/AppText';
 
+import { usePointsText } from '../../lib/usePointsText';
 import { GraphFrame } from '../GraphFrame';
 
 interface IYearSavingsProps {
@@ -22,14 +23,13 @@ export function YearSavings({ totals, from }: IYearSavingsProps): ReactElement {
   const palette = usePalette();
   const { t } = useTranslation();
   const format = useFormat();
+  const pointsText = usePointsText();
   const bars = Array.from({ length: MONTHS_PER_YEAR }, (_, index) => {
     const month = shiftMonth(from, index);
-    const points = totals.find((total) => total.month === month)?.points ?? 0;
+    const { points } = totalIn(month, totals);
     return { month, points, share: (index + 0.5) / MONTHS_PER_YEAR };
   });
   const best = bars.reduce((most, bar) => (bar.points >= most.points ? bar : most));
-  const pointsText = (count: number): string =>
-    t('savings.points', { count, points: format.number(count) });
   const spoken = bars.map(({ month, points }) =>
     t('common.labelled', { label: format.month(month), value: pointsText(points) }),
   );

@@ -12,8 +12,13 @@ import { MainDrawerMenu } from './-Menu';
 import { styles } from './MainDrawer.styles';
 
 function header({ navigation, options, route }: DrawerHeaderProps): ReactElement {
+  const isInMenu = DRAWER_ITEMS.some((item) => item.route === route.name);
   return (
-    <TopBar title={options.title ?? ''} kind="menu" onPress={navigation.openDrawer}>
+    <TopBar
+      title={options.title ?? ''}
+      kind={isInMenu ? 'menu' : 'back'}
+      onPress={isInMenu ? navigation.openDrawer : navigation.goBack}
+    >
       {/* On whichever screen the app was left the night before. */}
       <AlarmCard />
       {['index', 'schedules'].includes(route.name) && <NotificationOffer />}
@@ -41,6 +46,9 @@ export function MainDrawer(): ReactElement {
       {DRAWER_ITEMS.map(({ route, area }) => (
         <Drawer.Screen key={route} name={route} options={{ title: t(`${area}.title`) }} />
       ))}
+      {/* Not in the menu. They open a night's report, from which Back must return to them. */}
+      <Drawer.Screen name="skies" options={{ title: t('savings.album.title') }} />
+      <Drawer.Screen name="records" options={{ title: t('savings.records') }} />
     </Drawer>
   );
 }

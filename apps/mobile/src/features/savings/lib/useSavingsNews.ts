@@ -1,0 +1,30 @@
+import type { LocalDate } from '@smart-mattress/domain';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { useIsForeground } from '@/hooks/useIsForeground';
+import { usePreferences, type SavingsSeen } from '@/store/preferences';
+
+import { newsSince, seenBeforeFirstVisit, seenOf, type SavingsNews } from './savingsNews';
+import type { Savings } from './useSavings';
+
+const NO_NEWS: SavingsNews = { points: 0, nights: [], reachedWish: undefined };
+
+/** What is new since the last visit. It stays marked for this visit only. */
+export function useSavingsNews(savings: Savings | undefined, lastNight: LocalDate): SavingsNews {
+  const isFocused = useIsFocused();
+  const isLooking = useIsForeground() && isFocused;
+  const seen = usePreferences((preferences) => preferences.savingsSeen);
+  const [beforeVisit, setBeforeVisit] = useState<SavingsSeen | null>(null);
+  if (isLooking && savings && !beforeVisit) {
+    setBeforeVisit(seen ?? seenBeforeFirstVisit(savings, lastNight));
+  }
+  if (!isLooking && beforeVisit) setBeforeVisit(null);
+
+  useEffect(() => {
+    if (!isLooking || !savings) return;
+    usePreferences.setState(({ savingsSeen }) => ({ savingsSeen: seenOf(savings, savingsSeen) }));
+  }, [isLooking, savings]);
+
+  return beforeVisit && savings ? newsSince(beforeVisit, savings) : NO_NEWS;
+}

@@ -1,0 +1,1 @@
+export { AlbumPreview } from './AlbumPreview';

@@ -1,0 +1,1 @@
+export { AlbumMonth } from './AlbumMonth';

@@ -1,0 +1,1 @@
+export { CurrentSky } from './CurrentSky';

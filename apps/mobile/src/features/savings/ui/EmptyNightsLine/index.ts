@@ -1,0 +1,1 @@
+export { EmptyNightsLine } from './EmptyNightsLine';

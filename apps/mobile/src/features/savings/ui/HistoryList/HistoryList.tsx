@@ -1,0 +1,57 @@
+import type { LocalDate, Tally } from '@smart-mattress/domain';
+import { useDeferredValue, type ReactElement } from 'react';
+
+import { useRefreshAll } from '@/hooks/useRefreshAll';
+import { ListPage } from '@/ui/ListPage';
+
+import { historyRows, type HistoryRow } from '../../lib/historyRows';
+import { useMarkedAway } from '../../lib/useMarkedAway';
+import { useSavingsClock } from '../../lib/useSavingsClock';
+import { EmptyNightsLine } from '../EmptyNightsLine';
+import { HistoryLine } from '../HistoryLine';
+import { HistoryMonth } from '../HistoryMonth';
+
+interface IHistoryListProps {
+  tally: Tally;
+  newNights: readonly LocalDate[];
+  /** Scrolls with the list, above it. */
+  children: ReactElement;
+}
+
+const keyOf = (row: HistoryRow): string => row.key;
+const kindOf = (row: HistoryRow): string => row.kind;
+
+export function HistoryList({ tally, newNights, children }: IHistoryListProps): ReactElement {
+  const markedAway = useMarkedAway();
+  const { overNight, today } = useSavingsClock();
+  const refreshAll = useRefreshAll();
+  // The rows begin below the first screenful, and measuring them would hold it up.
+  const hasOpened = useDeferredValue(true, false);
+
+  const renderRow = ({ item }: { item: HistoryRow }): ReactElement => {
+    if (item.kind === 'month') return <HistoryMonth month={item.key} points={item.points} />;
+    const ends = { isFirst: item.isFirst, isLast: item.isLast };
+    if (item.kind === 'empty')
+      return <EmptyNightsLine nights={item.nights} today={today} {...ends} />;
+    return (
+      <HistoryLine
+        entry={item.entry}
+        isNew={newNights.includes(item.key)}
+        isProvisional={item.entry === tally.provisional}
+        {...ends}
+      />
+    );
+  };
+
+  return (
+    <ListPage
+      testID="savings"
+      data={hasOpened ? historyRows(tally, markedAway, overNight) : []}
+      keyExtractor={keyOf}
+      getItemType={kindOf}
+      renderItem={renderRow}
+      ListHeaderComponent={children}
+      onRefresh={refreshAll}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export { NextMilestone } from './NextMilestone';

@@ -1,0 +1,1 @@
+export { RecordsLink } from './RecordsLink';

@@ -1,0 +1,1 @@
+export { SavingsPlaceholder } from './SavingsPlaceholder';

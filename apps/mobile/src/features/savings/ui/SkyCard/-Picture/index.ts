@@ -1,0 +1,1 @@
+export { SkyCardPicture } from './SkyCardPicture';

@@ -1,0 +1,1 @@
+export { SkyCard } from './SkyCard';

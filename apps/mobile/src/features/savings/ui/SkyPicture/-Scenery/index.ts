@@ -1,0 +1,1 @@
+export { SkyScenery } from './SkyScenery';

@@ -1,0 +1,1 @@
+export { SkyPicture } from './SkyPicture';

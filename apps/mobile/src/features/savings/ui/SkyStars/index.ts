@@ -1,0 +1,1 @@
+export { SkyStars } from './SkyStars';

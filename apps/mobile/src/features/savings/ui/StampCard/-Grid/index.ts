@@ -1,0 +1,1 @@
+export { StampGrid } from './StampGrid';

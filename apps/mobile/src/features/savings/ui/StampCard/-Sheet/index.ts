@@ -1,0 +1,1 @@
+export { StampSheet } from './StampSheet';

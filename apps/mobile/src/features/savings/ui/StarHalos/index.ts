@@ -1,0 +1,1 @@
+export { StarHalos, type IHalos } from './StarHalos';

@@ -1,0 +1,1 @@
+export { WishCelebration } from './WishCelebration';

@@ -1,0 +1,1 @@
+export { WishSuggestions } from './WishSuggestions';

@@ -1,0 +1,1 @@
+export { WishEditor } from './WishEditor';
