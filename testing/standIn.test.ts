@@ -112,3 +112,13 @@ it('sets a refused recording aside and goes on with the rest', async () => {
     { nightOf: '2027-01-10', simulated: true },
   ]);
 });
+
+it('sends a night that was nobody’s again, once the same member has linked again', async () => {
+  await standIn.call(token, 'DELETE', '/device');
+  await standIn.setNow('2027-01-12T09:00:00+09:00');
+  await standIn.upload(serial, { ...standardNight(), inBedAt: '2027-01-11T23:00:00+09:00' });
+  const { pairingCode, unsentNights } = await standIn.mattress(serial);
+  expect([unsentNights, (await get('/points')).balance]).toEqual([0, 0]);
+  await post('/devices/claim', { serial, pairingCode });
+  await expect.poll(() => get('/points'), PATIENTLY).toMatchObject({ balance: 45 });
+});

@@ -5,13 +5,13 @@ import { SECOND_MS } from '@smart-mattress/domain';
 import fastify, { LogController, type FastifyError, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
-import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
 
 import { guardRoutes, type AccessOptions } from './access/guardRoutes';
 import { accountHandlers } from './accounts/routes';
 import { ApiError, invalidField } from './ApiError';
+import { backOfficeHandlers } from './backOffice/routes';
 import { listZones } from './calendar/listZones';
 import { changeHandlers } from './changes/routes';
 import { coachHandlers } from './coach/routes';
@@ -42,12 +42,13 @@ export interface AppOptions extends AccessOptions {
 }
 
 const HANDLERS: Handlers = {
-  'GET /health': async ({ db }) => void (await sql`select 1`.execute(db)),
+  'GET /health': ({ checkWritable }) => checkWritable(),
   'GET /maker-pages': async ({ makerPages }) => makerPages,
   'GET /time-zones': async ({ now }, { query }) => ({
     zones: await listZones(query.locale, now()),
   }),
   ...accountHandlers,
+  ...backOfficeHandlers,
   ...changeHandlers,
   ...coachHandlers,
   ...commandHandlers,

@@ -71,6 +71,9 @@ export const deliveredCommand = commandWith({
 });
 export type DeliveredCommand = z.infer<typeof deliveredCommand>;
 
+/** How many uploads of this mattress were stored. It falls only when the server has lost some. */
+const uploadCount = z.int().optional();
+
 export const syncAnswer = z.object({
   serverTime: field.instant,
   pairingCode: z.string().nullable(),
@@ -78,6 +81,7 @@ export const syncAnswer = z.object({
   plan: plan.nullable(),
   /** When the call was ignored as overtaken, the `seq` that the next must be above. */
   overtakenBy: z.int().optional(),
+  uploadCount,
 });
 export type SyncAnswer = z.infer<typeof syncAnswer>;
 
@@ -97,8 +101,11 @@ export const recordingUpload = z
   });
 export type RecordingUpload = z.input<typeof recordingUpload>;
 
-/** Whatever the outcome, the controller may drop its copy. `ownerless`: made between two links. */
-export const recordingReceipt = z.object({ outcome: z.enum(['stored', 'known', 'ownerless']) });
+/** `ownerless`: the recording is nobody's, so it was not stored. */
+export const recordingReceipt = z.object({
+  outcome: z.enum(['stored', 'known', 'ownerless']),
+  uploadCount,
+});
 export type RecordingReceipt = z.infer<typeof recordingReceipt>;
 
 export const CONTROLLER_ROUTES = {

@@ -35,7 +35,7 @@ export type ScheduleEvent = z.infer<typeof scheduleEvent>;
 const scheduleHistory = z.object({ events: z.array(bareEvent.extend({ type: scheduleType })) });
 export type ScheduleHistory = z.infer<typeof scheduleHistory>;
 
-const historyRun = runDetail.extend({
+export const historyRun = runDetail.extend({
   scheduleId: id,
   at: instant,
   outcome: z.enum(RUN_OUTCOMES),

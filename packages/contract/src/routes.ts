@@ -17,7 +17,7 @@ import { SCHEDULE_ROUTES } from './schedules';
 import { SESSION_ROUTES } from './sessions';
 
 export const ROUTES = {
-  'GET /health': { summary: 'Whether the server reaches its database', access: 'public' },
+  'GET /health': { summary: 'Whether the server can write to its database', access: 'public' },
   ...ACCOUNT_ROUTES,
   ...DEVICE_ROUTES,
   ...COMMAND_ROUTES,

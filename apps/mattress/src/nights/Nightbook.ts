@@ -26,12 +26,14 @@ function toRecording(upload: RecordingUpload): Recording {
 /** Records made-up and replayed nights for a controller, on dates that it has not used. */
 export class Nightbook {
   private readonly store: RecordingStore;
+  private readonly planVersion: string | undefined;
   private readonly time: Pick<Diary, 'now' | 'utcOffsets'>;
 
   constructor(store: RecordingStore, { plan }: Pick<Memory, 'plan'>, now: Instant) {
     // Until it is linked, the mattress is taken to stand where this computer does.
     const hostOffsets = [{ from: toIso(0), minutes: -new Date(now).getTimezoneOffset() }];
     this.store = store;
+    this.planVersion = plan?.version;
     this.time = { now, utcOffsets: plan?.linkId ? plan.utcOffsets : hostOffsets };
   }
 
@@ -81,7 +83,9 @@ export class Nightbook {
   }
 
   private add({ nightOf, sleep, others }: PlacedNight): Recorded {
-    const keys = [...sleep, ...others].map((upload) => this.store.add(upload));
+    const keys = [...sleep, ...others].map((upload) =>
+      this.store.add({ ...upload, planVersion: this.planVersion }),
+    );
     const pieces = sleep.map(toRecording);
     const sessions = joinRecordings(pieces, this.time.utcOffsets);
     const [longest] = [...sessions, ...pieces].sort((a, b) => b.stages.length - a.stages.length);

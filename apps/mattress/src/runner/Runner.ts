@@ -1,10 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import type { SyncAnswer } from '@smart-mattress/contract';
 import { SECOND_MS } from '@smart-mattress/domain';
 
 import type { Controller } from '../controller/Controller';
 import type { RecordingStore } from '../storage/recordings';
 import { backoffMs } from './backoff';
+import { resend, resendIfLost } from './resend';
 import type { SimulatedSensor } from './SimulatedSensor';
 import type { Transport } from './transport';
 import { uploadRecordings, type UploadResult } from './uploadRecordings';
@@ -33,6 +35,7 @@ export class Runner {
   private timer: NodeJS.Timeout | undefined;
   private uploads: Promise<void> = Promise.resolve();
   private uploadsRestAt = 0;
+  private lastUploadAt = -Infinity;
   private serverTime = 0;
   private settling: { resolve: () => void; reject: (error: Error) => void }[] = [];
 
@@ -95,7 +98,10 @@ export class Runner {
   private upload(signal: AbortSignal): Promise<void> {
     const { recordings, transport, onUpload } = this.options;
     const batch = this.uploads.then(() =>
-      uploadRecordings(recordings, transport, this.serverTime, signal, onUpload),
+      uploadRecordings(recordings, transport, this.serverTime, signal, (result) => {
+        if (result.refusal === null) this.lastUploadAt = performance.now();
+        onUpload?.(result);
+      }),
     );
     this.uploads = batch.catch(() => {});
     return batch;
@@ -110,6 +116,22 @@ export class Runner {
       const isStuck = recordings.list('unsent').length > 0 && !signal.aborted;
       this.uploadsRestAt = isStuck ? performance.now() + backoffMs(Infinity, Math.random()) : 0;
     });
+  }
+
+  private resendWhatIsDue({ pairingCode, uploadCount }: SyncAnswer, askedAt: number): void {
+    const { controller, recordings } = this.options;
+    try {
+      // If the same member has linked it again, the nights in between are theirs after all.
+      if (pairingCode === null && controller.memory.pairingCode !== null) {
+        this.uploadsRestAt = 0;
+        resend(recordings, 'ownerless');
+      }
+      // The count may have been read before an upload that ended during the call.
+      if (uploadCount !== undefined && this.lastUploadAt < askedAt)
+        resendIfLost(recordings, uploadCount);
+    } catch {
+      // A failing disk must not keep the answer's plan and commands from being followed.
+    }
   }
 
   private async keepInTouch(connection: AbortSignal): Promise<void> {
@@ -136,6 +158,7 @@ export class Runner {
         pauseMs = backoffMs(++failures, Math.random());
       } else {
         if (failures > 0 || answer.plan) this.uploadsRestAt = 0;
+        this.resendWhatIsDue(answer, startedAt);
         failures = 0;
         this.serverTime = Date.parse(answer.serverTime);
         onContact?.(null);

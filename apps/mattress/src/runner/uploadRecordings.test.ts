@@ -60,3 +60,18 @@ it('tells of a night that the server gave to nobody', async () => {
     unsent: 0,
   });
 });
+
+it('sends every night again when a receipt shows that the server has lost some', async () => {
+  const store = volatileRecordings();
+  async function sleepAndUpload(day: number, uploadCount: number) {
+    store.add({ inBedAt: `2027-01-1${day}T14:00:00Z`, stages: 'l', movement: [0] });
+    const upload = async (): Promise<any> => ({ outcome: 'stored', uploadCount });
+    await uploadRecordings(store, { upload, sync: upload }, 0, new AbortController().signal);
+    return store.list('unsent').length;
+  }
+  expect([
+    await sleepAndUpload(0, 1),
+    await sleepAndUpload(1, 2),
+    await sleepAndUpload(2, 2),
+  ]).toEqual([0, 0, 2]);
+});

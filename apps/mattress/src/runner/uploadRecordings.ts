@@ -2,6 +2,7 @@ import { ERROR_STATUS, recordingUpload } from '@smart-mattress/contract';
 import { DAY_MS, outOfBedAt, type Instant } from '@smart-mattress/domain';
 
 import type { RecordingStore } from '../storage/recordings';
+import { resendIfLost } from './resend';
 import { Refusal, type Transport } from './transport';
 
 export interface UploadResult {
@@ -43,8 +44,12 @@ export async function uploadRecordings(
     let refusal: string | null = null;
     let isOwnerless = false;
     try {
-      const { outcome } = await transport.upload(json, signal);
+      const { outcome, uploadCount } = await transport.upload(json, signal);
       isOwnerless = outcome === 'ownerless';
+      if (outcome === 'stored' && uploadCount !== undefined) {
+        resendIfLost(store, uploadCount - 1);
+        store.saveUploadCount(uploadCount);
+      }
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       if (error.status === ERROR_STATUS.not_linked) return;
@@ -52,7 +57,8 @@ export async function uploadRecordings(
       refusal = error.message;
     }
     const willRetry = refusal !== null && mayEndInTheFuture(json, serverTime);
-    if (!willRetry) store.move(key, refusal === null ? 'sent' : 'refused');
+    if (refusal === null) store.move(key, 'unsent', isOwnerless ? 'ownerless' : 'sent');
+    else if (!willRetry) store.move(key, 'unsent', 'refused');
     onResult?.({ key, refusal, willRetry, isOwnerless });
   }
 }

@@ -1,6 +1,8 @@
 import { mkdirSync, readdirSync, readFileSync, renameSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
+import { z } from 'zod';
+
 import type { MemoryStore } from '../controller/memory';
 import { readJsonFile, writeJsonFile } from './jsonFile';
 import { keyOfRecording, SHELVES, type RecordingStore, type Shelf } from './recordings';
@@ -17,6 +19,7 @@ export function folderMemory(folder: string): MemoryStore {
 /** One file a recording, so another process can add one while the controller runs. */
 export function folderRecordings(folder: string): RecordingStore {
   const pathOf = (shelf: Shelf, key: string): string => join(folder, shelf, `${key}.json`);
+  const countPath = join(folder, 'upload-count.json');
   for (const shelf of SHELVES) mkdirSync(join(folder, shelf), { recursive: true });
   return {
     add(recording) {
@@ -30,6 +33,8 @@ export function folderRecordings(folder: string): RecordingStore {
         .map((name) => basename(name, '.json'))
         .sort(),
     readUnsent: (key) => readFileSync(pathOf('unsent', key), 'utf8'),
-    move: (key, to) => renameSync(pathOf('unsent', key), pathOf(to, key)),
+    move: (key, from, to) => renameSync(pathOf(from, key), pathOf(to, key)),
+    loadUploadCount: () => readJsonFile(countPath, z.int()) ?? 0,
+    saveUploadCount: (count) => writeJsonFile(countPath, count),
   };
 }

@@ -3,17 +3,20 @@ import { hash } from 'node:crypto';
 import type { RecordingUpload } from '@smart-mattress/contract';
 import { outOfBedAt, type Instant } from '@smart-mattress/domain';
 
-export const SHELVES = ['unsent', 'sent', 'refused'] as const;
+export const SHELVES = ['unsent', 'sent', 'ownerless', 'refused'] as const;
 export type Shelf = (typeof SHELVES)[number];
 
-/** A recording moves from `unsent` to one of the other shelves, and is never discarded. */
+/** A recording moves from `unsent` to another shelf, and back to be sent again. None is discarded. */
 export interface RecordingStore {
   /** Durable when it returns. Gives the recording's key. */
   add(recording: RecordingUpload): string;
   /** Oldest first. */
   list(shelf: Shelf): string[];
   readUnsent(key: string): string;
-  move(key: string, to: Shelf): void;
+  move(key: string, from: Shelf, to: Shelf): void;
+  /** The server's count of stored uploads, as last heard. */
+  loadUploadCount(): number;
+  saveUploadCount(count: number): void;
 }
 
 export interface Span {
@@ -29,7 +32,7 @@ export function keyOfRecording(recording: RecordingUpload): string {
 }
 
 export function recordedSpans(store: RecordingStore): Span[] {
-  return [...store.list('unsent'), ...store.list('sent')].map((key) => {
+  return [...store.list('unsent'), ...store.list('sent'), ...store.list('ownerless')].map((key) => {
     const [from, to] = key.split('_');
     return { from: Number(from), to: Number(to) };
   });

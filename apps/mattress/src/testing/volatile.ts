@@ -11,6 +11,7 @@ export function volatileMemory(): MemoryStore {
 
 export function volatileRecordings(): RecordingStore {
   const entries = new Map<string, { shelf: Shelf; json: string }>();
+  let uploadCount = 0;
   return {
     add(recording) {
       const key = keyOfRecording(recording);
@@ -19,6 +20,8 @@ export function volatileRecordings(): RecordingStore {
     },
     list: (shelf) => [...entries.keys()].filter((key) => entries.get(key)!.shelf === shelf).sort(),
     readUnsent: (key) => entries.get(key)!.json,
-    move: (key, shelf) => void (entries.get(key)!.shelf = shelf),
+    move: (key, _, to) => void (entries.get(key)!.shelf = to),
+    loadUploadCount: () => uploadCount,
+    saveUploadCount: (count) => void (uploadCount = count),
   };
 }

@@ -20,7 +20,7 @@ import {
 import { todayIn } from '../calendar/calendar';
 import { announce } from '../changes/announce';
 import type { Context } from '../context';
-import type { AccountRow, Db } from '../db/schema';
+import type { AccountRow, Db, Trx } from '../db/schema';
 import { latestZoneOf } from '../mattresses/queries';
 import {
   deleteTokens,
@@ -68,7 +68,7 @@ export async function signIn(
     if (!account || !isRight) return null;
     // The password may have been replaced while it was being checked.
     if ((await lockAccount(trx, account.id)).passwordHash !== account.passwordHash) return null;
-    await rememberAddress(trx, email, address, context.now());
+    await rememberAddress(trx, account, address, context.now());
     return {
       token: await issueToken(trx, account.id, context.now()),
       account: await getAccount(trx, account.id),
@@ -94,18 +94,62 @@ export function changeAccount(
       const month = savingsMonthOf(todayIn(await latestZoneOf(trx, id), now()));
       await setGoalFrom(trx, id, month, monthlyGoal);
     }
-    await announce(trx, id, monthlyGoal === undefined ? ['account'] : ['account', 'savings']);
+    announce(trx, id, monthlyGoal === undefined ? ['account'] : ['account', 'savings']);
     if (locale) announce(trx, id, ['comments']);
     return getAccount(trx, id);
   });
 }
 
+export async function requireAccount(db: Db, email: string): Promise<AccountRow> {
+  const account = await findAccountByEmail(db, email);
+  if (!account) throw new ApiError('not_found', 'No member has this email');
+  return account;
+}
+
+type MemberChange = MemberRequest & { email?: string };
+
+async function toColumns({
+  password,
+  membershipActive,
+  ...rest
+}: MemberChange): Promise<Partial<AccountRow>> {
+  return {
+    ...rest,
+    passwordHash: password === undefined ? undefined : await argon2.hash(password),
+    membershipActive: membershipActive === undefined ? undefined : Number(membershipActive),
+  };
+}
+
+async function updateMember(
+  trx: Trx,
+  email: string,
+  columns: Partial<AccountRow>,
+): Promise<Account> {
+  const { id } = await requireAccount(trx, email);
+  const holder = columns.email && (await findAccountByEmail(trx, columns.email));
+  if (holder && holder.id !== id)
+    throw new ApiError('already_registered', 'Another member has this email');
+  await updateAccount(trx, id, columns);
+  if (columns.passwordHash) await deleteTokens(trx, 'accountId', id);
+  announce(trx, id, columns.locale ? ['account', 'comments'] : ['account']);
+  return getAccount(trx, id);
+}
+
+export async function changeMember(
+  { write }: Context,
+  email: string,
+  change: MemberChange,
+): Promise<Account> {
+  const columns = await toColumns(change);
+  return write((trx) => updateMember(trx, email, columns));
+}
+
 export async function saveMember(
   { write, now }: Context,
   email: string,
-  { password, displayName, membershipActive, locale }: MemberRequest,
+  request: MemberRequest,
 ): Promise<Account> {
-  const passwordHash = password === undefined ? undefined : await argon2.hash(password);
+  const columns = await toColumns(request);
   return write(async (trx) => {
     await insertAccount(trx, {
       id: randomUUID(),
@@ -119,15 +163,6 @@ export async function saveMember(
       nightSeq: 0,
       sleepGoalMin: SLEEP_GOAL.default,
     });
-    const { id } = (await findAccountByEmail(trx, email))!;
-    await updateAccount(trx, id, {
-      passwordHash,
-      displayName,
-      locale,
-      membershipActive: membershipActive === undefined ? undefined : Number(membershipActive),
-    });
-    if (passwordHash) await deleteTokens(trx, 'accountId', id);
-    await announce(trx, id, locale ? ['account', 'comments'] : ['account']);
-    return getAccount(trx, id);
+    return updateMember(trx, email, columns);
   });
 }

@@ -41,6 +41,7 @@ export async function takeBackFailure(trx: Trx, keys: string[]): Promise<void> {
     .set((eb) => ({ count: eb('count', '-', 1) }))
     .where('key', 'in', keys)
     .execute();
+  await trx.deleteFrom('failedAttempts').where('key', 'in', keys).where('count', '=', 0).execute();
 }
 
 export async function isKnownAddress(db: Db, key: string, now: Instant): Promise<boolean> {
@@ -53,11 +54,11 @@ export async function isKnownAddress(db: Db, key: string, now: Instant): Promise
   return row !== undefined;
 }
 
-export async function upsertKnownAddress(trx: Trx, key: string, expiresAt: Instant): Promise<void> {
+export async function upsertKnownAddress(trx: Trx, row: Schema['knownAddresses']): Promise<void> {
   await trx
     .insertInto('knownAddresses')
-    .values({ key, expiresAt })
-    .onConflict((conflict) => conflict.column('key').doUpdateSet({ expiresAt }))
+    .values(row)
+    .onConflict((conflict) => conflict.column('key').doUpdateSet(row))
     .execute();
 }
 

@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, type Instant } from '@smart-mattress/domain
 
 import { ApiError } from '../ApiError';
 import type { Context } from '../context';
-import type { Trx } from '../db/schema';
+import type { AccountRow, Trx } from '../db/schema';
 import { digestOf } from '../hashing';
 import {
   addFailure,
@@ -27,29 +27,34 @@ function limit(max: number, windowMs: number, ...subject: string[]): Limit {
 }
 
 /**
- * Strangers at many addresses could use up the account's limit and lock its member out. So that
- * limit does not apply at an address from which the member has signed in before.
+ * Strangers could use up the account's limit, or that of an address shared with them, and so lock a
+ * member out. Neither applies at an address from which the member has signed in before.
  */
 export async function signInLimits(
   { db, now }: Context,
   email: string,
   address: string,
 ): Promise<Limit[]> {
-  const isKnown = await isKnownAddress(db, digestOf(email, address), now());
+  const own = limit(10, QUARTER_HOUR_MS, 'sign-in', email, address);
+  if (await isKnownAddress(db, digestOf(email, address), now())) return [own];
   return [
-    limit(10, QUARTER_HOUR_MS, 'sign-in', email, address),
-    ...(isKnown ? [] : [limit(50, QUARTER_HOUR_MS, 'sign-in to', email)]),
+    own,
+    limit(50, QUARTER_HOUR_MS, 'sign-in to', email),
     limit(100, QUARTER_HOUR_MS, 'sign-in from', address),
   ];
 }
 
 export function rememberAddress(
   trx: Trx,
-  email: string,
+  { id: accountId, email }: AccountRow,
   address: string,
   now: Instant,
 ): Promise<void> {
-  return upsertKnownAddress(trx, digestOf(email, address), now + KNOWN_FOR_MS);
+  return upsertKnownAddress(trx, {
+    key: digestOf(email, address),
+    expiresAt: now + KNOWN_FOR_MS,
+    accountId,
+  });
 }
 
 export function pairingLimits(accountId: string, serial: string, address: string): Limit[] {

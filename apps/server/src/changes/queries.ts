@@ -1,18 +1,20 @@
 import type { Topic } from '@smart-mattress/contract';
 import type { Instant } from '@smart-mattress/domain';
+import { sql } from 'kysely';
 
+import { enqueue } from '../db/enqueue';
 import type { Db, Trx } from '../db/schema';
 
-export async function raiseVersion(trx: Trx, ownerId: string, topic: Topic): Promise<void> {
-  await trx
-    .insertInto('topics')
-    .values({ ownerId, topic, version: 1 })
-    .onConflict((conflict) =>
-      conflict
-        .columns(['ownerId', 'topic'])
-        .doUpdateSet((eb) => ({ version: eb('topics.version', '+', 1) })),
-    )
-    .execute();
+export function raiseVersion(trx: Trx, ownerId: string, topic: Topic): Promise<void> {
+  return enqueue(
+    trx,
+    trx
+      .insertInto('topics')
+      .values({ ownerId, topic, version: 1 })
+      .onConflict((conflict) =>
+        conflict.columns(['ownerId', 'topic']).doUpdateSet({ version: sql`topics.version + 1` }),
+      ),
+  );
 }
 
 interface VersionRow {

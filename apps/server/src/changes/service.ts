@@ -1,6 +1,7 @@
 import { TOPICS, type ChangesAnswer } from '@smart-mattress/contract';
 import { isOnline, ONLINE_WINDOW_MS, toIso } from '@smart-mattress/domain';
 
+import { ApiError } from '../ApiError';
 import type { Context } from '../context';
 import type { WaitLimit } from '../db/wakeups';
 import { requireMembership } from '../requireMembership';
@@ -16,7 +17,8 @@ export function waitForChanges(
   const known = cursor?.split('.') ?? [];
   return context.wakeups.waitForNews(ownerId, waitLimit, async () => {
     const rows = await listVersions(context.db, ownerId);
-    const account = rows[0]!;
+    const [account] = rows;
+    if (!account) throw new ApiError('unauthenticated', 'The account has been closed');
     requireMembership(account);
     const now = context.now();
     const lastSeenAt = account.lastSeenAt ?? 0;

@@ -22,6 +22,8 @@ export function serveCommand(): Command {
     .addOption(databaseOption('a SQLite file, :memory: or a postgres:// URL'))
     .addHelpText('after', SETTINGS_HELP)
     .action(async (options: { port: number; host: string; database: string }) => {
+      // Without a listener, a full disk or a closed pipe under the log would end the process.
+      for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
       // Loaded here, so that --help and the other commands start without the server's libraries.
       const [{ startServer }, { readSettings }] = await Promise.all([
         import('../index'),

@@ -5,13 +5,16 @@ import { checkZone } from '../calendar/zones';
 import { announce } from '../changes/announce';
 import { listUndelivered, storeAcks } from '../commands/service';
 import type { Context } from '../context';
-import type { MattressRow } from '../db/schema';
-import type { WaitLimit } from '../db/wakeups';
+import type { Db, MattressRow } from '../db/schema';
+import type { PollResult, WaitLimit } from '../db/wakeups';
 import { storeEvents } from '../history/storeEvents';
-import { EMPTY_REPORT, isLinked, type PlanReport } from '../mattresses/mattress';
+import { EMPTY_REPORT, isLinked, lostPlanOf, type PlanReport } from '../mattresses/mattress';
+import { followsLostLinkChange, parsePlanVersion } from '../mattresses/planVersion';
 import { findMattress, lockMattress, updateMattress } from '../mattresses/queries';
+import { insertOfflineSpell } from '../mattresses/timelineQueries';
 import { recordAllRuns } from '../schedules/askedRuns';
-import { isPlanOfLink, planOf } from './plan';
+import { planOf } from './plan';
+import { isControllerAhead, recoverFromController } from './recovery';
 
 type Reported = Pick<MattressRow, 'firmware' | 'seq' | 'state' | 'report'>;
 
@@ -33,6 +36,7 @@ function reportedBy(request: SyncRequest, stored: MattressRow, now: Instant): Re
   if (isOvertaken(request, stored, now)) return stored;
   const { firmware, seq, state, held, refused } = request;
   const { alarm } = state;
+  const linkId = stored.linkId ?? parsePlanVersion(lostPlanOf(stored)?.version).linkId;
   return {
     firmware,
     seq: seq ?? stored.seq,
@@ -44,9 +48,10 @@ function reportedBy(request: SyncRequest, stored: MattressRow, now: Instant): Re
       alarm: alarm && { ...alarm, at: inUtc(alarm.at), triesFrom: inUtc(alarm.triesFrom) },
     }),
     // What it still holds of an earlier link must not reach this owner.
-    report: isPlanOfLink(held, stored.linkId)
-      ? JSON.stringify({ held, refused } satisfies PlanReport)
-      : EMPTY_REPORT,
+    report:
+      linkId && parsePlanVersion(held?.version).linkId === linkId
+        ? JSON.stringify({ held, refused } satisfies PlanReport)
+        : EMPTY_REPORT,
   };
 }
 
@@ -63,13 +68,13 @@ function listChangedTopics(
 }
 
 /** False when the call says more than that the mattress is still there. */
-async function storeIfHeartbeat(
-  { db, heartbeats, now }: Context,
-  mattressId: string,
+function storeIfHeartbeat(
+  { heartbeats, now }: Context,
+  stored: MattressRow,
   request: SyncRequest,
-): Promise<boolean> {
-  if (request.acks.length > 0 || request.events.length > 0) return false;
-  const stored = (await findMattress(db, 'id', mattressId))!;
+): boolean {
+  if (request.acks.length > 0 || request.events.length > 0 || stored.isRestored) return false;
+  if (followsLostLinkChange(parsePlanVersion(request.held?.version), stored)) return false;
   const reported = reportedBy(request, stored, now());
   if (listChangedTopics(stored, reported, now()).length > 0) return false;
   return heartbeats.add(stored, reported.seq, now());
@@ -82,20 +87,62 @@ async function storeReport(
 ): Promise<void> {
   await context.heartbeats.storeFor(mattressId);
   return context.write(async (trx) => {
-    const stored = (await lockMattress(trx, 'id', mattressId))!;
+    const locked = (await lockMattress(trx, 'id', mattressId))!;
     const now = context.now();
+    const stored = await recoverFromController(trx, locked, request, now);
     const reported = reportedBy(request, stored, now);
     const { firmware, seq, state, report } = reported;
-    await updateMattress(trx, mattressId, { firmware, seq, state, report, lastSeenAt: now });
+    await updateMattress(trx, mattressId, {
+      firmware,
+      seq,
+      state,
+      report,
+      lastSeenAt: now,
+      isRestored: 0,
+    });
     if (!isLinked(stored)) return;
 
+    const since = Math.max(stored.lastSeenAt ?? 0, stored.linkedAt);
+    if (!isOnline(since, now))
+      await insertOfflineSpell(trx, { linkId: stored.linkId, since, until: now });
     if (report !== stored.report) await recordAllRuns(trx, stored, now);
     await storeAcks(trx, stored, request.acks, now);
     const topics = listChangedTopics(stored, reported, now);
     const isLate = isOvertaken(request, stored, now);
     if (await storeEvents(trx, stored, request, isLate, now)) topics.push('history');
-    await announce(trx, stored.ownerId, topics);
+    announce(trx, stored.ownerId, topics);
   });
+}
+
+type Answer = Omit<SyncAnswer, 'serverTime'>;
+
+/** `before` is the mattress as it was when the call came. */
+async function readAnswer(
+  db: Db,
+  before: MattressRow,
+  request: SyncRequest,
+  now: Instant,
+): Promise<PollResult<Answer>> {
+  const mattress = (await findMattress(db, 'id', before.id))!;
+  const { pairingCode, uploadCount } = mattress;
+  const [plan, commands] = await Promise.all([
+    planOf(db, mattress, now),
+    isLinked(mattress) ? listUndelivered(db, mattress.linkId, now) : [],
+  ]);
+  const heldVersion = request.held?.version;
+  const hasNewPlan = plan.version !== heldVersion && !lostPlanOf(mattress);
+  // The database may have gone back during this call, in a failover. The next call mends it.
+  const isAhead = hasNewPlan && (await isControllerAhead(db, mattress, heldVersion));
+  return {
+    answer: {
+      pairingCode,
+      commands: isAhead ? [] : commands,
+      plan: hasNewPlan && !isAhead ? plan : null,
+      overtakenBy: isOvertaken(request, mattress, now) ? mattress.seq : undefined,
+      uploadCount,
+    },
+    isNews: hasNewPlan || commands.length > 0 || pairingCode !== before.pairingCode,
+  };
 }
 
 export async function sync(
@@ -104,22 +151,14 @@ export async function sync(
   request: SyncRequest,
   waitLimit: WaitLimit,
 ): Promise<SyncAnswer> {
-  const { db, wakeups } = context;
+  const { db, wakeups, now } = context;
   if (request.held) checkZone(request.held.timeZone, 'held.timeZone');
-  if (!(await storeIfHeartbeat(context, mattressId, request)))
-    await storeReport(context, mattressId, request);
-  const heldVersion = request.held?.version;
-  return wakeups.waitForNews(mattressId, waitLimit, async () => {
-    const mattress = (await findMattress(db, 'id', mattressId))!;
-    const now = context.now();
-    const plan = await planOf(db, mattress, now);
-    const answer = {
-      serverTime: toIso(now),
-      pairingCode: mattress.pairingCode,
-      commands: isLinked(mattress) ? await listUndelivered(db, mattress.linkId, now) : [],
-      plan: plan.version === heldVersion ? null : plan,
-      overtakenBy: isOvertaken(request, mattress, now) ? mattress.seq : undefined,
-    };
-    return { answer, isNews: answer.plan !== null || answer.commands.length > 0 };
-  });
+  const before = (await findMattress(db, 'id', mattressId))!;
+  if (!storeIfHeartbeat(context, before, request)) await storeReport(context, mattressId, request);
+  let latest: Promise<PollResult<Answer>> | undefined;
+  // The controller calls again at once, so a wait that runs out needs no further reading.
+  const answer = await wakeups.waitForNews(mattressId, waitLimit, (isLast) =>
+    isLast && latest ? latest : (latest = readAnswer(db, before, request, now())),
+  );
+  return { serverTime: toIso(now()), ...answer };
 }

@@ -7,10 +7,10 @@ export interface Engine {
   transact<T>(work: (trx: Trx) => Promise<T>): Promise<T>;
   /** Reads that all see the database as it stood at one instant. */
   readSnapshot<T>(read: (db: Db) => Promise<T>): Promise<T>;
-  /** Keeps other processes from migrating until the transaction ends. */
-  lockSchema(trx: Trx): Promise<void>;
-  /** Wakes the waiters in other processes, if the transaction commits. */
-  broadcast(trx: Trx, keys: string[]): Promise<void>;
+  /** One transaction with no time limit, while no other process migrates. */
+  changeSchema(work: (trx: Trx) => Promise<void>): Promise<void>;
+  /** Wakes the long polls on `key` in other processes. */
+  broadcast(key: string): void;
   /** Whether the error is the database's trouble, which may pass, and not a fault of ours. */
   isOutage(error: Error & { code?: string }): boolean;
   close(): Promise<void>;

@@ -8,8 +8,7 @@ import { MIGRATIONS } from './migrations';
  * leave half a schema.
  */
 export function migrate(engine: Engine): Promise<void> {
-  return engine.transact(async (trx) => {
-    await engine.lockSchema(trx);
+  return engine.changeSchema(async (trx) => {
     await trx.schema
       .createTable('migrations')
       .ifNotExists()

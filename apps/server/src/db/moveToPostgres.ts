@@ -13,7 +13,7 @@ const ROWS_PER_INSERT = 500;
 function listTables(file: Sqlite.Database): string[] {
   const all = file
     .prepare<[], string>(
-      `select name from sqlite_schema where type = 'table' and name not like 'sqlite%' and name != 'migrations'`,
+      `select name from sqlite_schema where type = 'table' and name not like 'sqlite%' and name not in ('migrations', 'writeChecks')`,
     )
     .pluck();
   const parentsOf = file

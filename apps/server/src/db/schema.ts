@@ -28,6 +28,7 @@ export interface Schema
     ScheduleTables,
     SleepTables {
   migrations: { name: string };
+  writeChecks: { id: string; padding: Buffer };
 }
 
 export type Db = Kysely<Schema>;

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { callerOf, outcomeOf } from '../testing/client';
 import { createTestDatabase, inspect, POSTGRES_URL } from '../testing/database';
@@ -36,16 +36,22 @@ describe.runIf(POSTGRES_URL)('servers on one PostgreSQL', () => {
   it('catch up on what they missed while not listening, and listen again', async () => {
     const [one, two] = await startServers(2);
     const { member, mattress } = await one.addSleeper();
-    const cutListeners = sql`
-      select pg_terminate_backend(pid, 5000) from pg_stat_activity
-      where query like 'listen %' and application_name = current_setting('application_name')`;
+    const startedBy = new Date();
+    const cutConnections = sql`
+      select pg_terminate_backend(pid) from pg_stat_activity
+      where pid != pg_backend_pid() and backend_start < ${startedBy}
+        and application_name = current_setting('application_name')`;
     for (const time of ['06:30', '07:30']) {
       const pull = await parked(() => mattress.report({}, 25));
       if (time === '06:30')
         expect(
-          (await inspect(one.database, (db) => cutListeners.execute(db))).rows.length,
+          (await inspect(one.database, (db) => cutConnections.execute(db))).rows.length,
         ).toBeGreaterThan(1);
-      await callerOf(two.url, member.token).ok('POST', '/schedules', alarm(time));
+      const saved = alarm(time, { id: time });
+      await vi.waitFor(
+        () => callerOf(two.url, member.token).ok('POST', '/schedules', saved),
+        20_000,
+      );
       mattress.held = (await pull.answer).plan;
       expect(mattress.held.schedules.at(-1)).toMatchObject({ time });
     }

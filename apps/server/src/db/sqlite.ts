@@ -62,14 +62,15 @@ export function openSqlite(path: string): Engine {
       createIntrospector: (kysely) => stock.createIntrospector(kysely),
     },
   });
+  const transact = groupCommits(db, file);
   return {
     db,
-    transact: groupCommits(db, file),
+    transact,
     // There is one connection, so no write can start while it is held.
     readSnapshot: (read) => db.connection().execute(read),
     // One process serves a file, and each transaction already locks all of it.
-    lockSchema: async () => {},
-    broadcast: async () => {},
+    changeSchema: transact,
+    broadcast: () => {},
     isOutage: ({ code }) => OUTAGE_CODE.test(code ?? ''),
     close: () => db.destroy(),
   };

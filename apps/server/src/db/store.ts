@@ -2,6 +2,7 @@ import type { Engine } from './engine';
 import { migrate } from './migrate';
 import type { Db, Trx } from './schema';
 import { Wakeups } from './wakeups';
+import { WriteCheck } from './WriteCheck';
 
 export interface Store extends Pick<Engine, 'readSnapshot' | 'isOutage' | 'close'> {
   /** For reads outside a transaction. Inside `write` it would hang on SQLite: use the `trx`. */
@@ -12,6 +13,8 @@ export interface Store extends Pick<Engine, 'readSnapshot' | 'isOutage' | 'close
    * Take locks in this order: failed attempts, mattress, account.
    */
   write<T>(work: (trx: Trx) => Promise<T>): Promise<T>;
+  /** Rejects when a write would. */
+  checkWritable(): Promise<void>;
 }
 
 interface Pending {
@@ -56,20 +59,36 @@ export async function openStore(database: string): Promise<Store> {
     throw new Error(`Cannot open ${name}: ${message || code}`, { cause: error });
   }
   const engine = opened;
+  const writeCheck = new WriteCheck(engine.transact);
 
   async function write<T>(work: (trx: Trx) => Promise<T>): Promise<T> {
     const { statements, keysToWake }: Pending = { statements: new Map(), keysToWake: new Set() };
-    const result = await engine.transact(async (trx) => {
-      pending.set(trx, { statements, keysToWake });
-      const value = await work(trx);
-      for (const key of [...statements.keys()].sort()) await statements.get(key)!();
-      if (keysToWake.size > 0) await engine.broadcast(trx, [...keysToWake]);
-      return value;
-    });
-    keysToWake.forEach((key) => wakeups.wake(key));
+    const result = await engine
+      .transact(async (trx) => {
+        pending.set(trx, { statements, keysToWake });
+        const value = await work(trx);
+        for (const key of [...statements.keys()].sort()) await statements.get(key)!();
+        return value;
+      })
+      .catch((error: Error) => {
+        if (engine.isOutage(error)) writeCheck.noteFailure();
+        throw error;
+      });
+    for (const key of keysToWake) {
+      wakeups.wake(key);
+      engine.broadcast(key);
+    }
     return result;
   }
 
   const { db, readSnapshot, isOutage, close } = engine;
-  return { db, wakeups, write, readSnapshot, isOutage, close };
+  return {
+    db,
+    wakeups,
+    write,
+    checkWritable: () => writeCheck.run(),
+    readSnapshot,
+    isOutage,
+    close,
+  };
 }

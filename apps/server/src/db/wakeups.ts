@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 /** How long a caller will wait, and how to hear that it has hung up. */
 export interface WaitLimit {
   ms: number;
@@ -20,6 +22,7 @@ interface Waiter {
 const MAX_WAITERS_PER_KEY = 16;
 /** Without a minimum, a clock that stands still would make the poll loop without pause. */
 const MIN_RECHECK_MS = 20;
+const WAKES_PER_TURN = 20;
 
 /** The long polls of this process, by the id of the account or mattress that they wait on. */
 export class Wakeups {
@@ -34,23 +37,27 @@ export class Wakeups {
     this.#waiters.get(key)?.forEach((waiter) => waiter.wake());
   }
 
-  wakeAll(): void {
-    for (const key of this.#waiters.keys()) this.wake(key);
+  /** A few at a time, since each then reads the database. */
+  async wakeAll(): Promise<void> {
+    for (const [index, key] of [...this.#waiters.keys()].entries()) {
+      if (index > 0 && index % WAKES_PER_TURN === 0) await setImmediate();
+      this.wake(key);
+    }
   }
 
   /** Answers every open poll, and holds no later one. */
   close(): void {
     this.#isClosing = true;
-    this.wakeAll();
+    void this.wakeAll();
   }
 
   /** Looks again at each wake-up of `key`, until there is news or the wait is over. */
   async waitForNews<T>(
     key: string,
     waitLimit: WaitLimit,
-    look: () => Promise<PollResult<T>>,
+    look: (isLast: boolean) => Promise<PollResult<T>>,
   ): Promise<T> {
-    if (waitLimit.ms === 0) return (await look()).answer;
+    if (waitLimit.ms === 0) return (await look(true)).answer;
     let isOver = false;
     let wake = (): void => {};
     const waiter: Waiter = {
@@ -68,7 +75,7 @@ export class Wakeups {
         // Armed before looking, so that a write during the look is not missed.
         const woken = new Promise<void>((resolve) => (wake = resolve));
         const isLast = isOver || this.#isClosing;
-        const { answer, isNews, staleInMs } = await look();
+        const { answer, isNews, staleInMs } = await look(isLast);
         if (isNews || isLast) return answer;
         const recheck =
           staleInMs === undefined

@@ -1,20 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import { deviceState, type MattressCredentials } from '@smart-mattress/contract';
+import type { MattressCredentials } from '@smart-mattress/contract';
 
 import { ApiError } from '../ApiError';
 import type { Context } from '../context';
 import type { MattressRow, Trx } from '../db/schema';
 import { hashSecret, newSecret } from '../hashing';
 import { ownerlessColumns } from '../mattresses/mattress';
-import { insertMattress, lockMattress, updateMattress } from '../mattresses/queries';
-
-const AT_REST = deviceState.parse({
-  motionProgram: 'none',
-  intensity: 1,
-  heaterOn: false,
-  heaterLevel: 1,
-});
+import {
+  findMattressId,
+  insertMattress,
+  lockMattress,
+  updateMattress,
+} from '../mattresses/queries';
 
 export async function lockRegistered(trx: Trx, serial: string): Promise<MattressRow> {
   const mattress = await lockMattress(trx, 'serial', serial);
@@ -25,8 +23,8 @@ export async function lockRegistered(trx: Trx, serial: string): Promise<Mattress
 export function registerMattress(
   { write, now }: Context,
   serial: string,
+  secret = newSecret(),
 ): Promise<MattressCredentials> {
-  const secret = newSecret();
   return write(async (trx) => {
     const isNew = await insertMattress(trx, {
       id: randomUUID(),
@@ -39,20 +37,29 @@ export function registerMattress(
       seq: 0,
       settingsSavedAt: null,
       askedRunsUntil: null,
-      state: JSON.stringify(AT_REST),
       recordingCount: 0,
+      uploadCount: 0,
+      linkCount: 0,
+      isRestored: 0,
     });
-    if (!isNew) throw new ApiError('already_registered', 'This serial is already registered');
+    if (!isNew)
+      throw new ApiError('already_registered', 'This serial or secret is already registered');
     return { serial, secret };
   });
 }
 
 /** The controller that gets the new secret may count its calls from the start again. */
-export function replaceSecret({ write }: Context, serial: string): Promise<MattressCredentials> {
-  const secret = newSecret();
+export function replaceSecret(
+  { write }: Context,
+  serial: string,
+  secret = newSecret(),
+): Promise<MattressCredentials> {
   return write(async (trx) => {
     const { id } = await lockRegistered(trx, serial);
-    await updateMattress(trx, id, { secretHash: hashSecret(secret), seq: 0 });
+    const secretHash = hashSecret(secret);
+    if (((await findMattressId(trx, secretHash)) ?? id) !== id)
+      throw new ApiError('already_registered', 'Another mattress has this secret');
+    await updateMattress(trx, id, { secretHash, seq: 0 });
     return { serial, secret };
   });
 }

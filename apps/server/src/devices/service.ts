@@ -1,22 +1,17 @@
 import type { Device, DevicePatch } from '@smart-mattress/contract';
-import { isOnline, isSameAway, toIso, type Instant } from '@smart-mattress/domain';
+import { isOnline, toIso, type Instant } from '@smart-mattress/domain';
 
-import { calendarAt, todayIn } from '../calendar/calendar';
+import { calendarAt } from '../calendar/calendar';
 import { checkZone } from '../calendar/zones';
 import { announce } from '../changes/announce';
 import type { Context } from '../context';
-import { wakeOnCommit } from '../db/store';
 import { awayOf, requireLinked, type LinkedMattress } from '../mattresses/mattress';
-import {
-  findMattress,
-  insertZoneChange,
-  lockMattress,
-  replaceAwayRange,
-  updateMattress,
-} from '../mattresses/queries';
+import { findMattress, lockMattress, updateMattress } from '../mattresses/queries';
+import { recordPlanChange } from '../mattresses/recordPlanChange';
 import { reportedStateOf } from '../mattresses/reportedState';
 import { recordAllRuns } from '../schedules/askedRuns';
 import { followZoneChange } from '../schedules/followZoneChange';
+import { hasSettings, saveSettings } from './saveSettings';
 
 export function toDevice(mattress: LinkedMattress, now: Instant): Device {
   const { id, serial, ownerId, linkId, name, firmware, timeZone, lastSeenAt } = mattress;
@@ -50,23 +45,14 @@ export function changeDevice(
     const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId), patch.linkId);
     const { name = mattress.name, away = awayOf(mattress) } = patch;
     const timeZone = checkZone(patch.timeZone ?? mattress.timeZone, 'timeZone');
-    const changes = { name, timeZone, awayFrom: away?.from ?? null, awayTo: away?.to ?? null };
-    await updateMattress(trx, mattress.id, changes);
+    await updateMattress(trx, mattress.id, { name });
+    announce(trx, ownerId, ['device']);
+    const settings = { timeZone, away };
+    if (hasSettings(mattress, settings)) return toDevice({ ...mattress, name }, now());
 
-    const isNewZone = timeZone !== mattress.timeZone;
-    const isNewAway = !isSameAway(away, awayOf(mattress));
-    const isNewPlan = isNewZone || isNewAway;
-    if (isNewPlan) {
-      await recordAllRuns(trx, mattress, now());
-      await updateMattress(trx, mattress.id, { settingsSavedAt: now() });
-    }
-    if (isNewZone) {
-      await insertZoneChange(trx, mattress.linkId, now(), timeZone);
-      await followZoneChange(trx, mattress, timeZone, now());
-    }
-    if (isNewAway) await replaceAwayRange(trx, ownerId, away, todayIn(timeZone, now()));
-    if (isNewPlan) wakeOnCommit(trx, mattress.id);
-    await announce(trx, ownerId, isNewPlan ? ['device', 'schedules', 'savings'] : ['device']);
-    return toDevice({ ...mattress, ...changes }, now());
+    await recordAllRuns(trx, mattress, now());
+    if (timeZone !== mattress.timeZone) await followZoneChange(trx, mattress, timeZone, now());
+    await recordPlanChange(trx, mattress, { kind: 'settingsChanged', ...settings }, now());
+    return toDevice(await saveSettings(trx, { ...mattress, name }, settings, now()), now());
   });
 }

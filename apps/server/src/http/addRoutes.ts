@@ -4,6 +4,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 
 import type { Context } from '../context';
+import { CallerQueues } from './CallerQueues';
 
 export type Handlers = {
   [R in RouteName]: (
@@ -15,13 +16,22 @@ export type Handlers = {
 
 const NO_CONTENT = z.undefined().describe('Done');
 
+/** Writes take locks, and a read with a query is of a range or a page. A long poll only waits. */
+function isCostly(method: string, { access, query }: Route): boolean {
+  if (access === 'public' || access === 'backOffice') return false;
+  return query instanceof z.ZodObject ? !('wait' in query.shape) : method !== 'GET';
+}
+
 /** Serves each route of the contract with its handler. */
 export function addRoutes(app: FastifyInstance, context: Context, handlers: Handlers): void {
+  // Kept apart, so that a member's Stop does not wait for their own reads.
+  const [reads, writes] = [new CallerQueues(), new CallerQueues()];
   for (const [name, route] of Object.entries<Route>(ROUTES)) {
     const [method, url] = name.split(' ') as [string, string];
     const { summary, access, params, query, body, answer = NO_CONTENT } = route;
     const status = route.answer ? 200 : 204;
     const handle = handlers[name as RouteName];
+    const queues = isCostly(method, route) && (method === 'GET' ? reads : writes);
     app.route({
       method,
       url,
@@ -35,7 +45,10 @@ export function addRoutes(app: FastifyInstance, context: Context, handlers: Hand
         ...(body && { body }),
         response: { [status]: answer, [route.otherStatus ?? status]: answer },
       },
-      handler: (request, reply) => handle(context, request as never, reply.code(status)),
+      handler(request, reply) {
+        const work = (): Promise<unknown> => handle(context, request as never, reply.code(status));
+        return queues ? queues.run(request.callerId, work) : work();
+      },
     });
   }
 }

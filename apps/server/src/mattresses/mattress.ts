@@ -1,10 +1,10 @@
 import { randomInt } from 'node:crypto';
 
-import type { HeldPlan, RefusedItem } from '@smart-mattress/contract';
-import type { AwayRange, Instant } from '@smart-mattress/domain';
+import { deviceState, type HeldPlan, type RefusedItem } from '@smart-mattress/contract';
+import type { AwayRange } from '@smart-mattress/domain';
 
 import { ApiError } from '../ApiError';
-import type { LinkColumns, LinkRow, MattressRow } from '../db/schema';
+import type { LinkColumns, MattressRow } from '../db/schema';
 
 export type LinkedMattress = MattressRow & LinkColumns;
 
@@ -15,6 +15,13 @@ export interface PlanReport {
 }
 
 export const EMPTY_REPORT = JSON.stringify({ held: null, refused: [] } satisfies PlanReport);
+
+const AT_REST = deviceState.parse({
+  motionProgram: 'none',
+  intensity: 1,
+  heaterOn: false,
+  heaterLevel: 1,
+});
 
 export function isLinked(mattress: MattressRow): mattress is LinkedMattress {
   return mattress.linkId !== null;
@@ -34,7 +41,7 @@ export function awayOf({ awayFrom, awayTo }: MattressRow): AwayRange | null {
 /** The columns of a mattress with no owner, with a fresh pairing code. */
 export function ownerlessColumns(): Pick<
   MattressRow,
-  keyof LinkColumns | 'awayFrom' | 'awayTo' | 'report' | 'pairingCode'
+  keyof LinkColumns | 'awayFrom' | 'awayTo' | 'report' | 'state' | 'pairingCode'
 > {
   return {
     ownerId: null,
@@ -45,14 +52,12 @@ export function ownerlessColumns(): Pick<
     awayFrom: null,
     awayTo: null,
     report: EMPTY_REPORT,
+    state: JSON.stringify(AT_REST),
     pairingCode: String(randomInt(1_000_000)).padStart(6, '0'),
   };
 }
 
-/** Time before the first link is the first owner's; time between two owners is nobody's. */
-export function linkAt(links: LinkRow[], instant: Instant): LinkRow | undefined {
-  return links.find(
-    ({ ordinal, linkedAt, unlinkedAt }) =>
-      (ordinal === 0 || linkedAt <= instant) && instant < (unlinkedAt ?? Infinity),
-  );
+/** The plan that an unlinked mattress still runs, because a restore has lost its link. */
+export function lostPlanOf(mattress: MattressRow): HeldPlan | null {
+  return isLinked(mattress) ? null : (JSON.parse(mattress.report) as PlanReport).held;
 }

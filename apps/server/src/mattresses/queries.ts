@@ -30,12 +30,12 @@ export function lockMattress(trx: Trx, by: Key, value: string): Promise<Mattress
     .executeTakeFirst();
 }
 
-/** False when the serial is taken. */
+/** False when the serial or the secret is taken. */
 export async function insertMattress(trx: Trx, row: MattressRow): Promise<boolean> {
   const inserted = await trx
     .insertInto('mattresses')
     .values(row)
-    .onConflict((conflict) => conflict.column('serial').doNothing())
+    .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .execute();
   return inserted.length > 0;
@@ -86,17 +86,30 @@ export function listLinks(db: Db, mattressId: string): Promise<LinkRow[]> {
     .execute();
 }
 
-export async function openLink(trx: Trx, mattress: LinkedMattress): Promise<void> {
-  const { id: mattressId, linkId: id, ownerId, timeZone, linkedAt } = mattress;
-  const ordinal = (await listLinks(trx, mattressId)).length;
-  await trx
-    .insertInto('links')
-    .values({ id, mattressId, ordinal, ownerId, timeZone, linkedAt, unlinkedAt: null })
+/** Oldest first. */
+export function listLinksOfOwner(db: Db, ownerId: string): Promise<LinkRow[]> {
+  return db
+    .selectFrom('links')
+    .selectAll()
+    .where('ownerId', '=', ownerId)
+    .orderBy('linkedAt')
     .execute();
 }
 
-export async function closeLink(trx: Trx, linkId: string, now: Instant): Promise<void> {
-  await trx.updateTable('links').set({ unlinkedAt: now }).where('id', '=', linkId).execute();
+export async function openLink(trx: Trx, mattress: LinkedMattress): Promise<void> {
+  const { id: mattressId, linkId: id, linkCount, ownerId, timeZone, linkedAt } = mattress;
+  await trx
+    .insertInto('links')
+    .values({ id, mattressId, ordinal: linkCount - 1, ownerId, timeZone, linkedAt, isReleased: 0 })
+    .execute();
+}
+
+export async function closeLink(
+  trx: Trx,
+  linkId: string,
+  end: Pick<LinkRow, 'unlinkedAt' | 'isReleased'>,
+): Promise<void> {
+  await trx.updateTable('links').set(end).where('id', '=', linkId).execute();
 }
 
 export async function insertZoneChange(

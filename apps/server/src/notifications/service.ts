@@ -42,7 +42,7 @@ export async function notifyReportReady(
   const waitingUntil = (await readOutOfBedAt(trx, sessionId)) + NOTIFY_WITHIN_MS;
   if (waitingUntil <= now || !(await markNotified(trx, ownerId, nightOf))) return;
   await setWaitingNight(trx, ownerId, nightOf, waitingUntil);
-  await announce(trx, ownerId, ['notifications']);
+  announce(trx, ownerId, ['notifications']);
 }
 
 /** Hands a message over once, however many calls race for it. */

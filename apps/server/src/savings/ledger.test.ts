@@ -196,8 +196,9 @@ describe('the ledger', () => {
   it('is kept through a change of zone, unlinking and another mattress, with uploads still late', async () => {
     await fc.assert(
       fc.asyncProperty(history.chain(shuffled), fc.nat(12), async (uploads, onTime) => {
-        server.clock.set(START);
+        server.clock.set('2026-11-30T00:00:00Z');
         const { member, mattress } = await server.addSleeper();
+        server.clock.set(START);
         for (const upload of uploads.slice(0, onTime)) await mattress.upload(upload);
         await member.ok('PATCH', '/device', { timeZone: 'America/Los_Angeles' });
         await member.ok('DELETE', '/device');

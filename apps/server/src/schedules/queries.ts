@@ -1,6 +1,7 @@
 import type { PlannedSchedule } from '@smart-mattress/contract';
 import type { Instant } from '@smart-mattress/domain';
 
+import { enqueue } from '../db/enqueue';
 import type { Db, LinkColumns, Trx } from '../db/schema';
 
 export interface SavedSchedule {
@@ -39,10 +40,19 @@ export async function upsertSchedule(
   { item, updatedAt }: SavedSchedule,
 ): Promise<void> {
   const columns = { type: item.type, item: JSON.stringify(item), updatedAt };
+  await enqueue(
+    trx,
+    trx
+      .insertInto('schedules')
+      .values({ ownerId, id: item.id, ...columns })
+      .onConflict((conflict) => conflict.columns(['ownerId', 'id']).doUpdateSet(columns)),
+  );
+}
+
+export async function undeleteId(trx: Trx, ownerId: string, id: string): Promise<void> {
   await trx
-    .insertInto('schedules')
-    .values({ ownerId, id: item.id, ...columns })
-    .onConflict((conflict) => conflict.columns(['ownerId', 'id']).doUpdateSet(columns))
+    .deleteFrom('deletedSchedules')
+    .where((eb) => eb.and({ ownerId, id }))
     .execute();
 }
 
@@ -56,12 +66,12 @@ export async function isDeleted(db: Db, ownerId: string, id: string): Promise<bo
   return row !== undefined;
 }
 
-/** Deletes the schedule and keeps its id from ever being used again. False if there was none. */
+/** Deletes the schedule and keeps its id from ever being used again. */
 export async function deleteForGood(
   trx: Trx,
   { ownerId, linkId }: Link,
   id: string,
-): Promise<boolean> {
+): Promise<void> {
   const deleted = await trx
     .deleteFrom('schedules')
     .where('ownerId', '=', ownerId)
@@ -78,7 +88,6 @@ export async function deleteForGood(
     .values({ ownerId, id, linkId, type: deleted?.type ?? null })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
-  return deleted !== undefined;
 }
 
 export async function deleteAllSchedules(trx: Trx, link: Link): Promise<void> {

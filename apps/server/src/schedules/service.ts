@@ -23,10 +23,8 @@ import type { z } from 'zod';
 
 import { ApiError, invalidField } from '../ApiError';
 import { calendarAt, calendarBetween } from '../calendar/calendar';
-import { announce } from '../changes/announce';
 import type { Context } from '../context';
 import type { Trx } from '../db/schema';
-import { wakeOnCommit } from '../db/store';
 import {
   awayOf,
   requireLinked,
@@ -34,6 +32,7 @@ import {
   type PlanReport,
 } from '../mattresses/mattress';
 import { findMattress, lockMattress } from '../mattresses/queries';
+import { recordPlanChange } from '../mattresses/recordPlanChange';
 import { recordRunsOf } from './askedRuns';
 import {
   isDeleted,
@@ -68,11 +67,6 @@ function toSchedule(
   });
 }
 
-async function announcePlanChange(trx: Trx, mattress: LinkedMattress): Promise<void> {
-  await announce(trx, mattress.ownerId, ['schedules']);
-  wakeOnCommit(trx, mattress.id);
-}
-
 function checkFieldsAgree({ type, days, dates, wakeWindowMin }: IdentifiedSchedule): void {
   if (days.length > 0 && dates.length > 0) {
     throw invalidField('dates', 'must be empty for a schedule that has `days`');
@@ -105,8 +99,21 @@ async function save(
   const saved = { item: { revision, activeFrom: toIso(activeFrom), ...draft }, updatedAt: now };
   await recordRunsOf(trx, mattress, all, draft.id, editedAt);
   await upsertSchedule(trx, mattress.ownerId, saved);
-  await announcePlanChange(trx, mattress);
+  await recordPlanChange(trx, mattress, { kind: 'scheduleSaved', schedule: saved.item }, now);
   return toSchedule(saved, mattress, now);
+}
+
+async function remove(
+  trx: Trx,
+  mattress: LinkedMattress,
+  all: SavedSchedule[],
+  id: string,
+  now: Instant,
+): Promise<void> {
+  await recordRunsOf(trx, mattress, all, id, now);
+  await deleteForGood(trx, mattress, id);
+  const schedule = itemsOf(all).find((item) => item.id === id);
+  if (schedule) await recordPlanChange(trx, mattress, { kind: 'scheduleDeleted', schedule }, now);
 }
 
 async function refuseIfDeleted(trx: Trx, ownerId: string, id: string): Promise<void> {
@@ -145,10 +152,7 @@ export function createSchedule(
     const displaced = findDisplaced(fields, itemsOf(all), utcOffsets, now());
     const others = all.filter(({ item }) => item !== displaced);
     const saved = await save(trx, mattress, others, { id, ...fields }, now());
-    if (displaced) {
-      await recordRunsOf(trx, mattress, all, displaced.id, now());
-      await deleteForGood(trx, mattress, displaced.id);
-    }
+    if (displaced) await remove(trx, mattress, all, displaced.id, now());
     return { saved, isNew: true };
   });
 }
@@ -160,15 +164,19 @@ export function updateSchedule(
   { linkId, revision, editId, ...fields }: z.output<typeof scheduleUpdate>,
 ): Promise<Schedule> {
   return write(async (trx) => {
-    const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId), linkId);
-    const all = await listSchedules(trx, ownerId);
+    // They run in this order, but take one round trip to PostgreSQL.
+    const [locked, all, isNewEdit] = await Promise.all([
+      lockMattress(trx, 'ownerId', ownerId),
+      listSchedules(trx, ownerId),
+      !editId || insertEditId(trx, ownerId, id, editId),
+    ]);
+    const mattress = requireLinked(locked, linkId);
     const stored = all.find(({ item }) => item.id === id);
     if (!stored) {
       await refuseIfDeleted(trx, ownerId, id);
       throw new ApiError('not_found', 'No such schedule');
     }
-    if (editId && !(await insertEditId(trx, ownerId, id, editId)))
-      return toSchedule(stored, mattress, now());
+    if (!isNewEdit) return toSchedule(stored, mattress, now());
     if (revision !== undefined && revision !== stored.item.revision) {
       throw new ApiError('stale_edit', 'This schedule was changed elsewhere');
     }
@@ -186,8 +194,7 @@ export function deleteSchedule(
 ): Promise<void> {
   return write(async (trx) => {
     const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId));
-    await recordRunsOf(trx, mattress, await listSchedules(trx, ownerId), id, now());
-    if (await deleteForGood(trx, mattress, id)) await announcePlanChange(trx, mattress);
+    await remove(trx, mattress, await listSchedules(trx, ownerId), id, now());
   });
 }
 

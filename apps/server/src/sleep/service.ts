@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { MAX_SPAN_DAYS } from '@smart-mattress/contract';
 import type { PageQuery, Session, SessionChanges, sessionsQuery } from '@smart-mattress/contract';
 import { applyCorrection, daysBetween, EPOCH_MS, morningAfter } from '@smart-mattress/domain';
@@ -45,7 +47,13 @@ export async function getSessions(
     );
   }
   const rows = await listSessions(db, ownerId, { from, to }, epochs !== 'none');
-  return { sessions: rows.map((row) => toSession(row, epochs)) };
+  const sessions = [];
+  for (const row of rows) {
+    // Spelling out a night's epochs takes a millisecond or two, so other requests go in between.
+    if (epochs === 'full') await setImmediate();
+    sessions.push(toSession(row, epochs));
+  }
+  return { sessions };
 }
 
 type ChangedNight = SessionChanges['nights'][number];

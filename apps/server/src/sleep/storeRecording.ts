@@ -7,8 +7,8 @@ import { lockAccount } from '../accounts/queries';
 import { ApiError, invalidField } from '../ApiError';
 import type { Context } from '../context';
 import type { MattressRow, Trx } from '../db/schema';
-import { linkAt } from '../mattresses/mattress';
-import { listLinks, lockMattress, updateMattress, zoneAt } from '../mattresses/queries';
+import { findLinkOfRecording } from '../mattresses/linkOfRecording';
+import { lockMattress, updateMattress, zoneAt } from '../mattresses/queries';
 import { widenSpan } from './deriveSessions';
 import { countRecordings, listRecordings, upsertRecording } from './queries';
 import { rescoreNights } from './rescoreNights';
@@ -19,7 +19,7 @@ const MAX_RECORDINGS_PER_DAY = 200;
 /** What one mattress may store: decades of nights at once, and far more each day than it makes. */
 const QUOTA = { atFirst: 10_000, perDay: 20 };
 
-async function countAgainstQuota(
+async function checkQuota(
   trx: Trx,
   mattress: MattressRow,
   ownerId: string,
@@ -40,7 +40,6 @@ async function countAgainstQuota(
   ) {
     throw invalidField('inBedAt', `${MAX_RECORDINGS_PER_DAY} recordings already start on that day`);
   }
-  await updateMattress(trx, mattress.id, { recordingCount: mattress.recordingCount + 1 });
 }
 
 /** Stores the recording and all that follows from it, in one transaction. */
@@ -59,16 +58,18 @@ export async function storeRecording(
   }
   return write(async (trx) => {
     const mattress = (await lockMattress(trx, 'id', mattressId))!;
-    const links = await listLinks(trx, mattressId);
-    if (links.length === 0) throw new ApiError('not_linked', 'This mattress has never been linked');
-    const link = linkAt(links, inBedAt);
-    if (!link) return { outcome: 'ownerless' };
+    const link = await findLinkOfRecording(trx, mattress, inBedAt, upload.planVersion);
+    if (!link) return { outcome: 'ownerless', uploadCount: mattress.uploadCount };
 
     const { ownerId } = link;
     const account = await lockAccount(trx, ownerId);
     const [stored] = await listRecordings(trx, ownerId, inBedAt, inBedAt);
-    if (stored && !supersedes(recording, toRecording(stored))) return { outcome: 'known' };
-    if (!stored) await countAgainstQuota(trx, mattress, ownerId, inBedAt, now());
+    if (stored && !supersedes(recording, toRecording(stored)))
+      return { outcome: 'known', uploadCount: mattress.uploadCount };
+    if (!stored) await checkQuota(trx, mattress, ownerId, inBedAt, now());
+    const uploadCount = mattress.uploadCount + 1;
+    const recordingCount = mattress.recordingCount + Number(!stored);
+    await updateMattress(trx, mattressId, { uploadCount, recordingCount });
     await upsertRecording(trx, {
       ownerId,
       inBedAt,
@@ -79,6 +80,6 @@ export async function storeRecording(
       movement: Buffer.from(movement),
     });
     await rescoreNights(trx, account, widenSpan(spanOf(recording), NIGHT_JOIN_GAP_MS), now());
-    return { outcome: 'stored' };
+    return { outcome: 'stored', uploadCount };
   });
 }

@@ -13,10 +13,12 @@ export async function parked<T>(startPoll: () => Promise<T>) {
   await new Promise<void>((resolve, reject) => {
     const spy = vi.spyOn(Wakeups.prototype, 'waitForNews');
     spy.mockImplementation(function (this: Wakeups, key, waitLimit, look) {
+      // The background workers wait too, on keys that are not ids.
+      if (!/^[\da-f-]{36}$/.test(key)) return waitForNews.call(this, key, waitLimit, look);
       spy.mockRestore();
       // Longer than a test may take, so that a missed wake-up fails it.
-      return waitForNews.call(this, key, { ...waitLimit, ms: 600_000 }, async () => {
-        const seen = await look();
+      return waitForNews.call(this, key, { ...waitLimit, ms: 600_000 }, async (isLast) => {
+        const seen = await look(isLast);
         if (++looks === 1 && !seen.isNews) resolve();
         return seen;
       });

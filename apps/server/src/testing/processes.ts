@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
@@ -17,25 +17,37 @@ export async function bundleCli() {
   await buildCli(folder);
   const running = new Set<() => Promise<unknown>>();
 
-  function run(args: string[], env: NodeJS.ProcessEnv = {}, nodeArgs: string[] = []) {
+  function run(
+    args: string[],
+    env: NodeJS.ProcessEnv = {},
+    nodeArgs: string[] = [],
+    logFd?: number,
+  ) {
     const child = spawn(process.execPath, [...nodeArgs, join(folder, 'main.mjs'), ...args], {
       env: { PATH: process.env.PATH, ...env },
-    });
+      stdio: ['pipe', 'pipe', logFd ?? 'pipe'],
+    }) as ChildProcessWithoutNullStreams;
     const output = { stdout: '', stderr: '' };
     for (const stream of ['stdout', 'stderr'] as const)
-      child[stream].on('data', (chunk) => (output[stream] += chunk));
+      child[stream]?.on('data', (chunk) => (output[stream] += chunk));
     const ended = once(child, 'close').then(([code]) => ({ code, ...output }));
     const stop = (signal: NodeJS.Signals = 'SIGKILL') => (child.kill(signal), ended);
     running.add(stop);
     return { child, output, ended, stop };
   }
 
-  async function serve(database: string, env: NodeJS.ProcessEnv = {}, nodeArgs: string[] = []) {
+  async function serve(
+    database: string,
+    env: NodeJS.ProcessEnv = {},
+    nodeArgs: string[] = [],
+    logFd?: number,
+  ) {
     const settings = { ADMIN_TOKEN, RATE_LIMIT_PER_MINUTE: '1000000000', ...env };
     const { child, ended, stop } = run(
       ['serve', '--port', '0', '--database', database],
       settings,
       nodeArgs,
+      logFd,
     );
     const failed = ended.then(({ stderr }) =>
       Promise.reject(new Error(`The server ended: ${stderr}`)),

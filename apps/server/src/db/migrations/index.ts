@@ -3,6 +3,7 @@ import type { Kysely } from 'kysely';
 import { addRunHistory } from './addRunHistory';
 import { addCommentOutlines } from './addCommentOutlines';
 import { addCorrections } from './addCorrections';
+import { addOperationsTables } from './addOperationsTables';
 import { addScheduleFields } from './addScheduleFields';
 import { createCoachTables } from './createCoachTables';
 import { createCoreTables } from './createCoreTables';
@@ -19,4 +20,5 @@ export const MIGRATIONS: Record<string, (db: Kysely<unknown>) => Promise<void>> 
   runHistory: addRunHistory,
   commentOutlines: addCommentOutlines,
   savings: createSavingsTables,
+  operations: addOperationsTables,
 };

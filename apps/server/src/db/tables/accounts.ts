@@ -28,5 +28,5 @@ export interface AccountTables {
   topics: { ownerId: string; topic: Topic; version: number };
   failedAttempts: { key: string; count: number; expiresAt: Instant };
   /** A digest of an email and an address from which it has signed in. */
-  knownAddresses: { key: string; expiresAt: Instant };
+  knownAddresses: { key: string; expiresAt: Instant; accountId: string | null };
 }

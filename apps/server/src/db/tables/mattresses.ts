@@ -1,6 +1,6 @@
 import type { Instant, LocalDate } from '@smart-mattress/domain';
 
-import type { Json } from './columns';
+import type { Flag, Json } from './columns';
 
 /** The settings of the current link. All are null while the mattress has no owner. */
 export interface LinkColumns {
@@ -27,9 +27,15 @@ export type MattressRow = { [Column in keyof LinkColumns]: LinkColumns[Column] |
   lastSeenAt: Instant | null;
   seq: number;
   state: Json;
-  /** What the controller holds and refuses of the current link's plan. */
+  /** What the controller holds and refuses of the current link's plan, or of a lost link's. */
   report: Json;
   recordingCount: number;
+  /** Unlike `recordingCount`, it also counts an upload that replaced a shorter one. */
+  uploadCount: number;
+  /** How many links it has had, also erased and lost ones. */
+  linkCount: number;
+  /** The row comes from a backup, and the controller has not reported since. */
+  isRestored: Flag;
 };
 
 export interface LinkRow {
@@ -42,11 +48,29 @@ export interface LinkRow {
   timeZone: string;
   linkedAt: Instant;
   unlinkedAt: Instant | null;
+  /** It was not ended by its owner, so the bed may have changed hands before `unlinkedAt`. */
+  isReleased: Flag;
+}
+
+export interface PlanChangeRow {
+  linkId: string;
+  /** After a restore a number can be given twice, so only `seq` and `at` together name a change. */
+  seq: number;
+  at: Instant;
+  change: Json;
+}
+
+export interface OfflineSpellRow {
+  linkId: string;
+  since: Instant;
+  until: Instant;
 }
 
 export interface MattressTables {
   mattresses: MattressRow;
   links: LinkRow;
+  planChanges: PlanChangeRow;
+  offlineSpells: OfflineSpellRow;
   zoneChanges: { linkId: string; since: Instant; timeZone: string };
   /** Past and current ranges. One covers the nights from `fromDate` up to, not with, `toDate`. */
   awayRanges: { ownerId: string; fromDate: LocalDate; toDate: LocalDate };
