@@ -56,9 +56,13 @@ export function listSensorDeadlines({ sensor, recording }: Memory): Instant[] {
   return recording ? [staleAt, outOfBedAt(recording) + MAX_SILENCE_MS] : [staleAt];
 }
 
-/** The place of the epoch that ends at `now`. Going by the time keeps a night right across gaps. */
-function epochIndexAt({ inBedAt }: SensedRecording, now: Instant): number {
-  return Math.round((now - inBedAt) / EPOCH_MS) - 1;
+/**
+ * The place of the epoch that ends at `now`. Going by the time keeps a night right across gaps. A
+ * reading that comes early goes one place on, so that it does not replace the one before.
+ */
+function epochIndexAt({ inBedAt, stages }: SensedRecording, now: Instant): number {
+  const index = Math.round((now - inBedAt) / EPOCH_MS) - 1;
+  return index < stages.length ? index + 1 : index;
 }
 
 function canTakeEpoch(recording: SensedRecording, now: Instant): boolean {

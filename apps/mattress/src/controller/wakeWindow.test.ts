@@ -21,6 +21,17 @@ it('rings when the sleeper stirs, ends the warm-up, and not again at the set tim
   ]);
 });
 
+it('rings for a stir straight after lying down, as the demo’s keys give it', () => {
+  const bench = new Bench(jan('11 06:25')).hold([GENTLE]);
+  for (const move of ['lieDown', 'lieDown', 'stir'] as const) {
+    bench.sensor[move]();
+    bench.runTo(bench.time + 1000);
+  }
+  expect(bench.state.ringing).toBe(true);
+  bench.sensor.getUp();
+  expect(bench.runTo(bench.time + EPOCH_MS).events).toMatchObject([{ ending: 'gotUp' }]);
+});
+
 it('leaves alone somebody who sets it for a nap and is still awake', () => {
   const bench = new Bench(jan('11 04:30')).hold([]).sleep('l'.repeat(200) + 'a'.repeat(100));
   bench.runTo(jan('11 06:12')).hold([GENTLE]);
