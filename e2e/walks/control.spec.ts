@@ -19,6 +19,8 @@ walk('Control, a ringing alarm and the history', async (steps) => {
   }
   await standIn.setNow('2027-01-11T10:30+09:00', { powerCut: true });
   await signIn(page, member);
+  await expect(page.getByText(/no power|電源が切れていた/)).toBeVisible();
+  await check('a missed alarm on Home');
   await checkScreen('screen', 'control', /Stopped|停止中/);
 
   const tall = page.viewportSize()!;

@@ -41,8 +41,7 @@ export function commandWith<Shape extends z.ZodRawShape>(
   ]) as never;
 }
 
-export const commandRequest = commandWith({ expiresAt: instant.optional() });
-export type CommandRequest = z.input<typeof commandRequest>;
+const commandRequest = commandWith({ expiresAt: instant.optional() });
 
 export const command = commandWith({
   id,

@@ -4,6 +4,7 @@ import {
   killApp,
   launchApp,
   launchSignedIn,
+  openScreen,
   press,
   setAppState,
   standIn,
@@ -39,6 +40,19 @@ test('a lost Snooze can be sent again, and stays in view when the mattress goes 
   await press('Stop the alarm');
   await waitFor(() => expect(screen.queryByText(/^Snoozed until/)).toBeNull());
   expect((await stateOf(serial)).alarm).toBeNull();
+});
+
+test('the editor tries a strength on the mattress', async () => {
+  await launchWithAlarm();
+  await openScreen('Schedules');
+  await press(/^Add an alarm/);
+  await press(/^Name, strength and more/);
+  await press('Strength: higher');
+  await press(/^Try it on the mattress/);
+  await screen.findByText('Running on the mattress');
+  expect(wire.callsTo('POST /device/commands')).toMatchObject([
+    { body: { payload: { level: 3 } } },
+  ]);
 });
 
 test('a lapsed member can stop the alarm and switch the heater off', async () => {

@@ -46,7 +46,7 @@ export function RingingScreen({ state }: IRingingScreenProps): ReactElement {
   return (
     <View style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <View style={styles.column}>
-        <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
+        <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.words}>
           {alarm && (
             <AppText tone="soft" centered>
               {[alarm.label, t('control.alarm.setFor', { time: timeOf(alarm.at) })]
