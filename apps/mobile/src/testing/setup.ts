@@ -58,6 +58,18 @@ jest.mock('@react-native-community/netinfo', () => {
   };
 });
 
+// A browser only logs a bad path. Android's parser throws, which ends the app.
+jest.mock('react-native-svg', () => {
+  const svg = jest.requireActual('react-native-svg');
+  function Path(props: { d?: string }) {
+    if (/^\s*[^Mm\s]|NaN|Infinity|undefined|null/.test(props.d ?? '')) {
+      throw new Error(`Android cannot parse the path ${props.d}`);
+    }
+    return require('react').createElement(svg.Path, props);
+  }
+  return { ...svg, __esModule: true, Path };
+});
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

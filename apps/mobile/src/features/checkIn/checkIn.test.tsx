@@ -88,3 +88,11 @@ test('is not asked again on a second phone, and later in the day is never a shee
   await press('2 · A little tired', 'radio');
   await waitFor(() => expect(wire.callsTo('POST /checkins')).toHaveLength(1));
 });
+
+test('is a card when a sheet was left open overnight, since iOS would present no second one', async () => {
+  await launchSignedIn(await addSleeperAt('00:10'));
+  await press(/^Change once/);
+  await passTime(7 * 3_600_000);
+  await screen.findByText(QUESTION);
+  expect(screen.getAllByRole('button', { name: 'Close' })).toHaveLength(1);
+});

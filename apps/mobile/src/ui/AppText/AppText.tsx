@@ -3,6 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import type { TextVariant, Tone } from '@/theme';
 
+import { Announcement } from '../Announcement';
 import { styles, useToneStyles } from './AppText.styles';
 
 interface IAppTextProps extends TextProps {
@@ -29,7 +30,7 @@ export function AppText({
   ...text
 }: IAppTextProps): ReactElement {
   const tones = useToneStyles();
-  return (
+  const element = (
     <Text
       {...(heading && { role: 'heading', 'aria-level': heading })}
       // Text, unlike View, does not pass aria-live on to Android.
@@ -39,5 +40,12 @@ export function AppText({
       style={[styles[variant], centered && styles.centered, tones[tone], style]}
       {...text}
     />
+  );
+  if (!text['aria-live'] || typeof text.children !== 'string') return element;
+  return (
+    <>
+      {element}
+      <Announcement text={text.children} isAlert={text.role === 'alert'} />
+    </>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,6 +9,7 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { KeyboardAvoidingView } from '../Keyboard';
 import { useStyles } from './BottomSheet.styles';
+import { countOpenSheet } from './openSheets';
 
 interface IBottomSheetProps {
   visible: boolean;
@@ -31,6 +32,7 @@ export function BottomSheet({
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const close = busy ? () => undefined : onClose;
+  useEffect(() => (visible ? countOpenSheet() : undefined), [visible]);
   return (
     <Modal
       visible={visible}

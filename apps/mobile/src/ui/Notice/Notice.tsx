@@ -3,6 +3,7 @@ import { View, type ViewProps } from 'react-native';
 
 import type { Tone } from '@/theme';
 
+import { Announcement } from '../Announcement';
 import { AppText } from '../AppText';
 import type { IAction } from '../Button';
 import { Icon, type IconName } from '../Icon';
@@ -38,9 +39,9 @@ export function Notice({
     <View
       role={tone === 'problem' ? 'alert' : 'status'}
       aria-live="polite"
-
       style={[styles.notice, styles[tone], style]}
     >
+      <Announcement text={title ? `${title}\n${message}` : message} isAlert={tone !== 'info'} />
       <Icon name={icon ?? kind.icon} tone={kind.tone} />
       <View style={styles.words}>
         {title !== undefined && (

@@ -41,7 +41,7 @@ export function AlarmCard({ inPage = false }: IAlarmCardProps): ReactElement | n
       style={[styles.frame, !inPage && styles.inHeader, { maxHeight: height * MOST_OF_SCREEN }]}
     >
       <Card variant="wash">
-        <AppText variant="figure" role="status">
+        <AppText variant="figure" role="status" aria-live="polite">
           {statusOf(state)}
         </AppText>
         {online ? (

@@ -3,6 +3,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import { useTranslation } from '@/copy';
 import { usePalette } from '@/theme';
+import { Announcement } from '@/ui/Announcement';
 import { AppText } from '@/ui/AppText';
 
 import { useMattressTime } from '../../lib/useMattressTime';
@@ -34,6 +35,7 @@ export function FunctionStatus({
         <AppText variant="note" tone="soft" heading={2}>
           {name}
         </AppText>
+        <Announcement text={status} />
         <AppText variant="figure">{status}</AppText>
         {endsAt !== null && (
           <AppText variant="note" tone="soft">

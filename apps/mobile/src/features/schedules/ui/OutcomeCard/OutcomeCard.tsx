@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Announcement } from '@/ui/Announcement';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 
@@ -15,6 +16,7 @@ interface IOutcomeCardProps {
 export function OutcomeCard({ title, notes = [] }: IOutcomeCardProps): ReactElement {
   return (
     <Card variant="wash" aria-live="polite" style={styles.card}>
+      <Announcement text={[title, ...notes].filter(Boolean).join('\n')} />
       <AppText variant="sentenceStrong">{title}</AppText>
       {notes.map((note, index) =>
         note ? (

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useTranslation } from '@/copy';
 import type { EditRefusal } from '@/storage/outbox';
+import { Announcement } from '@/ui/Announcement';
 import { AppText } from '@/ui/AppText';
 import type { IAction } from '@/ui/Button';
 import { Card } from '@/ui/Card';
@@ -73,6 +74,7 @@ export function RefusedCard({
   const canFix = !isDeleted && !isConflict;
   return (
     <Card role="alert" style={styles.card}>
+      <Announcement text={`${words.name(item)}\n${reason()}`} isAlert />
       <View>
         <SyncBadge state="refused" />
         <AppText variant="figure">{words.name(item)}</AppText>

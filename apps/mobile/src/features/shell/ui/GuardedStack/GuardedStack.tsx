@@ -5,7 +5,11 @@ import { RingingLayer } from '@/features/control/ui/RingingLayer';
 import { AccessContext } from '@/store/access';
 import { MattressContext } from '@/store/MattressContext';
 
-const SCREEN_OPTIONS = { headerShown: false } as const;
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, and would take the drags of graphs and sliders.
+  fullScreenGestureEnabled: false,
+} as const;
 
 /** A route whose guard is false cannot be opened, even by a link. The first allowed route shows. */
 export function GuardedStack(): ReactElement {

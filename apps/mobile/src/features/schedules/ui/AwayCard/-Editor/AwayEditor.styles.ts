@@ -5,5 +5,4 @@ import { SPACE } from '@/theme';
 export const styles = StyleSheet.create({
   dates: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.block },
   date: { flexGrow: 1, minWidth: 160, maxWidth: '100%' },
-  effect: { gap: SPACE.tight },
 });

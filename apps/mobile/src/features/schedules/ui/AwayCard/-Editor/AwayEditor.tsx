@@ -17,11 +17,11 @@ import { deviceEdits } from '@/store/deviceEdits';
 import { AppText } from '@/ui/AppText';
 import { BottomSheet } from '@/ui/BottomSheet';
 import { Button } from '@/ui/Button';
-import { Card } from '@/ui/Card';
 import { DateField } from '@/ui/DateField';
 import { Notice } from '@/ui/Notice';
 
 import { useScheduleWords } from '../../../lib/useScheduleWords';
+import { OutcomeCard } from '../../OutcomeCard';
 import { styles } from './AwayEditor.styles';
 
 interface IAwayEditorProps {
@@ -53,17 +53,13 @@ export function AwayEditor({ plan, now, current, onClose }: IAwayEditorProps): R
     setRange({ from, to: fits ? range.to : shiftDate(from, 1) });
   }
 
-  function line(key: 'first' | 'last' | 'resumes', run?: Occurrence | null): ReactElement | null {
+  function line(key: 'first' | 'last' | 'resumes', run?: Occurrence | null): string | null {
     if (!run) return null;
     const value = `${format.dateWithWeekday(run.landsOn)} ${words.time(run.at)}`;
-    return (
-      <AppText variant="note">
-        {t('common.labelled', {
-          label: t(`schedules.away.${key}`),
-          value: words.list([value, t(`schedules.run.${run.type}`)]),
-        })}
-      </AppText>
-    );
+    return t('common.labelled', {
+      label: t(`schedules.away.${key}`),
+      value: words.list([value, t(`schedules.run.${run.type}`)]),
+    });
   }
 
   const counts = words.list([
@@ -94,16 +90,18 @@ export function AwayEditor({ plan, now, current, onClose }: IAwayEditorProps): R
           />
         </View>
       </View>
-      <Card variant="wash" aria-live="polite" style={styles.effect}>
-        <AppText variant="sentenceStrong">
-          {counts
+      <OutcomeCard
+        title={
+          counts
             ? t('common.labelled', { label: t('schedules.away.skipped'), value: counts })
-            : t('schedules.away.nothing')}
-        </AppText>
-        {line('first', skipped[0])}
-        {skipped.length > 1 && line('last', skipped.at(-1))}
-        {line('resumes', resumesWith)}
-      </Card>
+            : t('schedules.away.nothing')
+        }
+        notes={[
+          line('first', skipped[0]),
+          skipped.length > 1 && line('last', skipped.at(-1)),
+          line('resumes', resumesWith),
+        ]}
+      />
       {edit.error && <Notice tone="problem" message={errorText(edit.error)} />}
       <Button label={t('common.save')} busy={edit.isPending} onPress={() => save(range)} />
       {current && (

@@ -1,0 +1,5 @@
+export interface IAnnouncementProps {
+  text: string;
+  /** Speaks the first text too, and not only a change of it. */
+  isAlert?: boolean;
+}
