@@ -243,13 +243,14 @@ test.describe('in Japanese', () => {
 
   test('an unlinked member downloads every session as CSV', async ({ page, standIn }) => {
     const member = await standIn.addSleeper({ locale: 'ja' });
-    await standIn.upload(member.serial, standardNight());
+    await standIn.upload(member.serial, { ...standardNight(), movement: Array(960).fill(0) });
     await standIn.upload(member.serial, night('02T14:00', 45, 40, 10, 5));
     await signIn(page, member);
     await standIn.call(member.token, 'DELETE', '/device');
     await page.getByRole('button', { name: /レポートを/ }).click();
     await expect(page.getByRole('button', { name: '95点の内訳' })).toBeVisible();
     await expect(page.getByRole('main').getByRole('link')).toHaveCount(0);
+    await expect(page.getByText('体動の記録はありません')).toBeVisible();
 
     const download = page.waitForEvent('download');
     await page.getByRole('button', { name: /CSV/ }).click();

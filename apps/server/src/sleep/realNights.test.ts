@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { shiftDate } from '@smart-mattress/domain';
+import { deepMinBetween, shiftDate } from '@smart-mattress/domain';
 import { expect, it, onTestFinished } from 'vitest';
 
 import { startTestServer } from '../testing/server';
@@ -32,5 +32,8 @@ it.skipIf(!NIGHTS_DIR)('gives each night file in NIGHTS_DIR its expected totals'
       .toMatchObject([
         Object.fromEntries(TOTALS.map((total) => [total, Math.floor(expected[total])])),
       ]);
+    const [{ cycleBounds, deepMin }] = sessions;
+    const deepByCycle = cycleBounds.map(([start, end]) => deepMinBetween(stages, start, end));
+    expect.soft(deepByCycle.reduce((sum, minutes) => sum + minutes), name).toBe(deepMin);
   }
 });

@@ -24,6 +24,7 @@ export const report = {
   percent: '{{value}}%',
   notKnown: 'Not known',
   slept: 'You slept {{duration}}',
+  napped: 'You napped for {{duration}}',
   sleptYesterday: 'You slept {{duration}} yesterday',
   asleep: '{{duration}} asleep',
   total: 'Asleep in all',

@@ -153,3 +153,16 @@ test('a nap stands beside last night, and the goal, the rating and the place are
   await press('Week', 'tab');
   await screen.findByText('23–29 Nov 2026');
 });
+
+test('on Home an evening nap is a nap with provisional points, and never last night', async () => {
+  await standIn.setNow('2027-01-12T07:00:00+09:00');
+  const member = await standIn.addSleeper();
+  const nap = { inBedMin: 90, asleepMin: 85, deepMin: 25, onsetMin: 5 };
+  await standIn.upload(member.serial, standardNight());
+  await standIn.upload(member.serial, nightFromTotals('2027-01-11T18:30:00+09:00', nap));
+  await launchSignedIn(member);
+  await screen.findByText('47 points for now');
+  expect(screen.queryByText(/Last night|You slept/)).toBeNull();
+  await press('Nap · 1 h 25 min');
+  await screen.findByText(/^This night isn’t over yet/);
+});

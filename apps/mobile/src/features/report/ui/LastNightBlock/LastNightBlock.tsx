@@ -10,6 +10,7 @@ import { EmptyState } from '@/ui/EmptyState';
 import { OwnerQuestion } from '../OwnerQuestion';
 import { LastNightBlockCard } from './-Card';
 import { LastNightBlockHeadline } from './-Headline';
+import { LastNightBlockNaps } from './-Naps';
 
 interface ILastNightBlockProps {
   /** For when Home is about something else: no headline, no graph and no shortcomings. */
@@ -38,12 +39,14 @@ export function LastNightBlock({ isBrief = false, children }: ILastNightBlockPro
   if (latest && isUnconfirmed) {
     return <OwnerQuestion sessions={latest.sessions.filter(({ correction }) => !correction)} />;
   }
+  const napsSince = index.data.recent.filter(({ nightOf, naps }) => naps.length > 0 && nightOf >= date && nightOf !== latest?.nightOf);
   const stages = index.data.packed.find(({ id }) => id === latest?.main?.id)?.stages;
   return (
     <>
       {!isBrief && (
         <LastNightBlockHeadline date={date} latest={latest} recent={index.data.recent} />
       )}
+      {napsSince.map((night) => <LastNightBlockNaps key={night.nightOf} night={night} />)}
       {latest && (
         <LastNightBlockCard night={latest} stages={stages} lastNight={date} isBrief={isBrief}>
           {children}

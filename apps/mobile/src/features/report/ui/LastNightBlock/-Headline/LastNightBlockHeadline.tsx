@@ -21,13 +21,15 @@ export function LastNightBlockHeadline({
   const format = useFormat();
   const { t } = useTranslation();
   const reason = useEmptyNightReason(date);
-  const isEmpty = !recent.some(({ nightOf, sessions }) => nightOf === date && sessions.length > 0);
+  const night = recent.find(({ nightOf }) => nightOf === date);
+  const isEmpty = !night?.sessions.length;
 
   function headline(): string {
     const duration = format.duration(latest?.asleepMin ?? 0);
     if (latest?.nightOf === date) {
       return latest.asleepMin > 0 ? t('report.slept', { duration }) : t('report.noSleep');
     }
+    if (night?.napMin && reason !== 'away') return t('report.napped', { duration: format.duration(night.napMin) });
     // Someone who slept by day yesterday has missed nothing by being up this morning.
     const sleptYesterday =
       latest?.main && isByDay(latest.main) && morningAfter(latest.nightOf) === date;
