@@ -66,6 +66,16 @@ it('holds through a repeated upload, growth and a join with an earlier sleep', a
   ]);
 });
 
+it('covers both halves of a session that the 24-hour limit cuts, and is undone on both', async () => {
+  const { member, mattress, list, path } = await sleep(NIGHT);
+  const corrections = async () => (await list('none')).map(({ correction }) => correction);
+  await member.ok('PUT', path, { excluded: true });
+  await mattress.upload(recordingOf(tokyo('09T03:00'), 'l'.repeat(2400)));
+  expect(await corrections()).toEqual([{ excluded: true }, { excluded: true }]);
+  await member.ok('DELETE', `/sessions/${(await list('none'))[1].id}/correction`);
+  expect(await corrections()).toEqual([null, null]);
+});
+
 it('keeps the night of a session whose middle a trim moves', async () => {
   const { member, path } = await sleep(night(tokyo('09T13:00')));
   expect(await member.ok('PUT', path, { from: tokyo('09T18:00') })).toMatchObject({

@@ -7,6 +7,7 @@ import { ApiError, invalidField } from '../ApiError';
 import type { Context } from '../context';
 import type { Db, SessionRow, Trx } from '../db/schema';
 import { listSessions } from '../nights/queries';
+import { coverSpans } from './deriveSessions';
 import { deleteCorrection, findSessionRow, insertCorrection } from './queries';
 import { listCorrections, listSessionRows } from './queries';
 import { toSession } from './service';
@@ -32,10 +33,12 @@ function toCorrection({ excluded, from, to }: CorrectionRequest): Correction {
   };
 }
 
-async function deleteCorrectionsOf(trx: Trx, ownerId: string, session: TimeSpan): Promise<void> {
-  for (const placed of await listCorrections(trx, ownerId, session.from - DAY_MS, session.to)) {
-    if (isPlacedOn(placed, session)) await deleteCorrection(trx, ownerId, placed.span.from);
-  }
+/** Returns the time that this changes. A correction covers a neighbour too if its session was cut in two. */
+async function deleteCorrectionsOf(trx: Trx, ownerId: string, session: TimeSpan): Promise<TimeSpan> {
+  const nearby = await listCorrections(trx, ownerId, session.from - DAY_MS, session.to);
+  const spans = nearby.filter((placed) => isPlacedOn(placed, session)).map(({ span }) => span);
+  for (const { from } of spans) await deleteCorrection(trx, ownerId, from);
+  return coverSpans([session, ...spans]);
 }
 
 /** A session from an earlier release may by now have joined another, or be no session at all. */
@@ -62,9 +65,9 @@ export function correctSession(
     const span = recordedSpanOf(row);
     const field = findEmptyingField({ inBedAt: span.from, stages: row.stages }, correction);
     if (field) throw invalidField(field, LEAVES_NOTHING[field]);
-    await deleteCorrectionsOf(trx, ownerId, span);
+    const changed = await deleteCorrectionsOf(trx, ownerId, span);
     await insertCorrection(trx, ownerId, { span, correction });
-    await rescoreNights(trx, account, span, now());
+    await rescoreNights(trx, account, changed, now());
     return readCorrected(trx, row, correction);
   });
 }
@@ -78,7 +81,7 @@ export function undoCorrection(
     const account = await lockAccount(trx, ownerId);
     const row = await requireSession(trx, ownerId, id);
     if (row.correction === null) return;
-    await deleteCorrectionsOf(trx, ownerId, recordedSpanOf(row));
-    await rescoreNights(trx, account, recordedSpanOf(row), now());
+    const changed = await deleteCorrectionsOf(trx, ownerId, recordedSpanOf(row));
+    await rescoreNights(trx, account, changed, now());
   });
 }

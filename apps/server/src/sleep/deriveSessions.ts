@@ -28,6 +28,13 @@ export function widenSpan({ from, to }: TimeSpan, ms: number): TimeSpan {
   return { from: from - ms, to: to + ms };
 }
 
+export function coverSpans(spans: TimeSpan[]): TimeSpan {
+  return {
+    from: Math.min(...spans.map(({ from }) => from)),
+    to: Math.max(...spans.map(({ to }) => to)),
+  };
+}
+
 /** Each recording's zone holds until the next recording starts. */
 function offsetsAcross(recordings: RecordingRow[]): UtcOffsets {
   return recordings
@@ -87,12 +94,8 @@ export async function deriveSessions(
 ): Promise<LocalDate[]> {
   const touched = await findTouched(trx, ownerId, changed);
   if (touched.length === 0) return [];
-  const corrections = await listCorrections(
-    trx,
-    ownerId,
-    Math.min(...touched.map(({ span }) => span.from)) - DAY_MS,
-    Math.max(...touched.map(({ span }) => span.to)),
-  );
+  const { from, to } = coverSpans(touched.map(({ span }) => span));
+  const corrections = await listCorrections(trx, ownerId, from - DAY_MS, to);
   const before = touched.flatMap(({ stored }) => stored ?? []);
   const after = touched.flatMap(({ fresh, span }) =>
     fresh ? toSessionRow(fresh, findCorrection(span, corrections)) : [],
