@@ -24,8 +24,6 @@ export interface NightIndex extends CachedSessions {
   newestNight: LocalDate | null;
   /** The nights of the newest days, oldest first. One may have a rating and no session. */
   recent: RatedNight[];
-  /** One session of each recent night, newest first. */
-  latest: SessionSummary[];
 }
 
 async function readNightIndex(nights: NightReader): Promise<NightIndex | null> {
@@ -37,8 +35,7 @@ async function readNightIndex(nights: NightReader): Promise<NightIndex | null> {
   );
   const sessions = recent.flatMap((night) => night.sessions);
   const packed = await nights.withEpochs(sessions);
-  const latest = recent.flatMap((night) => night.scored ?? night.sessions[0] ?? []).reverse();
-  return { balance, oldestNight, newestNight, recent, latest, sessions, packed };
+  return { balance, oldestNight, newestNight, recent, sessions, packed };
 }
 
 export function nightIndexQuery(nights: NightCache): {

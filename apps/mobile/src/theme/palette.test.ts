@@ -27,6 +27,8 @@ const TEXT = [
     ['ink', 'softInk', 'accent', 'good', 'caution', 'problem'],
     ['page', 'card', 'accentWash'],
   ),
+  ...pairs(['good'], ['goodWash']),
+  ...pairs(['calm'], ['page', 'card', 'calmWash']),
   ...pairs(['ink', 'caution'], ['cautionWash']),
   ...pairs(['ink', 'problem'], ['problemWash']),
   ...pairs(['inkOnAccent'], ['accent', 'problem']),
