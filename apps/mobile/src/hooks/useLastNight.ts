@@ -21,6 +21,7 @@ export function useLastNight(): LastNightResult | undefined {
   if (!index) return undefined;
   const offsets = device?.utcOffsets ?? index.sessions.at(-1)?.utcOffsets ?? [];
   const { date, latest } = findLastNight(index.recent, now, offsets);
-  const isUnconfirmed = latest !== null && listUnconfirmed(latest, away).includes(latest.main!);
+  const isUnconfirmed =
+    latest !== null && listUnconfirmed(latest, away).some(({ id }) => id === latest.main?.id);
   return { date, latest, isUnconfirmed };
 }

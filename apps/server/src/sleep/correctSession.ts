@@ -34,7 +34,11 @@ function toCorrection({ excluded, from, to }: CorrectionRequest): Correction {
 }
 
 /** Returns the time that this changes. A correction covers a neighbour too if its session was cut in two. */
-async function deleteCorrectionsOf(trx: Trx, ownerId: string, session: TimeSpan): Promise<TimeSpan> {
+async function deleteCorrectionsOf(
+  trx: Trx,
+  ownerId: string,
+  session: TimeSpan,
+): Promise<TimeSpan> {
   const nearby = await listCorrections(trx, ownerId, session.from - DAY_MS, session.to);
   const spans = nearby.filter((placed) => isPlacedOn(placed, session)).map(({ span }) => span);
   for (const { from } of spans) await deleteCorrection(trx, ownerId, from);

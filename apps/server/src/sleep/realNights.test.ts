@@ -34,6 +34,11 @@ it.skipIf(!NIGHTS_DIR)('gives each night file in NIGHTS_DIR its expected totals'
       ]);
     const [{ cycleBounds, deepMin }] = sessions;
     const deepByCycle = cycleBounds.map(([start, end]) => deepMinBetween(stages, start, end));
-    expect.soft(deepByCycle.reduce((sum, minutes) => sum + minutes), name).toBe(deepMin);
+    expect
+      .soft(
+        deepByCycle.reduce((sum, minutes) => sum + minutes),
+        name,
+      )
+      .toBe(deepMin);
   }
 });

@@ -1,4 +1,4 @@
-/** Where a night's name may wrap: after "Last night", and between two dates that each have a month. */
+/** Where a line may wrap: after a separator, and between two dates that each have a month. */
 const BREAK = /( · |・| – |〜(?=\d+[月年]))/g;
 
 export function splitAtDates(name: string): string[] {

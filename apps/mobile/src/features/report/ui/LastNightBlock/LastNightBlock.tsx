@@ -39,14 +39,18 @@ export function LastNightBlock({ isBrief = false, children }: ILastNightBlockPro
   if (latest && isUnconfirmed) {
     return <OwnerQuestion sessions={latest.sessions.filter(({ correction }) => !correction)} />;
   }
-  const napsSince = index.data.recent.filter(({ nightOf, naps }) => naps.length > 0 && nightOf >= date && nightOf !== latest?.nightOf);
+  const napsSince = index.data.recent.filter(
+    ({ nightOf, naps }) => naps.length > 0 && nightOf >= date && nightOf !== latest?.nightOf,
+  );
   const stages = index.data.packed.find(({ id }) => id === latest?.main?.id)?.stages;
   return (
     <>
       {!isBrief && (
         <LastNightBlockHeadline date={date} latest={latest} recent={index.data.recent} />
       )}
-      {napsSince.map((night) => <LastNightBlockNaps key={night.nightOf} night={night} />)}
+      {napsSince.map((night) => (
+        <LastNightBlockNaps key={night.nightOf} night={night} />
+      ))}
       {latest && (
         <LastNightBlockCard night={latest} stages={stages} lastNight={date} isBrief={isBrief}>
           {children}

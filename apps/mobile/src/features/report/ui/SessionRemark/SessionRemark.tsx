@@ -1,5 +1,6 @@
 import {
   hasProvisionalPoints,
+  isFullNight,
   MIN_SCORED_MIN,
   nightBandOf,
   sessionKindOf,
@@ -18,7 +19,7 @@ function findRemark(night: Night, session: SleepSession, now: Instant): Remark |
   if (sessionKindOf(session) === 'excluded') return null;
   if (session.score === null) return night.scored ? 'notScored' : 'tooShort';
   if (hasProvisionalPoints(night, now)) return 'provisional';
-  if (session !== night.main) return 'notAveraged';
+  if (!isFullNight(night)) return 'notAveraged';
   return nightBandOf(night) === 'short' ? 'short' : null;
 }
 

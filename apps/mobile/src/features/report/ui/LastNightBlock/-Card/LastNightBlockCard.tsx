@@ -26,6 +26,7 @@ import { ScoreRing } from '@/ui/ScoreRing';
 
 import { periodOf } from '../../../lib/periods';
 import { useReportWords } from '../../../lib/useReportWords';
+import { DatedNote } from '../../DatedNote';
 import { StageLanes } from '../../StageLanes';
 import { styles } from './LastNightBlockCard.styles';
 
@@ -79,9 +80,7 @@ export function LastNightBlockCard({
       <Card onPress={open}>
         <View style={styles.row}>
           <View style={styles.words}>
-            <AppText variant="note" tone="soft">
-              {words.list(title, corrected)}
-            </AppText>
+            <DatedNote text={words.list(title, corrected)} />
             <AppText variant="section">{asleep}</AppText>
             <AppText variant="note" tone="soft">
               {words.list(scored && t('report.scoreOf', { score: scored.score }), points)}
@@ -100,7 +99,7 @@ export function LastNightBlockCard({
       words.list(
         words.kind(part),
         format.duration(part.asleepMin),
-        part !== main && words.when(part),
+        part.id !== main.id && words.when(part),
       ),
     ),
     words.list(!isLastNight && asleep, corrected, main.simulated && t('report.simulated')),
@@ -111,9 +110,7 @@ export function LastNightBlockCard({
       <View style={isStacked ? styles.stack : styles.row}>
         <ScoreRing score={scored && scored.score} tone={band ? BAND_TONES[band] : 'soft'} />
         <View style={[styles.summary, !isStacked && styles.words]}>
-          <AppText variant="note" tone="soft">
-            {title}
-          </AppText>
+          <DatedNote text={title} />
           <AppText variant="section">{words.span(main)}</AppText>
           {band && <BandLabel band={band} />}
           <AppText variant="sentenceStrong" tone={scored?.points ? 'accent' : 'soft'}>
@@ -135,9 +132,11 @@ export function LastNightBlockCard({
         </View>
       )}
       {notes.length > 0 && (
-        <AppText variant="note" tone="soft">
-          {notes.join('\n')}
-        </AppText>
+        <View>
+          {notes.map((note) => (
+            <DatedNote key={note} text={note} />
+          ))}
+        </View>
       )}
     </Card>
   );

@@ -29,7 +29,8 @@ export function LastNightBlockHeadline({
     if (latest?.nightOf === date) {
       return latest.asleepMin > 0 ? t('report.slept', { duration }) : t('report.noSleep');
     }
-    if (night?.napMin && reason !== 'away') return t('report.napped', { duration: format.duration(night.napMin) });
+    if (night?.napMin && reason !== 'away')
+      return t('report.napped', { duration: format.duration(night.napMin) });
     // Someone who slept by day yesterday has missed nothing by being up this morning.
     const sleptYesterday =
       latest?.main && isByDay(latest.main) && morningAfter(latest.nightOf) === date;

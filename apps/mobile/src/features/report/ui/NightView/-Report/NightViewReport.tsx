@@ -46,7 +46,7 @@ export function NightViewReport({ night, week, onLeave }: INightViewReportProps)
 
   const session = sessions.find(({ id }) => id === chosenId) ?? main ?? scored ?? sessions[0]!;
   const packed = week.packed.find(({ id }) => id === session.id);
-  const fullNight = isFullNight(night) && session === main ? night : null;
+  const fullNight = isFullNight(night) && session.id === main?.id ? night : null;
   const usual = fullNight && usualBefore([...week.earlier, ...week.nights], nightOf);
   const correct = onLeave && ((): void => openCorrection(session));
 
