@@ -11,7 +11,7 @@ export interface UploadResult {
   refusal: string | null;
   /** It was refused, and stays unsent for another try. */
   willRetry: boolean;
-  /** It began between two links, so the server kept it for nobody. */
+  /** The server could give it to nobody, and did not store it. */
   isOwnerless: boolean;
 }
 

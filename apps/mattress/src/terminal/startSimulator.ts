@@ -69,7 +69,7 @@ export function startSimulator(options: SimulatorOptions): Simulator {
     sensor,
     transport: httpTransport(options.serverUrl, options.secret),
     onUpload({ key, refusal, willRetry, isOwnerless }) {
-      if (isOwnerless) say('A night began while the mattress was unlinked, so it is in no report');
+      if (isOwnerless) say('A night began outside its owner’s link, so it is in no report');
       if (refusal === null || (willRetry && retriedKeys.has(key))) return;
       retriedKeys.add(key);
       const fate = willRetry ? 'kept for another try' : 'now set aside';

@@ -11,7 +11,13 @@ export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 async function runOnPostgres(statement: string) {
   const client = new pg.Client(POSTGRES_URL);
   await client.connect();
-  await client.query(statement).finally(() => client.end());
+  return client.query(statement).finally(() => client.end());
+}
+
+/** Over the whole cluster's life. Only a transaction that writes is given a number. */
+export async function countWriteTransactions() {
+  const { rows } = await runOnPostgres('select pg_snapshot_xmax(pg_current_snapshot()) as next');
+  return Number(rows[0].next);
 }
 
 /** An empty database: a schema of its own under TEST_DATABASE_URL, or else `fallback`. */
@@ -22,7 +28,7 @@ export async function createTestDatabase(fallback = ':memory:') {
   const url = new URL(POSTGRES_URL);
   url.searchParams.set('options', `-c search_path=${schema}`);
   url.searchParams.set('application_name', schema);
-  return { database: url.href, drop: () => runOnPostgres(`drop schema ${schema} cascade`) };
+  return { database: url.href, drop: async () => void (await runOnPostgres(`drop schema ${schema} cascade`)) };
 }
 
 async function listTables(db: Db) {
