@@ -1,4 +1,5 @@
 import type { Instant } from '@smart-mattress/domain';
+import { sql } from 'kysely';
 
 import type { AccountRow, Db, Schema, Trx } from '../db/schema';
 
@@ -84,13 +85,10 @@ export async function insertToken(trx: Trx, row: Schema['tokens'], max: number):
 
 export type TokenHolder = Pick<AccountRow, 'id' | 'membershipActive'> & { lastUsedAt: Instant };
 
-export function findAccountByToken(db: Db, hash: string): Promise<TokenHolder | undefined> {
-  return db
-    .selectFrom('tokens')
-    .innerJoin('accounts', 'accounts.id', 'tokens.accountId')
-    .select(['id', 'membershipActive', 'lastUsedAt'])
-    .where('hash', '=', hash)
-    .executeTakeFirst();
+export async function findAccountByToken(db: Db, hash: string): Promise<TokenHolder | undefined> {
+  const { rows } = await sql<TokenHolder>`select id, "membershipActive", "lastUsedAt"
+    from tokens join accounts on id = "accountId" where hash = ${hash}`.execute(db);
+  return rows[0];
 }
 
 export async function markTokenUsed(trx: Trx, hash: string, lastUsedAt: Instant): Promise<void> {

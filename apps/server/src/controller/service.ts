@@ -6,6 +6,7 @@ import { announce } from '../changes/announce';
 import { listUndelivered, storeAcks } from '../commands/service';
 import type { Context } from '../context';
 import type { Db, MattressRow } from '../db/schema';
+import { wakeOnCommit } from '../db/store';
 import type { PollResult, WaitLimit } from '../db/wakeups';
 import { storeEvents } from '../history/storeEvents';
 import { EMPTY_REPORT, isLinked, lostPlanOf, type PlanReport } from '../mattresses/mattress';
@@ -111,6 +112,7 @@ async function storeReport(
     const isLate = isOvertaken(request, stored, now);
     if (await storeEvents(trx, stored, request, isLate, now)) topics.push('history');
     announce(trx, stored.ownerId, topics);
+    if (topics.length > 0) wakeOnCommit(trx, mattressId);
   });
 }
 
@@ -133,6 +135,8 @@ async function readAnswer(
   const hasNewPlan = plan.version !== heldVersion && !lostPlanOf(mattress);
   // The database may have gone back during this call, in a failover. The next call mends it.
   const isAhead = hasNewPlan && (await isControllerAhead(db, mattress, heldVersion));
+  // An earlier call was stored while this one waited as a heartbeat, so it must be made again.
+  const isOverwritten = mattress.seq < (request.seq ?? 0) && (mattress.state !== before.state || mattress.report !== before.report);
   return {
     answer: {
       pairingCode,
@@ -141,7 +145,7 @@ async function readAnswer(
       overtakenBy: isOvertaken(request, mattress, now) ? mattress.seq : undefined,
       uploadCount,
     },
-    isNews: hasNewPlan || commands.length > 0 || pairingCode !== before.pairingCode,
+    isNews: hasNewPlan || isOverwritten || commands.length > 0 || pairingCode !== before.pairingCode,
   };
 }
 

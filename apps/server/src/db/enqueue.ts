@@ -1,4 +1,4 @@
-import type { Compilable, CompiledQuery } from 'kysely';
+import type { CompiledQuery, RawBuilder } from 'kysely';
 
 import type { Trx } from './schema';
 
@@ -8,8 +8,8 @@ const enqueued = new WeakSet<CompiledQuery>();
  * For a statement whose result nobody reads. On PostgreSQL it then takes no round trip of its own:
  * if it fails, the next statement or the commit throws its error.
  */
-export async function enqueue(trx: Trx, statement: Compilable): Promise<void> {
-  const query = statement.compile();
+export async function enqueue(trx: Trx, statement: RawBuilder<unknown>): Promise<void> {
+  const query = statement.compile(trx);
   enqueued.add(query);
   await trx.executeQuery(query);
 }

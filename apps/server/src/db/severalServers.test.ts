@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { callerOf, outcomeOf } from '../testing/client';
+import { AT_REST, callerOf, outcomeOf } from '../testing/client';
 import { createTestDatabase, inspect, POSTGRES_URL } from '../testing/database';
 import { parked } from '../testing/polls';
 import { alarm } from '../testing/samples';
@@ -31,6 +31,28 @@ describe.runIf(POSTGRES_URL)('servers on one PostgreSQL', () => {
     const poll = await parked(() => phone.read(`/changes?cursor=${cursor}&wait=25`));
     await mattress.catchUp();
     expect((await poll.answer).topics).toEqual(['schedules']);
+  });
+
+  it("agree that a mattress is online while one holds its heartbeat back", async () => {
+    const [one, two] = await startServers(2);
+    const { member, mattress } = await one.addSleeper();
+    for (let beat = 0; beat < 4; beat++) {
+      for (const { clock } of [one, two]) clock.advance(20_000);
+      await mattress.report();
+      expect((await callerOf(two.url, member.token).read('/device')).online).toBe(true);
+    }
+  });
+
+  it('have a mattress call again when a stale report has overwritten its heartbeat', async () => {
+    const [one, two] = await startServers(2);
+    const { member, mattress } = await one.addSleeper();
+    const heartbeat = await parked(() => mattress.report({ seq: 8 }, 25));
+    const stale = { firmware: '1.0.0', seq: 7, state: { ...AT_REST, ringing: true }, held: mattress.held };
+    const { overtakenBy } = await callerOf(two.url, mattress.token).ok('POST', '/controller/sync', stale);
+    // Unless the heartbeat happened to be stored first.
+    if (!overtakenBy) await heartbeat.answer;
+    await mattress.report({ seq: 9 });
+    expect((await member.read('/device')).ringing).toBe(false);
   });
 
   it('catch up on what they missed while not listening, and listen again', async () => {

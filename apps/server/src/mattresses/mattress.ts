@@ -27,14 +27,18 @@ export function isLinked(mattress: MattressRow): mattress is LinkedMattress {
   return mattress.linkId !== null;
 }
 
+export function noMattressError(): ApiError {
+  return new ApiError('no_mattress', 'The mattress is not linked to this account');
+}
+
 /** With `linkId`, the mattress must still be on that link. */
 export function requireLinked(mattress: MattressRow | undefined, linkId?: string): LinkedMattress {
   if (mattress && isLinked(mattress) && (linkId ?? mattress.linkId) === mattress.linkId)
     return mattress;
-  throw new ApiError('no_mattress', 'The mattress is not linked to this account');
+  throw noMattressError();
 }
 
-export function awayOf({ awayFrom, awayTo }: MattressRow): AwayRange | null {
+export function awayOf({ awayFrom, awayTo }: Pick<MattressRow, 'awayFrom' | 'awayTo'>): AwayRange | null {
   return awayFrom && awayTo ? { from: awayFrom, to: awayTo } : null;
 }
 

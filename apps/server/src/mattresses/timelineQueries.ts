@@ -10,11 +10,11 @@ type ChangeKey = PlanOrigin['lastChange'];
 /** Without a `seq`, it takes the link's next. The mattress is locked. */
 export function insertPlanChange(
   trx: Trx,
-  change: Omit<PlanChangeRow, 'seq'>,
-  seq?: number,
+  { linkId, at, change }: Omit<PlanChangeRow, 'seq'>,
+  seq: number | null = null,
 ): Promise<void> {
-  const next = sql<number>`(select coalesce(max(seq), 0) + 1 from "planChanges" where "linkId" = ${change.linkId})`;
-  return enqueue(trx, trx.insertInto('planChanges').values({ seq: seq ?? next, ...change }));
+  return enqueue(trx, sql`insert into "planChanges" ("linkId", at, change, seq) values (${linkId}, ${at}, ${change},
+      coalesce(${seq}, (select max(seq) + 1 from "planChanges" where "linkId" = ${linkId}), 1))`);
 }
 
 export async function readLastPlanChange(db: Db, linkId: string | null): Promise<ChangeKey> {
@@ -53,14 +53,8 @@ export function listPlanChanges(db: Db, linkId: string, after: Instant): Promise
     .execute();
 }
 
-export function insertOfflineSpell(trx: Trx, spell: OfflineSpellRow): Promise<void> {
-  return enqueue(
-    trx,
-    trx
-      .insertInto('offlineSpells')
-      .values(spell)
-      .onConflict((conflict) => conflict.doNothing()),
-  );
+export async function insertOfflineSpell(trx: Trx, spell: OfflineSpellRow): Promise<void> {
+  await trx.insertInto('offlineSpells').values(spell).onConflict((conflict) => conflict.doNothing()).execute();
 }
 
 export function listOfflineSpells(

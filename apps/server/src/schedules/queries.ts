@@ -1,8 +1,10 @@
 import type { PlannedSchedule } from '@smart-mattress/contract';
 import type { Instant } from '@smart-mattress/domain';
+import { sql } from 'kysely';
 
 import { enqueue } from '../db/enqueue';
-import type { Db, LinkColumns, Trx } from '../db/schema';
+import type { Db, LinkColumns, ScheduleRow, Trx } from '../db/schema';
+import type { LinkedMattress } from '../mattresses/mattress';
 
 export interface SavedSchedule {
   item: PlannedSchedule;
@@ -19,19 +21,28 @@ function compare(a: string, b: string): number {
   return Number(a > b) - Number(a < b);
 }
 
+type StoredSchedule = Pick<ScheduleRow, 'item' | 'updatedAt'>;
+
 /** Alarms first, each type by time. */
-export async function listSchedules(db: Db, ownerId: string): Promise<SavedSchedule[]> {
-  const rows = await db
-    .selectFrom('schedules')
-    .select(['item', 'updatedAt'])
-    .where('ownerId', '=', ownerId)
-    .execute();
+function toSortedSchedules(rows: StoredSchedule[]): SavedSchedule[] {
   return rows
     .map(({ item, updatedAt }): SavedSchedule => ({ item: JSON.parse(item), updatedAt }))
-    .sort(
-      ({ item: a }, { item: b }) =>
-        compare(a.type, b.type) || compare(a.time, b.time) || compare(a.id, b.id),
-    );
+    .sort(({ item: a }, { item: b }) => compare(a.type, b.type) || compare(a.time, b.time) || compare(a.id, b.id));
+}
+
+export async function listSchedules(db: Db, ownerId: string): Promise<SavedSchedule[]> {
+  return toSortedSchedules(await db.selectFrom('schedules').select(['item', 'updatedAt']).where('ownerId', '=', ownerId).execute());
+}
+
+/** What a schedule's sync state is worked out from. */
+export type SyncColumns = Pick<LinkedMattress, 'id' | 'timeZone' | 'awayFrom' | 'awayTo' | 'report'>;
+
+/** One statement, since this is the read that phones make most. */
+export async function readSchedulesWithMattress(db: Db, ownerId: string): Promise<{ mattress: SyncColumns | undefined; all: SavedSchedule[] }> {
+  const { rows } = await sql<SyncColumns & StoredSchedule>`
+    select mattresses.id, "timeZone", "awayFrom", "awayTo", report, item, "updatedAt"
+    from mattresses left join schedules using ("ownerId") where "ownerId" = ${ownerId}`.execute(db);
+  return { mattress: rows[0], all: toSortedSchedules(rows.filter(({ item }) => item !== null)) };
 }
 
 export async function upsertSchedule(
@@ -39,14 +50,10 @@ export async function upsertSchedule(
   ownerId: string,
   { item, updatedAt }: SavedSchedule,
 ): Promise<void> {
-  const columns = { type: item.type, item: JSON.stringify(item), updatedAt };
-  await enqueue(
-    trx,
-    trx
-      .insertInto('schedules')
-      .values({ ownerId, id: item.id, ...columns })
-      .onConflict((conflict) => conflict.columns(['ownerId', 'id']).doUpdateSet(columns)),
-  );
+  await enqueue(trx, sql`insert into schedules ("ownerId", id, type, item, "updatedAt")
+      values (${ownerId}, ${item.id}, ${item.type}, ${JSON.stringify(item)}, ${updatedAt})
+      on conflict ("ownerId", id) do update
+      set type = excluded.type, item = excluded.item, "updatedAt" = excluded."updatedAt"`);
 }
 
 export async function undeleteId(trx: Trx, ownerId: string, id: string): Promise<void> {

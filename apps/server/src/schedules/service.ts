@@ -27,6 +27,7 @@ import type { Context } from '../context';
 import type { Trx } from '../db/schema';
 import {
   awayOf,
+  noMattressError,
   requireLinked,
   type LinkedMattress,
   type PlanReport,
@@ -41,7 +42,9 @@ import {
   insertEditId,
   deleteForGood,
   upsertSchedule,
+  readSchedulesWithMattress,
   type SavedSchedule,
+  type SyncColumns,
 } from './queries';
 import { toRefusalError } from './refusalErrors';
 
@@ -49,7 +52,7 @@ const MAX_UPCOMING_DAYS = 400;
 
 function toSchedule(
   { item, updatedAt }: SavedSchedule,
-  mattress: LinkedMattress,
+  mattress: SyncColumns,
   now: Instant,
   report: PlanReport = JSON.parse(mattress.report),
 ): Schedule {
@@ -121,8 +124,8 @@ async function refuseIfDeleted(trx: Trx, ownerId: string, id: string): Promise<v
 }
 
 export async function getSchedules(context: Context, ownerId: string): Promise<ScheduleList> {
-  const mattress = requireLinked(await findMattress(context.db, 'ownerId', ownerId));
-  const all = await listSchedules(context.db, ownerId);
+  const { mattress, all } = await readSchedulesWithMattress(context.db, ownerId);
+  if (!mattress) throw noMattressError();
   const now = context.now();
   const report: PlanReport = JSON.parse(mattress.report);
   const { held } = report;

@@ -1,5 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
-
 import { MAX_SPAN_DAYS } from '@smart-mattress/contract';
 import type { PageQuery, Session, SessionChanges, sessionsQuery } from '@smart-mattress/contract';
 import { applyCorrection, daysBetween, EPOCH_MS, morningAfter } from '@smart-mattress/domain';
@@ -34,11 +32,15 @@ export function toSession(row: ScoredSessionRow, form: SessionsQuery['epochs']):
   return { ...summary, epochs };
 }
 
+function* toSessions(rows: ScoredSessionRow[], form: SessionsQuery['epochs']): Iterable<Session> {
+  for (const row of rows) yield toSession(row, form);
+}
+
 export async function getSessions(
   { db }: Context,
   ownerId: string,
   { from, to, epochs }: SessionsQuery,
-): Promise<{ sessions: Session[] }> {
+): Promise<Iterable<Session>> {
   if (to < from) throw invalidField('to', 'must not be before `from`');
   if (daysBetween(from, to) > MAX_SPAN_DAYS[epochs]) {
     throw invalidField(
@@ -47,13 +49,7 @@ export async function getSessions(
     );
   }
   const rows = await listSessions(db, ownerId, { from, to }, epochs !== 'none');
-  const sessions = [];
-  for (const row of rows) {
-    // Spelling out a night's epochs takes a millisecond or two, so other requests go in between.
-    if (epochs === 'full') await setImmediate();
-    sessions.push(toSession(row, epochs));
-  }
-  return { sessions };
+  return toSessions(rows, epochs);
 }
 
 type ChangedNight = SessionChanges['nights'][number];

@@ -36,6 +36,8 @@ function timesClash(
 }
 
 function clashWeekly(a: ScheduleFields, b: ScheduleFields): boolean {
+  // Most pairs are hours apart, and then no pair of days needs a look.
+  if (!timesClash(a, b, 0, MINUTES_PER_DAY)) return false;
   return a.days.some((dayOfA) =>
     b.days.some((dayOfB) => timesClash(a, b, dayOfB - dayOfA, MINUTES_PER_WEEK)),
   );
