@@ -6,8 +6,11 @@ import { enqueue } from '../db/enqueue';
 import type { Db, Trx } from '../db/schema';
 
 export function raiseVersion(trx: Trx, ownerId: string, topic: Topic): Promise<void> {
-  return enqueue(trx, sql`insert into topics ("ownerId", topic, version) values (${ownerId}, ${topic}, 1)
-      on conflict ("ownerId", topic) do update set version = topics.version + 1`);
+  return enqueue(
+    trx,
+    sql`insert into topics ("ownerId", topic, version) values (${ownerId}, ${topic}, 1)
+      on conflict ("ownerId", topic) do update set version = topics.version + 1`,
+  );
 }
 
 interface VersionRow {

@@ -136,7 +136,9 @@ async function readAnswer(
   // The database may have gone back during this call, in a failover. The next call mends it.
   const isAhead = hasNewPlan && (await isControllerAhead(db, mattress, heldVersion));
   // An earlier call was stored while this one waited as a heartbeat, so it must be made again.
-  const isOverwritten = mattress.seq < (request.seq ?? 0) && (mattress.state !== before.state || mattress.report !== before.report);
+  const isOverwritten =
+    mattress.seq < (request.seq ?? 0) &&
+    (mattress.state !== before.state || mattress.report !== before.report);
   return {
     answer: {
       pairingCode,
@@ -145,7 +147,8 @@ async function readAnswer(
       overtakenBy: isOvertaken(request, mattress, now) ? mattress.seq : undefined,
       uploadCount,
     },
-    isNews: hasNewPlan || isOverwritten || commands.length > 0 || pairingCode !== before.pairingCode,
+    isNews:
+      hasNewPlan || isOverwritten || commands.length > 0 || pairingCode !== before.pairingCode,
   };
 }
 

@@ -33,7 +33,7 @@ describe.runIf(POSTGRES_URL)('servers on one PostgreSQL', () => {
     expect((await poll.answer).topics).toEqual(['schedules']);
   });
 
-  it("agree that a mattress is online while one holds its heartbeat back", async () => {
+  it('agree that a mattress is online while one holds its heartbeat back', async () => {
     const [one, two] = await startServers(2);
     const { member, mattress } = await one.addSleeper();
     for (let beat = 0; beat < 4; beat++) {
@@ -47,8 +47,17 @@ describe.runIf(POSTGRES_URL)('servers on one PostgreSQL', () => {
     const [one, two] = await startServers(2);
     const { member, mattress } = await one.addSleeper();
     const heartbeat = await parked(() => mattress.report({ seq: 8 }, 25));
-    const stale = { firmware: '1.0.0', seq: 7, state: { ...AT_REST, ringing: true }, held: mattress.held };
-    const { overtakenBy } = await callerOf(two.url, mattress.token).ok('POST', '/controller/sync', stale);
+    const stale = {
+      firmware: '1.0.0',
+      seq: 7,
+      state: { ...AT_REST, ringing: true },
+      held: mattress.held,
+    };
+    const { overtakenBy } = await callerOf(two.url, mattress.token).ok(
+      'POST',
+      '/controller/sync',
+      stale,
+    );
     // Unless the heartbeat happened to be stored first.
     if (!overtakenBy) await heartbeat.answer;
     await mattress.report({ seq: 9 });

@@ -38,7 +38,10 @@ export function requireLinked(mattress: MattressRow | undefined, linkId?: string
   throw noMattressError();
 }
 
-export function awayOf({ awayFrom, awayTo }: Pick<MattressRow, 'awayFrom' | 'awayTo'>): AwayRange | null {
+export function awayOf({
+  awayFrom,
+  awayTo,
+}: Pick<MattressRow, 'awayFrom' | 'awayTo'>): AwayRange | null {
   return awayFrom && awayTo ? { from: awayFrom, to: awayTo } : null;
 }
 

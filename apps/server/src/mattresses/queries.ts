@@ -22,7 +22,12 @@ export function findMattress(db: Db, by: Key, value: string): Promise<MattressRo
 
 /** Makes every other change to this mattress, its schedules and its commands wait for `trx`. */
 export function lockMattress(trx: Trx, by: Key, value: string): Promise<MattressRow | undefined> {
-  return trx.selectFrom('mattresses').selectAll().where(by, '=', value).forUpdate().executeTakeFirst();
+  return trx
+    .selectFrom('mattresses')
+    .selectAll()
+    .where(by, '=', value)
+    .forUpdate()
+    .executeTakeFirst();
 }
 
 /** False when the serial or the secret is taken. */

@@ -13,8 +13,11 @@ export function insertPlanChange(
   { linkId, at, change }: Omit<PlanChangeRow, 'seq'>,
   seq: number | null = null,
 ): Promise<void> {
-  return enqueue(trx, sql`insert into "planChanges" ("linkId", at, change, seq) values (${linkId}, ${at}, ${change},
-      coalesce(${seq}, (select max(seq) + 1 from "planChanges" where "linkId" = ${linkId}), 1))`);
+  return enqueue(
+    trx,
+    sql`insert into "planChanges" ("linkId", at, change, seq) values (${linkId}, ${at}, ${change},
+      coalesce(${seq}, (select max(seq) + 1 from "planChanges" where "linkId" = ${linkId}), 1))`,
+  );
 }
 
 export async function readLastPlanChange(db: Db, linkId: string | null): Promise<ChangeKey> {
@@ -54,7 +57,11 @@ export function listPlanChanges(db: Db, linkId: string, after: Instant): Promise
 }
 
 export async function insertOfflineSpell(trx: Trx, spell: OfflineSpellRow): Promise<void> {
-  await trx.insertInto('offlineSpells').values(spell).onConflict((conflict) => conflict.doNothing()).execute();
+  await trx
+    .insertInto('offlineSpells')
+    .values(spell)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }
 
 export function listOfflineSpells(

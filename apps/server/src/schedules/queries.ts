@@ -27,18 +27,33 @@ type StoredSchedule = Pick<ScheduleRow, 'item' | 'updatedAt'>;
 function toSortedSchedules(rows: StoredSchedule[]): SavedSchedule[] {
   return rows
     .map(({ item, updatedAt }): SavedSchedule => ({ item: JSON.parse(item), updatedAt }))
-    .sort(({ item: a }, { item: b }) => compare(a.type, b.type) || compare(a.time, b.time) || compare(a.id, b.id));
+    .sort(
+      ({ item: a }, { item: b }) =>
+        compare(a.type, b.type) || compare(a.time, b.time) || compare(a.id, b.id),
+    );
 }
 
 export async function listSchedules(db: Db, ownerId: string): Promise<SavedSchedule[]> {
-  return toSortedSchedules(await db.selectFrom('schedules').select(['item', 'updatedAt']).where('ownerId', '=', ownerId).execute());
+  return toSortedSchedules(
+    await db
+      .selectFrom('schedules')
+      .select(['item', 'updatedAt'])
+      .where('ownerId', '=', ownerId)
+      .execute(),
+  );
 }
 
 /** What a schedule's sync state is worked out from. */
-export type SyncColumns = Pick<LinkedMattress, 'id' | 'timeZone' | 'awayFrom' | 'awayTo' | 'report'>;
+export type SyncColumns = Pick<
+  LinkedMattress,
+  'id' | 'timeZone' | 'awayFrom' | 'awayTo' | 'report'
+>;
 
 /** One statement, since this is the read that phones make most. */
-export async function readSchedulesWithMattress(db: Db, ownerId: string): Promise<{ mattress: SyncColumns | undefined; all: SavedSchedule[] }> {
+export async function readSchedulesWithMattress(
+  db: Db,
+  ownerId: string,
+): Promise<{ mattress: SyncColumns | undefined; all: SavedSchedule[] }> {
   const { rows } = await sql<SyncColumns & StoredSchedule>`
     select mattresses.id, "timeZone", "awayFrom", "awayTo", report, item, "updatedAt"
     from mattresses left join schedules using ("ownerId") where "ownerId" = ${ownerId}`.execute(db);
@@ -50,10 +65,13 @@ export async function upsertSchedule(
   ownerId: string,
   { item, updatedAt }: SavedSchedule,
 ): Promise<void> {
-  await enqueue(trx, sql`insert into schedules ("ownerId", id, type, item, "updatedAt")
+  await enqueue(
+    trx,
+    sql`insert into schedules ("ownerId", id, type, item, "updatedAt")
       values (${ownerId}, ${item.id}, ${item.type}, ${JSON.stringify(item)}, ${updatedAt})
       on conflict ("ownerId", id) do update
-      set type = excluded.type, item = excluded.item, "updatedAt" = excluded."updatedAt"`);
+      set type = excluded.type, item = excluded.item, "updatedAt" = excluded."updatedAt"`,
+  );
 }
 
 export async function undeleteId(trx: Trx, ownerId: string, id: string): Promise<void> {

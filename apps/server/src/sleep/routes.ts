@@ -12,7 +12,8 @@ const serializeSession = serializerFor(session);
 export const sleepHandlers = {
   'POST /controller/recordings': (context, { callerId, body }) =>
     storeRecording(context, callerId, body),
-  'GET /sessions': async (context, { callerId, query }, reply) => sendList(reply, 'sessions', await getSessions(context, callerId, query), serializeSession),
+  'GET /sessions': async (context, { callerId, query }, reply) =>
+    sendList(reply, 'sessions', await getSessions(context, callerId, query), serializeSession),
   'GET /sessions/changes': ({ readSnapshot }, { callerId, query }) =>
     readSnapshot((db) => getSessionChanges(db, callerId, query)),
   'PUT /sessions/:id/correction': (context, { callerId, params, body }) =>

@@ -53,7 +53,6 @@ export async function addMember(url: string, fields: object = {}) {
   });
   return { ...callerOf(url, token), email, id: account.id as string };
 }
-export type Member = Awaited<ReturnType<typeof addMember>>;
 
 /** A controller that does only what the test tells it to. */
 export async function addMattress(url: string, serial = randomBytes(6).toString('hex')) {

@@ -28,7 +28,10 @@ export async function createTestDatabase(fallback = ':memory:') {
   const url = new URL(POSTGRES_URL);
   url.searchParams.set('options', `-c search_path=${schema}`);
   url.searchParams.set('application_name', schema);
-  return { database: url.href, drop: async () => void (await runOnPostgres(`drop schema ${schema} cascade`)) };
+  return {
+    database: url.href,
+    drop: async () => void (await runOnPostgres(`drop schema ${schema} cascade`)),
+  };
 }
 
 async function listTables(db: Db) {
