@@ -15,8 +15,8 @@ export const home = {
     asUsual: 'Your usual bedtime leaves room for your {{goal}} goal.',
     now: 'Turning in now leaves about {{duration}} for sleep.',
     whenSleepy:
-      'There is no hurry to turn in before you feel sleepy. A steady rising time helps more.',
-    whenSleepyOnShifts: 'There is no hurry to turn in before you feel sleepy.',
+      'The best time to turn in is when you feel sleepy. A steady rising time helps too.',
+    whenSleepyOnShifts: 'The best time to turn in is when you feel sleepy.',
   },
   turnIn: {
     ready: 'Ready to turn in?',

@@ -19,8 +19,8 @@ export const home: Translated<typeof english> = {
     asUsual: 'いつもの時刻に休めば、目標の{{goal}}に届きそうです。',
     now: '今から休むと、{{duration}}ほど眠れそうです。',
     whenSleepy:
-      '横になるのは、眠くなってからで大丈夫です。起きる時刻をそろえるほうが助けになります。',
-    whenSleepyOnShifts: '横になるのは、眠くなってからで大丈夫です。',
+      '眠くなってから横になり、起きる時刻はそろえるのがおすすめです。',
+    whenSleepyOnShifts: '眠くなってから横になるのがおすすめです。',
   },
   turnIn: {
     ready: 'そろそろお休みになりますか',

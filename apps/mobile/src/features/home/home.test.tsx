@@ -42,7 +42,7 @@ test('Home gives no bedtime to someone who lies awake, and says when they are aw
   const member = await addSleeperWithAlarm(nightFromTotals('2027-01-10T23:00:00+09:00', totals));
   await standIn.setNow('2027-01-11T21:00+09:00');
   await launchSignedIn(member);
-  await screen.findByText(/before you feel sleepy\. A steady rising time/);
+  await screen.findByText(/when you feel sleepy\. A steady rising time/);
   expect(screen.queryByText(/In bed by|goal/)).toBeNull();
 
   const away = { from: '2027-01-11', to: '2027-01-15' };

@@ -94,7 +94,9 @@ function chooseSentences(
   // Someone who lies awake most nights knows it, so any good news comes first.
   const isFamiliar =
     usual !== null && usual.efficiency < HEALTHY_RANGES.efficiency.low && main?.topic !== 'short';
-  const opensWell = good !== undefined && (isPraise || (isFamiliar && !isSevere));
+  // Nor does deep sleep come first, since the sleeper has little say in it.
+  const isSlight = main?.topic === 'noDeep' || main?.topic === 'littleDeep';
+  const opensWell = good !== undefined && (isPraise || isSlight || (isFamiliar && !isSevere));
 
   const told = main ? [main, ...lesser.filter((one) => isToldBeside(main.topic, one, facts))] : [];
   const sentences = [

@@ -47,7 +47,7 @@ export const english: Phrasebook = {
     littleDeep: [
       'Your sleep was on the light side, with {time} of deep sleep.',
       'Deep sleep came to {time}, which held the score back.',
-      'There was room for more deep sleep, which came to {time}.',
+      'Deep sleep was a little scarce, at {time}.',
     ],
     lieIn: [
       'You got up {time} later than usual.',

@@ -9,6 +9,7 @@ import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 
+import { bindUnits } from '../../lib/bindUnits';
 import { useNightComment } from '../../lib/useComments';
 import { styles } from './CoachCard.styles';
 
@@ -35,7 +36,7 @@ export function CoachCard({ night, onPress }: ICoachCardProps): ReactElement | n
           {t('coach.fromCoach')}
         </AppText>
         <AppText accessibilityLanguage={comment?.locale}>
-          {comment?.summary ?? t('coach.onItsWay')}
+          {comment ? bindUnits(comment.summary) : t('coach.onItsWay')}
         </AppText>
       </View>
       <Icon name="chevron-right" size={18} tone="accent" />

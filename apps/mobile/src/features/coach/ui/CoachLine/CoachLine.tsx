@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from '@/copy';
 import { AppText } from '@/ui/AppText';
 
+import { bindUnits } from '../../lib/bindUnits';
 import { useNightComment } from '../../lib/useComments';
 
 interface ICoachLineProps {
@@ -17,7 +18,7 @@ export function CoachLine({ night }: ICoachLineProps): ReactElement | null {
   if (comment === null) return null;
   return (
     <AppText variant="note" tone="soft">
-      {comment === 'onItsWay' ? t('coach.onItsWay') : t('coach.line', { comment: comment.summary })}
+      {comment === 'onItsWay' ? t('coach.onItsWay') : t('coach.line', { comment: bindUnits(comment.summary) })}
     </AppText>
   );
 }

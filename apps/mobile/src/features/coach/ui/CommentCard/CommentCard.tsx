@@ -7,6 +7,7 @@ import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { SectionHeader } from '@/ui/SectionHeader';
 
+import { bindUnits } from '../../lib/bindUnits';
 import { styles } from './CommentCard.styles';
 
 interface ICommentCardProps {
@@ -28,7 +29,7 @@ export function CommentCard({ comment, isMarked, today }: ICommentCardProps): Re
         note={t(`coach.tones.${tone}`)}
       />
       <AppText selectable accessibilityLanguage={locale}>
-        {text}
+        {bindUnits(text)}
       </AppText>
       {source === 'model' && (
         <AppText variant="note" tone="soft">

@@ -10,6 +10,7 @@ import { useMattress } from '@/hooks/useMattress';
 import { AppText } from '@/ui/AppText';
 import { Button, type IAction } from '@/ui/Button';
 import { Card } from '@/ui/Card';
+import type { IconName } from '@/ui/Icon';
 
 /** A warm-up that is this near will have the bed warm by itself. */
 const NEAR_WARM_UP_MS = 4 * HOUR_MS;
@@ -42,20 +43,20 @@ export function TurnInCard({ isInBed }: ITurnInCardProps): ReactElement | null {
       : t('home.turnIn.warming');
   }
 
-  function chooseAction(): IAction {
+  function chooseAction(): IAction & { icon: IconName } {
     if (motionProgram !== 'none') {
-      return { label: t('control.stopMotion'), onPress: () => motion.send({ program: 'none' }) };
+      return { icon: 'stop-circle', label: t('control.stopMotion'), onPress: () => motion.send({ program: 'none' }) };
     }
     const warmUp = plans && nextOfType(plans.held, 'heater', plans.now);
     const willBeWarm = heaterOn || (warmUp !== null && warmUp.at - plans!.now < NEAR_WARM_UP_MS);
     if (occupied === false && !willBeWarm) {
       return {
-        label: t('home.turnIn.warm'),
+        icon: 'thermometer', label: t('home.turnIn.warm'),
         onPress: () => heater.send({ on: true, level: heaterLevel }),
       };
     }
     return {
-      label: t('home.turnIn.start'),
+      icon: 'play', label: t('home.turnIn.start'),
       onPress: () => motion.send({ program: 'onset', intensity }),
     };
   }
@@ -65,7 +66,7 @@ export function TurnInCard({ isInBed }: ITurnInCardProps): ReactElement | null {
       <AppText aria-live="polite">{describe()}</AppText>
       <Button
         {...chooseAction()}
-        variant={motionProgram === 'none' ? 'primary' : 'outline'}
+        variant="outline"
         busy={heater.isPending || motion.isPending}
       />
     </Card>
