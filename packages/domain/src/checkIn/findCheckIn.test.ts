@@ -21,6 +21,7 @@ test.each([
   ['a baker at 03:05', BAKER, '10T03:05', null, justUp(10)],
   ['a day sleeper on getting up', DAY_SLEEPER, '10T17:05', null, justUp(10)],
   ['home from a night shift', ON_A_ROTA, '11T08:00', null, null],
+  ['home from a first night shift', OFFICE, '11T08:00', '11T16:00', null],
   ['on the day of linking', [], '01T23:00', null, null],
 ])('%s', (_, sessions, now, alarm, due) => {
   expect(findCheckIn(routineOf(sessions, now, alarm), tokyo('01T06:00'))).toEqual(due);

@@ -1,5 +1,5 @@
 import { keepsShiftHours } from '../coach';
-import { EARLY_RISING_MIN, expectedHoursOf, findRising, isAlarmWithin } from '../home';
+import { EARLY_RISING_MIN, expectedHoursOf, findRising } from '../home';
 import { JUST_UP_MS, type Routine } from '../home';
 import { findLastNight, morningAfter } from '../sleep';
 import { MINUTE_MS, toInstant, toTimeOfDay, toWallTime } from '../time';
@@ -12,10 +12,11 @@ export interface DueCheckIn {
   isJustUp: boolean;
 }
 
-/** With no recording, the usual time has to do. A shift worker may not have slept yet. */
+/** With no recording, the usual time has to do. With shifts, or an alarm to come, it will not. */
 function guessRising(date: LocalDate, routine: Routine): Instant | null {
-  const { now, utcOffsets, nights } = routine;
-  if (keepsShiftHours(nights) || isAlarmWithin(JUST_UP_MS, routine)) return null;
+  const { now, utcOffsets, nights, nextAlarmAt } = routine;
+  const isAlarmToCome = nextAlarmAt !== null && toWallTime(utcOffsets, nextAlarmAt).date === date;
+  if (keepsShiftHours(nights) || isAlarmToCome) return null;
   const usualAt = toInstant(utcOffsets, date, toTimeOfDay(expectedHoursOf(nights).risingTime));
   return now >= usualAt - EARLY_RISING_MIN * MINUTE_MS ? usualAt : null;
 }
