@@ -14,8 +14,7 @@ export const home = {
     by: 'In bed by {{time}} should meet your {{goal}} goal.',
     asUsual: 'Your usual bedtime leaves room for your {{goal}} goal.',
     now: 'Turning in now leaves about {{duration}} for sleep.',
-    whenSleepy:
-      'The best time to turn in is when you feel sleepy. A steady rising time helps too.',
+    whenSleepy: 'The best time to turn in is when you feel sleepy. A steady rising time helps too.',
     whenSleepyOnShifts: 'The best time to turn in is when you feel sleepy.',
   },
   turnIn: {

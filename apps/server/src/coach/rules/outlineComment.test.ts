@@ -24,8 +24,8 @@ it('makes the time awake the point, though the night had fewer wakings than usua
 });
 
 it('suggests a steady rising time after every night that was mostly lost to lying awake', () => {
-  for (const { text } of commentsOn(repeat(WAKEFUL, 12))) {
-    expect(text).toMatch(/steady rising time|up at the same time/);
+  for (const { summary, text } of commentsOn(repeat(WAKEFUL, 12))) {
+    expect(summary).toMatch(/steady rising time|up at the same time/);
     expect(text).not.toMatch(/earlier|more time|nap/);
   }
 });

@@ -37,6 +37,7 @@ export function writeBuiltIn(outline: Outline, locale: Locale): Wording {
   const { summary, details, advice, doctor } = wordParts(outline, locale);
   const text = joinSentences(locale, [summary, details, advice, doctor]);
   // Home shows only the summary, and many never open the rest.
-  const short = joinSentences(locale, [summary, doctor]);
+  const isBareProblem = outline.summary[0]!.topic === outline.problem;
+  const short = joinSentences(locale, [summary, doctor || (isBareProblem ? advice : '')]);
   return { source: 'rules', tone: outline.tone, locale, summary: short, text };
 }

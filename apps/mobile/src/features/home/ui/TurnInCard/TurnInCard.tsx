@@ -45,18 +45,24 @@ export function TurnInCard({ isInBed }: ITurnInCardProps): ReactElement | null {
 
   function chooseAction(): IAction & { icon: IconName } {
     if (motionProgram !== 'none') {
-      return { icon: 'stop-circle', label: t('control.stopMotion'), onPress: () => motion.send({ program: 'none' }) };
+      return {
+        icon: 'stop-circle',
+        label: t('control.stopMotion'),
+        onPress: () => motion.send({ program: 'none' }),
+      };
     }
     const warmUp = plans && nextOfType(plans.held, 'heater', plans.now);
     const willBeWarm = heaterOn || (warmUp !== null && warmUp.at - plans!.now < NEAR_WARM_UP_MS);
     if (occupied === false && !willBeWarm) {
       return {
-        icon: 'thermometer', label: t('home.turnIn.warm'),
+        icon: 'thermometer',
+        label: t('home.turnIn.warm'),
         onPress: () => heater.send({ on: true, level: heaterLevel }),
       };
     }
     return {
-      icon: 'play', label: t('home.turnIn.start'),
+      icon: 'play',
+      label: t('home.turnIn.start'),
       onPress: () => motion.send({ program: 'onset', intensity }),
     };
   }
@@ -64,11 +70,7 @@ export function TurnInCard({ isInBed }: ITurnInCardProps): ReactElement | null {
   return (
     <Card variant="wash">
       <AppText aria-live="polite">{describe()}</AppText>
-      <Button
-        {...chooseAction()}
-        variant="outline"
-        busy={heater.isPending || motion.isPending}
-      />
+      <Button {...chooseAction()} variant="outline" busy={heater.isPending || motion.isPending} />
     </Card>
   );
 }
