@@ -6,6 +6,8 @@ type JsonSchema = z.core.JSONSchema.BaseSchema;
 /** fast-json-stringify validates a value to pick a union's branch, which is slow and can fail. */
 function avoidValidation(_key: string, schema: JsonSchema | null): JsonSchema | null {
   if (schema?.type === 'string' && !schema.const && !schema.enum) return { type: 'string' };
+  // A list of strings has no field to hide, and with no schema it is written in one call.
+  if ((schema?.items as JsonSchema | undefined)?.type === 'string') return {};
   if (schema?.additionalProperties === false) delete schema.additionalProperties;
   const [value, other] = schema?.anyOf?.length === 2 ? schema.anyOf : [];
   return value?.type && other?.type === 'null' && !value.const && !value.enum

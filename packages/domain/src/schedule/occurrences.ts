@@ -101,7 +101,9 @@ export function occurrenceOn(
 
 function runDatesBetween(schedule: ScheduleFields, first: LocalDate, last: LocalDate): LocalDate[] {
   if (repeatOf(schedule) !== 'weekly') {
-    return listedDatesOf(schedule).filter((date) => date <= last && date >= first);
+    const listed = listedDatesOf(schedule);
+    const end = listed.findIndex((date) => date > last);
+    return listed.slice(0, end < 0 ? undefined : end).filter((date) => date >= first);
   }
   const dates: LocalDate[] = [];
   const [firstWeekday, lastDay] = [weekdayOf(first), daysBetween(first, last)];

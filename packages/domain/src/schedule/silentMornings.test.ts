@@ -29,3 +29,10 @@ test.each([
   const end = findRotaEnd({ schedules, calendar: calendarOf(TOKYO) }, MONDAY);
   expect(end && { date: end.date, isOver: end.isOver }).toEqual(expected);
 });
+
+test('a rota that reads as off because it ran out is mentioned, unless weekdays have an alarm', () => {
+  const rota = aSchedule({ days: [], dates: ['2027-01-09', '2027-01-10'], enabled: false });
+  const calendar = calendarOf(TOKYO);
+  expect(findRotaEnd({ schedules: [rota], calendar }, MONDAY)?.isOver).toBe(true);
+  expect(findRotaEnd({ schedules: [rota, aSchedule()], calendar }, MONDAY)).toBeNull();
+});

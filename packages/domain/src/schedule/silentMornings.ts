@@ -6,6 +6,7 @@ import type { SchedulePlan } from './schedule';
 
 /** A rota's end is mentioned for this many days before it, and as many after. */
 const ROTA_NOTICE_DAYS = 5;
+const WORKING_DAYS = 5;
 
 /**
  * The alarms of the coming week that would usually ring before the next one that does. An away
@@ -26,11 +27,19 @@ export interface RotaEnd {
   isOver: boolean;
 }
 
-/** The last date of all dated alarms together, when it is near. A lone date is not a rota. */
+/**
+ * The last date of all dated alarms together, when it is near. A lone date is not a rota, and nor
+ * are dates beside an alarm for a whole working week.
+ */
 export function findRotaEnd({ schedules, calendar }: SchedulePlan, now: Instant): RotaEnd | null {
   const { utcOffsets } = calendar;
-  const dated = schedules
-    .filter(({ type, enabled, dates }) => type === 'alarm' && enabled && dates.length > 0)
+  // The server gives a spent schedule as switched off.
+  const alarms = schedules.filter(
+    (schedule) => schedule.type === 'alarm' && (schedule.enabled || isSpent(schedule, utcOffsets, now)),
+  );
+  if (alarms.some(({ days }) => days.length >= WORKING_DAYS)) return null;
+  const dated = alarms
+    .filter(({ dates }) => dates.length > 0)
     .sort((a, b) => (a.dates.at(-1)! + a.time < b.dates.at(-1)! + b.time ? 1 : -1));
   const [last] = dated;
   if (!last || (dated.length === 1 && last.dates.length === 1)) return null;

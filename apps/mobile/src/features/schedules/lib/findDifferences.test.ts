@@ -5,6 +5,7 @@ import { findDifferences } from './findDifferences';
 
 const planAt = (time: string) => ({ schedules: [dailyAlarm(time)], calendar: TOKYO });
 const IN_STEP: any = {
+  items: [],
   wanted: planAt('06:30'),
   held: planAt('06:30'),
   heldSettings: TOKYO,

@@ -1,15 +1,7 @@
-import {
-  comparePlans,
-  isSameAway,
-  nextOfType,
-  SECOND_MS,
-  type Occurrence,
-} from '@smart-mattress/domain';
+import { comparePlans, isSameAway, nextOfType } from '@smart-mattress/domain';
+import type { Occurrence, SchedulePlan } from '@smart-mattress/domain';
 
 import type { Plans } from './plansOf';
-
-/** While phone and mattress are online a change arrives within this time, so a warning waits. */
-export const GRACE_MS = 3 * SECOND_MS;
 
 export interface Differences {
   /** The next alarm and the next warm-up, if the mattress will not run them. */
@@ -24,20 +16,27 @@ export interface Differences {
 
 /** Compares the wanted plan with the one that the mattress holds. Null when they agree. */
 export function findDifferences({
+  items,
   wanted,
   held,
   heldSettings,
   mattress,
   now,
 }: Plans): Differences | null {
-  const difference = comparePlans(wanted, held, now);
+  const { timeZone, away } = heldSettings ?? mattress;
+  const oldZone = timeZone === mattress.timeZone ? null : timeZone;
+  const hasOldAway = !isSameAway(away, mattress.away);
+  // Under the same settings a synced schedule runs alike in both plans, and need not be compared.
+  const synced = oldZone || hasOldAway ? [] : items.filter(({ state }) => state === 'synced');
+  const withoutSynced = ({ schedules, calendar }: SchedulePlan): SchedulePlan => ({
+    schedules: schedules.filter(({ id }) => !synced.some((item) => item.id === id)),
+    calendar,
+  });
+  const difference = comparePlans(withoutSynced(wanted), withoutSynced(held), now);
   const missing = difference.missing.filter(
     ({ type, at }) => nextOfType(wanted, type, now)?.at === at,
   );
   const { leftOver } = difference;
-  const { timeZone, away } = heldSettings ?? mattress;
-  const oldZone = timeZone === mattress.timeZone ? null : timeZone;
-  const hasOldAway = !isSameAway(away, mattress.away);
   if (missing.length + leftOver.length === 0 && oldZone === null && !hasOldAway) return null;
   return { missing, leftOver, nextHeldAlarm: nextOfType(held, 'alarm', now), oldZone, hasOldAway };
 }

@@ -21,7 +21,8 @@ export function useAlarmHeadline(plans: Plans | null): AlarmHeadline | null {
   if (!plans) return null;
   const asked = nextOfType(plans.wanted, 'alarm', plans.now);
   const alarm = nextOfType(plans.held, 'alarm', plans.now);
-  if (asked?.at !== alarm?.at && !mismatch) {
+  const isHeld = asked?.at === alarm?.at;
+  if (!isHeld && !mismatch) {
     return { text: t('schedules.headline.sending'), alarm: null };
   }
   if (!alarm) return { text: t(`schedules.headline.${asked ? 'noneHeld' : 'none'}`), alarm };

@@ -117,7 +117,7 @@ export function useRunActions(onEdit?: () => void): RunActions {
       save(
         [
           withRunRestored(
-            { ...schedule, dates: sortedUnique([...schedule.dates, date]) },
+            { ...schedule, enabled: true, dates: sortedUnique([...schedule.dates, date]) },
             date,
             holidays,
           ),

@@ -1,38 +1,56 @@
 import type { LocalDate, TimeOfDay } from '@smart-mattress/domain';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { AlarmColor } from '@/theme/alarmColors';
 import { AppText } from '@/ui/AppText';
-import { Tappable, type ITappableProps } from '@/ui/Tappable';
+import { Icon, type IconName } from '@/ui/Icon';
+import { Tappable } from '@/ui/Tappable';
 
-import { MAX_TEXT_GROWTH, useStyles } from './DayCell.styles';
+import { useStyles } from './DayCell.styles';
 
-interface IDayCellProps extends Omit<ITappableProps, 'children' | 'style'> {
+/** A day is no wider with large text. */
+const MAX_TEXT_GROWTH = 1.2;
+
+/** None is an object or an array, so that a day which has not changed is not drawn again. */
+interface IDayCellProps {
   date: LocalDate;
-  isToday: boolean;
+  today: LocalDate;
+  /** All that the day shows, for screen readers. */
+  label: string;
   time?: TimeOfDay;
   /** A moved time is underlined, and a skipped one struck through. */
-  timeStyle?: 'set' | 'moved' | 'skipped' | 'faint';
-  color?: AlarmColor;
-  /** Small marks under the time. */
-  children?: ReactNode;
+  timeStyle: 'set' | 'moved' | 'skipped' | 'faint';
+  ink?: string;
+  wash?: string;
+  moreAlarms?: number;
+  /** The names of the icons under the time, separated by spaces. */
+  icons?: string;
+  /** Makes it a checkbox. */
+  isChecked?: boolean;
+  onPress: (date: LocalDate) => void;
 }
 
 export function DayCell(props: IDayCellProps): ReactElement {
-  const { date, isToday, time, timeStyle = 'set', color, children, ...tappable } = props;
+  const { date, today, label, time, timeStyle, ink, wash, moreAlarms, icons, isChecked, onPress } = props;
   const styles = useStyles();
-  const ink = color && { color: color.ink };
+  const inkStyle = ink !== undefined && { color: ink };
   return (
-    <View style={styles.cell}>
-      <Tappable style={styles.target} {...tappable}>
-        <View
-          style={[styles.face, color && { backgroundColor: color.wash }, isToday && styles.today]}
+    <>
+      <Tappable
+        role={isChecked === undefined ? 'button' : 'checkbox'}
+        aria-label={label}
+        aria-checked={isChecked}
+        disabled={date < today}
+        onPress={() => onPress(date)}
+        style={styles.target}
+      >
+        <AppText
+          variant="note"
+          maxFontSizeMultiplier={MAX_TEXT_GROWTH}
+          style={[styles.face, { backgroundColor: wash }, date === today && styles.today, inkStyle]}
         >
-          <AppText variant="note" maxFontSizeMultiplier={MAX_TEXT_GROWTH} style={ink}>
-            {Number(date.slice(8))}
-          </AppText>
-        </View>
+          {Number(date.slice(8))}
+        </AppText>
       </Tappable>
       {/* Over the button and not in it, so that voice control knows a day by its number alone. */}
       <View aria-hidden style={styles.contents}>
@@ -40,16 +58,21 @@ export function DayCell(props: IDayCellProps): ReactElement {
           <AppText
             variant="axis"
             tone="soft"
-            numberOfLines={1}
-            adjustsFontSizeToFit
             maxFontSizeMultiplier={MAX_TEXT_GROWTH}
-            style={[styles[timeStyle], ink]}
+            style={[styles.time, styles[timeStyle], inkStyle]}
           >
             {time}
           </AppText>
         )}
-        {children}
+        {moreAlarms ? (
+          <AppText variant="axis" maxFontSizeMultiplier={MAX_TEXT_GROWTH}>
+            +{moreAlarms}
+          </AppText>
+        ) : null}
+        {icons
+          ? icons.split(' ').map((name) => <Icon key={name} name={name as IconName} size={12} tone="soft" />)
+          : null}
       </View>
-    </View>
+    </>
   );
 }

@@ -1,2 +1,1 @@
 export { DayCell } from './DayCell';
-export { MAX_TEXT_GROWTH } from './DayCell.styles';

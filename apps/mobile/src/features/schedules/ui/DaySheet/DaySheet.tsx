@@ -1,4 +1,4 @@
-import { isRunAhead, repeatOf } from '@smart-mattress/domain';
+import { isRunAhead, isSpent, repeatOf } from '@smart-mattress/domain';
 import type { Instant, LocalDate, Occurrence, SchedulePlan } from '@smart-mattress/domain';
 import { Fragment, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -41,7 +41,7 @@ export function DaySheet({ date, plan, now, onClose }: IDaySheetProps): ReactEle
   ]);
   const addable = plan.schedules.filter(
     (schedule) =>
-      schedule.enabled &&
+      (schedule.enabled || isSpent(schedule, plan.calendar.utcOffsets, now)) &&
       repeatOf(schedule) === 'dates' &&
       !schedule.dates.includes(date) &&
       isRunAhead(schedule, date, plan.calendar.utcOffsets, now),

@@ -31,7 +31,7 @@ export function EditorScreen(): ReactElement {
           id={id}
           date={linkedDate(date) ?? null}
           items={plans.items}
-          wanted={plans.wanted}
+          plan={plans.wanted}
           now={plans.now}
         />
       ) : (

@@ -8,12 +8,12 @@ import { AppText } from '@/ui/AppText';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 
-import { isPlainWeek, listCalendarDays, mondayOf } from '../../lib/calendarDays';
+import { firstAlarmOf, isPlainWeek, listCalendarDays, mondayOf, type CalendarDay } from '../../lib/calendarDays';
 import { listMarks, MARK_ICONS } from '../../lib/dayMarks';
 import { useAlarmColors } from '../../lib/useAlarmColors';
 import { CalendarCard } from '../CalendarCard';
+import { DayCell } from '../DayCell';
 import { DaySheet } from '../DaySheet';
-import { ScheduleCalendarDay } from './-Day';
 import { styles } from './ScheduleCalendar.styles';
 
 const PAGE_DAYS = 4 * DAYS_PER_WEEK;
@@ -39,6 +39,41 @@ export function ScheduleCalendar({
   const first = showsWeeks ? shiftDate(mondayOf(today), page * PAGE_DAYS) : today;
   const days = listCalendarDays(plan, now, first, showsWeeks ? PAGE_DAYS : DAYS_PER_WEEK);
   const span = format.dateSpan(first, days.at(-1)!.date);
+
+  const runNames = { alarm: t('schedules.run.alarm'), heater: t('schedules.run.heater') };
+  const comma = t('common.comma');
+
+  function describe({ date, isAway, isHoliday, runs }: CalendarDay): string {
+    const spokenRuns = runs.map(({ type, time, skip, isMoved }) => {
+      const run = `${runNames[type]} ${time}`;
+      if (skip) return t('schedules.calendar.skippedRun', { run });
+      return isMoved ? t('schedules.calendar.movedRun', { run }) : run;
+    });
+    const away = isAway && t('schedules.calendar.mark.away');
+    const holiday = isHoliday && t('schedules.calendar.mark.holiday');
+    return [format.dateWithWeekday(date), away, holiday, ...spokenRuns].filter(Boolean).join(comma);
+  }
+
+  function cell(day: CalendarDay): ReactElement {
+    const alarm = firstAlarmOf(day);
+    const ringing = day.runs.filter(({ type, skip }) => type === 'alarm' && skip === null);
+    const color = ringing[0] && colors.get(ringing[0].scheduleId);
+    const ringingStyle = alarm?.isMoved ? 'moved' : 'set';
+    return (
+      <DayCell
+        date={day.date}
+        today={today}
+        label={describe(day)}
+        time={alarm?.time}
+        timeStyle={alarm?.skip ? 'skipped' : ringingStyle}
+        ink={color?.ink}
+        wash={color?.wash}
+        moreAlarms={Math.max(0, ringing.length - 1)}
+        icons={listMarks([day]).map((mark) => MARK_ICONS[mark]).join(' ')}
+        onPress={setOpenDate}
+      />
+    );
+  }
 
   const header = (
     <View style={styles.header}>
@@ -92,15 +127,7 @@ export function ScheduleCalendar({
         label={span}
         header={header}
         firstDate={first}
-        cells={days.map((day) => (
-          <ScheduleCalendarDay
-            key={day.date}
-            day={day}
-            today={today}
-            colors={colors}
-            onPress={() => setOpenDate(day.date)}
-          />
-        ))}
+        cells={days.map(cell)}
         footer={legend}
       />
       {openDate && (

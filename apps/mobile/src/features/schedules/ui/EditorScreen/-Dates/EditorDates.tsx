@@ -47,16 +47,14 @@ export function EditorDates({
     const otherTime = runs.find(({ skip }) => skip === null)?.time;
     return (
       <DayCell
-        role="checkbox"
-        aria-label={format.dateWithWeekday(date)}
-        aria-checked={isPicked}
-        accessibilityHint={otherTime}
         date={date}
-        isToday={date === today}
-        disabled={date < today}
+        today={today}
+        label={[format.dateWithWeekday(date), otherTime].filter(Boolean).join(' ')}
+        isChecked={isPicked}
         time={isPicked ? time : otherTime}
         timeStyle={isPicked ? 'set' : 'faint'}
-        color={isPicked ? { ink: palette.inkOnAccent, wash: palette.accent } : undefined}
+        ink={isPicked ? palette.inkOnAccent : undefined}
+        wash={isPicked ? palette.accent : undefined}
         onPress={() =>
           onChange(isPicked ? dates.filter((other) => other !== date) : [...dates, date].sort())
         }

@@ -38,20 +38,22 @@ interface IEditorFormProps {
   /** Makes a new schedule a one-off on this date. */
   date: LocalDate | null;
   items: readonly ScheduleItem[];
-  wanted: SchedulePlan;
+  plan: SchedulePlan;
   now: Instant;
 }
 
-export function EditorForm({ id, date, items, wanted, now }: IEditorFormProps): ReactElement {
+export function EditorForm({ id, date, items, plan, now }: IEditorFormProps): ReactElement {
   const { t } = useTranslation();
   const words = useScheduleWords();
   const actions = useScheduleActions();
   // Kept as it was opened, so that a change from another phone meanwhile shows as a conflict.
   const [opened] = useState(() => items.find((item) => item.id === id) ?? null);
+  // Once saved, a new schedule is in the plan, and the closing form would show it clashing with itself.
+  const [planAtSave, setPlanAtSave] = useState<SchedulePlan | null>(null);
+  const wanted = planAtSave ?? plan;
   const form = useScheduleForm(opened, date, wanted, now);
   const { draft, repeat, problem, refusal, set } = form;
   const guard = useLeaveGuard(form.isChanged);
-  const [isClosing, setIsClosing] = useState(false);
   const [isMovingOnce, setIsMovingOnce] = useState(false);
   const isPressed = useRef(false);
   const problemText =
@@ -68,10 +70,10 @@ export function EditorForm({ id, date, items, wanted, now }: IEditorFormProps): 
   async function finish(edit: () => Promise<boolean>): Promise<void> {
     if (isPressed.current) return;
     isPressed.current = true;
-    setIsClosing(true);
+    setPlanAtSave(plan);
     if (await edit()) return guard.leave();
     isPressed.current = false;
-    setIsClosing(false);
+    setPlanAtSave(null);
   }
 
   function save(schedule: IdentifiedSchedule): Promise<void> {
@@ -133,8 +135,7 @@ export function EditorForm({ id, date, items, wanted, now }: IEditorFormProps): 
       ) : (
         <EditorOutcome
           draft={draft}
-          // Once saved, a new schedule is in the list and would clash with itself.
-          refusal={isClosing ? null : refusal}
+          refusal={refusal}
           wanted={wanted}
           now={now}
           onPickTime={(time) => set({ time })}

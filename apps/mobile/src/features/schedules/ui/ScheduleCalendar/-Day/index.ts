@@ -1,1 +1,0 @@
-export { ScheduleCalendarDay } from './ScheduleCalendarDay';
