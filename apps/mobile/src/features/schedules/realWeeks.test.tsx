@@ -2,7 +2,17 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { launchSignedIn, openScreen, press, standIn, wire } from '@/testing/app';
 
-import { gone, isWrite, nextAlarm, pick, pressAdd, row, shown } from './testing/screens';
+import {
+  addAlarm,
+  deleteRow,
+  gone,
+  isWrite,
+  nextAlarm,
+  pick,
+  pressAdd,
+  row,
+  shown,
+} from './testing/screens';
 
 const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 const WORKDAY = { type: 'alarm', days: [1, 2, 3, 4, 5], level: 1, enabled: true };
@@ -128,9 +138,7 @@ test('one Undo brings back two deleted alarms, each as it ran', async () => {
   await openScreen('Schedules');
   await row('06:45', 'Error');
   await standIn.refuse(member.serial, null);
-  for (const time of ['06:45', '08:00']) {
-    fireEvent(await row(time), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
-  }
+  for (const time of ['06:45', '08:00']) await deleteRow(time);
   await shown('2 schedules were deleted.');
   await press('Undo');
   await row('06:30', 'Synced');
@@ -152,4 +160,28 @@ test('a mattress whose firmware drops dates is said not to ring for them', async
   await launchSignedIn(member);
   await nextAlarm(/06:30.*Mattress needs an update/);
   await shown(/no alarm will ring/);
+});
+
+test('an alarm saved just after its time rings tomorrow, also once deleted and brought back', async () => {
+  await standIn.setNow('2027-01-12T04:58:05+09:00');
+  await launchSignedIn(member);
+  await openScreen('Schedules');
+  await addAlarm('04:58');
+  await shown(/^Saved. Set for tomorrow at 04:58/);
+  await deleteRow('04:58', 'Synced');
+  await press('Undo');
+  await row('04:58', 'Synced');
+  expect((await standIn.mattress(member.serial)).log).toEqual([]);
+});
+
+test('an alarm that rang early and was stopped is no longer the next', async () => {
+  await add('06:30', { wakeWindowMin: 10 });
+  await expectHeld({ wakeWindowMin: 10 });
+  await standIn.moveSleeper(member.serial, 'lieDown');
+  await setNow('12T06:27');
+  await standIn.moveSleeper(member.serial, 'stir');
+  await setNow('12T06:28');
+  await launchSignedIn(member);
+  await press(/^Stop/);
+  await nextAlarm(/tomorrow.*06:30/);
 });

@@ -18,6 +18,7 @@ import {
 import {
   addAlarm,
   breakWrites,
+  deleteRow,
   gone,
   isWrite,
   nextAlarm,
@@ -197,6 +198,7 @@ test('a save whose request hangs is sent once after the app is killed', async ()
   breakWrites('hang');
   await addAlarm('06:30');
   await row('06:30', 'Waiting on this phone');
+  expect(screen.queryByText(/^Next alarm in|Rings/)).toBeNull();
   await killApp();
   wire.mend();
   launchApp();
@@ -211,7 +213,7 @@ test('a delete made offline and on another phone leaves nothing behind', async (
   wire.cut();
   act(() => setConnected(false));
   await openScreen('Schedules');
-  fireEvent(await row('06:30'), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
+  await deleteRow('06:30');
   await shown(/^Your changes are saved here/);
   await api('DELETE', `/schedules/${id}`);
   wire.mend();

@@ -1,5 +1,10 @@
-import { comparePlans, isSameAway, nextOfType } from '@smart-mattress/domain';
-import type { Occurrence, SchedulePlan } from '@smart-mattress/domain';
+import {
+  comparePlans,
+  isSameAway,
+  nextOfType,
+  type Occurrence,
+  type SchedulePlan,
+} from '@smart-mattress/domain';
 
 import type { Plans } from './plansOf';
 

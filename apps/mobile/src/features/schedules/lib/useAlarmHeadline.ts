@@ -1,8 +1,9 @@
-import { nextOfType, type Occurrence } from '@smart-mattress/domain';
+import type { Occurrence } from '@smart-mattress/domain';
 
 import { useTranslation } from '@/copy';
 
 import { useMismatch } from './useMismatch';
+import { useNextAlarm } from './useNextAlarm';
 import type { Plans } from './plansOf';
 import { useScheduleWords } from './useScheduleWords';
 
@@ -18,9 +19,9 @@ export function useAlarmHeadline(plans: Plans | null): AlarmHeadline | null {
   const { t } = useTranslation();
   const words = useScheduleWords();
   const mismatch = useMismatch(plans);
+  const asked = useNextAlarm(plans, 'wanted');
+  const alarm = useNextAlarm(plans, 'held');
   if (!plans) return null;
-  const asked = nextOfType(plans.wanted, 'alarm', plans.now);
-  const alarm = nextOfType(plans.held, 'alarm', plans.now);
   const isHeld = asked?.at === alarm?.at;
   if (!isHeld && !mismatch) {
     return { text: t('schedules.headline.sending'), alarm: null };

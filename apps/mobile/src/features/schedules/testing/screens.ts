@@ -30,6 +30,10 @@ export const row = (time, state = '') =>
     expect(found).toHaveTextContent(new RegExp(`^${time}.*${state}`));
     return found;
   });
+export const deleteRow = async (time, state = '') =>
+  fireEvent(await row(time, state), 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
 export const gone = (text) => waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
 export const shown = (text) => screen.findAllByText(text);
 export const isWrite = ({ method, path }) => method !== 'GET' && path.startsWith('/schedules');

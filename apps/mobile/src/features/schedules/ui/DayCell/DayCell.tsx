@@ -31,7 +31,8 @@ interface IDayCellProps {
 }
 
 export function DayCell(props: IDayCellProps): ReactElement {
-  const { date, today, label, time, timeStyle, ink, wash, moreAlarms, icons, isChecked, onPress } = props;
+  const { date, today, label, time, timeStyle, ink, wash, moreAlarms, icons, isChecked, onPress } =
+    props;
   const styles = useStyles();
   const inkStyle = ink !== undefined && { color: ink };
   return (
@@ -70,7 +71,9 @@ export function DayCell(props: IDayCellProps): ReactElement {
           </AppText>
         ) : null}
         {icons
-          ? icons.split(' ').map((name) => <Icon key={name} name={name as IconName} size={12} tone="soft" />)
+          ? icons
+              .split(' ')
+              .map((name) => <Icon key={name} name={name as IconName} size={12} tone="soft" />)
           : null}
       </View>
     </>

@@ -8,7 +8,13 @@ import { AppText } from '@/ui/AppText';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 
-import { firstAlarmOf, isPlainWeek, listCalendarDays, mondayOf, type CalendarDay } from '../../lib/calendarDays';
+import {
+  firstAlarmOf,
+  isPlainWeek,
+  listCalendarDays,
+  mondayOf,
+  type CalendarDay,
+} from '../../lib/calendarDays';
 import { listMarks, MARK_ICONS } from '../../lib/dayMarks';
 import { useAlarmColors } from '../../lib/useAlarmColors';
 import { CalendarCard } from '../CalendarCard';
@@ -69,7 +75,9 @@ export function ScheduleCalendar({
         ink={color?.ink}
         wash={color?.wash}
         moreAlarms={Math.max(0, ringing.length - 1)}
-        icons={listMarks([day]).map((mark) => MARK_ICONS[mark]).join(' ')}
+        icons={listMarks([day])
+          .map((mark) => MARK_ICONS[mark])
+          .join(' ')}
         onPress={setOpenDate}
       />
     );

@@ -27,7 +27,7 @@ export function UpNextRun(props: IUpNextRunProps): ReactElement {
   const { t } = useTranslation();
   const words = useScheduleWords();
   return (
-    <RunRow actions={[action]} onPress={onPress}>
+    <RunRow isLarge={isLarge} actions={[action]} onPress={onPress}>
       <AppText variant="note" tone="soft">
         {words.list([
           run.type === 'alarm'

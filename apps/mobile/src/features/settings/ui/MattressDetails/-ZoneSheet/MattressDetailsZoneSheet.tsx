@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { useZoneErrorText } from '@/features/schedules/lib/useZoneErrorText';
 import { useChangeZone } from '@/hooks/useDevice';
-import { useErrorText } from '@/hooks/useErrorText';
 import { AppText } from '@/ui/AppText';
 import { BottomSheet } from '@/ui/BottomSheet';
 import { Button } from '@/ui/Button';
@@ -21,7 +21,7 @@ export function MattressDetailsZoneSheet({
   onClose,
 }: IMattressDetailsZoneSheetProps): ReactElement {
   const { t } = useTranslation();
-  const errorText = useErrorText();
+  const errorText = useZoneErrorText();
   const [zone, setZone] = useState<string | null>(null);
   const { mutate, reset, isPending, error } = useChangeZone();
 
@@ -37,6 +37,7 @@ export function MattressDetailsZoneSheet({
       ) : (
         <>
           <AppText>{t('settings.zoneChangeNote', { zone })}</AppText>
+          <AppText variant="note" tone="soft">{t('schedules.zone.weeklyNote')}</AppText>
           {error && <Notice tone="problem" message={errorText(error)} />}
           <Button
             label={t('common.save')}
