@@ -161,7 +161,7 @@ test('an alarm can be stopped after the phone was turned with the editor open', 
   standIn,
 }) => {
   const member = await standIn.addSleeper();
-  const alarm = { type: 'alarm', time: '09:30', days: [1], level: 1, enabled: true };
+  const alarm = { type: 'alarm', time: '21:30', days: [1], level: 1, enabled: true };
   await standIn.call(member.token, 'POST', '/schedules', alarm);
   await signIn(page, member);
   await page.getByRole('button', { name: /^Next alarm/ }).click();
@@ -169,10 +169,10 @@ test('an alarm can be stopped after the phone was turned with the editor open', 
   await page.setViewportSize({ width: 640, height: 320 });
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByRole('heading', { name: 'Home' })).toBeVisible();
-  await standIn.setNow('2027-01-11T09:30:01+09:00');
+  await standIn.setNow('2027-01-11T21:30:01+09:00');
   await expect(page.getByRole('button', { name: 'Stop the alarm' })).toBeInViewport({ ratio: 1 });
   await page.getByRole('button', { name: /^Snooze/ }).click();
-  await expect(page.getByText('Snoozed until 09:39')).toBeVisible();
+  await expect(page.getByText('Snoozed until 21:39')).toBeVisible();
 });
 
 test('a double tap on Save adds one alarm', async ({ page, sleeper }) => {

@@ -16,7 +16,7 @@ import {
   nextActiveFrom,
   syncStateOf,
   toIso,
-  withDatesFixed,
+  toStoredFields,
 } from '@smart-mattress/domain';
 import type { IdentifiedSchedule, Instant } from '@smart-mattress/domain';
 import type { z } from 'zod';
@@ -89,7 +89,7 @@ async function save(
 ): Promise<Schedule> {
   checkFieldsAgree(edit);
   const calendar = { away: awayOf(mattress), ...calendarAt(mattress.timeZone, now) };
-  const draft = { id: edit.id, ...withDatesFixed(edit, calendar.utcOffsets, now) };
+  const draft = { id: edit.id, ...toStoredFields(edit, calendar.utcOffsets, now) };
   const refusal = findRefusal(draft, itemsOf(all), calendar.utcOffsets, now);
   if (refusal) throw toRefusalError(refusal, draft.type);
 

@@ -1,14 +1,14 @@
 import { expect, test } from 'vitest';
 
 import { aSchedule, calendarOf, TOKYO } from '../testing/fixtures';
-import { withoutOnceDate, withDatesFixed } from './fields';
+import { withoutOnceDate, toStoredFields } from './fields';
 import { nextOccurrence } from './occurrences';
 import { isActive } from './once';
 import type { IdentifiedSchedule } from './schedule';
 
 const MONDAY = Date.parse('2027-01-11T09:00+09:00');
 const saved = (changes: Partial<IdentifiedSchedule>) => ({
-  ...withDatesFixed(aSchedule(changes), TOKYO, MONDAY),
+  ...toStoredFields(aSchedule(changes), TOKYO, MONDAY),
   id: 'saved',
 });
 

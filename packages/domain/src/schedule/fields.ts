@@ -60,7 +60,7 @@ export function withoutPastDates<Fields extends ScheduleFields>(
  * The fields as they are stored at `now`. A one-off without a date gets one. Past dates go, and so
  * does a move that has no run to move or leaves it where it was.
  */
-export function withDatesFixed(
+export function toStoredFields(
   schedule: ScheduleFields,
   offsets: UtcOffsets,
   now: Instant,

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { aSchedule, offsetsByIntl, wallClock } from '../testing/fixtures';
-import { withDatesFixed } from './fields';
+import { toStoredFields } from './fields';
 import { findClash } from './findRefusal';
 import { listOccurrences, nextOccurrence } from './occurrences';
 import type { Calendar, IdentifiedSchedule } from './schedule';
@@ -107,7 +107,7 @@ describe.each([
             .map(({ at, date }) => `${at} ${date}`);
         expect(listRuns(schedule)).toEqual(expected.sort());
         // Saving prunes, and must neither lose a run nor add one.
-        expect(listRuns({ ...withDatesFixed(schedule, utcOffsets, now), id: 'a' })).toEqual(
+        expect(listRuns({ ...toStoredFields(schedule, utcOffsets, now), id: 'a' })).toEqual(
           expected,
         );
         if (expected[0]) {

@@ -35,7 +35,8 @@ export function findRotaEnd({ schedules, calendar }: SchedulePlan, now: Instant)
   const { utcOffsets } = calendar;
   // The server gives a spent schedule as switched off.
   const alarms = schedules.filter(
-    (schedule) => schedule.type === 'alarm' && (schedule.enabled || isSpent(schedule, utcOffsets, now)),
+    (schedule) =>
+      schedule.type === 'alarm' && (schedule.enabled || isSpent(schedule, utcOffsets, now)),
   );
   if (alarms.some(({ days }) => days.length >= WORKING_DAYS)) return null;
   const dated = alarms

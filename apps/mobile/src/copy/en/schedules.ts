@@ -160,7 +160,8 @@ export const schedules = {
   zone: {
     weeklyNote: 'A weekly one whose time has already passed there today waits for its next day.',
     past: 'In that time zone, the next {{name}} would already be past. Please move or skip it first.',
-    clash: 'In that time zone, another schedule would clash with the {{name}}. Please change one of them first.',
+    clash:
+      'In that time zone, another schedule would clash with the {{name}}. Please change one of them first.',
   },
   rota: {
     ends: 'Your dated alarms run out after {{date}}.',

@@ -9,7 +9,7 @@ import {
   nextDateWithTime,
   repeatOf,
   withoutOnceDate,
-  withDatesFixed,
+  toStoredFields,
 } from '@smart-mattress/domain';
 import type {
   Instant,
@@ -67,7 +67,7 @@ export function toFields(values: EditorValues, offsets: UtcOffsets, now: Instant
     // Pasted text can hold line ends and tabs.
     label: label && normalizeName(label),
   };
-  return withDatesFixed(fields, offsets, now);
+  return toStoredFields(fields, offsets, now);
 }
 
 /** What follows from the sleeper's `changes`, for the fields that they have not set themselves. */

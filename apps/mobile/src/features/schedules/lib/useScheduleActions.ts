@@ -3,7 +3,7 @@ import {
   isSpent,
   nextOccurrence,
   repeatOf,
-  withDatesFixed,
+  toStoredFields,
   withoutOnceDate,
   type ScheduleFields,
 } from '@smart-mattress/domain';
@@ -57,7 +57,7 @@ export function useScheduleActions(): ScheduleActions {
     const dated = isSpent(item, utcOffsets, now) ? withoutOnceDate(item) : item;
     const skipDates = repeatOf(item) === 'once' ? [] : item.skipDates;
     const draft = {
-      ...withDatesFixed({ ...dated, skipDates, enabled: true }, utcOffsets, now),
+      ...toStoredFields({ ...dated, skipDates, enabled: true }, utcOffsets, now),
       id,
     };
     const refusal = findRefusal(draft, intendedSchedules(readItems()), utcOffsets, now);

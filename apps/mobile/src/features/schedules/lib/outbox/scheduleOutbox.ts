@@ -1,5 +1,5 @@
 import type { Device } from '@smart-mattress/contract';
-import { toIso, withDatesFixed, type Instant, type ScheduleFields } from '@smart-mattress/domain';
+import { toIso, toStoredFields, type Instant, type ScheduleFields } from '@smart-mattress/domain';
 
 import { isUnsent, type Outbox } from '@/storage/outbox';
 
@@ -35,7 +35,7 @@ export function createScheduleOutbox(
     return outbox.update<ScheduleEdit>('scheduleEdits', (edits) => {
       let base = revision;
       while (ownRevisionsOf(outbox).has(`${id}@${base + 1}`)) base += 1;
-      const fields = draft && withDatesFixed(draft, utcOffsets, now());
+      const fields = draft && toStoredFields(draft, utcOffsets, now());
       const edit = {
         editId: newId(),
         scheduleId: id,

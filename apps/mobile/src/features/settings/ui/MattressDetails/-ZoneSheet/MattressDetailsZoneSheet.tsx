@@ -37,7 +37,9 @@ export function MattressDetailsZoneSheet({
       ) : (
         <>
           <AppText>{t('settings.zoneChangeNote', { zone })}</AppText>
-          <AppText variant="note" tone="soft">{t('schedules.zone.weeklyNote')}</AppText>
+          <AppText variant="note" tone="soft">
+            {t('schedules.zone.weeklyNote')}
+          </AppText>
           {error && <Notice tone="problem" message={errorText(error)} />}
           <Button
             label={t('common.save')}
