@@ -110,8 +110,8 @@ export const schedules: Translated<typeof english> = {
     changeWarmUp: '今夜だけ変更',
     warm: 'ベッドを温める',
     noWarmUp: 'ヒーター予約なし',
-    silent: '{{when}}は鳴りません',
-    skipNotHeld: '{{when}}はスキップの予定',
+    silent: '{{when}}は\n鳴りません',
+    skipNotHeld: '{{when}}は\nスキップの予定',
     why: {
       date: 'スキップしています。',
       holiday: '祝日のためです。',

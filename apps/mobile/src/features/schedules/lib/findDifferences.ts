@@ -2,11 +2,15 @@ import {
   comparePlans,
   isSameAway,
   nextOfType,
+  SECOND_MS,
   type Occurrence,
   type SchedulePlan,
 } from '@smart-mattress/domain';
 
 import type { Plans } from './plansOf';
+
+/** While phone and mattress are online a change arrives within this time, so a warning waits. */
+export const GRACE_MS = 3 * SECOND_MS;
 
 export interface Differences {
   /** The next alarm and the next warm-up, if the mattress will not run them. */
@@ -33,9 +37,9 @@ export function findDifferences({
   const hasOldAway = !isSameAway(away, mattress.away);
   // Under the same settings a synced schedule runs alike in both plans, and need not be compared.
   const synced = oldZone || hasOldAway ? [] : items.filter(({ state }) => state === 'synced');
-  const withoutSynced = ({ schedules, calendar }: SchedulePlan): SchedulePlan => ({
-    schedules: schedules.filter(({ id }) => !synced.some((item) => item.id === id)),
-    calendar,
+  const withoutSynced = (plan: SchedulePlan): SchedulePlan => ({
+    ...plan,
+    schedules: plan.schedules.filter(({ id }) => !synced.some((item) => item.id === id)),
   });
   const difference = comparePlans(withoutSynced(wanted), withoutSynced(held), now);
   const missing = difference.missing.filter(

@@ -1,10 +1,10 @@
-import type { Occurrence } from '@smart-mattress/domain';
+import { nextOfType, type Occurrence } from '@smart-mattress/domain';
 
 import { useTranslation } from '@/copy';
+import { useAlarmState } from '@/features/control/lib/useAlarmState';
 
-import { useMismatch } from './useMismatch';
-import { useNextAlarm } from './useNextAlarm';
 import type { Plans } from './plansOf';
+import { useMismatch } from './useMismatch';
 import { useScheduleWords } from './useScheduleWords';
 
 interface AlarmHeadline {
@@ -19,9 +19,14 @@ export function useAlarmHeadline(plans: Plans | null): AlarmHeadline | null {
   const { t } = useTranslation();
   const words = useScheduleWords();
   const mismatch = useMismatch(plans);
-  const asked = useNextAlarm(plans, 'wanted');
-  const alarm = useNextAlarm(plans, 'held');
+  const ringsAgainAt = useAlarmState()?.ringsAgainAt;
   if (!plans) return null;
+  const asked = nextOfType(plans.wanted, 'alarm', plans.now);
+  const alarm = nextOfType(plans.held, 'alarm', plans.now);
+  if (ringsAgainAt && (!alarm || ringsAgainAt < alarm.at)) {
+    const duration = words.countdown(ringsAgainAt)!;
+    return { text: t('schedules.headline.soon', { duration }), alarm: null };
+  }
   const isHeld = asked?.at === alarm?.at;
   if (!isHeld && !mismatch) {
     return { text: t('schedules.headline.sending'), alarm: null };

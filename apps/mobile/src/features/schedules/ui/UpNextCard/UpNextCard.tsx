@@ -22,7 +22,6 @@ import type { ScheduleItem } from '../../lib/outbox/scheduleItems';
 import { openEditor, openScheduleList } from '../../lib/routes';
 import { runStateOf } from '../../lib/runStateOf';
 import { useMismatch } from '../../lib/useMismatch';
-import { useNextAlarm } from '../../lib/useNextAlarm';
 import { usePlans } from '../../lib/usePlans';
 import { useRunActions } from '../../lib/useRunActions';
 import { MoveRunForm } from '../MoveRunForm';
@@ -50,13 +49,13 @@ export function UpNextCard({ isLead = false, alarmNote }: IUpNextCardProps): Rea
   const { t } = useTranslation();
   const plans = usePlans();
   const mismatch = useMismatch(plans);
-  const alarm = useNextAlarm(plans, 'wanted');
   const { restore } = useRunActions();
   const [sheet, setSheet] = useState<Occurrence | 'warmBy' | null>(null);
   if (!plans) return <SchedulesPlaceholder height={190} />;
 
   const { items, wanted, held, mattress, now } = plans;
   const isOfflineWithAlarm = !mattress.online && nextOfType(held, 'alarm', now) !== null;
+  const alarm = nextOfType(wanted, 'alarm', now);
   const warmUp = nextOfType(wanted, 'heater', now);
   const tonight = listTonightsWarmUps(wanted, now).find(({ at, skip }) => at > now && !skip);
   const close = (): void => setSheet(null);
