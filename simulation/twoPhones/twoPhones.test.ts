@@ -19,6 +19,7 @@ import { startPhone, type Phone } from './phone';
 import { createSleeper } from './sleeper';
 
 vi.mock('expo-sqlite', () => import('@/testing/native/sqlite'));
+vi.mock('@react-native-async-storage/async-storage', () => ({ default: { setItem: vi.fn() } }));
 // Hashing a password would take longer than the rest of a seed.
 vi.mock('@node-rs/argon2', () => ({ hash: async () => 'hash', verify: async () => true }));
 

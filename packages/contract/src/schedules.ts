@@ -92,6 +92,8 @@ export type Schedule = z.infer<typeof schedule>;
 const editFields = scheduleFields.extend({
   /** An edit queued for an earlier link gets `no_mattress`, and reaches no other. */
   linkId: id.optional(),
+  /** Tells a repeat of an edit from another edit. */
+  editId: id.optional(),
   /** When the sleeper made an edit that has waited on the phone. */
   editedAt: instant.optional(),
 });
@@ -109,7 +111,6 @@ export const scheduleUpdate = editFields.extend({
   moves: moves.unwrap().optional(),
   keptHolidays: keptHolidays.unwrap().optional(),
   revision: revision.optional(),
-  editId: id.optional(),
 });
 export type ScheduleUpdate = z.input<typeof scheduleUpdate>;
 

@@ -119,6 +119,10 @@ async function remove(
   if (schedule) await recordPlanChange(trx, mattress, { kind: 'scheduleDeleted', schedule }, now);
 }
 
+function staleEdit(): ApiError {
+  return new ApiError('stale_edit', 'This schedule was changed elsewhere');
+}
+
 async function refuseIfDeleted(trx: Trx, ownerId: string, id: string): Promise<void> {
   if (await isDeleted(trx, ownerId, id)) throw new ApiError('deleted', 'This schedule was deleted');
 }
@@ -143,14 +147,18 @@ export async function getSchedules(context: Context, ownerId: string): Promise<S
 export function createSchedule(
   { write, now }: Context,
   ownerId: string,
-  { id = randomUUID(), linkId, ...fields }: z.output<typeof scheduleCreate>,
+  { id = randomUUID(), linkId, editId, ...fields }: z.output<typeof scheduleCreate>,
 ): Promise<{ saved: Schedule; isNew: boolean }> {
   return write(async (trx) => {
     const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId), linkId);
     const all = await listSchedules(trx, ownerId);
     const stored = all.find(({ item }) => item.id === id);
+    // Not a repeat: a late copy of an earlier try made the schedule, and it has been changed since.
+    const isChanged = stored !== undefined && stored.item.revision > 1;
+    if (isChanged && editId && (await insertEditId(trx, ownerId, id, editId))) throw staleEdit();
     if (stored) return { saved: toSchedule(stored, mattress, now()), isNew: false };
     await refuseIfDeleted(trx, ownerId, id);
+    if (editId) await insertEditId(trx, ownerId, id, editId);
     const { utcOffsets } = calendarAt(mattress.timeZone, now());
     const displaced = findDisplaced(fields, itemsOf(all), utcOffsets, now());
     const others = all.filter(({ item }) => item !== displaced);
@@ -181,7 +189,7 @@ export function updateSchedule(
     }
     if (!isNewEdit) return toSchedule(stored, mattress, now());
     if (revision !== undefined && revision !== stored.item.revision) {
-      throw new ApiError('stale_edit', 'This schedule was changed elsewhere');
+      throw staleEdit();
     }
     // An alarm that becomes a heater timer cannot keep its wake window.
     const kept =

@@ -132,7 +132,7 @@ test('a refusal names the other item, stays, and holds nothing up', async () => 
   ]);
 });
 
-test('a late copy of a refused add does not swallow its correction', async () => {
+async function correctAddThatLandsLate() {
   const { phone, edits, path } = await phoneWithAlarm();
   const id = await edits.add(alarm('06:30'));
   let lateCopy = async (): Promise<unknown> => null;
@@ -144,8 +144,22 @@ test('a late copy of a refused add does not swallow its correction', async () =>
   );
   await elsewhere('DELETE', path);
   await lateCopy();
+  return { phone, id };
+}
+
+test('a late copy of a refused add does not swallow its correction', async () => {
+  const { phone } = await correctAddThatLandsLate();
   await phone.drain();
   expect([phone.queue(), await serverTimes()]).toEqual([[], ['07:00']]);
+});
+
+test('that correction is a conflict if another phone has changed the late copy', async () => {
+  const { phone, id } = await correctAddThatLandsLate();
+  await elsewhere('PUT', `/schedules/${id}`, alarm('08:00'));
+  await phone.drain();
+  expect(phone.queue()).toMatchObject([
+    { fields: { time: '07:00' }, refusal: { code: 'stale_edit' } },
+  ]);
 });
 
 test.each([

@@ -23,11 +23,11 @@ async function request(
 ): Promise<Schedule | null> {
   const params = { id };
   if (fields === null) return client('DELETE /schedules/:id', { params, signal }).then(() => null);
-  const body = { ...fields, linkId, editedAt };
+  const body = { ...fields, linkId, editId, editedAt };
   if (base === UNSAVED) return client('POST /schedules', { body: { ...body, id }, signal });
   return client('PUT /schedules/:id', {
     params,
-    body: { ...body, editId, revision: base },
+    body: { ...body, revision: base },
     signal,
   });
 }
