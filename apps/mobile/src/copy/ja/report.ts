@@ -27,7 +27,7 @@ export const report: Translated<typeof english> = {
   percent: '{{value}}%',
   notKnown: '不明',
   slept: '{{duration}}眠りました',
-  napped: '仮眠は{{duration}}でした',
+  napped: '{{duration}}の仮眠をとりました',
   sleptYesterday: '昨日は{{duration}}眠りました',
   asleep: '睡眠 {{duration}}',
   total: '睡眠時間の合計',

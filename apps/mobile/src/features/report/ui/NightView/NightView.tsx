@@ -39,8 +39,10 @@ export function NightView({ date, range, onSelect, onLeave }: INightViewProps): 
   const { nightOf, main } = night;
   const datesOf = (one: LocalDate): string => words.dates(one, morningAfter(one), range.lastNight);
   const isLastNight = nightOf === range.lastNight;
+  // Naps and a day sleep are not called last night.
+  const isOvernight = main ? !isByDay(main) : night.naps.length === 0;
   const name = words.list(
-    isLastNight && t(main && isByDay(main) ? 'report.latest' : 'report.lastNight'),
+    isLastNight && t(isOvernight ? 'report.lastNight' : 'report.latest'),
     datesOf(nightOf),
   );
   const openNewest = {

@@ -94,7 +94,9 @@ export function LastNightBlockCard({
   }
 
   const parts = [...night.sleeps, ...night.naps];
+  const total = words.list(t('report.total'), format.duration(asleepMin));
   const notes = [
+    !isLastNight && (parts.length > 1 ? total : asleep),
     ...(parts.length > 1 ? parts : []).map((part) =>
       words.list(
         words.kind(part),
@@ -102,8 +104,8 @@ export function LastNightBlockCard({
         part.id !== main.id && words.when(part),
       ),
     ),
-    words.list(!isLastNight && asleep, corrected, main.simulated && t('report.simulated')),
-  ].filter(Boolean);
+    words.list(corrected, main.simulated && t('report.simulated')),
+  ].flatMap((note) => note || []);
 
   return (
     <Card onPress={open}>
