@@ -34,7 +34,8 @@ export function createObserver(clocks: Clocks) {
   const starts = new Map<string, Start>();
   /** Runs whose set time passed, on the controller's clock, while it held them. */
   const owed = new Map<string, { type: string; at: number }>();
-  const cuts: { from: number; to: number }[] = [];
+  /** `heldAfter` is the plan after the first step that follows the cut. */
+  const cuts: { from: number; to: number; heldAfter?: readonly any[] }[] = [];
   let held: readonly any[] = [];
   let seenTime = clocks.now;
   let savedAt = clocks.now;
@@ -97,7 +98,12 @@ export function createObserver(clocks: Clocks) {
     else if (beyondControl.misled || hasForgotten) return;
     else if (line.outcome === 'noPower') {
       const [from, to] = line.type === 'alarm' ? [at, at + HALF_HOUR_MS] : [at - HALF_HOUR_MS, at];
-      const isInCut = cuts.some((cut) => cut.from < from + MINUTE_MS && cut.to > to - MINUTE_MS);
+      const isInCut = cuts.some(({ heldAfter = [], ...cut }) => {
+        const isStillHeld = plainRuns(heldAfter, at - 1, at)
+          .map(nameOf)
+          .includes(name);
+        return cut.from < from + MINUTE_MS && cut.to > (isStillHeld ? to - MINUTE_MS : from);
+      });
       assert(isInCut, `${name} is blamed on a power cut`);
     } else {
       assert(!owed.has(name), `${name} was held, but reads ${line.outcome}`);
@@ -167,6 +173,7 @@ export function createObserver(clocks: Clocks) {
       for (const run of plainRuns(held, seenTime, now)) owed.set(nameOf(run), run);
       seenTime = now;
       held = controller.memory.plan?.schedules ?? [];
+      if (cuts.length > 0) cuts.at(-1)!.heldAfter ??= held;
 
       const ringing = controller.memory.alarms.map(nameOf);
       assert.equal(new Set(ringing).size, ringing.length, 'an alarm is under way twice');

@@ -48,7 +48,9 @@ function endIfOver(memory: Memory, alarm: Alarm, now: Instant): Memory {
   if (alarm.wasOccupied && hasBeenEmptyForAMinute(memory)) {
     return endRun(memory, alarm, 'gotUp', now);
   }
-  if (alarm.isWithdrawn && phase !== 'ringing') return endRun(memory, alarm, 'cancelled', now);
+  // A snooze that ends in this very step, as at a boot, has made no sound yet.
+  const isSilent = phase !== 'ringing' || (alarm.snoozes > 0 && alarm.triesFrom === now);
+  if (alarm.isWithdrawn && isSilent) return endRun(memory, alarm, 'cancelled', now);
   if (phase === 'resting' && !alarm.wasOccupied && readsEmpty(memory, now)) {
     return endRun(memory, alarm, 'emptyBed', now);
   }

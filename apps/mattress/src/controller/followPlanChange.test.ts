@@ -1,7 +1,7 @@
 import { toIso } from '@smart-mattress/domain';
 import { describe, expect, it } from 'vitest';
 
-import { alarm, Bench, jan } from '../testing/bench';
+import { alarm, Bench, heater, jan, planOf } from '../testing/bench';
 
 const savedAt = (time: string, dayAndTime: string, id = 'a') =>
   alarm(time, { id, revision: 2, activeFrom: toIso(jan(dayAndTime)) });
@@ -39,6 +39,39 @@ describe('an alarm that was saved in time and reaches the bed late', () => {
   ])('for %s as %s does not ring after the one that it replaced', (time, id) => {
     const bench = offlineUntil('06:31').sleep('a').runTo(jan('11 06:40'));
     expect(bench.hold([savedAt(time, '10 23:00', id)]).when('rang')).toEqual([jan('11 06:30')]);
+  });
+});
+
+describe('a change that was made during a power cut, with the old 06:30 still due at the boot', () => {
+  const bootWith = (schedules: ReturnType<typeof alarm>[]) =>
+    new Bench(jan('10 22:00'))
+      .hold([alarm('06:30', { id: 'a' }), heater('07:05')])
+      .powerCutUntil(jan('11 06:45'), { isOnline: true, plan: planOf(schedules) })
+      .runTo(jan('11 12:00'));
+
+  it.each([
+    ['deleted', [], []],
+    ['skipped', [{ ...savedAt('06:30', '10 23:00'), skipDates: ['2027-01-11'] }], []],
+    ['made later', [savedAt('09:00', '10 23:00')], ['11 09:00']],
+    ['made a little later', [savedAt('06:40', '10 23:00')], ['11 06:45']],
+    ['made earlier', [savedAt('05:30', '10 23:00')], ['11 06:45']],
+    ['replaced by an earlier one', [savedAt('05:30', '10 23:00', 'b')], ['11 06:45']],
+    ['deleted and brought back', [savedAt('06:30', '10 23:00', 'b')], ['11 06:45']],
+  ])('rings only what is still wanted when it was %s', (_, schedules, rings) => {
+    expect(bootWith(schedules).when('rang')).toEqual(rings.map(jan));
+  });
+
+  it('ends a deleted alarm whose snooze ran out meanwhile', () => {
+    const bench = offlineUntil('06:31').send('stop', { snoozeMin: 9 });
+    bench.powerCutUntil(jan('11 06:45'), { isOnline: true, plan: planOf([]) });
+    expect(bench.switches('ringing')).toEqual(['06:30', '06:31']);
+  });
+
+  it('does not claim that the dropped runs began', () => {
+    expect(bootWith([]).events).toMatchObject([
+      { type: 'alarm', kind: 'missed', cause: 'power' },
+      { type: 'heater', kind: 'missed', cause: 'power' },
+    ]);
   });
 });
 

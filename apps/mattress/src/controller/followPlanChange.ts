@@ -4,8 +4,9 @@ import { occurrenceOn, type Instant, type Occurrence } from '@smart-mattress/dom
 
 import { startAlarm } from './alarms';
 import { startTimer } from './heat';
-import type { Alarm, Memory } from './memory';
-import { endRun, isHandled, isSameRun, listRuns, ON_TIME_MS } from './runs';
+import type { Alarm, Memory, Run } from './memory';
+import { addPastRun, createRun, endRun, isHandled, isSameRun, listRuns, ON_TIME_MS } from './runs';
+import { withoutRun } from './runs';
 import { readsEmpty } from './sensor';
 import { listPlanned } from './timetable';
 
@@ -19,6 +20,20 @@ function listAlarms(plan: Plan | null, after: Instant, until: Instant): Occurren
 /** Under any id, so that a delete that was undone makes no difference. */
 function hasAlarmAt(plan: Plan | null, at: Instant): boolean {
   return listAlarms(plan, at - 1, at).length > 0;
+}
+
+/** Runs that the old plan was about to start late, as at a boot, and that the new plan lacks. */
+function listDroppedLateStarts({ plan, alarms, timers }: Memory, now: Instant): Run[] {
+  return [...alarms, ...timers].filter(
+    ({ type, at, startedAt, cause }) =>
+      startedAt === now &&
+      (cause === 'power' || cause === 'clock') &&
+      !listPlanned(plan, at - 1, at).some((run) => run.type === type && run.at === at),
+  );
+}
+
+function markMissed(memory: Memory, run: Run): Memory {
+  return addPastRun(withoutRun(memory, run), createRun(memory, run, 'missed', run.cause));
 }
 
 /** A new time or new days leave a running alarm wanted: the edit is for the mornings to come. */
@@ -85,29 +100,35 @@ function hasRungInItsPlace(memory: Memory, run: Occurrence): boolean {
   );
 }
 
-/** Whether the new plan has taken away, in favour of `run`, an alarm that had yet to ring. */
+/** Whether the new plan has taken away, in favour of `run`, an alarm set for after `rungUntil`. */
 function replacesWaitingAlarm(
   memory: Memory,
   previous: Plan | null,
   run: Occurrence,
-  now: Instant,
+  rungUntil: Instant,
 ): boolean {
   const earlierVersion = previous?.schedules.find(({ id }) => id === run.scheduleId);
   const edited = previous && earlierVersion && findReplacedRun(earlierVersion, previous, run);
   const isNew = !hasAlarmAt(previous, run.at);
-  return [...(edited ? [edited] : []), ...listAlarms(previous, now, run.at + REPLACEMENT_SPAN_MS)]
-    .filter(({ at }) => isNew && at > now)
+  const following = listAlarms(previous, rungUntil, run.at + REPLACEMENT_SPAN_MS);
+  return [...(edited ? [edited] : []), ...following]
+    .filter(({ at }) => isNew && at > rungUntil)
     .some((waiting) => !hasAlarmAt(memory.plan, waiting.at));
 }
 
-function ringLateArrivals(before: Memory, previous: Plan | null, now: Instant): Memory {
+function ringLateArrivals(
+  before: Memory,
+  previous: Plan | null,
+  rungUntil: Instant,
+  now: Instant,
+): Memory {
   let memory = before;
   for (const run of listAlarms(memory.plan, now - DAY_MS, now)) {
     const wasAskedInTime = askedAtOf(memory.plan, run, now) < run.at;
     if (!wasAskedInTime || isHandled(memory, run) || hasRungInItsPlace(memory, run)) continue;
     const lateBy = now - run.at;
     const isLastChance =
-      !readsEmpty(memory, now) && replacesWaitingAlarm(memory, previous, run, now);
+      !readsEmpty(memory, now) && replacesWaitingAlarm(memory, previous, run, rungUntil);
     if (lateBy <= MAX_LATE_MS || isLastChance) {
       memory = startAlarm(memory, run, lateBy > ON_TIME_MS ? 'lateArrival' : null, now);
     }
@@ -116,6 +137,9 @@ function ringLateArrivals(before: Memory, previous: Plan | null, now: Instant): 
 }
 
 /** Brings what is running in line with a plan that has just replaced `previous`. */
-export function followPlanChange(memory: Memory, previous: Plan | null, now: Instant): Memory {
-  return ringLateArrivals(followTimers(markWithdrawnAlarms(memory, previous), now), previous, now);
+export function followPlanChange(before: Memory, previous: Plan | null, now: Instant): Memory {
+  const dropped = listDroppedLateStarts(before, now);
+  const rungUntil = Math.min(now, ...dropped.map(({ at }) => at - 1));
+  const memory = markWithdrawnAlarms(dropped.reduce(markMissed, before), previous);
+  return ringLateArrivals(followTimers(memory, now), previous, rungUntil, now);
 }

@@ -47,16 +47,19 @@ export function addPastRun(memory: Memory, run: Run): Memory {
   return { ...memory, pastRuns: [...kept, run] };
 }
 
+export function withoutRun(memory: Memory, run: Run): Memory {
+  const isOther = (other: Run): boolean => !isSameRun(other, run);
+  return {
+    ...memory,
+    alarms: memory.alarms.filter(isOther),
+    timers: memory.timers.filter(isOther),
+  };
+}
+
 /** Moves an alarm or a heater timer that is under way to the past runs. */
 export function endRun(memory: Memory, run: Run, ending: RunEnding, endedAt: Instant): Memory {
-  const isOther = (other: Run): boolean => !isSameRun(other, run);
   return addPastRun(
-    {
-      ...memory,
-      alarms: memory.alarms.filter(isOther),
-      timers: memory.timers.filter(isOther),
-      hasSlept: memory.hasSlept && run.type !== 'alarm',
-    },
+    { ...withoutRun(memory, run), hasSlept: memory.hasSlept && run.type !== 'alarm' },
     { ...run, ending, endedAt, isReported: false },
   );
 }
