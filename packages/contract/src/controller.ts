@@ -27,7 +27,7 @@ export type HeldPlan = z.infer<typeof heldPlan>;
 export const plan = heldPlan.extend({
   /** Null while the mattress has no owner. */
   linkId: field.id.nullable(),
-  /** When the zone or the away range was last changed. */
+  /** When the zone, the away range or the controller last changed. No earlier run starts late. */
   settingsSavedAt: field.instant.optional(),
   utcOffsets: field.utcOffsets,
   holidays: z.array(field.localDate),

@@ -168,6 +168,15 @@ describe('a controller', () => {
     expect((await old.report()).plan).toMatchObject({ linkId: null, schedules: [] });
   });
 
+  it('does not have its replacement ring late for what fell due while it was in touch', async () => {
+    const { mattress: old } = await server.addSleeper();
+    const lastContact = server.clock.now();
+    server.clock.advance(10 * MINUTE_MS);
+    const { serial, report } = await server.addMattress();
+    await server.backOffice.ok('POST', `/admin/mattresses/${old.serial}/replace`, { serial });
+    expect(Date.parse((await report()).plan.settingsSavedAt)).toBe(lastContact);
+  });
+
   it("is given back a secret that it has, but not another's", async () => {
     const [mattress, other] = [await server.addMattress(), await server.addMattress()];
     const path = `/admin/mattresses/${mattress.serial}/secret`;

@@ -17,12 +17,12 @@ const timesOf = async (member: Caller) =>
   (await member.read('/schedules')).schedules.map(({ id, time }) => `${id} ${time}`);
 
 /** A backed-up sleeper with two alarms. Their controller has the first release's firmware. */
-async function setUp() {
+async function setUp(firstAlarm = {}) {
   const [file, copy] = [scratch(randomUUID()), scratch(randomUUID())];
   const live = await startTestServer({ database: file });
   onTestFinished(live.close);
   const { member, mattress } = await live.addSleeper();
-  await member.ok('POST', '/schedules', alarm('06:00', { id: 'a' }));
+  await member.ok('POST', '/schedules', alarm('06:00', { id: 'a', ...firstAlarm }));
   await member.ok('POST', '/schedules', alarm('10:00', { id: 'b' }));
   await mattress.catchUp();
   backUp(file, copy);
@@ -84,6 +84,25 @@ describe('after a restore, under the same link', () => {
     expect(timeline.filter(({ kind }) => kind === 'scheduleNotRecovered')).toMatchObject([
       { schedule: { id: 'c' } },
     ]);
+  });
+
+  it('an alarm that the backup lacks stays deleted, if that is done before the mattress calls', async () => {
+    const { member, restore } = await setUp();
+    await member.ok('POST', '/schedules', alarm('04:00', { id: 'c' }));
+    const { phone, sync } = await restore();
+    await phone.ok('DELETE', '/schedules/c');
+    expect((await sync()).plan.schedules.map(({ id }) => id)).toEqual(['a', 'b']);
+  });
+
+  it('the backup’s names and dates outlast a later revision from firmware that drops them', async () => {
+    const rota = { days: [], dates: ['2027-01-20'], label: 'Early', wakeWindowMin: 10 };
+    const { member, mattress, restore } = await setUp(rota);
+    await member.ok('PUT', '/schedules/a', alarm('05:00', rota));
+    const { phone, sync } = await restore();
+    for (const field of ['dates', 'label', 'wakeWindowMin', 'moves', 'activeFrom'])
+      delete mattress.held.schedules[0][field];
+    await sync();
+    expect((await phone.read('/schedules')).schedules[0]).toMatchObject({ time: '05:00', ...rota });
   });
 
   it('a call that is open while the database goes back gets no older plan', async () => {

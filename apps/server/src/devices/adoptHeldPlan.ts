@@ -1,4 +1,4 @@
-import type { HeldPlan, RefusedItem } from '@smart-mattress/contract';
+import type { HeldPlan, PlannedSchedule, RefusedItem } from '@smart-mattress/contract';
 import { findRefusal, type Instant } from '@smart-mattress/domain';
 
 import { calendarAt } from '../calendar/calendar';
@@ -9,12 +9,21 @@ import { recordPlanChange, type PlanChange } from '../mattresses/recordPlanChang
 import { listPlanChanges } from '../mattresses/timelineQueries';
 import {
   deleteForGood,
+  isDeleted,
   itemsOf,
   listSchedules,
-  undeleteId,
   upsertSchedule,
 } from '../schedules/queries';
 import { hasSettings, saveSettings } from './saveSettings';
+
+/** The later revision. The first release's firmware drops `activeFrom` and the fields taken below. */
+function mergeRevisions(held: PlannedSchedule, saved?: PlannedSchedule): PlannedSchedule {
+  if (saved && saved.revision >= held.revision) return saved;
+  if (held.activeFrom || saved?.type !== held.type) return held;
+  const { label, wakeWindowMin, moves, keptHolidays } = saved;
+  const isDated = held.days.length === 0 && held.onceOn === null;
+  return { ...held, label, wakeWindowMin, moves, keptHolidays, dates: isDated ? saved.dates : [] };
+}
 
 /**
  * Takes over a plan that a restore has lost and the controller still holds. What the member has
@@ -46,16 +55,15 @@ export async function adoptHeldPlan(
   const plan = notHeld.filter(({ id }) => keptIds.includes(id));
   const { utcOffsets } = calendarAt(mattress.timeZone, now);
   for (const heldItem of heldItems) {
-    // Older firmware drops fields, so its copy is taken only if it is a later revision.
-    const item =
-      saved.find(({ id, revision }) => id === heldItem.id && revision >= heldItem.revision) ??
-      heldItem;
+    // Deleting a schedule that the backup lacks records no change, only its id.
+    if (await isDeleted(trx, ownerId, heldItem.id)) continue;
+    const savedItem = saved.find(({ id }) => id === heldItem.id);
+    const item = mergeRevisions(heldItem, savedItem);
     if (findRefusal(item, plan, utcOffsets, now)) {
       await recordPlanChange(trx, mattress, { kind: 'scheduleNotRecovered', schedule: item }, now);
       continue;
     }
     plan.push(item);
-    await undeleteId(trx, ownerId, item.id);
     await upsertSchedule(trx, ownerId, { item, updatedAt: now });
   }
   for (const { id } of saved) {

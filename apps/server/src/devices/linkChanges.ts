@@ -17,10 +17,13 @@ import {
   updateMattress,
 } from '../mattresses/queries';
 import { recordAllRuns } from '../schedules/askedRuns';
-import { deleteAllSchedules } from '../schedules/queries';
+import { deleteAllSchedules, undeleteId } from '../schedules/queries';
 import { adoptHeldPlan } from './adoptHeldPlan';
 
-type Settings = Pick<LinkedMattress, 'name' | 'timeZone' | 'awayFrom' | 'awayTo'>;
+type Settings = Pick<
+  LinkedMattress,
+  'name' | 'timeZone' | 'awayFrom' | 'awayTo' | 'settingsSavedAt'
+>;
 type LostLink = Pick<LinkedMattress, 'linkId' | 'linkedAt' | 'linkCount' | 'timeZone' | 'report'>;
 
 const LINK_TOPICS: Topic[] = ['device', 'schedules', 'history', 'savings'];
@@ -67,7 +70,10 @@ export async function startLink(
   await openLink(trx, linked);
   announce(trx, owner.id, LINK_TOPICS);
   wakeOnCommit(trx, mattress.id);
-  return lost ? adoptHeldPlan(trx, linked, JSON.parse(lost.report), now) : linked;
+  if (!lost) return linked;
+  // Schedules that a replaced controller handed on may have gone with the backup's link.
+  for (const { id } of lostPlanOf(mattress)!.schedules) await undeleteId(trx, owner.id, id);
+  return adoptHeldPlan(trx, linked, JSON.parse(lost.report), now);
 }
 
 export async function freeMattress(trx: Trx, id: string): Promise<void> {

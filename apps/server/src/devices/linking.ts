@@ -7,7 +7,7 @@ import { checkZone } from '../calendar/zones';
 import type { Context } from '../context';
 import type { MattressRow } from '../db/schema';
 import { isLinked, lostPlanOf, requireLinked } from '../mattresses/mattress';
-import { findMattress, lockMattress } from '../mattresses/queries';
+import { closeLink, findMattress, listLinks, lockMattress } from '../mattresses/queries';
 import { endLink, freeMattress, startLink, unlink } from './linkChanges';
 import { lockRegistered } from './registry';
 import { toDevice } from './service';
@@ -33,7 +33,13 @@ export async function claimMattress(
       throw new ApiError('has_mattress', 'This account already has a mattress. Unlink it first');
     }
     if (mattress?.pairingCode !== claim.pairingCode) return null;
-    const settings = { name: DEFAULT_NAME[owner.locale], timeZone, awayFrom: null, awayTo: null };
+    const settings = {
+      name: DEFAULT_NAME[owner.locale],
+      timeZone,
+      awayFrom: null,
+      awayTo: null,
+      settingsSavedAt: null,
+    };
     return startLink(trx, mattress, owner, settings, context.now());
   });
   if (!claimed) throw new ApiError('wrong_code', 'The serial number or pairing code is wrong');
@@ -49,8 +55,11 @@ export function unlinkMattress({ write, now }: Context, ownerId: string): Promis
 export function releaseMattress({ write, now }: Context, serial: string): Promise<void> {
   return write(async (trx) => {
     const mattress = await lockRegistered(trx, serial);
-    if (isLinked(mattress)) await unlink(trx, mattress, 'released', now());
-    else if (lostPlanOf(mattress)) await freeMattress(trx, mattress.id);
+    if (isLinked(mattress)) return unlink(trx, mattress, 'released', now());
+    if (lostPlanOf(mattress)) await freeMattress(trx, mattress.id);
+    // The seller may have unlinked it only after the buyer had slept on it.
+    const last = (await listLinks(trx, mattress.id)).at(-1);
+    if (last) await closeLink(trx, last.id, { unlinkedAt: last.unlinkedAt, isReleased: 1 });
   });
 }
 
@@ -68,8 +77,11 @@ export function replaceMattress(
     if (!isLinked(old)) throw new ApiError('not_linked', 'The mattress to replace has no owner');
     if (isLinked(replacement)) throw new ApiError('already_linked', 'The replacement has an owner');
     const { name, timeZone, awayFrom, awayTo } = old;
+    // What fell due while the old controller was in touch has run there, and must not ring again late.
+    const settingsSavedAt = Math.max(old.settingsSavedAt ?? 0, old.lastSeenAt ?? 0);
+    const settings = { name, timeZone, awayFrom, awayTo, settingsSavedAt };
     const owner = await lockAccount(trx, old.ownerId);
     await endLink(trx, old, 'unlinked', now());
-    await startLink(trx, replacement, owner, { name, timeZone, awayFrom, awayTo }, now());
+    await startLink(trx, replacement, owner, settings, now());
   });
 }

@@ -25,3 +25,15 @@ it("gives a night that a wrong clock dates to an earlier link to that link's own
     );
   expect(outcomes).toEqual(['ownerless', 'ownerless', 'stored']);
 });
+
+it.each(['unlinked it', 'linked it a second time'])(
+  'gives nothing after a release to a seller who had %s',
+  async (history) => {
+    const { member: seller, mattress } = await server.addSleeper();
+    server.clock.advance(2 * DAY_MS);
+    await seller.ok('DELETE', '/device');
+    if (history !== 'unlinked it') await link(seller, mattress);
+    await server.backOffice.ok('POST', `/admin/mattresses/${mattress.serial}/release`);
+    expect((await mattress.upload(night('2027-01-11T23:00:00+09:00'))).outcome).toBe('ownerless');
+  },
+);

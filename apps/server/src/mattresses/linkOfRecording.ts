@@ -40,7 +40,9 @@ export async function findLinkOfRecording(
 
   const links = await listLinks(db, mattress.id);
   const link = linkAt(links, inBedAt);
-  if (!link || link.isReleased) return undefined;
+  if (!link) return undefined;
+  if (links.some(({ ordinal, isReleased }) => isReleased && ordinal >= link.ordinal))
+    return undefined;
   // The controller's clock may be wrong, but the plan that it held cannot be.
   const fitsPlan = plan.linkId
     ? links.some(({ id, ownerId }) => id === plan.linkId && ownerId === link.ownerId)
