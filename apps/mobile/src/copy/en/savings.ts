@@ -129,7 +129,7 @@ export const savings = {
   wish: {
     make: 'Make a wish',
     makeNext: 'Make your next wish',
-    invitation: 'A treat to give yourself, saved for in your sleep',
+    invitation: 'A treat to save for in your sleep',
     change: 'Change your wish',
     all: 'Your wishes',
     figures: '{{saved}} / {{points}}',
@@ -159,7 +159,9 @@ export const savings = {
   },
   stamps: {
     title: 'Up on time',
-    count: '{{stamped}} of {{days}} days',
+    count_one: '{{stamped}} of 1 day',
+    count_other: '{{stamped}} of {{count}} days',
+    invitation: 'Getting up with your alarm earns a stamp, at any hour and however you slept.',
     help: 'A day gets a stamp when you are up within {{minutes}} minutes of your alarm or, with no alarm, of your usual time. How you slept makes no difference. Stamps are not points.',
     fourWeeks: 'The last four weeks',
     stamped: 'Stamp',

@@ -36,7 +36,7 @@ export function SkyPicture({ sky, constellation, isThumbnail }: ISkyPictureProps
             >
               <Path d={lines} strokeOpacity={0.7} />
               <Path d={folds} strokeOpacity={0.22} />
-              <Path d={awayLines} strokeOpacity={0.7} strokeDasharray="0.5 4" />
+              <Path d={awayLines} strokeWidth={1.4} strokeDasharray="0.1 3.5" />
               <Path d={emptyPlaces} stroke={SKY_COLORS.coolHalo} strokeOpacity={0.65} />
             </G>
             <SkyStars stars={stars} halos={isThumbnail ? undefined : halos} />

@@ -15,7 +15,7 @@ interface ISkyStarsProps {
 }
 
 const WARM_FROM_BRIGHTNESS = 0.3;
-const WISH_RING_RADIUS = 10;
+const WISH_RING_RADIUS = 13.5;
 
 export function SkyStars({ stars, halos }: ISkyStarsProps): ReactElement {
   const settled = stars.filter(({ state }) => state === 'star');
@@ -36,7 +36,7 @@ export function SkyStars({ stars, halos }: ISkyStarsProps): ReactElement {
           />
         ))}
       <Path d={settled.map(drawStar).join('')} fill={SKY_COLORS.star} />
-      {rings.length > 0 && <Path d={rings.join('')} fill="none" stroke={SKY_COLORS.warmHalo} />}
+      {rings.length > 0 && <Path d={rings.join('')} fill="none" stroke={SKY_COLORS.warmHalo} strokeWidth={0.8} />}
     </>
   );
 }

@@ -4,9 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from '@/copy';
 import { Awaiting } from '@/features/common/ui/Awaiting';
 import { useHistory } from '@/hooks/useHistory';
+import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { SectionHeader } from '@/ui/SectionHeader';
 
+import { useStampCount } from '../../lib/useStampCount';
 import { StampGrid } from './-Grid';
 import { StampSheet } from './-Sheet';
 
@@ -18,6 +20,7 @@ interface IStampCardProps {
 export function StampCard({ recent, lastNight }: IStampCardProps): ReactElement {
   const { t } = useTranslation();
   const history = useHistory();
+  const countStamps = useStampCount();
   const [isOpen, setIsOpen] = useState(false);
   const title = t('savings.stamps.title');
   if (!history.data) return <Awaiting query={history} title={title} height={124} />;
@@ -26,13 +29,12 @@ export function StampCard({ recent, lastNight }: IStampCardProps): ReactElement 
     .filter(({ type }) => type === 'alarm')
     .map(({ at }) => Date.parse(at));
   const week = listStampDays(recent, alarms, lastNight, DAYS_PER_WEEK);
-  const stamped = week.filter(({ isStamped }) => isStamped).length;
-  const note = t('savings.stamps.count', { stamped, days: week.length });
+  const note = countStamps(week);
   return (
     <>
       <Card onPress={() => setIsOpen(true)}>
         <SectionHeader inCard title={title} note={note} />
-        <StampGrid days={week} />
+        {note ? <StampGrid days={week} /> : <AppText variant="note" tone="soft">{t('savings.stamps.invitation')}</AppText>}
       </Card>
       {isOpen && (
         <StampSheet

@@ -15,6 +15,7 @@ import { BottomSheet } from '@/ui/BottomSheet';
 import { ListRow } from '@/ui/ListRow';
 import { SectionHeader } from '@/ui/SectionHeader';
 
+import { useStampCount } from '../../../lib/useStampCount';
 import { StampGrid } from '../-Grid';
 
 interface IStampSheetProps {
@@ -29,7 +30,7 @@ export function StampSheet({ recent, alarms, lastNight, onClose }: IStampSheetPr
   const { t } = useTranslation();
   const format = useFormat();
   const days = listStampDays(recent, alarms, lastNight, STAMP_DAYS);
-  const stamped = days.filter(({ isStamped }) => isStamped).length;
+  const countStamps = useStampCount();
 
   function describe({ risingTime, target }: StampDay): string {
     if (risingTime === null) return t('savings.stamps.noRising');
@@ -44,7 +45,7 @@ export function StampSheet({ recent, alarms, lastNight, onClose }: IStampSheetPr
       <AppText>{t('savings.stamps.help', { minutes: STEADY_RISING_MIN })}</AppText>
       <SectionHeader
         title={t('savings.stamps.fourWeeks')}
-        note={t('savings.stamps.count', { stamped, days: days.length })}
+        note={countStamps(days)}
       />
       <StampGrid days={days} />
       <View>
