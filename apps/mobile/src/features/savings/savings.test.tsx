@@ -131,7 +131,7 @@ test('a wish made offline is checked, kept, sent, filled, and celebrated once', 
   expect(screen.queryByTestId('new-stars')).toBeNull();
 });
 
-test('another phone’s wish follows this phone’s nights, and can be deleted', async () => {
+test('another phone’s wish shows on Home, follows this phone’s nights, and can be deleted', async () => {
   const { serial, token } = await signInWith(standardNights('09'));
   // The server's wish is reached by a night that Home and the report do not have yet.
   wire.on('/sessions/changes', 'hang');
@@ -141,7 +141,8 @@ test('another phone’s wish follows this phone’s nights, and can be deleted',
     points: 90,
     from: '2027-01-01',
   });
-  await openScreen(TITLE);
+  await waitFor(() => expect(screen.getByTestId('savings-summary')).toHaveTextContent(/45 points.*Tea45 \/ 90/));
+  await press(/^Sleep savings/);
   await wishIs(/^Tea45 \/ 90/);
   await balanceIs('45');
   await press(/^Tea/);

@@ -9,7 +9,7 @@ import { showToast } from '@/ui/Toast';
 
 import type { CardEnds } from '../../lib/historyRows';
 import { awayMarks } from '../../lib/savingsEdits';
-import { HistoryCardPart } from '../HistoryCardPart';
+import { HistoryLine } from '../HistoryLine';
 import { styles } from './EmptyNightsLine.styles';
 
 interface IEmptyNightsLineProps extends CardEnds {
@@ -31,11 +31,11 @@ export function EmptyNightsLine({ nights, today, ...ends }: IEmptyNightsLineProp
   const onError = (error: Error): void => showToast({ message: errorText(error) });
   const label = t('savings.history.wasAway');
   return (
-    <HistoryCardPart
+    <HistoryLine
       testID={`empty-${from}`}
-      title={dates}
+      dates={dates}
       detail={facts.filter(Boolean).join(t('common.separator'))}
-      trailing={
+{...ends}>{
         away !== 'planned' && (
           <Chip
             label={label}
@@ -46,7 +46,6 @@ export function EmptyNightsLine({ nights, today, ...ends }: IEmptyNightsLineProp
           />
         )
       }
-      {...ends}
-    />
+</HistoryLine>
   );
 }

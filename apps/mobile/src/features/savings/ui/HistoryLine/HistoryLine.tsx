@@ -1,44 +1,34 @@
-import type { Earning } from '@smart-mattress/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { useFormat, useTranslation } from '@/copy';
-import { openReport } from '@/features/common/lib/nightLinks';
+import { AppText } from '@/ui/AppText';
+import { Tappable } from '@/ui/Tappable';
 
 import type { CardEnds } from '../../lib/historyRows';
-import { HistoryCardPart } from '../HistoryCardPart';
+import { useStyles } from './HistoryLine.styles';
 
 interface IHistoryLineProps extends CardEnds {
-  entry: Earning;
-  isNew: boolean;
-  isProvisional: boolean;
+  testID: string;
+  dates: string;
+  detail: string;
+  onPress?: () => void;
+  /** At the end of the line. */
+  children: ReactNode;
 }
 
-export function HistoryLine({
-  entry,
-  isNew,
-  isProvisional,
-  ...ends
-}: IHistoryLineProps): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { nightOf, score, points, kind, isCorrected, replacedShorter } = entry;
-  const facts = [
-    kind !== 'sleep' && t(`report.kinds.${kind}`),
-    t('savings.history.score', { score }),
-    isProvisional && t('savings.history.provisional'),
-    isCorrected && t('report.correction.mark'),
-    isNew && t('savings.history.new'),
-  ];
-  const detail = facts.filter(Boolean).join(t('common.separator'));
+/** It has fewer views than `ListRow`, since a brisk scroll redraws one in most frames. */
+export function HistoryLine({ testID, dates, detail, isFirst, isLast, onPress, children }: IHistoryLineProps): ReactElement {
+  const styles = useStyles();
+  const Line = onPress ? Tappable : View;
   return (
-    <HistoryCardPart
-      testID={`entry-${nightOf}`}
-      title={format.night(nightOf)}
-      detail={replacedShorter ? `${detail}\n${t('savings.history.replaced')}` : detail}
-      value={points > 0 ? `+${points}` : '0'}
-      valueTone={points > 0 && !isProvisional ? 'accent' : 'soft'}
-      onPress={() => openReport(nightOf)}
-      {...ends}
-    />
+    <Line testID={testID} onPress={onPress} style={[styles.line, isFirst && styles.first, isLast && styles.last]}>
+      <View style={styles.words}>
+        <AppText>{dates}</AppText>
+        <AppText variant="note" tone="soft">
+          {detail}
+        </AppText>
+      </View>
+      {children}
+    </Line>
   );
 }

@@ -8,7 +8,7 @@ import { historyRows, type HistoryRow } from '../../lib/historyRows';
 import { useMarkedAway } from '../../lib/useMarkedAway';
 import { useSavingsClock } from '../../lib/useSavingsClock';
 import { EmptyNightsLine } from '../EmptyNightsLine';
-import { HistoryLine } from '../HistoryLine';
+import { EntryLine } from '../EntryLine';
 import { HistoryMonth } from '../HistoryMonth';
 
 interface IHistoryListProps {
@@ -17,6 +17,9 @@ interface IHistoryListProps {
   /** Scrolls with the list, above it. */
   children: ReactElement;
 }
+
+/** Every other frame. The list lays out all of its rows at each event, and draws well ahead. */
+const SCROLL_EVENT_MS = 30;
 
 const keyOf = (row: HistoryRow): string => row.key;
 const kindOf = (row: HistoryRow): string => row.kind;
@@ -34,7 +37,7 @@ export function HistoryList({ tally, newNights, children }: IHistoryListProps): 
     if (item.kind === 'empty')
       return <EmptyNightsLine nights={item.nights} today={today} {...ends} />;
     return (
-      <HistoryLine
+      <EntryLine
         entry={item.entry}
         isNew={newNights.includes(item.key)}
         isProvisional={item.entry === tally.provisional}
@@ -51,6 +54,7 @@ export function HistoryList({ tally, newNights, children }: IHistoryListProps): 
       getItemType={kindOf}
       renderItem={renderRow}
       ListHeaderComponent={children}
+      scrollEventThrottle={SCROLL_EVENT_MS}
       onRefresh={refreshAll}
     />
   );

@@ -8,6 +8,7 @@ export const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACE.block,
-    paddingVertical: SPACE.snug,
+    paddingTop: SPACE.block,
+    paddingBottom: SPACE.snug,
   },
 });

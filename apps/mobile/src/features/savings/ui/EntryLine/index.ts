@@ -1,0 +1,1 @@
+export { EntryLine } from './EntryLine';

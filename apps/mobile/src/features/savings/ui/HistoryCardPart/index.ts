@@ -1,1 +1,0 @@
-export { HistoryCardPart } from './HistoryCardPart';
