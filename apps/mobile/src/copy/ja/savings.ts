@@ -124,7 +124,7 @@ export const savings: Translated<typeof english> = {
     title: '星空アルバム',
     all: 'すべて',
     empty: '月が終わると、その月の星空がここに残ります',
-    best: 'この月のベスト：{{night}}（+{{points}}）',
+    best: 'ベスト：{{night}}（+{{points}}）',
     more: '前の月より{{points}}増',
     fewer: '前の月より{{points}}減',
     same: '前の月と同じポイント',

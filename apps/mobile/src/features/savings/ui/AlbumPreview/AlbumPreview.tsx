@@ -43,7 +43,6 @@ export function AlbumPreview({ tally, currentMonth }: IAlbumPreviewProps): React
         {skies.map((sky) => (
           <Tappable
             key={sky.month}
-            aria-label={format.month(sky.month)}
             onPress={() => router.navigate(`/skies?month=${sky.month}`)}
             style={styles.cell}
           >

@@ -15,5 +15,6 @@ export const useStyles = themedStyles((palette) => ({
     borderStyle: 'dashed',
     borderColor: palette.controlEdge,
   },
+  uncounted: { borderWidth: 0, backgroundColor: palette.controlEdge, transform: [{ scale: 0.15 }] },
   stamp: { borderStyle: 'solid', borderColor: palette.good, backgroundColor: palette.goodWash },
 }));

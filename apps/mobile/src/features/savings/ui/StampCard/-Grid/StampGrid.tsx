@@ -21,8 +21,8 @@ export function StampGrid({ days }: { days: readonly StampDay[] }): ReactElement
           </AppText>
           {days
             .filter((_, index) => index % DAYS_PER_WEEK === column)
-            .map(({ date, isStamped }) => (
-              <View key={date} style={[styles.place, isStamped && styles.stamp]}>
+            .map(({ date, target, isStamped }) => (
+              <View key={date} style={[styles.place, !target && styles.uncounted, isStamped && styles.stamp]}>
                 {isStamped && <Icon name="sun" size={18} tone="good" />}
               </View>
             ))}
