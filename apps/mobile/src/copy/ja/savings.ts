@@ -166,7 +166,8 @@ export const savings: Translated<typeof english> = {
     title: '起床スタンプ',
     count_one: '1日のうち{{stamped}}日',
     count_other: '{{count}}日のうち{{stamped}}日',
-    invitation: 'アラームに合わせて起きると、時間帯や眠りの良し悪しにかかわらずスタンプがつきます。',
+    invitation:
+      'アラームに合わせて起きると、時間帯や眠りの良し悪しにかかわらずスタンプがつきます。',
     help: 'アラームの前後{{minutes}}分以内に起きた日に、スタンプがつきます。アラームのない日は、いつもの起床時刻が目安です。眠りの良し悪しは関係ありません。スタンプはポイントにはなりません。',
     fourWeeks: 'この4週間',
     stamped: '獲得',

@@ -141,7 +141,9 @@ test('another phone’s wish shows on Home, follows this phone’s nights, and c
     points: 90,
     from: '2027-01-01',
   });
-  await waitFor(() => expect(screen.getByTestId('savings-summary')).toHaveTextContent(/45 points.*Tea45 \/ 90/));
+  await waitFor(() =>
+    expect(screen.getByTestId('savings-summary')).toHaveTextContent(/45 points.*Tea45 \/ 90/),
+  );
   await press(/^Sleep savings/);
   await wishIs(/^Tea45 \/ 90/);
   await balanceIs('45');

@@ -35,17 +35,17 @@ export function EmptyNightsLine({ nights, today, ...ends }: IEmptyNightsLineProp
       testID={`empty-${from}`}
       dates={dates}
       detail={facts.filter(Boolean).join(t('common.separator'))}
-{...ends}>{
-        away !== 'planned' && (
-          <Chip
-            label={label}
-            aria-label={t('common.labelled', { label, value: dates })}
-            selected={away === 'marked'}
-            onPress={() => mutate({ from, to, isAway: away === null }, { onError })}
-            style={styles.choice}
-          />
-        )
-      }
-</HistoryLine>
+      {...ends}
+    >
+      {away !== 'planned' && (
+        <Chip
+          label={label}
+          aria-label={t('common.labelled', { label, value: dates })}
+          selected={away === 'marked'}
+          onPress={() => mutate({ from, to, isAway: away === null }, { onError })}
+          style={styles.choice}
+        />
+      )}
+    </HistoryLine>
   );
 }

@@ -15,12 +15,7 @@ interface IEntryLineProps extends CardEnds {
   isProvisional: boolean;
 }
 
-export function EntryLine({
-  entry,
-  isNew,
-  isProvisional,
-  ...ends
-}: IEntryLineProps): ReactElement {
+export function EntryLine({ entry, isNew, isProvisional, ...ends }: IEntryLineProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { nightOf, score, points, kind, isCorrected, replacedShorter } = entry;
@@ -39,9 +34,15 @@ export function EntryLine({
       dates={format.night(nightOf)}
       detail={replacedShorter ? `${detail}\n${t('savings.history.replaced')}` : detail}
       onPress={() => openReport(nightOf)}
-      {...ends}>
-<AppText variant={isEarned ? 'sentenceStrong' : 'sentence'} tone={isEarned ? 'accent' : 'soft'}>{points > 0 ? `+${points}` : '0'}</AppText>
-<Icon name="chevron-right" size={18} tone="soft" />
-</HistoryLine>
+      {...ends}
+    >
+      <AppText
+        variant={isEarned ? 'sentenceStrong' : 'sentence'}
+        tone={isEarned ? 'accent' : 'soft'}
+      >
+        {points > 0 ? `+${points}` : '0'}
+      </AppText>
+      <Icon name="chevron-right" size={18} tone="soft" />
+    </HistoryLine>
   );
 }

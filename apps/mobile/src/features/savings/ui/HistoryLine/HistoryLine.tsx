@@ -17,11 +17,23 @@ interface IHistoryLineProps extends CardEnds {
 }
 
 /** It has fewer views than `ListRow`, since a brisk scroll redraws one in most frames. */
-export function HistoryLine({ testID, dates, detail, isFirst, isLast, onPress, children }: IHistoryLineProps): ReactElement {
+export function HistoryLine({
+  testID,
+  dates,
+  detail,
+  isFirst,
+  isLast,
+  onPress,
+  children,
+}: IHistoryLineProps): ReactElement {
   const styles = useStyles();
   const Line = onPress ? Tappable : View;
   return (
-    <Line testID={testID} onPress={onPress} style={[styles.line, isFirst && styles.first, isLast && styles.last]}>
+    <Line
+      testID={testID}
+      onPress={onPress}
+      style={[styles.line, isFirst && styles.first, isLast && styles.last]}
+    >
       <View style={styles.words}>
         <AppText>{dates}</AppText>
         <AppText variant="note" tone="soft">

@@ -36,7 +36,9 @@ export function SkyStars({ stars, halos }: ISkyStarsProps): ReactElement {
           />
         ))}
       <Path d={settled.map(drawStar).join('')} fill={SKY_COLORS.star} />
-      {rings.length > 0 && <Path d={rings.join('')} fill="none" stroke={SKY_COLORS.warmHalo} strokeWidth={0.8} />}
+      {rings.length > 0 && (
+        <Path d={rings.join('')} fill="none" stroke={SKY_COLORS.warmHalo} strokeWidth={0.8} />
+      )}
     </>
   );
 }

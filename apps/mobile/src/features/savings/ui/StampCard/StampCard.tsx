@@ -34,7 +34,13 @@ export function StampCard({ recent, lastNight }: IStampCardProps): ReactElement 
     <>
       <Card onPress={() => setIsOpen(true)}>
         <SectionHeader inCard title={title} note={note} />
-        {note ? <StampGrid days={week} /> : <AppText variant="note" tone="soft">{t('savings.stamps.invitation')}</AppText>}
+        {note ? (
+          <StampGrid days={week} />
+        ) : (
+          <AppText variant="note" tone="soft">
+            {t('savings.stamps.invitation')}
+          </AppText>
+        )}
       </Card>
       {isOpen && (
         <StampSheet

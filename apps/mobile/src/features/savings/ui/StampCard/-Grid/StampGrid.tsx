@@ -22,7 +22,10 @@ export function StampGrid({ days }: { days: readonly StampDay[] }): ReactElement
           {days
             .filter((_, index) => index % DAYS_PER_WEEK === column)
             .map(({ date, target, isStamped }) => (
-              <View key={date} style={[styles.place, !target && styles.uncounted, isStamped && styles.stamp]}>
+              <View
+                key={date}
+                style={[styles.place, !target && styles.uncounted, isStamped && styles.stamp]}
+              >
                 {isStamped && <Icon name="sun" size={18} tone="good" />}
               </View>
             ))}
