@@ -99,7 +99,6 @@ const editFields = scheduleFields.extend({
 });
 
 export const scheduleCreate = editFields.extend({ id: id.optional() });
-export type ScheduleCreate = z.input<typeof scheduleCreate>;
 
 const { dates, label, wakeWindowMin, moves, keptHolidays } = scheduleFields.shape;
 
@@ -112,7 +111,6 @@ export const scheduleUpdate = editFields.extend({
   keptHolidays: keptHolidays.unwrap().optional(),
   revision: revision.optional(),
 });
-export type ScheduleUpdate = z.input<typeof scheduleUpdate>;
 
 export const scheduleList = z.object({
   schedules: z.array(schedule),

@@ -178,6 +178,13 @@ describe('repeated and late edits', () => {
     expect(await member.ok('PUT', path, first)).toMatchObject({ time: '08:00', revision: 3 });
   });
 
+  it('do not take a PUT for a repeat of the POST with its editId', async () => {
+    const { member } = await server.addSleeper();
+    const edit = alarm('06:30', { editId: 'edit' });
+    const { id } = await add(member, edit);
+    expect(await member.ok('PUT', `/schedules/${id}`, edit)).toMatchObject({ revision: 2 });
+  });
+
   it('do not remember the editId of a refused edit', async () => {
     const { member } = await server.addSleeper();
     const other = await add(member, alarm('07:00'));

@@ -153,12 +153,14 @@ export function createSchedule(
     const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId), linkId);
     const all = await listSchedules(trx, ownerId);
     const stored = all.find(({ item }) => item.id === id);
+    // Noted apart from a PUT's, since the phone may send the same edit again as a change.
+    const addId = editId && `add ${editId}`;
     // Not a repeat: a late copy of an earlier try made the schedule, and it has been changed since.
     const isChanged = stored !== undefined && stored.item.revision > 1;
-    if (isChanged && editId && (await insertEditId(trx, ownerId, id, editId))) throw staleEdit();
+    if (isChanged && addId && (await insertEditId(trx, ownerId, id, addId))) throw staleEdit();
     if (stored) return { saved: toSchedule(stored, mattress, now()), isNew: false };
     await refuseIfDeleted(trx, ownerId, id);
-    if (editId) await insertEditId(trx, ownerId, id, editId);
+    if (addId) await insertEditId(trx, ownerId, id, addId);
     const { utcOffsets } = calendarAt(mattress.timeZone, now());
     const displaced = findDisplaced(fields, itemsOf(all), utcOffsets, now());
     const others = all.filter(({ item }) => item !== displaced);
