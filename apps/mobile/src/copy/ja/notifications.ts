@@ -42,7 +42,7 @@ export const notifications: Translated<typeof english> = {
     title: 'この端末にも通知しますか？',
     body: 'マットレスが鳴らない場合に備えて、アラームの時刻にお知らせします。',
     accept: '通知する',
-    decline: 'しない',
+    decline: '通知しない',
     accepted: 'アラームの時刻に、この端末にも通知します',
     refused: '通知が許可されませんでした。許可する方法は「設定」で確認できます。',
   },

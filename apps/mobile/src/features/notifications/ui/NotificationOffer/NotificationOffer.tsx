@@ -49,7 +49,6 @@ export function NotificationOffer(): ReactElement | null {
           />
           <Button
             label={t('notifications.offer.accept')}
-            variant="outline"
             onPress={() => void accept()}
             style={styles.button}
           />
