@@ -2,11 +2,13 @@ import { DAY_MS, toIso } from '@smart-mattress/domain';
 import { describe, expect, it } from 'vitest';
 
 import { outcomeOf } from '../testing/client';
-import { settledComments } from '../testing/comments';
+import { settledComments, WAIT_OPTIONS } from '../testing/comments';
+import { inspect } from '../testing/database';
 import { night } from '../testing/samples';
+import { scratchFolder } from '../testing/scratch';
 import { shareTestServer } from '../testing/server';
 
-const server = shareTestServer();
+const server = shareTestServer({ sqliteFile: scratchFolder()('comments.db') });
 const LAST_NIGHT = Date.parse('2027-01-10T23:00:00+09:00');
 
 describe('comments', () => {
@@ -131,6 +133,11 @@ describe('comments', () => {
 
     await mattress.upload(night(LAST_NIGHT - DAY_MS, { asleep: 468, deep: 120 }));
     expect((await member.read('/comments')).comments[0].text).not.toContain('scores');
+    const readStored = () =>
+      inspect(server.database, (db) =>
+        db.selectFrom('comments').select('text').where('ownerId', '=', member.id).execute(),
+      );
+    await expect.poll(readStored, WAIT_OPTIONS).not.toContainEqual({ text: before.text });
     const [, { sessionId }] = await settledComments(member);
     await member.ok('PUT', `/sessions/${sessionId}/correction`, { excluded: true });
     expect((await member.read('/comments')).comments[0]).toEqual(before);

@@ -41,6 +41,8 @@ async function finish(
   now: Instant,
 ): Promise<void> {
   const { ownerId, nightOf, sessionId, sessionDigest } = job;
+  // A read already gives the prepared sentences for a comment that has changed.
+  const isNews = wording.source === 'model' || !(await findComment(trx, job));
   await deleteNight(trx, 'commentJobs', job);
   await deleteNight(trx, 'comments', job);
   await insertComment(trx, {
@@ -53,7 +55,7 @@ async function finish(
     outlineDigest: digestOfOutline(outline),
     needsCheck: 0,
   });
-  announce(trx, ownerId, ['comments']);
+  if (isNews) announce(trx, ownerId, ['comments']);
 }
 
 async function suitsModel(trx: Trx, job: CommentJobRow, now: Instant): Promise<boolean> {

@@ -49,7 +49,7 @@ export async function readOutline(db: Db, { ownerId, nightOf }: NightKey): Promi
 
 /**
  * The comments, newest first, as they should read now. The built-in writer takes over any whose
- * facts or language have changed. Nothing is stored, so the old words return if the change is undone.
+ * facts or language have changed. It stores nothing.
  */
 export async function bringUpToDate(
   db: Db,

@@ -6,6 +6,7 @@ import type {
 } from '@smart-mattress/contract';
 import { reportDueAt, shiftDate, toIso, type Instant, type Night } from '@smart-mattress/domain';
 
+import { lockAccount } from '../accounts/queries';
 import { announce } from '../changes/announce';
 import type { Context } from '../context';
 import type { CommentRow, Trx } from '../db/schema';
@@ -27,7 +28,7 @@ function digestOfSubject({ scored, asleepMin }: Night<SessionSummary>): string |
 }
 
 /**
- * Has the comments that rest on a changed night or rating checked whenever they are read. The
+ * Has the comments that rest on a changed night or rating checked when they are next read. The
  * night's own, and any that a model worded, are also written again. The account is locked.
  */
 export async function requestRewrites(trx: Trx, changed: NightKey, now: Instant): Promise<void> {
@@ -88,6 +89,18 @@ async function retryNow({ write, now }: Context, ownerId: string): Promise<void>
   });
 }
 
+/** Has the worker store what a read has had to work out, so that later reads need not. */
+async function requestStoring({ write, now }: Context, checked: CommentRow[]): Promise<void> {
+  await write(async (trx) => {
+    await lockAccount(trx, checked[0]!.ownerId);
+    for (const night of checked.slice(0, HISTORY_NIGHTS)) {
+      const comment = await findComment(trx, night);
+      if (comment?.needsCheck) await insertJob(trx, comment, now());
+    }
+    wakeOnCommit(trx, COACH_KEY);
+  });
+}
+
 export async function getComments(
   context: Context,
   ownerId: string,
@@ -108,6 +121,8 @@ export async function getComments(
     // The pause ends by itself, so a read need not fail with this write.
     await retryNow(context, ownerId).catch(() => undefined);
   }
+  const checked = rows.filter(({ needsCheck }) => needsCheck);
+  if (checked.length > 0) await requestStoring(context, checked).catch(() => undefined);
   return {
     comments,
     pendingSessionIds: pending.map(({ sessionId }) => sessionId),
