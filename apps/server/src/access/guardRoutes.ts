@@ -10,7 +10,7 @@ import type { Context } from '../context';
 import { hashSecret } from '../hashing';
 import { addressOf } from '../http/addressOf';
 import { tokenHashOf } from '../http/tokenHashOf';
-import { findMattressId } from '../mattresses/queries';
+import { findMattress } from '../mattresses/queries';
 import { requireMembership } from '../requireMembership';
 
 export interface AccessOptions {
@@ -34,6 +34,7 @@ export async function guardRoutes(
   { adminToken, rateLimitPerMinute = DEFAULT_RATE_LIMIT }: AccessOptions,
 ): Promise<void> {
   app.decorateRequest('callerId', '');
+  app.decorateRequest('mattress', null);
   await app.register(rateLimit, {
     global: false,
     max: rateLimitPerMinute,
@@ -66,7 +67,9 @@ export async function guardRoutes(
     signedIn: admitAccount,
     member: async (request) => requireMembership(await admitAccount(request)),
     async controller(request) {
-      await admit(request, await findMattressId(context.db, tokenHashOf(request)));
+      request.mattress =
+        (await findMattress(context.db, 'secretHash', tokenHashOf(request))) ?? null;
+      await admit(request, request.mattress?.id);
     },
     async backOffice(request) {
       if (!adminToken) throw new ApiError('not_found', 'The back office is off: set ADMIN_TOKEN');

@@ -3,6 +3,6 @@ import { waitLimitOf } from '../http/api';
 import { sync } from './service';
 
 export const controllerHandlers = {
-  'POST /controller/sync': (context, { callerId, body, query }, reply) =>
-    sync(context, callerId, body, waitLimitOf(reply, query.wait)),
+  'POST /controller/sync': (context, { mattress, body, query }, reply) =>
+    sync(context, mattress!, body, waitLimitOf(reply, query.wait)),
 } satisfies Partial<Handlers>;

@@ -154,17 +154,16 @@ async function readAnswer(
 
 export async function sync(
   context: Context,
-  mattressId: string,
+  before: MattressRow,
   request: SyncRequest,
   waitLimit: WaitLimit,
 ): Promise<SyncAnswer> {
   const { db, wakeups, now } = context;
   if (request.held) checkZone(request.held.timeZone, 'held.timeZone');
-  const before = (await findMattress(db, 'id', mattressId))!;
-  if (!storeIfHeartbeat(context, before, request)) await storeReport(context, mattressId, request);
+  if (!storeIfHeartbeat(context, before, request)) await storeReport(context, before.id, request);
   let latest: Promise<PollResult<Answer>> | undefined;
   // The controller calls again at once, so a wait that runs out needs no further reading.
-  const answer = await wakeups.waitForNews(mattressId, waitLimit, (isLast) =>
+  const answer = await wakeups.waitForNews(before.id, waitLimit, (isLast) =>
     isLast && latest ? latest : (latest = readAnswer(db, before, request, now())),
   );
   return { serverTime: toIso(now()), ...answer };

@@ -7,12 +7,7 @@ import type { Context } from '../context';
 import type { MattressRow, Trx } from '../db/schema';
 import { hashSecret, newSecret } from '../hashing';
 import { ownerlessColumns } from '../mattresses/mattress';
-import {
-  findMattressId,
-  insertMattress,
-  lockMattress,
-  updateMattress,
-} from '../mattresses/queries';
+import { findMattress, insertMattress, lockMattress, updateMattress } from '../mattresses/queries';
 
 export async function lockRegistered(trx: Trx, serial: string): Promise<MattressRow> {
   const mattress = await lockMattress(trx, 'serial', serial);
@@ -57,7 +52,7 @@ export function replaceSecret(
   return write(async (trx) => {
     const { id } = await lockRegistered(trx, serial);
     const secretHash = hashSecret(secret);
-    if (((await findMattressId(trx, secretHash)) ?? id) !== id)
+    if (((await findMattress(trx, 'secretHash', secretHash))?.id ?? id) !== id)
       throw new ApiError('already_registered', 'Another mattress has this secret');
     await updateMattress(trx, id, { secretHash, seq: 0 });
     return { serial, secret };

@@ -2,6 +2,7 @@ import type { Access } from '@smart-mattress/contract';
 import { SECOND_MS } from '@smart-mattress/domain';
 import type { FastifyReply } from 'fastify';
 
+import type { MattressRow } from '../db/schema';
 import type { WaitLimit } from '../db/wakeups';
 
 declare module 'fastify' {
@@ -11,6 +12,8 @@ declare module 'fastify' {
   interface FastifyRequest {
     /** The account's id on a phone's route, and the mattress's on a controller's. */
     callerId: string;
+    /** On a controller's route, its mattress as it was when the call came. */
+    mattress: MattressRow | null;
   }
 }
 

@@ -5,16 +5,7 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Db, LinkRow, MattressRow, Trx } from '../db/schema';
 import type { LinkedMattress } from './mattress';
 
-type Key = 'id' | 'serial' | 'ownerId';
-
-export async function findMattressId(db: Db, secretHash: string): Promise<string | undefined> {
-  const row = await db
-    .selectFrom('mattresses')
-    .select('id')
-    .where('secretHash', '=', secretHash)
-    .executeTakeFirst();
-  return row?.id;
-}
+type Key = 'id' | 'serial' | 'ownerId' | 'secretHash';
 
 export function findMattress(db: Db, by: Key, value: string): Promise<MattressRow | undefined> {
   return db.selectFrom('mattresses').selectAll().where(by, '=', value).executeTakeFirst();
