@@ -1,6 +1,6 @@
 import type { Plan } from '@smart-mattress/contract';
-import { DAY_MS, HEATER_RUN_MIN, listOccurrences, MAX_LATE_MS } from '@smart-mattress/domain';
-import { MINUTE_MS, type Instant, type Occurrence } from '@smart-mattress/domain';
+import { DAY_MS, HEATER_RUN_MS, listOccurrences, MAX_LATE_MS } from '@smart-mattress/domain';
+import type { Instant, Occurrence } from '@smart-mattress/domain';
 
 import { startAlarm } from './alarms';
 import type { Moment } from './Clock';
@@ -8,7 +8,6 @@ import { startTimer } from './heat';
 import type { Memory } from './memory';
 import { addPastRun, createRun, isHandled, ON_TIME_MS } from './runs';
 
-const HEATER_RUN_MS = HEATER_RUN_MIN * MINUTE_MS;
 /** After a longer power cut, older misses go unreported. */
 const MAX_LOOKBACK_MS = 400 * DAY_MS;
 

@@ -1,7 +1,7 @@
 import { DAYS_PER_WEEK, MINUTE_MS, MINUTES_PER_DAY, shiftDate, toMinutes } from '../time';
 import type { Instant, LocalDate, UtcOffsets } from '../time';
 import { listOccurrences, occurrenceOn, type Occurrence } from './occurrences';
-import { HEATER_RUN_MIN, listedDatesOf, MAX_SCHEDULES_PER_TYPE } from './schedule';
+import { HEATER_RUN_MIN, HEATER_RUN_MS, listedDatesOf, MAX_SCHEDULES_PER_TYPE } from './schedule';
 import type { IdentifiedSchedule, ScheduleFields, ScheduleType } from './schedule';
 
 export interface ScheduleClash {
@@ -15,7 +15,6 @@ export interface ScheduleClash {
 export type ScheduleRefusal = { code: 'schedule_limit' } | ScheduleClash;
 
 const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
-const HEATER_RUN_MS = HEATER_RUN_MIN * MINUTE_MS;
 
 /** Whether two runs clash when the set time of the second is `gapMin` after that of the first. */
 function isClashingGap(first: ScheduleType, second: ScheduleType, gapMin: number): boolean {

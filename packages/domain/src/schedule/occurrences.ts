@@ -1,7 +1,7 @@
-import { DAY_MS, DAYS_PER_WEEK, daysBetween, MINUTE_MS, shiftDate, toInstant } from '../time';
+import { DAY_MS, DAYS_PER_WEEK, daysBetween, shiftDate, toInstant } from '../time';
 import { toWallTime, weekdayOf } from '../time';
 import type { Instant, LocalDate, TimeOfDay, WallTime } from '../time';
-import { HEATER_RUN_MIN, listedDatesOf, repeatOf } from './schedule';
+import { HEATER_RUN_MS, listedDatesOf, repeatOf } from './schedule';
 import type { AwayRange, Calendar, IdentifiedSchedule } from './schedule';
 import type { ScheduleFields, ScheduleType } from './schedule';
 
@@ -61,7 +61,7 @@ function skipReason(
 }
 
 export function startOf(type: ScheduleType, at: Instant): Instant {
-  return type === 'heater' ? at - HEATER_RUN_MIN * MINUTE_MS : at;
+  return type === 'heater' ? at - HEATER_RUN_MS : at;
 }
 
 function toOccurrence(

@@ -1,9 +1,9 @@
-import { HOUR_MS, MINUTE_MS, shiftDate, toInstant, toWallTime } from '../time';
+import { HOUR_MS, shiftDate, toInstant, toWallTime } from '../time';
 import type { Instant, TimeOfDay, UtcOffsets, WallTime } from '../time';
 import { canLandOn, withMove, withRunRestored } from './changeRun';
 import { findClash, findRefusalInTurn } from './findRefusal';
 import { listOccurrences, type Occurrence } from './occurrences';
-import { HEATER_RUN_MIN, repeatOf, type IdentifiedSchedule, type SchedulePlan } from './schedule';
+import { HEATER_RUN_MS, repeatOf, type IdentifiedSchedule, type SchedulePlan } from './schedule';
 
 /** A time this close to a run's own is meant as the same night, on whichever side of midnight. */
 export const SAME_NIGHT_MS = 6 * HOUR_MS;
@@ -48,7 +48,7 @@ export function planWarmUpMove(
   const { utcOffsets } = calendar;
   const movedAlarm = moveRun(plan, alarm, alarmTo);
   const inTheWay = findClash(movedAlarm, schedules, utcOffsets, now)?.otherRun;
-  const from = Math.max(now + 1, alarm.at - HEATER_RUN_MIN * MINUTE_MS);
+  const from = Math.max(now + 1, alarm.at - HEATER_RUN_MS);
   const leading = listOccurrences(schedules, calendar, from, alarm.at + 1).find(
     ({ type, skip }) => type === 'heater' && skip === null,
   );

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '../time';
 import type { Instant, LocalDate, TimeOfDay, UtcOffsets } from '../time';
 
 export const SCHEDULE_TYPES = ['alarm', 'heater'] as const;
@@ -13,6 +14,7 @@ export const MAX_LABEL_LENGTH = 30;
 export const MAX_SCHEDULE_DATES = 400;
 export const MAX_MOVES = 100;
 export const HEATER_RUN_MIN = 30;
+export const HEATER_RUN_MS = HEATER_RUN_MIN * MINUTE_MS;
 
 /** The run of `date` happens at `to`, on that date or the day before or after. */
 export interface Move {
