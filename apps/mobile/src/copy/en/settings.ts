@@ -10,7 +10,7 @@ export const settings = {
   zoneMore: 'These are the first {{shown}} of {{all}} zones. Typing narrows the list.',
   zoneCurrent: 'Current',
   zoneChangeNote:
-    'Alarms and heater timers keep their times, and will run by the clock of {{zone}}.',
+    'Alarms and heater timers keep their times, and will run by the clock of {{zone}}. A weekly one waits for its next day if its time has passed there, and runs again if it is still to come.',
   zoneChooseAnother: 'Choose another zone',
   usePhoneZone: 'Use this phone’s zone, {{zone}}',
   serial: 'Serial number',
