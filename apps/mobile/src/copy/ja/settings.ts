@@ -12,7 +12,8 @@ export const settings: Translated<typeof english> = {
   zoneNoMatch: '見つかりませんでした。国名や、近くの大きな都市の名前でもお探しいただけます。',
   zoneMore: '{{all}}件のうち、最初の{{shown}}件を表示しています。入力すると絞り込めます。',
   zoneCurrent: '設定中',
-  zoneChangeNote: 'アラームとヒーター予約の時刻はそのままで、{{zone}} の時計に合わせて動作します。毎週の予約は、現地でその時刻を過ぎていれば次回から、これからであれば本日も動作します。',
+  zoneChangeNote:
+    'アラームとヒーター予約の時刻はそのままで、{{zone}} の時計に合わせて動作します。毎週の予約は、現地でその時刻を過ぎていれば次回から、これからであれば本日も動作します。',
   zoneChooseAnother: 'ほかのタイムゾーンを選ぶ',
   usePhoneZone: 'このスマートフォンと同じ（{{zone}}）にする',
   serial: 'シリアル番号',
