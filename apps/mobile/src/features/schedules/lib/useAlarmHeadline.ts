@@ -19,8 +19,9 @@ export function useAlarmHeadline(plans: Plans | null): AlarmHeadline | null {
   const { t } = useTranslation();
   const words = useScheduleWords();
   const mismatch = useMismatch(plans);
-  const ringsAgainAt = useAlarmState()?.ringsAgainAt;
+  const alarmState = useAlarmState();
   if (!plans) return null;
+  const ringsAgainAt = alarmState?.ringsAgainAt;
   const asked = nextOfType(plans.wanted, 'alarm', plans.now);
   const alarm = nextOfType(plans.held, 'alarm', plans.now);
   if (ringsAgainAt && (!alarm || ringsAgainAt < alarm.at)) {

@@ -24,9 +24,9 @@ export function Legend({ keys }: { keys: readonly (ILegendKey | false)[] }): Rea
               <View
                 style={[
                   styles[key.shape],
-                  {
-                    [key.shape === 'ring' ? 'borderColor' : 'backgroundColor']: palette[key.colour],
-                  },
+                  key.shape === 'ring'
+                    ? { borderColor: palette[key.colour] }
+                    : { backgroundColor: palette[key.colour] },
                 ]}
               />
               <AppText variant="axis" tone="soft" style={styles.label}>
