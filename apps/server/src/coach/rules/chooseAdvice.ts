@@ -61,8 +61,11 @@ const ANSWERS: Record<Problem, (facts: Facts) => Advice> = {
   napOnly: () => 'sleptElsewhere',
   missing: () => 'keepSignal',
   awake(facts) {
-    const wasSlowToo = (facts.onsetMin ?? 0) > HEALTHY_RANGES.onsetMin.high;
-    return answerLyingAwake(facts, wasSlowToo && facts.turn % 2 === 0 ? 'windDown' : 'whenAwake');
+    const onsetMin = facts.onsetMin ?? 0;
+    const isAboutStart =
+      onsetMin > HEALTHY_RANGES.onsetMin.high &&
+      (2 * onsetMin > facts.awakeMin || facts.turn % 2 === 0);
+    return answerLyingAwake(facts, isAboutStart ? 'windDown' : 'whenAwake');
   },
   slow: (facts) => (mayHaveBeenReading(facts) ? 'trimStart' : answerLyingAwake(facts, 'windDown')),
   short: (facts) => addTimeInBed(facts, 'makeTime'),

@@ -106,7 +106,7 @@ export const english: Phrasebook = {
     ],
     efficient: [
       'You were asleep for {n}% of your time in bed.',
-      'A good {n}% of your time in bed was sleep.',
+      'You slept through {n}% of your time in bed.',
     ],
     feltRested: [
       'You said that you woke rested, at {n} out of 5.',
@@ -221,7 +221,7 @@ export const english: Phrasebook = {
       'That is a good start to the day.',
       'It may be worth noting what the day before was like.',
       'Sleep like this is a good one to build on.',
-      'Here is to more of the same.',
+      'Your routine seems to be suiting you.',
     ],
   },
   doctor: [
