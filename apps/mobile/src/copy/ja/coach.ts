@@ -6,7 +6,7 @@ export const coach: Translated<typeof english> = {
   fromCoach: 'コーチから',
   line: 'コーチ：{{comment}}',
   onItsWay: 'コメントを準備しています',
-  tones: { praise: 'よい調子', advice: 'アドバイス' },
+  tones: { praise: '好調です', advice: 'アドバイス' },
   byModel: 'AIが作成しました',
   showNewest: '最新のコメントを見る',
   noneFor: '{{night}}のコメントは見つかりませんでした。',

@@ -39,11 +39,11 @@ export const notifications: Translated<typeof english> = {
     laterAlarm: '前のアラームの通知でした。ここをタップすると、今のアラームを操作できます。',
   },
   offer: {
-    title: 'この端末にも通知しますか？',
+    title: 'スマートフォンにも通知しますか',
     body: 'マットレスが鳴らない場合に備えて、アラームの時刻にお知らせします。',
     accept: '通知する',
     decline: '通知しない',
-    accepted: 'アラームの時刻に、この端末にも通知します',
+    accepted: 'アラームの時刻に、このスマートフォンにも通知します',
     refused: '通知が許可されませんでした。許可する方法は「設定」で確認できます。',
   },
   whenShut:
