@@ -38,6 +38,8 @@ export interface IFormat {
   monthShort: (date: string) => string;
   /** yesterday, today, tomorrow, a weekday in the six days ahead, or else the date. */
   relativeDay: (date: LocalDate, today: LocalDate) => string;
+  /** Work · Weekdays · Gentle, of the parts that are there. */
+  list: (...parts: (string | false | null | undefined)[]) => string;
 }
 
 const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
@@ -63,6 +65,7 @@ function createFormat(notation: INotation): IFormat {
 
   const format: IFormat = {
     number: formatNumber,
+    list: (...parts) => parts.filter(Boolean).join(notation.separator),
     duration(minutes) {
       const total = Math.round(minutes);
       const [hours, rest] = [Math.floor(total / 60), total % 60];

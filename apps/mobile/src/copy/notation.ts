@@ -16,6 +16,8 @@ export interface INotation {
   /** Between the hours and the minutes of a duration. */
   unitGap: string;
   listGap: string;
+  /** Between the facts of one line. */
+  separator: string;
   monthShort: (date: IDateParts) => string;
   month: (date: IDateParts) => string;
   dateShort: (date: IDateParts) => string;

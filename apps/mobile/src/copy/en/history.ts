@@ -2,8 +2,6 @@ export const history = {
   title: 'Recently',
   more: 'Show earlier',
   dismiss: 'Got it',
-  sentenceGap: ' ',
-  names: { alarm: 'Alarm', heater: 'Warm-up' },
   heading: { alarm: '{{name}}, {{day}} at {{time}}', heater: '{{name}}, {{day}} by {{time}}' },
   rang: {
     untimed: 'Rang.',

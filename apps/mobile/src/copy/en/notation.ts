@@ -20,6 +20,7 @@ export const notation: INotation = {
   minutes: (count) => `${count}\u00a0min`,
   unitGap: ' ',
   listGap: ', ',
+  separator: ' · ',
   monthShort,
   month: (date) => `${monthName(date)} ${date.year}`,
   dateShort: (date) => `${date.day} ${monthShort(date)}`,

@@ -19,7 +19,6 @@ export const report = {
   stripScore: '{{score}} out of 100, {{band}}',
   lastNight: 'Last night',
   latest: 'Latest',
-  span: '{{from}}–{{to}}',
   dated: '{{date}} {{time}}',
   percent: '{{value}}%',
   notKnown: 'Not known',

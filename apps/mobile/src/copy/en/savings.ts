@@ -172,7 +172,6 @@ export const savings = {
   },
   history: {
     title: 'History',
-    score: 'Score {{score}}',
     provisional: 'Provisional',
     new: 'New',
     replaced: 'Counted in place of a shorter sleep',

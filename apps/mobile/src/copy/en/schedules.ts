@@ -5,8 +5,6 @@ export const schedules = {
   empty: 'Add an alarm or heater timer',
   emptyHelp: 'The mattress keeps them itself, so they run even when this phone is off or away.',
   when: '{{day}} at {{time}}',
-  span: '{{from}}–{{to}}',
-  sentenceGap: ' ',
   unavailable: 'Your schedules couldn’t be read',
   setFor: 'Set for {{when}}.',
   setForIn: 'Set for {{when}}, in {{duration}}.',

@@ -5,8 +5,6 @@ export const history: Translated<typeof english> = {
   title: '動作履歴',
   more: 'さらに表示',
   dismiss: '確認しました',
-  sentenceGap: '',
-  names: { alarm: 'アラーム', heater: 'ヒーター' },
   heading: { alarm: '{{day}} {{time}}・{{name}}', heater: '{{day}} {{time}}まで・{{name}}' },
   rang: {
     untimed: '鳴りました。',

@@ -8,6 +8,7 @@ export const notation: INotation = {
   minutes: (count) => `${count}分`,
   unitGap: '',
   listGap: '・',
+  separator: '・',
   monthShort: ({ month }) => `${month}月`,
   month: ({ year, month }) => `${year}年${month}月`,
   dateShort: ({ month, day }) => `${month}月${day}日`,

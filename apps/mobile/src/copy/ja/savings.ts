@@ -178,7 +178,6 @@ export const savings: Translated<typeof english> = {
   },
   history: {
     title: '履歴',
-    score: 'スコア {{score}}',
     provisional: '未確定',
     new: '新着',
     replaced: 'いちばん長く眠った記録が対象です',

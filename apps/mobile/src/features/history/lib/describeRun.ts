@@ -33,7 +33,7 @@ function describeHeatStart(run: HistoryRun, t: Translate, timeOf: TimeOf): strin
 export function describeRun(run: HistoryRun, t: Translate, timeOf: TimeOf): string {
   const { type, outcome, endedAt, at } = run;
   const start = (type === 'alarm' ? describeAlarmStart : describeHeatStart)(run, t, timeOf);
-  const join = (...sentences: string[]): string => sentences.join(t('history.sentenceGap'));
+  const join = (...sentences: string[]): string => sentences.join(t('common.sentenceGap'));
   switch (outcome) {
     case 'unreported':
       return t('history.unreported');

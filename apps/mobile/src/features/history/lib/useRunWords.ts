@@ -17,7 +17,7 @@ export function useRunWords(): (run: HistoryRun) => { title: string; detail: str
   const today = toWallTime(utcOffsets, useNow()).date;
   return (run) => {
     const { date, time } = toWallTime(utcOffsets, Date.parse(run.at));
-    const name = run.label || t(`history.names.${run.type}`);
+    const name = run.label || t(`schedules.run.${run.type}`);
     return {
       title: t(`history.heading.${run.type}`, { name, day: format.relativeDay(date, today), time }),
       detail: describeRun(run, t, timeOf),

@@ -34,8 +34,6 @@ interface ReportWords {
   points(points: number | null, isProvisional?: boolean): string;
   /** 4 · Rested */
   rating(rating: number): string;
-  /** Joins those of `parts` that are there. */
-  list(...parts: (string | false | null | undefined)[]): string;
 }
 
 function isOvernightSleep(session: SessionSummary): boolean {
@@ -60,7 +58,7 @@ export function useReportWords(): ReportWords {
       const unit = name === 'asleepMin' ? 60 : 1;
       return t(`report.ranges.${name}`, { low: low / unit, high: high / unit });
     },
-    span: (...span) => t('report.span', clockSpan(...span)),
+    span: (...span) => t('common.span', clockSpan(...span)),
     kind(session) {
       const kind = sessionKindOf(session);
       return t(`report.kinds.${kind === 'sleep' && isByDay(session) ? 'daySleep' : kind}`);
@@ -73,10 +71,10 @@ export function useReportWords(): ReportWords {
         return t('report.dated', { date: format.dateShort(date), time });
       };
       const to = isLong ? dated(session.outOfBedAt) : clockSpan(session).to;
-      return t('report.span', { from: dated(session.inBedAt), to });
+      return t('common.span', { from: dated(session.inBedAt), to });
     },
     title: (session) =>
-      words.list(!isOvernightSleep(session) && words.kind(session), words.when(session)),
+      format.list(!isOvernightSleep(session) && words.kind(session), words.when(session)),
     dates: (from, to, lastNight) => format.datesSeenFrom(from, to, morningAfter(lastNight)),
     points(count, isProvisional) {
       if (count === null) return t('report.notScored');
@@ -85,7 +83,6 @@ export function useReportWords(): ReportWords {
     },
     rating: (rating) =>
       t('checkIn.option', { rating, feeling: t(`checkIn.ratings.${RATINGS[rating - 1]!}`) }),
-    list: (...parts) => parts.filter(Boolean).join(t('common.separator')),
   };
   return words;
 }

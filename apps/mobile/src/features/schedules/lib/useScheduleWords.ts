@@ -50,7 +50,6 @@ interface ScheduleWords {
   /** `setFor` its next run, or why there is none. */
   outcome(schedule: ScheduleFields): string;
   refusal(refusal: ScheduleRefusal): string;
-  list(parts: readonly (string | false | null)[]): string;
 }
 
 const STRENGTHS = ['gentle', 'medium', 'strong'] as const;
@@ -90,11 +89,11 @@ export function useScheduleWords(): ScheduleWords {
         ? t(`schedules.levels.${STRENGTHS[level - 1]!}`)
         : t('schedules.heatLevel', { level }),
     options: ({ type, level, wakeWindowMin, skipHolidays }) =>
-      words.list([
+      format.list(
         words.level(type, level),
         wakeWindowMin > 0 && t('schedules.list.window', { minutes: wakeWindowMin }),
         skipHolidays && t('schedules.list.skipsHolidays'),
-      ]),
+      ),
     exception: ({ skip, landsOn, time }) =>
       skip
         ? t('schedules.list.skips', { date: format.dateShort(landsOn) })
@@ -102,24 +101,24 @@ export function useScheduleWords(): ScheduleWords {
     exceptions(schedule) {
       const runs = listExceptions({ ...schedule, id: NEW_SCHEDULE_ID }, mattress, now);
       const unnamed = runs.length - NAMED_EXCEPTIONS;
-      return words.list([
+      return format.list(
         ...runs.slice(0, NAMED_EXCEPTIONS).map(words.exception),
         unnamed > 0 && t('schedules.list.moreChanges', { count: unnamed }),
-      ]);
+      );
     },
     details(schedule) {
       const start = toTimeOfDay(toMinutes(schedule.time) - HEATER_RUN_MIN);
-      return words.list([
+      return format.list(
         schedule.label,
         words.days(schedule),
         schedule.type === 'heater' && t('schedules.list.from', { time: start }),
         words.options(schedule),
-      ]);
+      );
     },
     setFor(type, at) {
       if (type === 'heater') {
         const from = Math.max(now, startOf(type, at));
-        const span = t('schedules.span', { from: words.time(from), to: words.time(at) });
+        const span = t('common.span', { from: words.time(from), to: words.time(at) });
         return t('schedules.setToWarm', { span, day: words.day(from) });
       }
       const [when, duration] = [words.when(at), words.countdown(at)];
@@ -144,7 +143,6 @@ export function useScheduleWords(): ScheduleWords {
         days: otherRun ? format.dateWithWeekday(otherRun.landsOn) : words.days(other),
       });
     },
-    list: (parts) => parts.filter(Boolean).join(t('common.separator')),
   };
   return words;
 }

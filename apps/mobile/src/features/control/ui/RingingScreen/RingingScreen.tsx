@@ -3,7 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useTranslation } from '@/copy';
+import { useFormat, useTranslation } from '@/copy';
 import { MattressTimeNote } from '@/features/common/ui/MattressTimeNote';
 import { useMattress } from '@/hooks/useMattress';
 import { useNow } from '@/hooks/useNow';
@@ -26,6 +26,7 @@ interface IRingingScreenProps {
 export function RingingScreen({ state }: IRingingScreenProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const format = useFormat();
   const insets = useSafeAreaInsets();
   const { alarm, occupied } = useMattress();
   const { send, pendingPayload, isPending, failure } = useCommand(
@@ -49,9 +50,7 @@ export function RingingScreen({ state }: IRingingScreenProps): ReactElement {
         <ScrollView tabIndex={0} style={styles.scroll} contentContainerStyle={styles.words}>
           {alarm && (
             <AppText tone="soft" centered>
-              {[alarm.label, t('control.alarm.setFor', { time: timeOf(alarm.at) })]
-                .filter(Boolean)
-                .join(t('common.separator'))}
+              {format.list(alarm.label, t('control.alarm.setFor', { time: timeOf(alarm.at) }))}
             </AppText>
           )}
           <AppText variant="clock">{timeOf(toIso(now))}</AppText>

@@ -37,10 +37,10 @@ export function NightParts({ sessions, selectedId, onSelect }: INightPartsProps)
             style={[styles.part, isSelected && styles.selected]}
           >
             <AppText variant="noteStrong" tone={isSelected ? 'accent' : 'ink'}>
-              {words.list(words.kind(session), addsSleep && format.duration(asleepMin))}
+              {format.list(words.kind(session), addsSleep && format.duration(asleepMin))}
             </AppText>
             <AppText variant="note" tone="soft">
-              {words.list(words.when(session), isTrim(correction) && t('report.correction.mark'))}
+              {format.list(words.when(session), isTrim(correction) && t('report.correction.mark'))}
             </AppText>
           </Tappable>
         );

@@ -26,12 +26,12 @@ export function NightRow({ night, isUnconfirmed, onPress }: INightRowProps): Rea
   const { nightOf, main, asleepMin, napMin, rating } = night;
   const band = nightBandOf(night);
   const lead = main ?? night.scored ?? night.sessions[0];
-  const slept = words.list(
+  const slept = format.list(
     lead && (!main || isByDay(main)) && words.kind(lead),
     asleepMin > 0 && format.duration(asleepMin),
     main && napMin > 0 && t('report.ofWhichNaps', { duration: format.duration(napMin) }),
   );
-  const notes = words.list(
+  const notes = format.list(
     rating !== null && t('report.felt', { feeling: t(`checkIn.ratings.${RATINGS[rating - 1]!}`) }),
     night.isCorrected && t('report.correction.mark'),
     isUnconfirmed && t('report.owner.question'),

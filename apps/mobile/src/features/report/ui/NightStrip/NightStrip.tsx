@@ -28,7 +28,7 @@ export function NightStrip({ nights, selected, first, onSelect }: INightStripPro
     const score = isFullNight(night) ? night.main.score : null;
     const other = scored ?? sessions[0];
     const unscored = other ? words.kind(other) : t('report.noData');
-    const value = words.list(
+    const value = format.list(
       band && score !== null
         ? t('report.stripScore', { score, band: t(`report.bands.${band}`) })
         : unscored,

@@ -1,7 +1,7 @@
 import { isByDay, morningAfter, shiftDate, type LocalDate } from '@smart-mattress/domain';
 import { useState, type ReactElement } from 'react';
 
-import { useTranslation } from '@/copy';
+import { useFormat, useTranslation } from '@/copy';
 import { Awaiting } from '@/features/common/ui/Awaiting';
 import { useNightWeek } from '@/hooks/useNights';
 import { DateField } from '@/ui/DateField';
@@ -26,6 +26,7 @@ interface INightViewProps {
 
 export function NightView({ date, range, onSelect, onLeave }: INightViewProps): ReactElement {
   const words = useReportWords();
+  const format = useFormat();
   const { t } = useTranslation();
   const query = useNightWeek(periodOf('week', date, range.to).from);
   const week = query.data;
@@ -41,7 +42,7 @@ export function NightView({ date, range, onSelect, onLeave }: INightViewProps): 
   const isLastNight = nightOf === range.lastNight;
   // Naps and a day sleep are not called last night.
   const isOvernight = main ? !isByDay(main) : night.naps.length === 0;
-  const name = words.list(
+  const name = format.list(
     isLastNight && t(isOvernight ? 'report.lastNight' : 'report.latest'),
     datesOf(nightOf),
   );

@@ -34,7 +34,7 @@ export function EmptyNightsLine({ nights, today, ...ends }: IEmptyNightsLineProp
     <HistoryLine
       testID={`empty-${from}`}
       dates={dates}
-      detail={facts.filter(Boolean).join(t('common.separator'))}
+      detail={format.list(...facts)}
       {...ends}
     >
       {away !== 'planned' && (

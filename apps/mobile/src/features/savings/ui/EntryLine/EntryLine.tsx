@@ -21,13 +21,13 @@ export function EntryLine({ entry, isNew, isProvisional, ...ends }: IEntryLinePr
   const { nightOf, score, points, kind, isCorrected, replacedShorter } = entry;
   const facts = [
     kind !== 'sleep' && t(`report.kinds.${kind}`),
-    t('savings.history.score', { score }),
+    t('report.scoreOf', { score }),
     isProvisional && t('savings.history.provisional'),
     isCorrected && t('report.correction.mark'),
     isNew && t('savings.history.new'),
   ];
   const isEarned = points > 0 && !isProvisional;
-  const detail = facts.filter(Boolean).join(t('common.separator'));
+  const detail = format.list(...facts);
   return (
     <HistoryLine
       testID={`entry-${nightOf}`}

@@ -56,7 +56,7 @@ export function SkyCard({ sky, today, newNights, notes }: ISkyCardProps): ReactE
           </AppText>
         </View>
         <AppText variant="note" style={styles.softInk}>
-          {stars + t('common.separator') + saved}
+          {format.list(stars, saved)}
         </AppText>
         {notes.length > 0 && (
           <AppText variant="note" style={[styles.ink, styles.notes]}>

@@ -34,11 +34,11 @@ export function DaySheet({ date, plan, now, onClose }: IDaySheetProps): ReactEle
   const [moving, setMoving] = useState<Occurrence | null>(null);
   const day = listCalendarDays(plan, now, date, 1)[0]!;
   const runs = [...day.runs, ...day.movedAway].sort((a, b) => a.at - b.at);
-  const note = words.list([
+  const note = format.list(
     day.isHoliday && t('schedules.skip.holiday'),
     day.isAway && t('schedules.skip.away'),
     runs.length === 0 && t('schedules.day.nothing'),
-  ]);
+  );
   const addable = plan.schedules.filter(
     (schedule) =>
       (schedule.enabled || isSpent(schedule, plan.calendar.utcOffsets, now)) &&
@@ -72,13 +72,13 @@ export function DaySheet({ date, plan, now, onClose }: IDaySheetProps): ReactEle
           {run.time}
         </AppText>
         <AppText variant="note" tone="soft">
-          {words.list([
+          {format.list(
             run.landsOn !== date && format.dateWithWeekday(run.landsOn),
             t(`schedules.run.${run.type}`),
             run.label,
             run.isMoved && t('schedules.once.movedFrom', { time }),
             run.skip && t(`schedules.skip.${run.skip}`),
-          ])}
+          )}
         </AppText>
       </RunRow>
     );
@@ -106,10 +106,10 @@ export function DaySheet({ date, plan, now, onClose }: IDaySheetProps): ReactEle
             icon="plus"
             actions={[
               ...addable.map((schedule) => ({
-                label: words.list([
+                label: format.list(
                   schedule.label ?? t(`schedules.run.${schedule.type}`),
                   schedule.time,
-                ]),
+                ),
                 onPress: () => actions.addDate(schedule, date),
               })),
               {

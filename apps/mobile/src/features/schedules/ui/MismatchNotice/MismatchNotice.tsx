@@ -32,7 +32,7 @@ export function MismatchNotice({ mismatch }: { mismatch: Mismatch }): ReactEleme
     <Notice
       tone="caution"
       title={t(`schedules.truth.${cause}`)}
-      message={lines.filter(Boolean).join(t('schedules.sentenceGap'))}
+      message={lines.filter(Boolean).join(t('common.sentenceGap'))}
     />
   );
 }

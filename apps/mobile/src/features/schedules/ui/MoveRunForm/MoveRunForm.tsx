@@ -22,7 +22,7 @@ import type {
 } from '@smart-mattress/domain';
 import { useState, type ReactElement } from 'react';
 
-import { useTranslation } from '@/copy';
+import { useFormat, useTranslation } from '@/copy';
 import { AppText } from '@/ui/AppText';
 import { Button, type IAction } from '@/ui/Button';
 import { ListRow } from '@/ui/ListRow';
@@ -52,6 +52,7 @@ interface IMoveRunFormProps {
 export function MoveRunForm(props: IMoveRunFormProps): ReactElement {
   const { runKey, plan, now, initialTime, onDone, extraAction } = props;
   const { t } = useTranslation();
+  const format = useFormat();
   const words = useScheduleWords();
   const actions = useRunActions(onDone);
   const [picked, setPicked] = useState<WallTime | null>(null);
@@ -89,10 +90,10 @@ export function MoveRunForm(props: IMoveRunFormProps): ReactElement {
     <>
       {repeatOf(schedule) !== 'once' && (
         <AppText tone="soft">
-          {words.list([
+          {format.list(
             schedule.label,
             t(`schedules.once.usually.${type}`, { time: schedule.time }),
-          ])}
+          )}
         </AppText>
       )}
       <TimeField

@@ -2,7 +2,7 @@ import type { IdentifiedSchedule, ScheduleFields } from '@smart-mattress/domain'
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useTranslation } from '@/copy';
+import { useFormat, useTranslation } from '@/copy';
 import type { EditRefusal } from '@/storage/outbox';
 import { Announcement } from '@/ui/Announcement';
 import { AppText } from '@/ui/AppText';
@@ -38,6 +38,7 @@ export function RefusedCard({
 }: IRefusedCardProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
+  const format = useFormat();
   const words = useScheduleWords();
   const [isDeciding, setIsDeciding] = useState(false);
   const { code, message } = refusal;
@@ -55,11 +56,11 @@ export function RefusedCard({
   }
 
   function summary(schedule: ScheduleFields): string {
-    return words.list([
+    return format.list(
       words.details(schedule),
       words.exceptions(schedule),
       !schedule.enabled && t('schedules.refusal.off'),
-    ]);
+    );
   }
 
   function choice(label: string, decide: () => unknown): IAction {
@@ -86,7 +87,7 @@ export function RefusedCard({
       {saved && (
         <AppText variant="note">
           {t('schedules.refusal.stands', {
-            summary: words.list([words.name(saved), summary(saved)]),
+            summary: format.list(words.name(saved), summary(saved)),
           })}
         </AppText>
       )}

@@ -65,8 +65,8 @@ export function LastNightBlockCard({
   const isLastNight = nightOf === lastNight;
   const { date: bedDate } = toWallTime(main.utcOffsets, Date.parse(main.inBedAt));
   const title = isByDay(main)
-    ? words.list(words.kind(main), words.dates(bedDate, bedDate, lastNight))
-    : words.list(
+    ? format.list(words.kind(main), words.dates(bedDate, bedDate, lastNight))
+    : format.list(
         isLastNight && t('report.lastNight'),
         words.dates(nightOf, morningAfter(nightOf), lastNight),
       );
@@ -80,10 +80,10 @@ export function LastNightBlockCard({
       <Card onPress={open}>
         <View style={styles.row}>
           <View style={styles.words}>
-            <DatedNote text={words.list(title, corrected)} />
+            <DatedNote text={format.list(title, corrected)} />
             <AppText variant="section">{asleep}</AppText>
             <AppText variant="note" tone="soft">
-              {words.list(scored && t('report.scoreOf', { score: scored.score }), points)}
+              {format.list(scored && t('report.scoreOf', { score: scored.score }), points)}
             </AppText>
           </View>
           <Icon name="chevron-right" size={18} tone="soft" />
@@ -94,17 +94,17 @@ export function LastNightBlockCard({
   }
 
   const parts = [...night.sleeps, ...night.naps];
-  const total = words.list(t('report.total'), format.duration(asleepMin));
+  const total = format.list(t('report.total'), format.duration(asleepMin));
   const notes = [
     !isLastNight && (parts.length > 1 ? total : asleep),
     ...(parts.length > 1 ? parts : []).map((part) =>
-      words.list(
+      format.list(
         words.kind(part),
         format.duration(part.asleepMin),
         part.id !== main.id && words.when(part),
       ),
     ),
-    words.list(corrected, main.simulated && t('report.simulated')),
+    format.list(corrected, main.simulated && t('report.simulated')),
   ].flatMap((note) => note || []);
 
   return (

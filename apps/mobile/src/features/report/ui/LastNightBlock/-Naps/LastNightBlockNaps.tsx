@@ -21,8 +21,8 @@ export function LastNightBlockNaps({ night }: { night: RatedNight }): ReactEleme
       {night.naps.map((nap) => (
         <ListRow
           key={nap.id}
-          title={words.list(words.kind(nap), format.duration(nap.asleepMin))}
-          detail={words.list(words.when(nap), isCorrected(nap) && t('report.correction.mark'))}
+          title={format.list(words.kind(nap), format.duration(nap.asleepMin))}
+          detail={format.list(words.when(nap), isCorrected(nap) && t('report.correction.mark'))}
           value={nap.points ? words.points(nap.points, isProvisional) : undefined}
           onPress={() => openReport(night.nightOf)}
         />

@@ -38,7 +38,7 @@ export function NightGraphsScrubber({
     const { stage, start, end } = runs[index]!;
     const minutes = Math.floor((end - start) / EPOCHS_PER_MINUTE);
     const length = minutes > 0 ? format.duration(minutes) : t('report.graph.halfMinute');
-    return `${t(`report.graph.stages.${stage ?? 'missed'}`)}${t('common.separator')}${length}\n${words.span(session, start, end)}`;
+    return `${format.list(t(`report.graph.stages.${stage ?? 'missed'}`), length)}\n${words.span(session, start, end)}`;
   }
 
   function stepTo(index: number): void {

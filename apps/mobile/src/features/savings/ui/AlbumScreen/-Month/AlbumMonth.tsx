@@ -30,8 +30,7 @@ export function AlbumMonth({ sky, milestones, today }: IAlbumMonthProps): ReactE
       t(`savings.album.${DIRECTIONS[Math.sign(change) + 1]!}`, {
         points: pointsText(Math.abs(change)),
       }),
-    passed.length > 0 &&
-      t('savings.album.milestones', { points: passed.join(t('common.separator')) }),
+    passed.length > 0 && t('savings.album.milestones', { points: format.list(...passed) }),
     ...wishes.map(({ name }) => t('savings.album.wish', { name })),
   ];
   return (

@@ -58,14 +58,14 @@ export function AwayEditor({ plan, now, current, onClose }: IAwayEditorProps): R
     const value = `${format.dateWithWeekday(run.landsOn)} ${words.time(run.at)}`;
     return t('common.labelled', {
       label: t(`schedules.away.${key}`),
-      value: words.list([value, t(`schedules.run.${run.type}`)]),
+      value: format.list(value, t(`schedules.run.${run.type}`)),
     });
   }
 
-  const counts = words.list([
+  const counts = format.list(
     alarms > 0 && t('schedules.away.alarms', { count: alarms }),
     warmUps > 0 && t('schedules.away.warmUps', { count: warmUps }),
-  ]);
+  );
 
   return (
     <BottomSheet visible title={t('schedules.away.title')} onClose={onClose}>

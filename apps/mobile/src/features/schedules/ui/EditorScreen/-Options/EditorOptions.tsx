@@ -8,7 +8,7 @@ import {
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useTranslation } from '@/copy';
+import { useFormat, useTranslation } from '@/copy';
 import { TryStrengthButton } from '@/features/control/ui/TryStrengthButton';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
@@ -36,6 +36,7 @@ interface IEditorOptionsProps {
 export function EditorOptions(props: IEditorOptionsProps): ReactElement {
   const { draft, nameError, onChange, typeChoice } = props;
   const { t } = useTranslation();
+  const format = useFormat();
   const words = useScheduleWords();
   /** The name at the moment of unfolding, as the field is uncontrolled. Null while folded. */
   const [openedWithName, setOpenedWithName] = useState<string | null>(null);
@@ -65,11 +66,11 @@ export function EditorOptions(props: IEditorOptionsProps): ReactElement {
       >
         <ListRow
           title={t(`schedules.editor.more.${type}`)}
-          detail={words.list([
+          detail={format.list(
             draft.label,
             words.options(draft),
             !draft.enabled && t('schedules.refusal.off'),
-          ])}
+          )}
           trailing={<Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="soft" />}
         />
       </Tappable>

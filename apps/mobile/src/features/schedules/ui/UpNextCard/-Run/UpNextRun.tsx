@@ -2,7 +2,7 @@ import type { Occurrence, TimeOfDay } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useTranslation } from '@/copy';
+import { useFormat, useTranslation } from '@/copy';
 import { AppText } from '@/ui/AppText';
 import type { IAction } from '@/ui/Button';
 
@@ -25,16 +25,17 @@ interface IUpNextRunProps {
 export function UpNextRun(props: IUpNextRunProps): ReactElement {
   const { run, state, usualTime, isLarge, action, onPress } = props;
   const { t } = useTranslation();
+  const format = useFormat();
   const words = useScheduleWords();
   return (
     <RunRow isLarge={isLarge} actions={[action]} onPress={onPress}>
       <AppText variant="note" tone="soft">
-        {words.list([
+        {format.list(
           run.type === 'alarm'
             ? (run.label ?? t('schedules.next.alarm'))
             : t('schedules.next.heater'),
           words.day(run.at),
-        ])}
+        )}
       </AppText>
       <View style={!isLarge && styles.timeAndState}>
         <AppText variant={isLarge ? 'display' : 'figure'}>{words.time(run.at)}</AppText>
