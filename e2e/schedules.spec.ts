@@ -147,7 +147,7 @@ test('a time is changed from Home in two taps, and is not lost unasked', async (
   await button(page, 'Keep editing').click();
   await expect(page.getByText(/^Set for tomorrow at 07:15, in 10\sh/)).toBeVisible();
   await button(page, 'Save').click();
-  await expect(button(page, /^Next alarm/)).toContainText(/07:15.*On the mattress/);
+  await expect(button(page, /^Next alarm/)).toContainText(/07:15.*Synced/);
 
   await button(page, /^Next alarm/).click();
   await setTime(page, '09:00');

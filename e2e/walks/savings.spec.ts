@@ -31,6 +31,6 @@ walk(
     await checkScreen('records', 'records', /^(Next milestone|次の節目)$/);
     await checkSheet('goal', /^(Set a goal|目標を決める)/);
     await checkSheet('streak', /^(Longest|最長記録)/);
-    await checkSheet('milestones', /milestone|達成記録/i);
+    await checkSheet('milestones', /milestone|直近の節目/i);
   },
 );

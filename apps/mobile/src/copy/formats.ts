@@ -18,7 +18,7 @@ export interface IFormat {
   number: (value: number, decimals?: number) => string;
   /** T, Thu or Thursday; 0 is Sunday. */
   weekday: (day: number, width?: keyof INotation['weekdays']) => string;
-  /** Every day, Weekdays, Weekends, Once (for none), or Mon, Wed, Fri. */
+  /** Every day, Weekdays, Weekends, Once (for none), Sun – Thu, or Mon, Wed, Fri. */
   weekdays: (days: readonly number[]) => string;
   /** 5 Jan, 1月5日 */
   dateShort: (date: LocalDate) => string;
@@ -42,7 +42,16 @@ export interface IFormat {
   list: (...parts: (string | false | null | undefined)[]) => string;
 }
 
-const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
+/** Fewer days in a row are as quickly read one by one. */
+const SHORTEST_DAY_SPAN = 4;
+
+/** The first and last of days that follow one another, across the end of the week too. */
+function findDaySpan(days: readonly number[]): [number, number] | null {
+  const starts = days.filter((day) => !days.includes((day + DAYS_PER_WEEK - 1) % DAYS_PER_WEEK));
+  if (starts.length !== 1 || days.length < SHORTEST_DAY_SPAN) return null;
+  return [starts[0]!, (starts[0]! + days.length - 1) % DAYS_PER_WEEK];
+}
 
 function partsOf(date: string): IDateParts {
   const [year = 0, month = 1, day = 1] = date.split('-').map(Number);
@@ -79,6 +88,9 @@ function createFormat(notation: INotation): IFormat {
       const width = ordered.length === 1 ? 'long' : 'short';
       return (
         namedSets[ordered.join('')] ??
+        findDaySpan(ordered)
+          ?.map((day) => format.weekday(day))
+          .join(notation.spanGap) ??
         ordered.map((day) => format.weekday(day, width)).join(notation.listGap)
       );
     },

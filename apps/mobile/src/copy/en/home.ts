@@ -25,7 +25,7 @@ export const home = {
     moving: 'The {{program}} motion is on.',
     movingUntil: 'The {{program}} motion runs until {{time}}.',
     warm: 'Turn the heater on',
-    start: 'Start the Sleep-onset motion',
+    start: 'Sleep-onset motion',
   },
   control: 'Control',
   report: 'Report',

@@ -68,7 +68,7 @@ export const savings = {
       'It waits while your mattress has a night still to send, and during the away dates set in Schedules. A night that arrives late takes its place and joins the streak up again.',
     helpAway:
       'If you slept somewhere else, choosing “I was away” for that night in the history mends it too.',
-    inARow: 'Points {{nights}} nights in a row',
+    inARow: 'Earning streak: {{nights}} nights',
   },
   milestones: {
     next: 'Next milestone',
@@ -88,8 +88,12 @@ export const savings = {
     title: 'Where the most points are',
     bedWhenSleepy: 'Going to bed once you feel sleepy',
     upWhenAwake: 'Getting up when you are wide awake',
-    gain_one: '{{minutes}} minutes less awake in bed would add about 1 point a night.',
-    gain_other: '{{minutes}} minutes less awake in bed would add about {{count}} points a night.',
+    changes: {
+      bedWhenSleepy: 'Falling asleep {{minutes}} minutes faster',
+      upWhenAwake: '{{minutes}} minutes less awake during the night',
+    },
+    gain_one: '{{change}} would add about 1 point a night.',
+    gain_other: '{{change}} would add about {{count}} points a night.',
     basis: 'Worked out from your recent nights, with the same sleep.',
   },
   sky: {

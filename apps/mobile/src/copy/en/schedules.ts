@@ -20,7 +20,7 @@ export const schedules = {
   levels: { gentle: 'Gentle', medium: 'Medium', strong: 'Strong' },
   heatLevel: 'Level {{level}}',
   headline: {
-    soon: 'Next alarm in\n{{duration}}',
+    soon: 'Next alarm\nin {{duration}}',
     later: 'Next alarm\n{{when}}',
     none: 'No alarm is set',
     sending: 'Sending it to\nthe mattress',
@@ -51,7 +51,6 @@ export const schedules = {
     waiting: 'Waiting on this phone',
     pending: 'Pending',
     synced: 'Synced',
-    held: 'On the mattress',
     warming: 'Warming now',
     unsupported: 'Mattress needs an update',
     unsupportedNote:
@@ -93,7 +92,7 @@ export const schedules = {
     noneHeld: 'As it stands, no alarm will ring.',
     oldZone: 'It still keeps {{zone}} time.',
     oldAway: 'It doesn’t know of the change to your away dates.',
-    needsPower: 'The mattress is offline. Its next alarm rings only if it has power.',
+    needsPower: 'It rings only if it has power.',
     error: 'The mattress didn’t accept the {{name}}: {{reason}}',
     refused: 'Your change to the {{name}} wasn’t saved.',
     review: 'Look it over',

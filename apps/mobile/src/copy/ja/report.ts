@@ -49,7 +49,7 @@ export const report: Translated<typeof english> = {
   noDataReasons: {
     offline:
       'マットレスがオフラインです。マットレスで眠った場合は、Wi-Fiに再接続すると記録が届きます。',
-    away: '不在期間の日です。',
+    away: '不在期間中でした。',
     notYet: 'マットレスで眠ると、起きたあとにレポートが届きます。',
   },
   openNewest: '{{dates}}の記録を見る',

@@ -76,8 +76,8 @@ export const savings: Translated<typeof english> = {
   },
   milestones: {
     next: '次の節目',
-    title: 'これまでの達成記録',
-    latest: '最新の達成記録',
+    title: 'これまでの節目',
+    latest: '直近の節目',
   },
   rule: {
     title: 'ポイントの貯まり方',
@@ -86,15 +86,18 @@ export const savings: Translated<typeof english> = {
     worked: '{{night}}：{{score}} − {{threshold}} = +{{points}}',
     workedZero: '{{night}}：スコア{{score}}のため0ポイントです。残高は減りません。',
     smallPrint:
-      'ベッドに{{minutes}}分以上いた記録のうち、その夜いちばん長く眠ったものが対象です。夜が終わるまでポイントは未確定で、目標・ごほうび・達成記録には数えません。ポイントは換金できません。',
+      'ベッドに{{minutes}}分以上いた記録のうち、その夜いちばん長く眠ったものが対象です。夜が終わるまでポイントは未確定で、目標・ごほうび・節目には数えません。ポイントは換金できません。',
   },
   more: {
     title: 'ポイントの伸びしろ',
     bedWhenSleepy: '眠くなってからベッドに入る',
     upWhenAwake: '目がさえたらベッドを出る',
-    gain_one: 'ベッドで起きている時間が{{minutes}}分減ると、1日あたり約1ポイント増えます。',
-    gain_other:
-      'ベッドで起きている時間が{{minutes}}分減ると、1日あたり約{{count}}ポイント増えます。',
+    changes: {
+      bedWhenSleepy: '寝つくまでの時間が{{minutes}}分短くなる',
+      upWhenAwake: '途中で目覚めている時間が{{minutes}}分減る',
+    },
+    gain_one: '{{change}}と、1日あたり約1ポイント増えます。',
+    gain_other: '{{change}}と、1日あたり約{{count}}ポイント増えます。',
     basis: '最近の記録をもとに、眠った時間は同じとして計算しています。',
   },
   sky: {

@@ -3,7 +3,7 @@ import type { Translated } from '../translated';
 
 export const schedules: Translated<typeof english> = {
   title: '予約',
-  add: 'アラーム・ヒーターを予約',
+  add: 'アラーム・ヒーターを追加',
   addShort: '追加',
   empty: 'アラームやヒーターを予約できます',
   emptyHelp: '予約はマットレス本体に保存されるため、スマートフォンが手元になくても動作します。',
@@ -54,7 +54,6 @@ export const schedules: Translated<typeof english> = {
     waiting: '送信待ち',
     pending: '反映待ち',
     synced: '反映済み',
-    held: '反映済み',
     warming: '温めています',
     unsupported: '本体の更新が必要',
     unsupportedNote:
@@ -96,7 +95,7 @@ export const schedules: Translated<typeof english> = {
     noneHeld: 'このままではアラームは鳴りません。',
     oldZone: 'マットレスはまだ{{zone}}の時刻で動いています。',
     oldAway: '不在期間の変更は、まだ反映されていません。',
-    needsPower: 'マットレスがオフラインです。電源が入っていれば、次のアラームは鳴ります。',
+    needsPower: '電源が入っていれば、反映済みのアラームは鳴ります。',
     error: '{{name}}をマットレスに反映できませんでした（{{reason}}）',
     refused: '{{name}}の変更を保存できませんでした。',
     review: '確認する',

@@ -19,7 +19,7 @@ test('Home turns from last night to the next, and offers the action that fits', 
   expect(screen.queryByText(/turn in|In bed by/)).toBeNull();
 
   await standIn.setNow('2027-01-11T22:00+09:00');
-  await screen.findByRole('heading', { name: /Next alarm in\s8\sh\s30\smin/ });
+  await screen.findByRole('heading', { name: /Next alarm\sin\s8\sh\s30\smin/ });
   await screen.findByText(/In bed by 22:40 should meet your 7\sh goal/);
   await screen.findByText(/^Coach: /);
   expect(screen.getByText(/Score 95.*45/i)).toBeOnTheScreen();
@@ -29,7 +29,7 @@ test('Home turns from last night to the next, and offers the action that fits', 
 
   await standIn.moveSleeper(member.serial, 'lieDown');
   await screen.findByText('Your report comes after you get up.');
-  await press('Start the Sleep-onset motion');
+  await press('Sleep-onset motion');
   await screen.findByText(/The Sleep-onset motion runs until/);
   expect((await standIn.mattress(member.serial)).state).toMatchObject({
     heaterOn: true,

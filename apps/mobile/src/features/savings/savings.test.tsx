@@ -20,7 +20,7 @@ const savings = () => within(screen.getByTestId('savings'));
 
 const balanceIs = (text: string) =>
   waitFor(() => expect(screen.getByTestId('savings-balance')).toHaveTextContent(text));
-const streakIs = (nights: number) => screen.findByText(`Points ${nights} nights in a row`);
+const streakIs = (nights: number) => screen.findByText(`Earning streak: ${nights} nights`);
 const wishIs = (text: RegExp) =>
   waitFor(() => expect(screen.getByTestId('wish')).toHaveTextContent(text));
 const termsOf = async (token: string) => (await standIn.call(token, 'GET', '/savings')).body;

@@ -42,7 +42,7 @@ test('three taps from Home ring an hour earlier once, in one edit that can be un
   await expectHeld({ time: '06:30', moves: [{ date: '2027-01-12', to: '2027-01-12T05:30' }] });
   expect(wire.calls.filter(isWrite)).toHaveLength(1);
   await press('Undo');
-  await nextAlarm(/06:30.*On the mattress/, /^Work/);
+  await nextAlarm(/06:30.*Synced/, /^Work/);
 
   await standIn.setOnline(member.serial, false, { noticed: true });
   await shown(/rings only if it has power/);
@@ -67,7 +67,7 @@ test('the editor offers a new time for once only, and moves the warm-up in its w
   await press('Move the alarm and the warm-up');
   const moved = { time: '06:30', moves: [{ to: '2027-01-12T06:15' }] };
   await expectHeld(moved, moved);
-  await nextAlarm(/06:15.*On the mattress/);
+  await nextAlarm(/06:15.*Synced/);
   await press('Undo');
   await expectHeld({ moves: [] }, { moves: [] });
 });
@@ -95,7 +95,7 @@ test('Home says why a morning is silent, and one tap lifts each reason', async (
   await press('End away dates');
   await shown('It’s a public holiday.');
   await press('Restore');
-  await nextAlarm(/tomorrow.*06:30.*On the mattress/);
+  await nextAlarm(/tomorrow.*06:30.*Synced/);
   await expectHeld({ skipHolidays: true, keptHolidays: ['2027-02-11'] });
 
   await openScreen('Schedules');

@@ -128,7 +128,7 @@ test('an offline mattress is said to ring what it holds, until it confirms', asy
   await nextAlarm(/07:00.*Pending/);
   await press(/^Next alarm/);
   await press('Delete');
-  await shown('It will still ring tomorrow at 06:30.');
+  await shown('It will still ring tomorrow at 06:30. It rings only if it has power.');
   await api('PATCH', '/device', { timeZone: 'Europe/London' });
   await shown(/still ring today at 21:30. It still keeps Asia\/Tokyo time/);
   await standIn.setOnline(member.serial, true);
@@ -202,7 +202,7 @@ test('a save whose request hangs is sent once after the app is killed', async ()
   await killApp();
   wire.mend();
   launchApp();
-  await nextAlarm(/06:30.*On the mattress/);
+  await nextAlarm(/06:30.*Synced/);
   expect(await saved()).toHaveLength(1);
 });
 

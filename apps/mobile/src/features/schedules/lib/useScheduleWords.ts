@@ -30,7 +30,7 @@ interface ScheduleWords {
   day(at: Instant): string;
   /** tomorrow at 06:30 */
   when(at: Instant): string;
-  /** 7 h 20 min; null when it is a day or more away. */
+  /** 7 h 20 min, kept on one line; null when it is a day or more away. */
   countdown(at: Instant): string | null;
   /** 06:30 alarm */
   name(schedule: Pick<ScheduleFields, 'type' | 'time'>): string;
@@ -70,7 +70,9 @@ export function useScheduleWords(): ScheduleWords {
     day: (at) => format.relativeDay(toWallTime(utcOffsets, at).date, today),
     when: (at) => t('schedules.when', { day: words.day(at), time: words.time(at) }),
     countdown: (at) =>
-      at - now < DAY_MS ? format.duration(Math.ceil((at - now) / MINUTE_MS)) : null,
+      at - now < DAY_MS
+        ? format.duration(Math.ceil((at - now) / MINUTE_MS)).replace(' ', '\u00a0')
+        : null,
     name: ({ type, time }) => t(`schedules.name.${type}`, { time }),
     days(schedule) {
       const { days, dates, onceOn } = schedule;

@@ -4,6 +4,7 @@ import { useTranslation } from '@/copy';
 import { Awaiting } from '@/features/common/ui/Awaiting';
 import { useLastNight } from '@/hooks/useLastNight';
 import { useNightIndex } from '@/hooks/useNightIndex';
+import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 
@@ -30,7 +31,11 @@ export function LastNightBlock({ isBrief = false, children }: ILastNightBlockPro
   if (index.data.newestNight === null) {
     return (
       <Card>
-        <EmptyState icon="moon" title={t('report.empty')} />
+        {isBrief ? (
+          <AppText tone="soft">{t('report.empty')}</AppText>
+        ) : (
+          <EmptyState icon="moon" title={t('report.empty')} />
+        )}
       </Card>
     );
   }

@@ -23,7 +23,10 @@ export function OpportunityList({ recent }: IOpportunityListProps): ReactElement
         <ListRow
           key={change}
           title={t(`savings.more.${change}`)}
-          detail={t('savings.more.gain', { minutes, count: points })}
+          detail={t('savings.more.gain', {
+            change: t(`savings.more.changes.${change}`, { minutes }),
+            count: points,
+          })}
         />
       ))}
       <AppText variant="note" tone="soft">

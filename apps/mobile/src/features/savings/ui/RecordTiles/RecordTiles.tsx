@@ -1,4 +1,4 @@
-import { findBestNight, milestonesReached, streaksOf } from '@smart-mattress/domain';
+import { findBestNight, milestonesReached, morningAfter, streaksOf } from '@smart-mattress/domain';
 import type { LocalDate, StreakRun, Tally } from '@smart-mattress/domain';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -29,6 +29,8 @@ export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
   const [milestone] = milestones;
   const { current, longest } = streaksOf(tally, clock.heardUpTo);
   const dateOf = (date: LocalDate): string => format.datesSeenFrom(date, date, clock.today);
+  const nightText = (night: LocalDate): string =>
+    format.datesSeenFrom(night, morningAfter(night), clock.today);
   const lengthOf = (run: StreakRun | null): string =>
     t('savings.streak.nights', {
       count: run?.nights ?? 0,
@@ -60,7 +62,7 @@ export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
           <StatTile
             label={t('savings.best')}
             value={`+${best.points}`}
-            note={dateOf(best.nightOf)}
+            note={nightText(best.nightOf)}
             onPress={() => openReport(best.nightOf)}
           />
         )}
@@ -68,7 +70,7 @@ export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
           <StatTile
             label={t('savings.milestones.latest')}
             value={format.number(milestone.points)}
-            note={dateOf(milestone.nightOf)}
+            note={nightText(milestone.nightOf)}
             onPress={() => setSheet('milestones')}
           />
         )}
@@ -88,7 +90,7 @@ export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
                 key={points}
                 icon="flag"
                 title={pointsText(points)}
-                detail={format.dateLong(nightOf)}
+                detail={nightText(nightOf)}
               />
             ))}
           </View>

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useFormat, useTranslation } from '@/copy';
 import { AppText } from '@/ui/AppText';
 import { BottomSheet } from '@/ui/BottomSheet';
-import type { IAction } from '@/ui/Button';
+import { Button, type IAction } from '@/ui/Button';
 import { Divider } from '@/ui/Divider';
 
 import { listCalendarDays } from '../../lib/calendarDays';
@@ -34,9 +34,10 @@ export function DaySheet({ date, plan, now, onClose }: IDaySheetProps): ReactEle
   const [moving, setMoving] = useState<Occurrence | null>(null);
   const day = listCalendarDays(plan, now, date, 1)[0]!;
   const runs = [...day.runs, ...day.movedAway].sort((a, b) => a.at - b.at);
+  const hasPausedRun = runs.some(({ skip }) => skip === 'away');
   const note = format.list(
     day.isHoliday && t('schedules.skip.holiday'),
-    day.isAway && t('schedules.skip.away'),
+    day.isAway && !hasPausedRun && t('schedules.skip.away'),
     runs.length === 0 && t('schedules.day.nothing'),
   );
   const addable = plan.schedules.filter(
@@ -48,6 +49,8 @@ export function DaySheet({ date, plan, now, onClose }: IDaySheetProps): ReactEle
   );
 
   function actionsFor(run: Occurrence): IAction[] {
+    // The away dates end for all runs at once, so that is one button beneath them.
+    if (run.skip === 'away') return [];
     if (run.skip)
       return [{ label: t(`schedules.restore.${run.skip}`), onPress: () => actions.restore(run) }];
     return [
@@ -101,6 +104,13 @@ export function DaySheet({ date, plan, now, onClose }: IDaySheetProps): ReactEle
                 </Fragment>
               ))}
             </View>
+          )}
+          {hasPausedRun && (
+            <Button
+              variant="outline"
+              label={t('schedules.restore.away')}
+              onPress={actions.endAway}
+            />
           )}
           <ButtonRow
             icon="plus"

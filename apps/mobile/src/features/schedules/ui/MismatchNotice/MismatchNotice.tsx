@@ -6,8 +6,14 @@ import { Notice } from '@/ui/Notice';
 import type { Mismatch } from '../../lib/useMismatch';
 import { useScheduleWords } from '../../lib/useScheduleWords';
 
+interface IMismatchNoticeProps {
+  mismatch: Mismatch;
+  /** A sentence to end with. */
+  caveat?: string;
+}
+
 /** Says what has not reached the mattress, and what it will do instead. */
-export function MismatchNotice({ mismatch }: { mismatch: Mismatch }): ReactElement {
+export function MismatchNotice({ mismatch, caveat }: IMismatchNoticeProps): ReactElement {
   const { t } = useTranslation();
   const words = useScheduleWords();
   const { cause, missing, leftOver, nextHeldAlarm, oldZone, hasOldAway } = mismatch;
@@ -27,6 +33,7 @@ export function MismatchNotice({ mismatch }: { mismatch: Mismatch }): ReactEleme
     ),
     oldZone !== null && t('schedules.truth.oldZone', { zone: oldZone }),
     hasOldAway && t('schedules.truth.oldAway'),
+    caveat,
   ];
   return (
     <Notice

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
+import { useIsLargeText } from '@/theme';
 import { Button } from '@/ui/Button';
 import { Page } from '@/ui/Page';
 
@@ -17,9 +18,12 @@ export function SchedulesScreen(): ReactElement {
   const plans = usePlans();
   const mismatch = useMismatch(plans);
   const headline = useAlarmHeadline(plans);
+  const isLargeText = useIsLargeText();
+  const addLabel = t(plans?.items.length ? 'schedules.add' : 'schedules.addShort');
   const add = plans && (
     <Button
-      label={t(plans.items.length > 0 ? 'schedules.add' : 'schedules.addShort')}
+      label={isLargeText ? t('schedules.addShort') : addLabel}
+      aria-label={addLabel}
       icon="plus"
       onPress={() => openEditor()}
     />

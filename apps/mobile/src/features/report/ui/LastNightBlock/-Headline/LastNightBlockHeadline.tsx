@@ -43,8 +43,8 @@ export function LastNightBlockHeadline({
       <AppText variant="headline" heading={2}>
         {headline()}
       </AppText>
-      {isEmpty && reason === 'offline' && (
-        <AppText tone="soft">{t('report.noDataReasons.offline')}</AppText>
+      {isEmpty && (reason === 'offline' || reason === 'away') && (
+        <AppText tone="soft">{t(`report.noDataReasons.${reason}`)}</AppText>
       )}
     </>
   );

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useFormat, useTranslation } from '@/copy';
+import { MONDAY_FIRST } from '@/copy/formats';
+import { useIsLargeText } from '@/theme';
 import { Button } from '@/ui/Button';
 import { WeekRow } from '@/ui/WeekRow';
 
@@ -9,8 +11,6 @@ import { EVERY_DAY, WEEKDAYS, WEEKENDS } from '../../../lib/daySets';
 import { styles } from './EditorDays.styles';
 
 const PRESETS = [WEEKDAYS, WEEKENDS, EVERY_DAY];
-/** In the calendar's order. */
-const SHOWN_DAYS = [...WEEKDAYS, 6, 0];
 
 interface IEditorDaysProps {
   /** In order; 0 is Sunday. */
@@ -21,18 +21,19 @@ interface IEditorDaysProps {
 export function EditorDays({ days, onChange }: IEditorDaysProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   return (
     <>
       <WeekRow
         label={t('schedules.editor.days')}
         role="checkbox"
-        days={SHOWN_DAYS.map((day) => ({
+        days={MONDAY_FIRST.map((day) => ({
           label: format.weekday(day, 'long'),
-          text: format.weekday(day, 'narrow'),
+          text: format.weekday(day, isLargeText ? 'narrow' : 'short'),
         }))}
-        selected={days.map((day) => SHOWN_DAYS.indexOf(day))}
+        selected={days.map((day) => MONDAY_FIRST.indexOf(day))}
         onPress={(index) =>
-          onChange(EVERY_DAY.filter((day) => days.includes(day) !== (day === SHOWN_DAYS[index])))
+          onChange(EVERY_DAY.filter((day) => days.includes(day) !== (day === MONDAY_FIRST[index])))
         }
       />
       <View style={styles.presets}>

@@ -28,6 +28,8 @@ export function UpNextWarnings(props: IUpNextWarningsProps): ReactElement {
         })
       : [],
   );
+  const needsPower = isOfflineWithAlarm ? t('schedules.truth.needsPower') : undefined;
+  const saysOffline = mismatch?.cause === 'mattressOffline';
   return (
     <>
       {problems.length > 0 && (
@@ -40,8 +42,12 @@ export function UpNextWarnings(props: IUpNextWarningsProps): ReactElement {
           }}
         />
       )}
-      {mismatch && <MismatchNotice mismatch={mismatch} />}
-      {isOfflineWithAlarm && <Notice icon="power" message={t('schedules.truth.needsPower')} />}
+      {mismatch && (
+        <MismatchNotice mismatch={mismatch} caveat={saysOffline ? needsPower : undefined} />
+      )}
+      {needsPower && !saysOffline && (
+        <Notice icon="power" title={t('schedules.truth.mattressOffline')} message={needsPower} />
+      )}
     </>
   );
 }
