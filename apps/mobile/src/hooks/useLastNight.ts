@@ -1,4 +1,9 @@
-import { findLastNight, listUnconfirmed, type LastNight } from '@smart-mattress/domain';
+import {
+  awayRangeOn,
+  findLastNight,
+  listUnconfirmed,
+  type LastNight,
+} from '@smart-mattress/domain';
 
 import type { RatedNight } from '@/storage/nightReader';
 
@@ -10,6 +15,8 @@ import { useSavingsTerms } from './useSavingsTerms';
 interface LastNightResult extends LastNight<RatedNight> {
   /** `latest` was slept while away, and may be someone else's. Say nothing of how "you" slept. */
   isUnconfirmed: boolean;
+  /** Last night was slept away from home, so `latest` is from before it. */
+  wasAway: boolean;
 }
 
 /** Undefined until the phone has heard which nights there are. Works with no mattress too. */
@@ -23,5 +30,6 @@ export function useLastNight(): LastNightResult | undefined {
   const { date, latest } = findLastNight(index.recent, now, offsets);
   const isUnconfirmed =
     latest !== null && listUnconfirmed(latest, away).some(({ id }) => id === latest.main?.id);
-  return { date, latest, isUnconfirmed };
+  const wasAway = latest?.nightOf !== date && Boolean(awayRangeOn(date, away));
+  return { date, latest, isUnconfirmed, wasAway };
 }

@@ -89,8 +89,8 @@ export const savings = {
     bedWhenSleepy: 'Going to bed once you feel sleepy',
     upWhenAwake: 'Getting up when you are wide awake',
     changes: {
-      bedWhenSleepy: 'Falling asleep {{minutes}} minutes faster',
-      upWhenAwake: '{{minutes}} minutes less awake during the night',
+      bedWhenSleepy: '{{minutes}} minutes less in bed before sleep',
+      upWhenAwake: '{{minutes}} minutes less lying awake in the night',
     },
     gain_one: '{{change}} would add about 1 point a night.',
     gain_other: '{{change}} would add about {{count}} points a night.',

@@ -34,6 +34,7 @@ export const schedules = {
     from: 'From {{time}}',
     skipsHolidays: 'Skips holidays',
     skips: 'Skips {{date}}',
+    moved: 'Moved to {{date}} at {{time}}',
     moreChanges_one: '1 more change',
     moreChanges_other: '{{count}} more changes',
     window: '{{minutes}} min window',
@@ -180,7 +181,6 @@ export const schedules = {
     first: 'First',
     last: 'Last',
     resumes: 'Starts again',
-    clear: 'Remove the away dates',
     ended: 'The away dates were removed.',
   },
   editor: {

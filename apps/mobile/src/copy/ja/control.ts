@@ -40,7 +40,7 @@ export const control: Translated<typeof english> = {
       clock: '時計がずれていたため、\n遅れて鳴りました。',
       lateArrival: '予約が届くのが遅れたため、\n遅れて鳴りました。',
     },
-    gettingUp: 'ベッドを離れても止まります。',
+    gettingUp: 'ベッドを出ると、自動で止まります。',
     offline: 'マットレスがオフラインのため、ここからは止められません。',
     stop: 'アラームを止める',
     snooze: 'スヌーズ {{minutes}}分',

@@ -28,7 +28,7 @@ export const home: Translated<typeof english> = {
     warmingUntil: '{{time}}までベッドを温めています。',
     moving: '{{program}}モーションが作動中です。',
     movingUntil: '{{program}}モーションは{{time}}まで続きます。',
-    warm: 'ヒーターをつける',
+    warm: '今すぐヒーターをつける',
     start: '入眠モーションを始める',
   },
   control: '操作',

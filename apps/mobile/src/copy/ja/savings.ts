@@ -81,9 +81,9 @@ export const savings: Translated<typeof english> = {
   },
   rule: {
     title: 'ポイントの貯まり方',
-    line: 'スコアの{{threshold}}を超えた分が貯まります',
-    text: '睡眠スコアのうち、{{threshold}}を超えた分がポイントになります。',
-    worked: '{{night}}：{{score}} − {{threshold}} = +{{points}}',
+    line: 'スコアの{{threshold}}点を超えた分が貯まります',
+    text: '睡眠スコアのうち、{{threshold}}点を超えた分がポイントになります。',
+    worked: '{{night}}：スコア{{score}} − {{threshold}} = +{{points}}',
     workedZero: '{{night}}：スコア{{score}}のため0ポイントです。残高は減りません。',
     smallPrint:
       'ベッドに{{minutes}}分以上いた記録のうち、その夜いちばん長く眠ったものが対象です。夜が終わるまでポイントは未確定で、目標・ごほうび・節目には数えません。ポイントは換金できません。',
@@ -93,8 +93,8 @@ export const savings: Translated<typeof english> = {
     bedWhenSleepy: '眠くなってからベッドに入る',
     upWhenAwake: '目がさえたらベッドを出る',
     changes: {
-      bedWhenSleepy: '寝つくまでの時間が{{minutes}}分短くなる',
-      upWhenAwake: '途中で目覚めている時間が{{minutes}}分減る',
+      bedWhenSleepy: '寝つく前にベッドで過ごす時間が{{minutes}}分減る',
+      upWhenAwake: '目が覚めたままベッドにいる時間が{{minutes}}分減る',
     },
     gain_one: '{{change}}と、1日あたり約1ポイント増えます。',
     gain_other: '{{change}}と、1日あたり約{{count}}ポイント増えます。',

@@ -37,6 +37,7 @@ export const schedules: Translated<typeof english> = {
     from: '{{time}}から',
     skipsHolidays: '祝日はスキップ',
     skips: '{{date}}はスキップ',
+    moved: '{{date}}は{{time}}に変更',
     moreChanges_one: 'ほか{{count}}件の変更',
     moreChanges_other: 'ほか{{count}}件の変更',
     window: '最大{{minutes}}分早く',
@@ -102,7 +103,7 @@ export const schedules: Translated<typeof english> = {
   },
   next: {
     alarm: '次のアラーム',
-    heater: '温め完了',
+    heater: '温め完了予定',
     changeAlarm: '1回だけ変更',
     changeWarmUp: '今夜だけ変更',
     warm: 'ベッドを温める',
@@ -135,7 +136,7 @@ export const schedules: Translated<typeof english> = {
   },
   warmBy: {
     inMinutes: '{{minutes}}分後',
-    replaces: '今夜の{{time}}の代わりです。ほかの日は変わりません。',
+    replaces: '今夜の{{time}}の予約だけを変更します。',
     once: '今回だけの予約です。',
     confirm: '{{time}}までに温める',
     skip: '{{time}}のヒーターをスキップ',
@@ -177,7 +178,6 @@ export const schedules: Translated<typeof english> = {
     first: '最初の予約',
     last: '最後の予約',
     resumes: '再開',
-    clear: '不在期間を解除',
     ended: '不在期間を解除しました。',
   },
   editor: {
@@ -192,7 +192,7 @@ export const schedules: Translated<typeof english> = {
     onlyOnce: '{{day}}だけ変更する',
     more: { alarm: '名前・強さなど', heater: '名前・温度など' },
     name: '名前',
-    nameExample: { alarm: '早番', heater: 'おやすみ前' },
+    nameExample: { alarm: '例：早番', heater: '例：おやすみ前' },
     level: { alarm: '強さ', heater: '温度レベル' },
     window: {
       title: '早めに起こす',

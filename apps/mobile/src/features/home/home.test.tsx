@@ -50,3 +50,20 @@ test('Home gives no bedtime to someone who lies awake, and says when they are aw
   await screen.findByRole('heading', { name: /You are away until\sFri\s15\sJan/ });
   expect(screen.queryByText(/turn in/)).toBeNull();
 });
+
+test('Home does not invite a first night that has begun, nor ask about one spent away', async () => {
+  const member = await standIn.addSleeper();
+  await standIn.setNow('2027-01-11T22:00+09:00');
+  await launchSignedIn(member);
+  await screen.findByText(/to see your first report/);
+  await standIn.moveSleeper(member.serial, 'lieDown');
+  await screen.findByText('Your report comes after you get up.');
+  expect(screen.queryByText(/to see your first report/)).toBeNull();
+
+  const away = { from: '2027-01-12', to: '2027-01-14' };
+  await standIn.playNight(member.serial, standardNight());
+  await standIn.call(member.token, 'PATCH', '/device', { away });
+  await standIn.setNow('2027-01-14T15:00+09:00');
+  await screen.findByText('You were away.');
+  expect(screen.queryByText(/From your coach|feel on waking/)).toBeNull();
+});

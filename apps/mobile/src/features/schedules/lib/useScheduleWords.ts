@@ -39,7 +39,7 @@ interface ScheduleWords {
   level(type: ScheduleType, level: number): string;
   /** Gentle · 20 min window · Skips holidays */
   options(schedule: ScheduleFields): string;
-  /** Skips 12 Jan, or 12 Jan at 05:30. */
+  /** Skips 12 Jan, or Moved to 12 Jan at 05:30. */
   exception(run: Occurrence): string;
   /** The first few of those, or '' when there are none. */
   exceptions(schedule: ScheduleFields): string;
@@ -99,7 +99,7 @@ export function useScheduleWords(): ScheduleWords {
     exception: ({ skip, landsOn, time }) =>
       skip
         ? t('schedules.list.skips', { date: format.dateShort(landsOn) })
-        : t('schedules.when', { day: format.dateShort(landsOn), time }),
+        : t('schedules.list.moved', { date: format.dateShort(landsOn), time }),
     exceptions(schedule) {
       const runs = listExceptions({ ...schedule, id: NEW_SCHEDULE_ID }, mattress, now);
       const unnamed = runs.length - NAMED_EXCEPTIONS;

@@ -40,8 +40,10 @@ export function HomeScreen(): ReactElement {
   const focus = chooseFocus({ dayPart: dayPartOf(routine), isAway, isOccupied, isWaking });
   const isBedtime = focus === 'nextSleep' || focus === 'inBed';
   const advice = focus === 'nextSleep' ? suggestBedtime(routine) : null;
-  const coachedNight = lastNight?.isUnconfirmed ? undefined : lastNight?.latest?.nightOf;
-  const mayAsk = !isAway && !isOccupied && !isWaking && !lastNight?.isUnconfirmed;
+  const sleptElsewhere = lastNight?.isUnconfirmed || lastNight?.wasAway;
+  const isInFirstNight = isOccupied && lastNight?.latest === null;
+  const coachedNight = sleptElsewhere ? undefined : lastNight?.latest?.nightOf;
+  const mayAsk = !isAway && !isOccupied && !isWaking && !sleptElsewhere;
   const checkIn = mayAsk && <CheckIn routine={routine} />;
 
   // The alarm's card keeps its place in the tree, so that a change of focus closes none of its sheets.
@@ -73,7 +75,7 @@ export function HomeScreen(): ReactElement {
         }
       />
       {isBedtime && <TurnInCard isInBed={isOccupied} />}
-      {focus !== 'lastNight' && (
+      {focus !== 'lastNight' && !isInFirstNight && (
         <>
           <LastNightBlock isBrief>
             {coachedNight && <CoachLine night={coachedNight} />}

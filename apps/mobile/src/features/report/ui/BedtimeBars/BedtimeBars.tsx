@@ -46,7 +46,8 @@ export function BedtimeBars({ slots, summary, onOpen }: IBedtimeBarsProps): Reac
   }
 
   function describeRising(): string {
-    if (averages.risingTime === null || risings.steady === 0)
+    // A time that most days missed is not a usual one.
+    if (averages.risingTime === null || risings.steady < risings.all / 2)
       return t('report.trend.hours.risingVaries');
     return t('report.trend.hours.rising', {
       time: toTimeOfDay(averages.risingTime),

@@ -31,12 +31,7 @@ export function EmptyNightsLine({ nights, today, ...ends }: IEmptyNightsLineProp
   const onError = (error: Error): void => showToast({ message: errorText(error) });
   const label = t('savings.history.wasAway');
   return (
-    <HistoryLine
-      testID={`empty-${from}`}
-      dates={dates}
-      detail={format.list(...facts)}
-      {...ends}
-    >
+    <HistoryLine testID={`empty-${from}`} dates={dates} detail={format.list(...facts)} {...ends}>
       {away !== 'planned' && (
         <Chip
           label={label}

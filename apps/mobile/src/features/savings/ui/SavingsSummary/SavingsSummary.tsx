@@ -27,8 +27,10 @@ export function SavingsSummary(): ReactElement | null {
   return (
     <Card testID="savings-summary" onPress={() => router.navigate('/savings')}>
       <View style={styles.line}>
-        <AppText style={styles.title}>{t('savings.title')}</AppText>
-        <AppText variant="sentenceStrong">{pointsText(balance)}</AppText>
+        <View style={styles.words}>
+          <AppText style={styles.title}>{t('savings.title')}</AppText>
+          <AppText variant="sentenceStrong">{pointsText(balance)}</AppText>
+        </View>
         <Icon name="chevron-right" size={18} tone="soft" />
       </View>
       {wish && !isOld && <WishProgress isQuiet wish={wish} />}

@@ -106,7 +106,7 @@ export function AwayEditor({ plan, now, current, onClose }: IAwayEditorProps): R
       <Button label={t('common.save')} busy={edit.isPending} onPress={() => save(range)} />
       {current && (
         <Button
-          label={t('schedules.away.clear')}
+          label={t('schedules.restore.away')}
           variant="outline"
           disabled={edit.isPending}
           onPress={() => save(null)}
