@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect } from 'react';
 
 import { useSendLanguage } from '@/features/settings/lib/useSendLanguage';
 import { useDevice } from '@/hooks/useDevice';
@@ -6,29 +6,19 @@ import { useNightIndex } from '@/hooks/useNightIndex';
 import { useMissingEpochs } from '@/hooks/useNights';
 import { useServerChanges } from '@/hooks/useServerChanges';
 import { watchConnection } from '@/store/watchConnection';
-import { Deferred } from '@/ui/Deferred';
 import { hideToast } from '@/ui/Toast';
 
 import { useEditSender } from './useEditSender';
 
-function ChangeFeed(): null {
-  useServerChanges();
-  return null;
-}
-
 /** Keeps the phone and the server in step while anyone is signed in, whatever the screen. */
-export function AccountSync(): ReactElement {
+export function AccountSync(): null {
   useEffect(() => watchConnection(), []);
   useEditSender();
+  useServerChanges();
   useSendLanguage();
   useDevice();
   useMissingEpochs(useNightIndex().data);
   // A toast, and its Undo, must not outlast the sign-in that it is about.
   useEffect(() => hideToast, []);
-  // The first call starts the HTTP client, which the cached first screen need not wait for.
-  return (
-    <Deferred>
-      <ChangeFeed />
-    </Deferred>
-  );
+  return null;
 }

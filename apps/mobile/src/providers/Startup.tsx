@@ -1,7 +1,7 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
 
 import { phoneLocale, setLanguage } from '@/copy';
 import { StartProblemScreen } from '@/features/shell/ui/StartProblemScreen';
@@ -23,23 +23,24 @@ function useNavigationTheme(): typeof DefaultTheme {
 
 /** Holds the routes back until storage says who is signed in, so that no wrong screen flashes. */
 export function Startup({ children }: { children: ReactNode }): ReactElement {
-  const isOpen = useAuth((auth) => auth.databases !== null);
+  // State, since React runs the effects of a render that a store has caused before it paints.
+  const [hasResumed, setHasResumed] = useState(false);
   const problem = useAuth((auth) => auth.problem);
   const language = usePreferences((preferences) => preferences.language);
   useAppFonts();
 
-  useEffect(() => void resumeSignIn(), []);
+  useEffect(() => void resumeSignIn().then(() => setHasResumed(true)), []);
   useLayoutEffect(() => setLanguage(language ?? phoneLocale()), [language]);
   useEffect(() => {
-    if (isOpen || problem) SplashScreen.hide();
-  }, [isOpen, problem]);
+    if (hasResumed) SplashScreen.hide();
+  }, [hasResumed]);
 
   return (
     <KeyboardProvider>
       <ThemeProvider value={useNavigationTheme()}>
         <StatusBar style="auto" />
         {problem && <StartProblemScreen problem={problem} />}
-        {isOpen && <SignedInProvider>{children}</SignedInProvider>}
+        {hasResumed && !problem && <SignedInProvider>{children}</SignedInProvider>}
         <ToastHost />
       </ThemeProvider>
     </KeyboardProvider>
