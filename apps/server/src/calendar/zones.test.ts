@@ -48,3 +48,9 @@ it('takes every zone that a phone can name', () => {
   const zones = [...Intl.supportedValuesOf('timeZone'), 'Asia/Kolkata', 'Etc/GMT+9', 'GMT'];
   expect(zones.map((zone) => checkZone(zone, 'timeZone'))).toEqual(zones);
 });
+
+it('still keeps time for a stored name that IANA has dropped', () => {
+  const july = Date.parse('2027-07-01');
+  expect(offsetsBetween('US/Pacific-New', july, july)).toMatchObject([{ minutes: -420 }]);
+  expect(offsetsBetween('Systemv/PST8', july, july)).toMatchObject([{ minutes: -480 }]);
+});

@@ -4,7 +4,29 @@ import moment from 'moment-timezone';
 
 import { invalidField } from '../ApiError';
 
-const SPELLINGS = new Map(moment.tz.names().map((name) => [name.toLowerCase(), name]));
+/** IANA has dropped these names, but Node took them, so a database or a controller may hold one. */
+const FORMER_NAMES = {
+  'us/pacific-new': 'America/Los_Angeles',
+  'canada/east-saskatchewan': 'America/Regina',
+  'systemv/ast4': 'America/Puerto_Rico',
+  'systemv/ast4adt': 'America/Halifax',
+  'systemv/est5': 'America/Panama',
+  'systemv/est5edt': 'America/New_York',
+  'systemv/cst6': 'America/Regina',
+  'systemv/cst6cdt': 'America/Chicago',
+  'systemv/mst7': 'America/Phoenix',
+  'systemv/mst7mdt': 'America/Denver',
+  'systemv/pst8': 'Pacific/Pitcairn',
+  'systemv/pst8pdt': 'America/Los_Angeles',
+  'systemv/yst9': 'Pacific/Gambier',
+  'systemv/yst9ydt': 'America/Anchorage',
+  'systemv/hst10': 'Pacific/Honolulu',
+};
+
+const SPELLINGS = new Map([
+  ...moment.tz.names().map((name) => [name.toLowerCase(), name] as const),
+  ...Object.entries(FORMER_NAMES),
+]);
 
 /** The zone's proper spelling, or a 400 that names `field`. */
 export function checkZone(name: string, field: string): string {
@@ -15,7 +37,7 @@ export function checkZone(name: string, field: string): string {
 
 /** The offset at `from`, then each change up to `to`. */
 export function offsetsBetween(timeZone: string, from: Instant, to: Instant): UtcOffset[] {
-  const { untils, offsets: minutesWest } = moment.tz.zone(timeZone)!;
+  const { untils, offsets: minutesWest } = moment.tz.zone(checkZone(timeZone, 'timeZone'))!;
   const offsets: UtcOffset[] = [];
   for (const [index, until] of untils.entries()) {
     const start = Math.max(from, untils[index - 1] ?? from);
