@@ -10,7 +10,10 @@ export function useNow(): Instant {
   const [now, setNow] = useState(serverNow);
   useEffect(() => {
     const renew = (): void => setNow(serverNow());
-    const timer = setTimeout(renew, MINUTE_MS - (now % MINUTE_MS));
+    // The server's time may have arrived between the render and this effect.
+    const sinceMinuteMs = serverNow() - (now - (now % MINUTE_MS));
+    const isSameMinute = sinceMinuteMs >= 0 && sinceMinuteMs < MINUTE_MS;
+    const timer = setTimeout(renew, isSameMinute ? MINUTE_MS - sinceMinuteMs : 0);
     const foreground = AppState.addEventListener('change', renew);
     const stopWatchingSkew = usePreferences.subscribe(({ clockSkew }, before) => {
       if (clockSkew !== before.clockSkew) renew();
