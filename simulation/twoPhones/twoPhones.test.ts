@@ -184,7 +184,7 @@ test(`seeds ${FIRST} to ${LAST}: all agree, and nothing is lost or doubled`, asy
     });
     for (const key of Object.keys(totals)) totals[key] += counts[key];
   }
-  console.log(totals);
+  if (process.env.SEEDS) console.log(totals);
   // A run in which nothing happened would prove nothing.
   if (LAST! - FIRST! > 10) expect(Math.min(...Object.values(totals))).toBeGreaterThan(3);
 }, 0);
