@@ -6,6 +6,8 @@ import axios, { getAdapter } from 'axios';
 import { renderRouter } from 'expo-router/testing-library';
 
 import { i18n } from '@/copy';
+import { useAuth } from '@/store/auth';
+import { NIGHT_SYNC_KEY } from '@/store/queryKeys';
 
 import { forgetAppModules, loadAppModule } from './appModules';
 import { bridge, endProcess, hasOpenNativeCalls, whileAlive } from './native/appProcess';
@@ -130,6 +132,9 @@ export async function launchSignedIn(member: { email: string; password: string }
   await screen.findByRole('button', { name: i18n.t('common.openMenu') });
   // The first answer brings the time, and the second poll shows that the app has read it.
   await waitFor(() => expect(wire.callsTo('/changes').length).toBeGreaterThan(earlierPolls + 1));
+  // Otherwise a test that breaks the wire next would race the first read of the nights.
+  const { queries } = useAuth.getState().signedIn!;
+  await waitFor(() => expect(queries.getQueryState(NIGHT_SYNC_KEY)?.status).toBe('success'));
 }
 
 /** Through the drawer, by the entry's visible name. */
