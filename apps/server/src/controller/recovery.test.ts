@@ -86,6 +86,24 @@ describe('after a restore, under the same link', () => {
     ]);
   });
 
+  it('a queued edit of a revision or an alarm that the backup lacks is taken', async () => {
+    const { member, restore } = await setUp();
+    await member.ok('PUT', '/schedules/a', alarm('09:00'));
+    await member.ok('POST', '/schedules', alarm('11:00', { id: 'c' }));
+    const { phone, sync } = await restore();
+    const put = async (id: string, time: string, revision?: number) =>
+      outcomeOf(await phone.call('PUT', `/schedules/${id}`, alarm(time, { revision })));
+    expect([await put('a', '08:00', 2), await put('a', '07:00', 3)]).toEqual(['200', '200']);
+    expect([await put('c', '12:00', 1), await put('c', '13:00', 2)]).toEqual(['200', '200']);
+    expect([await put('a', '05:00', 3), await put('d', '05:00')]).toEqual([
+      '409 stale_edit',
+      '404 not_found',
+    ]);
+    await sync();
+    expect(await timesOf(phone)).toEqual(['a 07:00', 'b 10:00', 'c 13:00']);
+    expect(await put('a', '05:00', 9)).toBe('409 stale_edit');
+  });
+
   it('an alarm that the backup lacks stays deleted, if that is done before the mattress calls', async () => {
     const { member, restore } = await setUp();
     await member.ok('POST', '/schedules', alarm('04:00', { id: 'c' }));

@@ -8,6 +8,7 @@ import type {
   upcomingAnswer,
 } from '@smart-mattress/contract';
 import {
+  BLANK_SCHEDULE,
   DAY_MS,
   findDisplaced,
   findRefusal,
@@ -84,7 +85,7 @@ async function save(
   trx: Trx,
   mattress: LinkedMattress,
   all: SavedSchedule[],
-  edit: IdentifiedSchedule & { editedAt?: string },
+  edit: IdentifiedSchedule & { editedAt?: string; revision?: number },
   now: Instant,
 ): Promise<Schedule> {
   checkFieldsAgree(edit);
@@ -98,7 +99,7 @@ async function save(
   const activeFrom = stored?.activeFrom
     ? nextActiveFrom(Date.parse(stored.activeFrom), stored, draft, calendar, editedAt)
     : editedAt;
-  const revision = (stored?.revision ?? 0) + 1;
+  const revision = (edit.revision ?? 0) + 1;
   const saved = { item: { revision, activeFrom: toIso(activeFrom), ...draft }, updatedAt: now };
   await recordRunsOf(trx, mattress, all, draft.id, editedAt);
   await upsertSchedule(trx, mattress.ownerId, saved);
@@ -185,17 +186,15 @@ export function updateSchedule(
     ]);
     const mattress = requireLinked(locked, linkId);
     const stored = all.find(({ item }) => item.id === id);
-    if (!stored) {
-      await refuseIfDeleted(trx, ownerId, id);
-      throw new ApiError('not_found', 'No such schedule');
-    }
-    if (!isNewEdit) return toSchedule(stored, mattress, now());
-    if (revision !== undefined && revision !== stored.item.revision) {
-      throw staleEdit();
-    }
+    if (!stored) await refuseIfDeleted(trx, ownerId, id);
+    else if (!isNewEdit) return toSchedule(stored, mattress, now());
+    // After a restore, the phone may have seen a revision that the mattress has yet to bring back.
+    const isAhead = mattress.isRestored && revision && revision > (stored?.item.revision ?? 0);
+    const base = isAhead ? { ...BLANK_SCHEDULE, id, ...stored?.item, revision } : stored?.item;
+    if (!base) throw new ApiError('not_found', 'No such schedule');
+    if (revision !== undefined && revision !== base.revision) throw staleEdit();
     // An alarm that becomes a heater timer cannot keep its wake window.
-    const kept =
-      fields.type === 'heater' ? { ...stored.item, wakeWindowMin: 0 as const } : stored.item;
+    const kept = fields.type === 'heater' ? { ...base, wakeWindowMin: 0 as const } : base;
     return save(trx, mattress, all, { ...kept, ...fields }, now());
   });
 }
