@@ -2,8 +2,8 @@ import { hash } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
 import { MAX_EVENTS_PER_SYNC, type ScheduleEvent } from '@smart-mattress/contract';
-import { MINUTE_MS, toIso } from '@smart-mattress/domain';
-import type { Instant, RunCause, RunEnding } from '@smart-mattress/domain';
+import { isDoneEarly, MINUTE_MS, toIso } from '@smart-mattress/domain';
+import type { Instant, Occurrence, RunCause, RunEnding } from '@smart-mattress/domain';
 
 import type { Memory, Run } from './memory';
 
@@ -23,9 +23,16 @@ export function listRuns({ pastRuns, alarms, timers }: Memory): Run[] {
   return [...pastRuns, ...alarms, ...timers];
 }
 
+/** A warm-up that was cancelled resumes if it is switched on again, so it does not count. */
+function hasDoneItsJob({ cause, ending }: Run): boolean {
+  return cause === 'stirring' || (ending !== null && ending !== 'cancelled');
+}
+
 /** Whether the occurrence has started or was missed. */
-export function isHandled(memory: Memory, occurrence: RunIdentity): boolean {
-  return listRuns(memory).some((run) => isSameRun(run, occurrence));
+export function isHandled(memory: Memory, occurrence: Occurrence): boolean {
+  return listRuns(memory).some(
+    (run) => isSameRun(run, occurrence) || (hasDoneItsJob(run) && isDoneEarly(occurrence, run)),
+  );
 }
 
 export function createRun(

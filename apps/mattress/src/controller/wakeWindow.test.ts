@@ -21,6 +21,22 @@ it('rings when the sleeper stirs, ends the warm-up, and not again at the set tim
   ]);
 });
 
+function rangEarlyThenGot(schedules: ReturnType<typeof alarm>[]) {
+  const bench = new Bench(jan('11 04:30')).hold([GENTLE, heater('06:30')]).sleep(STIRS);
+  return bench.runTo(jan('11 06:27')).send('stop').hold([]).hold(schedules).runTo(jan('11 08:00'));
+}
+
+it('neither rings nor warms again after a delete that was undone', () => {
+  const bench = rangEarlyThenGot([{ ...GENTLE, id: 'undone' }, heater('06:30', { id: 'too' })]);
+  expect(bench.when('rang')).toEqual([jan('11 06:26')]);
+  expect(bench.switches('heaterOn')).toEqual(['06:00', '06:26']);
+});
+
+it('rings a new alarm for that time which allows no early ring', () => {
+  const bench = rangEarlyThenGot([alarm('06:30', { id: 'new' })]);
+  expect(bench.when('rang')).toEqual([jan('11 06:26'), SET]);
+});
+
 it('rings for a stir straight after lying down, as the demo’s keys give it', () => {
   const bench = new Bench(jan('11 06:25')).hold([GENTLE]);
   for (const move of ['lieDown', 'lieDown', 'stir'] as const) {

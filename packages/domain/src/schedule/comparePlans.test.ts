@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { aSchedule, calendarOf, TOKYO } from '../testing/fixtures';
 import { effectOfAway } from './away';
-import { comparePlans } from './comparePlans';
+import { comparePlans, nextOfType } from './comparePlans';
 import type { Occurrence } from './occurrences';
 import type { IdentifiedSchedule } from './schedule';
 
@@ -21,6 +21,17 @@ test.each([
   const held = aSchedule();
   const difference = comparePlans(planOf({ ...held, ...change }), planOf(held), MONDAY);
   expect([told(difference.missing), told(difference.leftOver)]).toEqual([missing, left]);
+});
+
+test.each([
+  ['the alarm itself', { id: 'rung' }, '2027-01-13'],
+  ['its undone delete', { wakeWindowMin: 20 as const }, '2027-01-13'],
+  ['a new alarm with no wake window', {}, '2027-01-12'],
+])('after an early ring, the next run of %s', (_, fields, date) => {
+  const [startedAt, at] = ['06:20', '06:30'].map((time) => Date.parse(`2027-01-12T${time}+09:00`));
+  const doneEarly = [{ scheduleId: 'rung', type: 'alarm' as const, at, startedAt }];
+  const plan = { ...planOf(aSchedule(fields)), doneEarly };
+  expect(nextOfType(plan, 'alarm', startedAt)?.date).toBe(date);
 });
 
 test('an away range lists what it alone skips, and what runs first after it', () => {

@@ -1,4 +1,5 @@
 import { DAY_MS, type Instant } from '../time';
+import { isDoneEarly } from './isDoneEarly';
 import { listOccurrences, nextOccurrence, type Occurrence } from './occurrences';
 import type { SchedulePlan, ScheduleType } from './schedule';
 
@@ -19,10 +20,8 @@ export function nextOfType(
 ): Occurrence | null {
   const ofType = plan.schedules.filter((schedule) => schedule.type === type);
   const next = nextOccurrence(ofType, plan.calendar, now);
-  const isDone = plan.doneEarly?.some(
-    ({ scheduleId, at }) => scheduleId === next?.scheduleId && at === next.at,
-  );
-  return next && isDone ? nextOfType(plan, type, next.at) : next;
+  const isDone = next && plan.doneEarly?.some((done) => isDoneEarly(next, done));
+  return isDone ? nextOfType(plan, type, next.at) : next;
 }
 
 /** What will run after `now` and within `days`. */

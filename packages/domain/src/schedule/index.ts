@@ -4,6 +4,7 @@ export * from './changeZone';
 export * from './comparePlans';
 export * from './fields';
 export * from './findRefusal';
+export * from './isDoneEarly';
 export * from './lateRuns';
 export * from './listExceptions';
 export * from './nearestFreeTime';

@@ -67,12 +67,19 @@ export interface Calendar {
   away: AwayRange | null;
 }
 
+/** A run that will not happen at its set time because it already has, as after an early ring. */
+export interface RunDoneEarly {
+  scheduleId: string;
+  type: ScheduleType;
+  at: Instant;
+  startedAt: Instant | null;
+}
+
 /** Schedules with the calendar that they run under. */
 export interface SchedulePlan {
   schedules: readonly IdentifiedSchedule[];
   calendar: Calendar;
-  /** Runs that will not happen at their set time because they already have, as after an early ring. */
-  doneEarly?: readonly { scheduleId: string; at: Instant }[];
+  doneEarly?: readonly RunDoneEarly[];
 }
 
 export type Repeat = 'weekly' | 'dates' | 'once';

@@ -10,8 +10,12 @@ export function listRunsDoneEarly(
   const ended = history.filter(
     ({ endedAt, outcome }) => endedAt !== null && outcome !== 'cancelled',
   );
-  const rungEarly = [...history, ...(alarm ? [alarm] : [])].filter(
-    ({ cause }) => cause === 'stirring',
-  );
-  return [...ended, ...rungEarly].map(({ scheduleId, at }) => ({ scheduleId, at: Date.parse(at) }));
+  const underWay = alarm ? [{ ...alarm, type: 'alarm' as const, startedAt: null }] : [];
+  const rungEarly = [...history, ...underWay].filter(({ cause }) => cause === 'stirring');
+  return [...ended, ...rungEarly].map(({ scheduleId, type, at, startedAt }) => ({
+    scheduleId,
+    type,
+    at: Date.parse(at),
+    startedAt: startedAt === null ? null : Date.parse(startedAt),
+  }));
 }
