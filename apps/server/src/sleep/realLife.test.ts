@@ -25,6 +25,23 @@ it('makes one night of two sleeps with 70 minutes up between them', async () => 
   expect((await settledComments(member))[0].text).toContain('6 h 55 min');
 });
 
+it('makes one day sleep of two pieces with 70 minutes up between them, in either order', async () => {
+  const pieces = [
+    night(tokyo('10T09:30'), { inBed: 150, asleep: 140, deep: 40 }),
+    night(tokyo('10T13:10'), { inBed: 140, asleep: 130, deep: 25 }),
+  ];
+  server.clock.set(tokyo('10T17:30'));
+  for (const uploads of [pieces, pieces.toReversed()]) {
+    const { member, nights, device } = await sleep(...uploads);
+    expect(findLastNight(nights, server.clock.now(), device.utcOffsets).latest).toMatchObject({
+      nightOf: '2027-01-09',
+      main: { inBedMin: 360, asleepMin: 270 },
+      naps: [],
+    });
+    expect((await settledComments(member))[0].text).not.toMatch(/\bnap/);
+  }
+});
+
 it('scores the sleep, and not a longer sleepless afternoon', async () => {
   const { sessions } = await sleep(
     recordingOf(tokyo('09T12:30'), 'a'.repeat(960)),

@@ -1,11 +1,13 @@
 import { HOUR_MS, MINUTE_MS, toWallTime, type UtcOffsets } from '../time';
-import { countSleepEpochs, epochAt, EPOCHS_PER_MINUTE, MAX_EPOCHS } from './recording';
+import { countSleepEpochs, EPOCH_MS, epochAt, EPOCHS_PER_MINUTE, MAX_EPOCHS } from './recording';
 import { middleOf, outOfBedAt, sliceRecording, STAGE_CODES } from './recording';
 import type { Recording, TimeSpan } from './recording';
 import { MIN_SCORED_MIN } from './score';
 
 /** Less sleep than this is more likely a still sitter than a sleeper. */
 export const MIN_SLEEP_MIN = 5;
+/** A nap is shorter than this in bed. */
+export const MAX_NAP_MIN = 3 * 60;
 export const JOIN_GAP_MS = HOUR_MS;
 /** In the small hours, someone who is up for this long is still in the middle of their night. */
 export const NIGHT_JOIN_GAP_MS = 3 * HOUR_MS;
@@ -58,10 +60,15 @@ function mergeUploads(ordered: readonly Recording[]): Recording[] {
   return runs;
 }
 
+interface Gap extends TimeSpan {
+  sides: [Recording, Recording];
+  /** The parts that lie in it, and would keep their epochs. */
+  between: readonly Recording[];
+}
+
 interface JoinRule {
   joins: (part: Recording) => boolean;
-  /** `between` are the parts that lie in the gap, and would keep their epochs. */
-  bridges: (gap: TimeSpan, between: readonly Recording[]) => boolean;
+  bridges: (gap: Gap) => boolean;
 }
 
 /** Joins neighbours by the rule, from the earliest on, up to 24 hours. Other parts stay as they are. */
@@ -75,7 +82,12 @@ function joinParts(parts: readonly Recording[], { joins, bridges }: JoinRule): R
     const isJoined =
       open !== undefined &&
       epochAt(open, part.inBedAt) + part.stages.length <= MAX_EPOCHS &&
-      bridges({ from: outOfBedAt(open), to: part.inBedAt }, joined.slice(openIndex + 1, -1));
+      bridges({
+        from: outOfBedAt(open),
+        to: part.inBedAt,
+        sides: [open, part],
+        between: joined.slice(openIndex + 1, -1),
+      });
     if (isJoined) joined.push(joined.splice(openIndex).reduce(append));
     openIndex = joined.length - 1;
   }
@@ -89,6 +101,14 @@ function hasSleep({ stages }: Recording): boolean {
 function longestGapAt(gap: TimeSpan, offsets: UtcOffsets): number {
   const isInSmallHours = toWallTime(offsets, middleOf(gap)).time < SMALL_HOURS_END_AT;
   return isInSmallHours ? NIGHT_JOIN_GAP_MS : JOIN_GAP_MS;
+}
+
+/** Two sleeps, each as brief as a nap, that hold too much sleep for one and at least twice the gap. */
+function breaksOneSleep({ from, to, sides }: Gap): boolean {
+  const napMs = MAX_NAP_MIN * MINUTE_MS;
+  const asleepMs = EPOCH_MS * sides.reduce((sum, { stages }) => sum + countSleepEpochs(stages), 0);
+  const areBrief = sides.every(({ stages }) => stages.length * EPOCH_MS < napMs);
+  return areBrief && asleepMs >= Math.max(napMs, 2 * (to - from));
 }
 
 /** What was recorded from `from` on. An empty recording there makes the earlier ones overlap it. */
@@ -111,13 +131,14 @@ export function joinRecordings(
     joins: ({ stages }) => countSleepEpochs(stages) > 0,
     bridges: (gap) => gap.to - gap.from <= DOZE_GAP_MS,
   });
-  const withSleepJoined = joinParts(stays, {
+  const nearOnesJoined = joinParts(stays, {
     joins: hasSleep,
     bridges: (gap) => gap.to - gap.from <= longestGapAt(gap, offsets),
   });
+  const withSleepJoined = joinParts(nearOnesJoined, { joins: hasSleep, bridges: breaksOneSleep });
   const sleeps = new Set(withSleepJoined.filter(hasSleep));
   return joinParts(withSleepJoined, {
     joins: (part) => !sleeps.has(part),
-    bridges: (gap, between) => between.length === 0 && gap.to - gap.from <= SLEEPLESS_GAP_MS,
+    bridges: ({ from, to, between }) => between.length === 0 && to - from <= SLEEPLESS_GAP_MS,
   }).filter((part) => sleeps.has(part) || part.stages.length >= MIN_SCORED_MIN * EPOCHS_PER_MINUTE);
 }

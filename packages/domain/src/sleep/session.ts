@@ -1,11 +1,10 @@
 import { toWallTime, type LocalDate, type UtcOffsets } from '../time';
 import type { Correction } from './correction';
-import { MIN_SLEEP_MIN } from './joinRecordings';
+import { MAX_NAP_MIN, MIN_SLEEP_MIN } from './joinRecordings';
 import { middleOf, type TimeSpan } from './recording';
 import { MIN_SCORED_MIN, pointsFor, scoreOf } from './score';
 import type { SleepTotals } from './totalsOf';
 
-const MAX_NAP_MIN = 3 * 60;
 const DAYTIME = { from: '10:00', to: '21:00' };
 
 /** A session as the API gives it. Its times, in ISO form, and its totals are those of the part kept. */
