@@ -1,7 +1,7 @@
 import { DAY_MS } from '@smart-mattress/domain';
 import { expect, it } from 'vitest';
 
-import { callerOf, PASSWORD, type Caller } from '../testing/client';
+import { AT_REST, callerOf, PASSWORD, type Caller } from '../testing/client';
 import { settledComments } from '../testing/comments';
 import { inspect } from '../testing/database';
 import { night } from '../testing/samples';
@@ -56,6 +56,22 @@ it('waits until the session closes', async () => {
   expect(await collect(member)).toEqual([]);
   server.clock.set('2027-01-11T04:00:00+09:00');
   await sleep();
+  expect(await collect(member)).toEqual(READY);
+});
+
+it('does not wake someone who went back to bed, and tells them once they are up', async () => {
+  const { member, mattress, sleep } = await addListener();
+  server.clock.set('2027-01-11T02:45:00+09:00');
+  await mattress.upload(night(LAST_NIGHT, { inBed: 150, asleep: 140, deep: 60 }));
+  await mattress.report({ state: { ...AT_REST, occupied: true } });
+  await sleep();
+  expect(await collect(member)).toEqual([]);
+
+  server.clock.set('2027-01-11T07:00:00+09:00');
+  await mattress.report({ state: { ...AT_REST, occupied: false } });
+  const { cursor } = await member.read('/changes');
+  await sleep(night('2027-01-11T02:40:00+09:00', { inBed: 260, asleep: 245, deep: 45 }));
+  expect((await member.read(`/changes?cursor=${cursor}`)).topics).toContain('notifications');
   expect(await collect(member)).toEqual(READY);
 });
 

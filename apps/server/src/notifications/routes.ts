@@ -7,5 +7,5 @@ export const notificationHandlers = {
     savePushToken(context, request.callerId, tokenHashOf(request), request.body),
   'DELETE /push-token': (context, request) => endNotifications(context, tokenHashOf(request)),
   'POST /notifications/collect': (context, request) =>
-    collectMessages(context, tokenHashOf(request)),
+    collectMessages(context, request.callerId, tokenHashOf(request)),
 } satisfies Partial<Handlers>;

@@ -3,7 +3,10 @@ import { DAY_MS, type Instant, type LocalDate } from '@smart-mattress/domain';
 
 import { announce } from '../changes/announce';
 import type { Context } from '../context';
-import type { Trx } from '../db/schema';
+import type { Db, Trx } from '../db/schema';
+import { isLinked } from '../mattresses/mattress';
+import { findMattress } from '../mattresses/queries';
+import { reportedStateOf } from '../mattresses/reportedState';
 import {
   deletePushToken,
   findWaitingNight,
@@ -40,18 +43,27 @@ export async function notifyReportReady(
   now: Instant,
 ): Promise<void> {
   const waitingUntil = (await readOutOfBedAt(trx, sessionId)) + NOTIFY_WITHIN_MS;
-  if (waitingUntil <= now || !(await markNotified(trx, ownerId, nightOf))) return;
-  await setWaitingNight(trx, ownerId, nightOf, waitingUntil);
+  if (waitingUntil <= now) return;
+  if (await markNotified(trx, ownerId, nightOf)) {
+    await setWaitingNight(trx, ownerId, nightOf, waitingUntil);
+  }
+  // Also when the night has only grown: its message may have been held while the sleeper was in bed.
   announce(trx, ownerId, ['notifications']);
 }
 
-/** Hands a message over once, however many calls race for it. */
+async function isInBed(db: Db, ownerId: string, now: Instant): Promise<boolean> {
+  const mattress = await findMattress(db, 'ownerId', ownerId);
+  return !!mattress && isLinked(mattress) && reportedStateOf(mattress, now).occupied === true;
+}
+
+/** Hands a message over once, however many calls race for it, and never to someone it might wake. */
 export async function collectMessages(
   { db, write, now }: Context,
+  ownerId: string,
   signInHash: string,
 ): Promise<PushMessages> {
   const nightOf = await findWaitingNight(db, signInHash, now());
-  if (!nightOf) return { messages: [] };
+  if (!nightOf || (await isInBed(db, ownerId, now()))) return { messages: [] };
   const isTaken = await write((trx) => takeWaitingNight(trx, signInHash, nightOf));
   return { messages: isTaken ? [{ kind: 'reportReady', nightOf }] : [] };
 }
