@@ -5,13 +5,18 @@ import { id, localDate } from './primitives';
 import type { RouteTable } from './route';
 
 /** `date` is the morning that is rated. */
-export const checkInRequest = z.object({
+const ratedMorning = z.object({
   date: localDate,
   rating: z.int().min(1).max(RATINGS.length),
 });
+
+export const checkInRequest = ratedMorning.extend({
+  /** Leaves a rating that the morning already has, which the sender cannot have seen. */
+  ifUnrated: z.boolean().optional(),
+});
 export type CheckInRequest = z.input<typeof checkInRequest>;
 
-export const checkIn = checkInRequest.extend({ id, ownerId: id });
+export const checkIn = ratedMorning.extend({ id, ownerId: id });
 export type CheckIn = z.infer<typeof checkIn>;
 
 export const CHECK_IN_ROUTES = {

@@ -239,6 +239,8 @@ describe('changes', () => {
     expect(first.nights).toEqual([{ nightOf: '2027-01-10', sessions: [], rating: 2 }]);
     for (const start of ['09T23:00', '10T23:00']) await mattress.upload(night(tokyo(start)));
     await member.ok('POST', '/checkins', { date: '2027-01-11', rating: 4 });
+    const late = { date: '2027-01-11', rating: 1, ifUnrated: true };
+    expect(await member.ok('POST', '/checkins', late)).toMatchObject({ rating: 4 });
     expect(await member.read(`/sessions/changes?cursor=${first.cursor}`)).toMatchObject({
       nights: [{ rating: null }, { rating: 4, sessions: [{ score: 95 }] }],
       balance: 90,

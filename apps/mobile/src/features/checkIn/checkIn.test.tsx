@@ -77,6 +77,22 @@ test('is a card once the sheet is closed, and goes when another phone answers', 
   await waitFor(() => expect(screen.queryByText(QUESTION)).toBeNull());
 });
 
+test('an answer given offline leaves the rating that another phone has sent meanwhile', async () => {
+  const member = await addSleeperAt('07:10');
+  await launchSignedIn(member);
+  await screen.findByText(QUESTION);
+  wire.cut();
+  await press(RESTED);
+  await screen.findByText('The server can’t be reached');
+  await standIn.call(member.token, 'POST', '/checkins', { date: '2027-01-12', rating: 2 });
+
+  wire.calls.length = 0;
+  wire.mend();
+  await waitFor(() => expect(wire.callsTo('POST /checkins')).toHaveLength(1));
+  const { body: sent } = wire.callsTo('POST /checkins')[0]!;
+  expect((await standIn.call(member.token, 'POST', '/checkins', sent)).body.rating).toBe(2);
+});
+
 test('is not asked again on a second phone, and later in the day is never a sheet', async () => {
   const member = await addSleeperAt('07:10');
   await standIn.call(member.token, 'POST', '/checkins', { date: '2027-01-12', rating: 4 });

@@ -41,7 +41,7 @@ export function useCheckInAnswer(): [Answer | null, (answer: Answer) => void] {
     }
     const onError = (): void => showToast({ message: t('errors.notStored') });
     if (rating === null) markDone();
-    else mutate({ date, rating }, { onSuccess: markDone, onError });
+    else mutate({ date, rating, ifUnrated: true }, { onSuccess: markDone, onError });
   }
 
   return [given, give];

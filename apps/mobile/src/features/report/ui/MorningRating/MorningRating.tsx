@@ -38,7 +38,9 @@ export function MorningRating({
       {!isReadOnly && (
         <RatingChoice
           value={rating}
-          onChange={(chosen) => mutate({ date: morningAfter(night), rating: chosen })}
+          onChange={(chosen) =>
+            mutate({ date: morningAfter(night), rating: chosen, ifUnrated: rating === null })
+          }
         />
       )}
       {error && <Notice tone="problem" message={errorText(error)} />}
