@@ -12,6 +12,8 @@ interface Network {
   isPhoneConnected: boolean;
   /** Counts changes of network and returns to the front. A call from before one may hang unnoticed. */
   reconnections: number;
+  /** When the last one was, on the phone's clock. */
+  reconnectedAt: number;
   /** Whether each task's last try failed. */
   failing: Partial<Record<RepeatedTask, boolean>>;
 }
@@ -20,6 +22,7 @@ export const useNetwork = create<Network>(() => ({
   lastOutcome: 'answered',
   isPhoneConnected: true,
   reconnections: 0,
+  reconnectedAt: 0,
   failing: {},
 }));
 

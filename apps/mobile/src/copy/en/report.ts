@@ -17,6 +17,7 @@ export const report = {
   strip: 'Seven nights',
   stripCell: '{{date}}, {{weekday}}: {{value}}',
   stripScore: '{{score}} out of 100, {{band}}',
+  stripShort: 'Short',
   lastNight: 'Last night',
   latest: 'Latest',
   dated: '{{date}} {{time}}',
@@ -39,11 +40,20 @@ export const report = {
   pointsForNow_other: '{{count}} points for now',
   noPoints: 'No points',
   notScored: 'Not scored',
-  noData: 'No data',
-  noDataLastNight: 'No data for last night',
+  noData: 'Nothing to show',
+  missingLast: {
+    none: 'No data for last night',
+    checking: 'Checking for last night',
+    cannotCheck: 'Can’t check for last night',
+  },
   noSleepLastNight: 'No night’s sleep to report',
-  noDataThatNight: 'No data for this night',
+  missingThat: {
+    none: 'No data for this night',
+    checking: 'Checking for this night',
+    cannotCheck: 'Can’t check for this night',
+  },
   noDataReasons: {
+    cannotCheck: 'If you slept on your mattress, the night will appear once the app can connect.',
     offline:
       'Your mattress is offline. If you slept on it, the night will appear once it is back on Wi-Fi.',
     away: 'You were away.',

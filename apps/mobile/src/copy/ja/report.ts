@@ -20,6 +20,7 @@ export const report: Translated<typeof english> = {
   strip: '7日間の記録',
   stripCell: '{{date}}（{{weekday}}）：{{value}}',
   stripScore: '{{score}}点、{{band}}',
+  stripShort: '短め',
   lastNight: '昨夜',
   latest: '最新',
   dated: '{{date}} {{time}}',
@@ -42,11 +43,20 @@ export const report: Translated<typeof english> = {
   pointsForNow_other: '{{count}}ポイント（未確定）',
   noPoints: 'ポイントなし',
   notScored: 'スコアなし',
-  noData: '記録なし',
-  noDataLastNight: '昨夜の記録はありません',
+  noData: '表示できる記録なし',
+  missingLast: {
+    none: '昨夜の記録はありません',
+    checking: '昨夜の記録を確認中です',
+    cannotCheck: '昨夜の記録を\n確認できません',
+  },
   noSleepLastNight: '昨夜の睡眠の記録はありません',
-  noDataThatNight: 'この日の記録はありません',
+  missingThat: {
+    none: 'この日の記録はありません',
+    checking: 'この日の記録を確認中です',
+    cannotCheck: 'この日の記録を確認できません',
+  },
   noDataReasons: {
+    cannotCheck: 'マットレスで眠った場合は、通信が戻ると記録が表示されます。',
     offline:
       'マットレスがオフラインです。マットレスで眠った場合は、Wi-Fiに再接続すると記録が届きます。',
     away: '不在期間中でした。',

@@ -1,6 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { launchSignedIn, press, standIn } from '@/testing/app';
+import {
+  killApp,
+  launchApp,
+  launchSignedIn,
+  press,
+  setAppState,
+  standIn,
+  wire,
+} from '@/testing/app';
 
 import { nightFromTotals, standardNight } from '../../../../../testing/nights';
 
@@ -66,4 +74,46 @@ test('Home does not invite a first night that has begun, nor ask about one spent
   await standIn.setNow('2027-01-14T15:00+09:00');
   await screen.findByText('You were away.');
   expect(screen.queryByText(/From your coach|feel on waking/)).toBeNull();
+});
+
+describe('on a morning when the phone has not read last night', () => {
+  const NO_DATA = /No data for last night/;
+
+  async function sleepAfterLooking(leave: () => unknown) {
+    const member = await addSleeperWithAlarm(standardNight());
+    await launchSignedIn(member);
+    await screen.findByText('From your coach');
+    await leave();
+    await standIn.setNow('2027-01-12T12:30+09:00');
+    return member;
+  }
+
+  test.each([
+    ['a start', killApp, launchApp],
+    ['a return to the front', () => setAppState('background'), () => setAppState('active')],
+  ])('Home and the report wait for it after %s', async (_, leave, open) => {
+    const member = await sleepAfterLooking(leave);
+    await standIn.upload(member.serial, standardNight('2027-01-11T23:00:00+09:00'));
+    const release = wire.hold('GET /sessions/changes');
+    await open();
+    await screen.findByRole('heading', { name: 'Checking for last night' });
+    expect(screen.getByText(/^From your coach.*10–11\sJan/)).toBeOnTheScreen();
+    await press('Report');
+    await screen.findByRole('tab', { name: /^11\sJan.*Nothing to show/ });
+    expect(screen.queryByText(NO_DATA)).toBeNull();
+
+    release('pass');
+    await screen.findByRole('tab', { name: /^11\sJan.*95/ });
+  });
+
+  test('Home says that it cannot check, and "no data" only once it has', async () => {
+    await sleepAfterLooking(killApp);
+    wire.on('GET /sessions/changes', 'drop');
+    launchApp();
+    await screen.findByRole('heading', { name: 'Can’t check for last night' });
+    expect(screen.queryByText(NO_DATA)).toBeNull();
+    wire.mend();
+    await standIn.setNow('2027-01-12T12:31+09:00');
+    await screen.findByRole('heading', { name: NO_DATA });
+  });
 });

@@ -46,6 +46,13 @@ test('acceptance check 8: score and points', async () => {
   await screen.findByText('432 min asleep ÷ 480 min in bed × 50 = 45.0');
 });
 
+test('the strip marks a short night with a word, and not by colour alone', async () => {
+  const totals = { inBedMin: 320, asleepMin: 288, deepMin: 72, onsetMin: 10 };
+  await openReportWith(nightFromTotals('2027-01-09T23:00:00+09:00', totals), standardNight());
+  expect(await screen.findByRole('tab', { name: /^9 Jan/ })).toHaveTextContent('Sat95Short');
+  expect(screen.getByRole('tab', { name: /^10 Jan/ })).toHaveTextContent('Sun95');
+});
+
 test('acceptance check 9: short session, in the report', async () => {
   const totals = { inBedMin: 45, asleepMin: 40, deepMin: 10, onsetMin: 5 };
   await openReportWith(nightFromTotals('2027-01-10T23:00:00+09:00', totals));

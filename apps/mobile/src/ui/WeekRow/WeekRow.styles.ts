@@ -17,6 +17,8 @@ export const useStyles = themedStyles((palette) => ({
     borderWidth: 1,
     borderColor: palette.controlEdge,
   },
+  // Keeps the lines level with those of a day that has a note.
+  headed: { justifyContent: 'flex-start' },
   checked: { borderColor: palette.accent, backgroundColor: palette.accentWash },
   // The padding gives back what the border takes, so the row keeps its height.
   current: { borderWidth: 2, borderColor: palette.ink, paddingVertical: SPACE.tight + 1 },

@@ -1,13 +1,18 @@
 import type { LocalDate } from '@smart-mattress/domain';
 
 import { useDevice } from '@/hooks/useDevice';
+import { useNightDoubt, type NightDoubt } from '@/hooks/useNightDoubt';
 import { useNow } from '@/hooks/useNow';
 import { useSavingsTerms } from '@/hooks/useSavingsTerms';
 
 import { explainEmptyNight } from './explainEmptyNight';
 
-export function useEmptyNightReason(date: LocalDate): ReturnType<typeof explainEmptyNight> {
+export function useEmptyNightReason(
+  date: LocalDate,
+): ReturnType<typeof explainEmptyNight> | NightDoubt {
   const mattress = useDevice().data ?? null;
   const away = useSavingsTerms().data?.away ?? [];
-  return explainEmptyNight(date, mattress, away, useNow());
+  const doubt = useNightDoubt(date);
+  const reason = explainEmptyNight(date, mattress, away, useNow());
+  return reason === 'away' ? reason : (doubt ?? reason);
 }

@@ -19,7 +19,8 @@ interface IWeekRowDayProps extends IWeekDay {
 const MAX_FONT_SCALE = { heading: 1.2, text: 1.4 };
 
 export function WeekRowDay(props: IWeekRowDayProps): ReactElement {
-  const { role, label, heading, text, tone, disabled, isSelected, isOnOneLine, onPress } = props;
+  const { role, label, heading, text, note, tone, disabled, isSelected, isOnOneLine, onPress } =
+    props;
   const styles = useStyles();
   const palette = usePalette();
   const wash = tone && palette[WASHES[tone]];
@@ -37,6 +38,7 @@ export function WeekRowDay(props: IWeekRowDayProps): ReactElement {
       <View
         style={[
           styles.face,
+          heading !== undefined && styles.headed,
           wash !== undefined && { backgroundColor: wash, borderColor: wash },
           isSelected && (isChecked ? styles.checked : styles.current),
         ]}
@@ -57,6 +59,11 @@ export function WeekRowDay(props: IWeekRowDayProps): ReactElement {
         >
           {text}
         </AppText>
+        {note !== undefined && (
+          <AppText variant="axis" tone={tone} maxFontSizeMultiplier={MAX_FONT_SCALE.heading}>
+            {note}
+          </AppText>
+        )}
       </View>
     </Tappable>
   );

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useTranslation } from '@/copy';
+import { useFormat, useTranslation } from '@/copy';
 import { commentLink } from '@/features/common/lib/nightLinks';
 import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
@@ -15,13 +15,16 @@ import { styles } from './CoachCard.styles';
 
 interface ICoachCardProps {
   night: LocalDate;
+  /** Names the night, which is not the one that the screen leads with. */
+  isDated?: boolean;
   /** Takes the place of going straight to the comment. */
   onPress?: () => void;
 }
 
 /** A night's comment in short, or nothing when it has none. */
-export function CoachCard({ night, onPress }: ICoachCardProps): ReactElement | null {
+export function CoachCard({ night, isDated, onPress }: ICoachCardProps): ReactElement | null {
   const { t } = useTranslation();
+  const format = useFormat();
   const found = useNightComment(night);
   if (found === null) return null;
   const comment = found === 'onItsWay' ? undefined : found;
@@ -33,7 +36,7 @@ export function CoachCard({ night, onPress }: ICoachCardProps): ReactElement | n
     >
       <View style={styles.words}>
         <AppText variant="noteStrong" tone="accent">
-          {t('coach.fromCoach')}
+          {format.list(t('coach.fromCoach'), isDated && format.night(night))}
         </AppText>
         <AppText accessibilityLanguage={comment?.locale}>
           {comment ? bindUnits(comment.summary) : t('coach.onItsWay')}

@@ -59,7 +59,9 @@ export function HomeScreen(): ReactElement {
               {t('home.reportGrows')}
             </AppText>
           )}
-          {coachedNight && <CoachCard night={coachedNight} />}
+          {coachedNight && (
+            <CoachCard night={coachedNight} isDated={coachedNight !== lastNight?.date} />
+          )}
           {checkIn}
         </>
       ) : (

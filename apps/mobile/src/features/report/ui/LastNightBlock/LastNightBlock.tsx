@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { useTranslation } from '@/copy';
+import { useFormat, useTranslation } from '@/copy';
 import { Awaiting } from '@/features/common/ui/Awaiting';
 import { useLastNight } from '@/hooks/useLastNight';
 import { useNightIndex } from '@/hooks/useNightIndex';
@@ -10,7 +10,7 @@ import { EmptyState } from '@/ui/EmptyState';
 
 import { OwnerQuestion } from '../OwnerQuestion';
 import { LastNightBlockCard } from './-Card';
-import { LastNightBlockHeadline } from './-Headline';
+import { LastNightBlockMissing } from './-Missing';
 import { LastNightBlockNaps } from './-Naps';
 
 interface ILastNightBlockProps {
@@ -23,6 +23,7 @@ interface ILastNightBlockProps {
 /** Home's sentence and card about the latest sleep. */
 export function LastNightBlock({ isBrief = false, children }: ILastNightBlockProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const index = useNightIndex();
   const lastNight = useLastNight();
   if (!lastNight || !index.data) {
@@ -50,8 +51,15 @@ export function LastNightBlock({ isBrief = false, children }: ILastNightBlockPro
   const stages = index.data.packed.find(({ id }) => id === latest?.main?.id)?.stages;
   return (
     <>
-      {!isBrief && (
-        <LastNightBlockHeadline date={date} latest={latest} recent={index.data.recent} />
+      {!isBrief && latest?.nightOf === date && (
+        <AppText variant="headline" heading={2}>
+          {latest.asleepMin > 0
+            ? t('report.slept', { duration: format.duration(latest.asleepMin) })
+            : t('report.noSleep')}
+        </AppText>
+      )}
+      {!isBrief && latest?.nightOf !== date && (
+        <LastNightBlockMissing date={date} latest={latest} recent={index.data.recent} />
       )}
       {napsSince.map((night) => (
         <LastNightBlockNaps key={night.nightOf} night={night} />

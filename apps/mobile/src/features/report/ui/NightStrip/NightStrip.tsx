@@ -39,6 +39,8 @@ export function NightStrip({ nights, selected, first, onSelect }: INightStripPro
       label: t('report.stripCell', { date: format.dateShort(nightOf), weekday, value }),
       heading: weekday,
       text: `${score ?? (other ? '○' : '–')}${isCorrected ? '*' : ''}`,
+      // The score shows every other band, but a short sleep scores like a good one.
+      note: band === 'short' ? t('report.stripShort') : undefined,
       tone: band ? BAND_TONES[band] : undefined,
       disabled: nightOf < first,
     };

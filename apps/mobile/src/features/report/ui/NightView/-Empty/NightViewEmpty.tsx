@@ -25,12 +25,14 @@ export function NightViewEmpty({
 }: INightViewEmptyProps): ReactElement {
   const { t } = useTranslation();
   const reason = useEmptyNightReason(date);
+  const doubt = reason === 'checking' || reason === 'cannotCheck' ? reason : null;
+  const cause = reason === 'checking' || isReadOnly ? null : reason;
   return (
     <>
       <EmptyState
         icon="moon"
-        title={t(isLastNight ? 'report.noDataLastNight' : 'report.noDataThatNight')}
-        message={reason && !isReadOnly ? t(`report.noDataReasons.${reason}`) : undefined}
+        title={t(`report.${isLastNight ? 'missingLast' : 'missingThat'}.${doubt ?? 'none'}`)}
+        message={cause ? t(`report.noDataReasons.${cause}`) : undefined}
         action={action}
       />
       {rating !== null && <MorningRating night={date} rating={rating} isReadOnly={isReadOnly} />}

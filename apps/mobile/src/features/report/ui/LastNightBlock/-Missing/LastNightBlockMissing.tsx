@@ -6,18 +6,20 @@ import { AppText } from '@/ui/AppText';
 
 import { useEmptyNightReason } from '../../../lib/useEmptyNightReason';
 
-interface ILastNightBlockHeadlineProps {
+interface ILastNightBlockMissingProps {
   /** The date that "last night" means now. */
   date: LocalDate;
+  /** An earlier night. */
   latest: Night | null;
   recent: readonly Night[];
 }
 
-export function LastNightBlockHeadline({
+/** Home's headline when the phone has no sleep for last night. */
+export function LastNightBlockMissing({
   date,
   latest,
   recent,
-}: ILastNightBlockHeadlineProps): ReactElement {
+}: ILastNightBlockMissingProps): ReactElement {
   const format = useFormat();
   const { t } = useTranslation();
   const reason = useEmptyNightReason(date);
@@ -25,17 +27,16 @@ export function LastNightBlockHeadline({
   const isEmpty = !night?.sessions.length;
 
   function headline(): string {
-    const duration = format.duration(latest?.asleepMin ?? 0);
-    if (latest?.nightOf === date) {
-      return latest.asleepMin > 0 ? t('report.slept', { duration }) : t('report.noSleep');
-    }
+    if (reason === 'checking' || reason === 'cannotCheck') return t(`report.missingLast.${reason}`);
     if (night?.napMin && reason !== 'away')
       return t('report.napped', { duration: format.duration(night.napMin) });
     // Someone who slept by day yesterday has missed nothing by being up this morning.
     const sleptYesterday =
       latest?.main && isByDay(latest.main) && morningAfter(latest.nightOf) === date;
-    if (sleptYesterday && reason === 'notYet') return t('report.sleptYesterday', { duration });
-    return t(isEmpty ? 'report.noDataLastNight' : 'report.noSleepLastNight');
+    if (sleptYesterday && reason === 'notYet') {
+      return t('report.sleptYesterday', { duration: format.duration(latest.asleepMin) });
+    }
+    return t(isEmpty ? 'report.missingLast.none' : 'report.noSleepLastNight');
   }
 
   return (

@@ -1,1 +1,0 @@
-export { LastNightBlockHeadline } from './LastNightBlockHeadline';

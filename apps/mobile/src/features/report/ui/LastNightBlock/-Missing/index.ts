@@ -1,0 +1,1 @@
+export { LastNightBlockMissing } from './LastNightBlockMissing';
