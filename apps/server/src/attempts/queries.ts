@@ -62,6 +62,11 @@ export async function upsertKnownAddress(trx: Trx, row: Schema['knownAddresses']
     .execute();
 }
 
+/** The first release did not note whose a digest is, so any of these may be an erased member's. */
+export async function deleteUnownedAddresses(trx: Trx): Promise<void> {
+  await trx.deleteFrom('knownAddresses').where('accountId', 'is', null).execute();
+}
+
 export async function deleteOldAttempts(trx: Trx, now: Instant): Promise<void> {
   for (const table of ['failedAttempts', 'knownAddresses'] as const) {
     await trx.deleteFrom(table).where('expiresAt', '<=', now).execute();

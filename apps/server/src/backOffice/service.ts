@@ -3,6 +3,7 @@ import { toIso } from '@smart-mattress/domain';
 
 import { lockAccount } from '../accounts/queries';
 import { getAccount, requireAccount } from '../accounts/service';
+import { deleteUnownedAddresses } from '../attempts/queries';
 import type { Context } from '../context';
 import { wakeOnCommit } from '../db/store';
 import { freeMattress } from '../devices/linkChanges';
@@ -46,6 +47,7 @@ export function eraseMember({ write }: Context, email: string): Promise<void> {
     await lockAccount(trx, id);
     if (mattress) await freeMattress(trx, mattress.id);
     await deleteMemberRows(trx, id);
+    await deleteUnownedAddresses(trx);
     wakeOnCommit(trx, id);
   });
 }

@@ -44,6 +44,12 @@ async function copyTable(file: Sqlite.Database, target: AnyDb, table: string): P
   return count;
 }
 
+export async function copyTables(file: Sqlite.Database, target: AnyDb): Promise<number> {
+  let rows = 0;
+  for (const table of listTables(file)) rows += await copyTable(file, target, table);
+  return rows;
+}
+
 /** What a running server wrote after the copy would be lost, so the file must be ours alone. */
 function openAlone(path: string): Sqlite.Database {
   const file = new Sqlite(path, { timeout: 0 });
@@ -64,12 +70,7 @@ export async function moveToPostgres(path: string, url: string): Promise<number>
   let file: Sqlite.Database | undefined;
   try {
     const source = (file = openAlone(path));
-    return await target.write(async (trx) => {
-      let rows = 0;
-      for (const table of listTables(source))
-        rows += await copyTable(source, trx as unknown as AnyDb, table);
-      return rows;
-    });
+    return await target.write((trx) => copyTables(source, trx as unknown as AnyDb));
   } finally {
     file?.close();
     await target.close();
