@@ -1,10 +1,13 @@
 import { DAY_MS } from '@smart-mattress/domain';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, expect, it, onTestFinished } from 'vitest';
 
 import { addMember, addSleeper, callerOf, PASSWORD } from '../testing/client';
+import { settledComments, WAIT_OPTIONS } from '../testing/comments';
 import { createTestDatabase } from '../testing/database';
-import { bundleCli } from '../testing/processes';
+import { GOOD_ANSWER, startMockModel } from '../testing/mockModel';
+import { bundleCli, withClockMoved } from '../testing/processes';
 import { night } from '../testing/samples';
+import { START } from '../testing/server';
 
 const cli = await bundleCli();
 const { database, drop } = await createTestDatabase();
@@ -18,9 +21,8 @@ it('lets a member sign in where they have before, though 100 strangers there mis
   const signIn = async (email: string, password = PASSWORD) =>
     (await carrier.call('POST', '/auth/login', { email, password })).status;
   await signIn(known.email);
-  await Promise.all(
-    Array.from({ length: 100 }, (_, index) => signIn(`${index}@example.com`, 'typo')),
-  );
+  for (let index = 0; index < 100; index++)
+    expect(await signIn(`${index}@example.com`, 'typo')).toBe(401);
   expect([await signIn(known.email), await signIn(newcomer.email)]).toEqual([200, 429]);
 });
 
@@ -44,4 +46,25 @@ it("takes one member's heater-off ahead of another's 100 heavy reads", async () 
   await member.ok('POST', '/device/commands', { kind: 'setHeater', payload: { on: false } });
   expect(answered).toBeLessThan(10);
   hangUp.abort();
+});
+
+it('cuts off a model’s answer of 400 MB, and announces a report while the model hangs', async () => {
+  const model = await startMockModel('flood', 'hold');
+  const own = await createTestDatabase();
+  const morning = withClockMoved(Date.parse(START) - Date.now());
+  const server = await cli.serve(own.database, { COACH_MODEL_URL: model.url }, morning);
+  onTestFinished(() => server.stop().then(own.drop));
+  const { member, mattress } = await addSleeper(server.url);
+  await member.ok('PATCH', '/account', { locale: 'en' });
+  await member.ok('PUT', '/push-token', { token: 'abc', platform: 'ios' });
+  await mattress.upload(night('2027-01-10T23:00:00+09:00'));
+
+  // Reading the comments has the failed call made again.
+  const countCalls = () => member.read('/comments').then(() => model.requests.length);
+  await expect.poll(countCalls, WAIT_OPTIONS).toBe(2);
+  // The sockets' own buffers hold a few.
+  expect(model.state.megabytesSent).toBeLessThan(40);
+  expect((await member.ok('POST', '/notifications/collect')).messages).toHaveLength(1);
+  model.release(GOOD_ANSWER);
+  expect(await settledComments(member)).toMatchObject([GOOD_ANSWER]);
 });

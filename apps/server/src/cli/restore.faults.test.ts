@@ -3,11 +3,12 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { DAY_MS, SECOND_MS } from '@smart-mattress/domain';
 import { afterAll, expect, it, onTestFinished, vi } from 'vitest';
 
 import { addMember, ADMIN_TOKEN, callerOf, outcomeOf, type Caller } from '../testing/client';
 import { createTestDatabase, POSTGRES_URL } from '../testing/database';
-import { bundleCli } from '../testing/processes';
+import { bundleCli, withClockMoved } from '../testing/processes';
 import { countRecentSessions, dozeFromNow } from '../testing/realTime';
 import { alarm } from '../testing/samples';
 import { scratchFolder } from '../testing/scratch';
@@ -27,7 +28,11 @@ async function backUp(database: string) {
   }
   const schema = new URL(database).searchParams.get('application_name')!;
   execFileSync('pg_dump', ['-Fc', '-n', schema, '-f', file, POSTGRES_URL]);
-  return () => (execFileSync('pg_restore', ['--clean', '-1', '-d', POSTGRES_URL, file]), database);
+  return () => {
+    execFileSync('pg_restore', ['--clean', '-1', '-d', POSTGRES_URL, file]);
+    execFileSync('psql', ['-c', `update ${schema}.mattresses set "isRestored" = 1`, POSTGRES_URL]);
+    return database;
+  };
 }
 
 /** A server and a simulator, each a process. Both are started again for the restore. */
@@ -37,20 +42,27 @@ async function setUp() {
   let server = await cli.serve(database);
   let simulator: ReturnType<typeof cli.run>;
   let secret: string;
-  const stop = () => Promise.all([simulator.stop(), server.stop()]);
+  let served = database;
+  let nodeArgs: string[] = [];
+  const stop = () => Promise.all([simulator.stop('SIGTERM'), server.stop()]);
   onTestFinished(() => stop().then(drop));
 
   const simulate = (...args: string[]) =>
-    cli.run(['simulate', '--server', server.url, '--data', folder, '--serial', serial, ...args], {
-      MATTRESS_SECRET: secret,
-    });
+    cli.run(
+      ['simulate', '--server', server.url, '--data', folder, '--serial', serial, ...args],
+      { MATTRESS_SECRET: secret },
+      nodeArgs,
+    );
+  async function start() {
+    server = await cli.serve(served, {}, nodeArgs);
+    simulator = simulate();
+  }
   const memory = () => JSON.parse(readFileSync(join(folder, 'memory.json'), 'utf8'));
   const heldTimes = () => memory().plan.schedules.map(({ time }) => time);
   const as = ({ token }: Pick<Caller, 'token'>) => callerOf(server.url, token);
   const shownCode = () => eventually(() => /\d{6}/.exec(memory().pairingCode)![0]);
   return {
     as,
-    heldTimes,
     shownCode,
     addMember: () => addMember(server.url),
     async register() {
@@ -82,9 +94,17 @@ async function setUp() {
       const restoreDatabase = await backUp(database);
       return async () => {
         await stop();
-        server = await cli.serve(restoreDatabase());
-        simulator = simulate();
+        served = restoreDatabase();
+        await start();
       };
+    },
+    /** Starts both again, with their clocks just before the next such time in Tokyo. */
+    async expectRingAt(time: string) {
+      await stop();
+      const timeOfDay = Date.parse(`1970-01-01T${time}+09:00`);
+      nodeArgs = withClockMoved(DAY_MS - ((Date.now() - timeOfDay) % DAY_MS) - 2 * SECOND_MS);
+      await start();
+      await eventually(() => expect(simulator.output.stdout).toContain(`ALARM for ${time} rings`));
     },
     expectBack: (member: Caller, time: string) =>
       eventually(async () => {
@@ -111,7 +131,7 @@ it('a bed that was resold after the backup stays the buyer’s', async () => {
 
   await restore();
   await bed.shownCode();
-  expect(bed.heldTimes()).toEqual(['07:00']);
+  await bed.expectRingAt('07:00');
   const heat = { kind: 'setHeater', payload: { on: true } };
   expect(outcomeOf(await bed.as(seller).call('POST', '/device/commands', heat))).toBe(
     '404 no_mattress',
@@ -136,7 +156,7 @@ it.each(['linked', 'registered and linked'])(
     await restore();
     if (what !== 'linked') await bed.register();
     await bed.shownCode();
-    expect(bed.heldTimes()).toEqual(['06:30']);
+    await bed.expectRingAt('06:30');
     await bed.link(member);
     await bed.expectBack(member, '06:30');
   },
@@ -154,5 +174,6 @@ it('an alarm that was changed after the backup stands, and the night comes again
 
   await restore();
   await bed.expectBack(member, '09:00');
+  await bed.expectRingAt('09:00');
   await bed.setAlarm(member, 'PUT', '08:00');
 });

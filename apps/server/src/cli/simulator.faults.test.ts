@@ -4,7 +4,7 @@ import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { afterAll, expect, it, vi } from 'vitest';
 
 import { addMattress, addMember, ADMIN_TOKEN, callerOf } from '../testing/client';
-import { bundleCli } from '../testing/processes';
+import { bundleCli, withClockMoved } from '../testing/processes';
 import { alarm, night } from '../testing/samples';
 import { scratchFolder } from '../testing/scratch';
 
@@ -114,10 +114,8 @@ it('a controller outlives a full disk, and boots with its heat off when its cloc
   const saved = JSON.parse(readFileSync(scratch('unlucky/memory.json'), 'utf8'));
   expect(saved.manualHeat).not.toBeNull();
 
-  const setClockBack =
-    'const now = Date.now, by = now() - 946684800000; Date.now = () => now() - by';
-  const preload = ['--import', `data:text/javascript,${setClockBack}`];
-  const rebooted = cli.run([...args, '--offline'], {}, preload);
+  const lostClock = withClockMoved(Date.parse('2000-01-01') - Date.now());
+  const rebooted = cli.run([...args, '--offline'], {}, lostClock);
   await printed(rebooted, /is linked/);
   await vi.waitFor(() => {
     expect(JSON.parse(readFileSync(scratch('unlucky/memory.json'), 'utf8')).manualHeat).toBeNull();

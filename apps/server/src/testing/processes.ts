@@ -8,6 +8,11 @@ import { ADMIN_TOKEN } from './client';
 
 const SERVER = join(import.meta.dirname, '../..');
 
+/** Node's arguments for a process whose clock is wrong by `ms`. */
+export function withClockMoved(ms: number) {
+  return ['--import', `data:text/javascript,const now = Date.now; Date.now = () => now() + ${ms}`];
+}
+
 /** The command line as one file, which starts several times faster than its sources do. */
 export async function bundleCli() {
   // Beside the server's dependencies, so that the bundle finds them.
