@@ -7,12 +7,14 @@ import type { MemoryStore } from '../controller/memory';
 import { readJsonFile, writeJsonFile } from './jsonFile';
 import { keyOfRecording, SHELVES, type RecordingStore, type Shelf } from './recordings';
 import { storedMemory } from './storedMemory';
+import { writeWithSpareRoom } from './writeWithSpareRoom';
 
 export function folderMemory(folder: string): MemoryStore {
   const path = join(folder, 'memory.json');
   return {
     load: () => readJsonFile(path, storedMemory),
-    save: (memory) => writeJsonFile(path, memory),
+    save: (memory) =>
+      writeWithSpareRoom(join(folder, 'spare-room'), () => writeJsonFile(path, memory)),
   };
 }
 

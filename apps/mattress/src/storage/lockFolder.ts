@@ -4,8 +4,10 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import lockfile from 'proper-lockfile';
 
+import { DISK_FULL_CODES } from './writeWithSpareRoom';
+
 const STALE_MS = 4000;
-const UNWRITABLE_DISK = ['ENOSPC', 'EDQUOT', 'EROFS'];
+const UNWRITABLE_DISK = [...DISK_FULL_CODES, 'EROFS'];
 
 function optionsFor(folder: string): { stale: number; lockfilePath: string } {
   return { stale: STALE_MS, lockfilePath: join(folder, 'running.lock') };

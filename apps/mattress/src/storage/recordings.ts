@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 
 import type { RecordingUpload } from '@smart-mattress/contract';
-import { outOfBedAt, type Instant } from '@smart-mattress/domain';
+import { outOfBedAt, type TimeSpan } from '@smart-mattress/domain';
 
 export const SHELVES = ['unsent', 'sent', 'ownerless', 'refused'] as const;
 export type Shelf = (typeof SHELVES)[number];
@@ -19,11 +19,6 @@ export interface RecordingStore {
   saveUploadCount(count: number): void;
 }
 
-export interface Span {
-  from: Instant;
-  to: Instant;
-}
-
 /** Holds the span, so that free nights can be found without reading any recording. */
 export function keyOfRecording(recording: RecordingUpload): string {
   const inBedAt = Date.parse(recording.inBedAt);
@@ -31,7 +26,7 @@ export function keyOfRecording(recording: RecordingUpload): string {
   return [inBedAt, outOfBedAt({ ...recording, inBedAt }), digest.slice(0, 12)].join('_');
 }
 
-export function recordedSpans(store: RecordingStore): Span[] {
+export function recordedSpans(store: RecordingStore): TimeSpan[] {
   return [...store.list('unsent'), ...store.list('sent'), ...store.list('ownerless')].map((key) => {
     const [from, to] = key.split('_');
     return { from: Number(from), to: Number(to) };
