@@ -1,11 +1,12 @@
 import type { RecordingUpload } from '@smart-mattress/contract';
 import { joinRecordings, lastNightAt, middleOf, nightOf } from '@smart-mattress/domain';
-import { shiftDate, spanOf, toIso } from '@smart-mattress/domain';
+import { daysBetween, shiftDate, spanOf, toIso } from '@smart-mattress/domain';
 import type { Instant, LocalDate, Recording } from '@smart-mattress/domain';
 
 import type { Memory } from '../controller/memory';
 import { recordedSpans, type RecordingStore } from '../storage/recordings';
-import { generateLife } from './generateLife';
+import { FORTNIGHT, generateLife } from './generateLife';
+import type { NightOfLife } from './night';
 import { placeOn, placeOnFreeNight, type Diary, type PlacedNight } from './placeNight';
 import type { NightFile } from './readNightFile';
 import type { Sleeper } from './sleepers';
@@ -60,7 +61,7 @@ export class Nightbook {
   makeUpOn(dates: readonly LocalDate[], seed: number): Recorded[] {
     const { diary } = this;
     return dates
-      .flatMap((date) => placeOn(generateLife(seed, date, 'ordinary'), date, diary) ?? [])
+      .flatMap((date) => placeOn(this.lifeOn(date, seed, 'ordinary'), date, diary) ?? [])
       .map((placed) => this.add(placed));
   }
 
@@ -70,10 +71,15 @@ export class Nightbook {
     const made: Recorded[] = [];
     for (let date = this.lastNight; made.length < count; date = shiftDate(date, -1)) {
       if (diary.usedDates.has(date)) continue;
-      const placed = placeOn(generateLife(seed, date, sleeper), date, diary);
+      const placed = placeOn(this.lifeOn(date, seed, sleeper), date, diary);
       if (placed) made.push(this.add(placed));
     }
     return made;
+  }
+
+  /** Brief beyond a fortnight, so that ten years are quick to upload and fit the server's quota. */
+  private lifeOn(date: LocalDate, seed: number, sleeper: Sleeper): NightOfLife {
+    return generateLife(seed, date, sleeper, daysBetween(date, this.lastNight) >= FORTNIGHT);
   }
 
   private get diary(): Diary {

@@ -7,7 +7,7 @@ import { dayNumberOf, type Sleeper } from './sleepers';
 
 /** On which days of each fortnight a thing happens, so that any two weeks have them all. */
 const DAYS_OF = { nap: [2, 5, 12], splitNight: [1], reading: [3, 9], pieces: [0, 4, 6, 10] };
-const FORTNIGHT = 14;
+export const FORTNIGHT = 14;
 const READING_MIN = 60;
 const NAP_AT_MIN = (24 + 14) * 60;
 /** Nobody naps this soon after getting up. */
@@ -32,8 +32,22 @@ function cutIntoUploads(night: Night): Night[] {
   );
 }
 
-/** All that a mattress records of a made-up person under one date. */
-export function generateLife(seed: number, date: LocalDate, sleeper: Sleeper): NightOfLife {
+/** For parts with no gap between them. */
+function joinUploads(parts: Night[]): Night {
+  const stages = parts.map((part) => part.stages).join('');
+  return { ...parts[0]!, stages, movement: parts.flatMap(({ movement }) => movement) };
+}
+
+/**
+ * All that a mattress records of a made-up person under one date. With `isBrief` the report comes out
+ * the same from half as many uploads: there are no sits on the bed, and no sleep is cut into pieces.
+ */
+export function generateLife(
+  seed: number,
+  date: LocalDate,
+  sleeper: Sleeper,
+  isBrief = false,
+): NightOfLife {
   const night = generateNight(seed, date, sleeper);
   if (sleeper === 'unbroken') return { sleep: [night], others: [] };
 
@@ -48,13 +62,18 @@ export function generateLife(seed: number, date: LocalDate, sleeper: Sleeper): N
   if (has('reading')) sleep.unshift(generateTimeAwake(dice, bedtimeMin - READING_MIN, READING_MIN));
 
   // People sit on the bed to fold laundry or to dress.
-  const others = [bedtimeMin - 100, riseMin + 20]
+  const sits = [bedtimeMin - 100, riseMin + 20]
     .filter(() => dice.uniform() < 0.4)
     .map((fromMin) => generateTimeAwake(dice, fromMin, 1 + 5 * dice.uniform()));
+  const naps: Night[] = [];
   if (has('nap') && riseMin + UP_BEFORE_NAP_MIN < NAP_AT_MIN) {
     const fromMin = dice.normal(NAP_AT_MIN, 15);
     const nap = { bedtimeMin: fromMin, riseMin: fromMin + 30 + 50 * dice.uniform(), unrest: 0.1 };
-    others.push(generateSleep(dice, nap));
+    naps.push(generateSleep(dice, nap));
   }
-  return { sleep: has('pieces') ? sleep.flatMap(cutIntoUploads) : sleep, others };
+  if (isBrief) return { sleep: has('reading') ? [joinUploads(sleep)] : sleep, others: naps };
+  return {
+    sleep: has('pieces') ? sleep.flatMap(cutIntoUploads) : sleep,
+    others: [...sits, ...naps],
+  };
 }

@@ -11,6 +11,7 @@ import { generateLife } from './generateLife';
 import { generateNight } from './generateNight';
 import { riseMinOf } from './night';
 import { Nightbook } from './Nightbook';
+import { placeOn } from './placeNight';
 import type { Sleeper } from './sleepers';
 
 const mean = (values: number[]) => values.reduce((sum, value) => sum + value) / values.length;
@@ -68,6 +69,26 @@ it('any fortnight has a nap, a split night, reading, sits on the bed and a night
   expect(seams.some(({ gapMin }) => gapMin > 60)).toBe(true);
   expect(seams.some(({ gapMin, onsetMin }) => gapMin === 0 && onsetMin === 60)).toBe(true);
   expect(seams.some(({ gapMin, asleepMin }) => gapMin === 0 && asleepMin > 0)).toBe(true);
+});
+
+it('a brief fortnight gives the same sessions', () => {
+  const diary = { now: jan('31 12:00'), utcOffsets: TOKYO, recorded: [], usedDates: new Set([]) };
+  const sessionsOf = (date: string, isBrief: boolean) => {
+    const { sleep, others } = placeOn(generateLife(7, date, 'ordinary', isBrief), date, diary)!;
+    const uploads = [...sleep, ...others].map((one) => ({
+      ...one,
+      inBedAt: Date.parse(one.inBedAt),
+    }));
+    return joinRecordings(uploads, TOKYO).map(({ inBedAt, stages }) => [inBedAt, stages]);
+  };
+  for (const date of Array.from({ length: 14 }, (_, day) => shiftDate('2027-01-01', day)))
+    expect(sessionsOf(date, true)).toEqual(sessionsOf(date, false));
+});
+
+it('ten years of nights fit in the 10,000 recordings that a server takes at once', () => {
+  const store = volatileRecordings();
+  new Nightbook(store, { plan: null }, jan('11 09:00')).makeUp(365, 1);
+  expect(10 * store.list('unsent').length).toBeLessThan(10_000);
 });
 
 it('the short sleeper sleeps little, the poor one badly, and the shift worker by day', () => {
