@@ -7,6 +7,7 @@ export * from './findRefusal';
 export * from './isDoneEarly';
 export * from './lateRuns';
 export * from './listExceptions';
+export * from './listShiftedRuns';
 export * from './nearestFreeTime';
 export * from './occurrences';
 export * from './once';

@@ -14,6 +14,13 @@ export const settings: Translated<typeof english> = {
   zoneCurrent: '設定中',
   zoneChangeNote:
     'アラームとヒーター予約の時刻はそのままで、{{zone}} の時計に合わせて動作します。毎週の予約は、現地でその時刻を過ぎていれば次回から、これからであれば本日も動作します。',
+  zoneChanged: 'タイムゾーンを {{zone}} に変更しました。',
+  zoneShift: {
+    passedOver: '{{date}}の{{name}}は、現地ではすでに時刻を過ぎているため動作しません。',
+    postponed:
+      '{{date}}の{{name}}は、現地ではすでに時刻を過ぎているため、次の{{time}}に変わります。',
+    repeated: '{{date}}の{{name}}は、現地ではこれからのため、すでに動作していても再び動作します。',
+  },
   zoneChooseAnother: 'ほかのタイムゾーンを選ぶ',
   usePhoneZone: 'このスマートフォンと同じ（{{zone}}）にする',
   serial: 'シリアル番号',

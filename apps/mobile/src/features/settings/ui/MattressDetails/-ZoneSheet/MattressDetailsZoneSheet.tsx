@@ -1,6 +1,8 @@
+import type { Device } from '@smart-mattress/contract';
 import { useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { useShiftedRunNotes } from '@/features/schedules/lib/useShiftedRunNotes';
 import { useZoneErrorText } from '@/features/schedules/lib/useZoneErrorText';
 import { useChangeZone } from '@/hooks/useDevice';
 import { AppText } from '@/ui/AppText';
@@ -23,11 +25,31 @@ export function MattressDetailsZoneSheet({
   const { t } = useTranslation();
   const errorText = useZoneErrorText();
   const [zone, setZone] = useState<string | null>(null);
+  const describeShiftedRuns = useShiftedRunNotes();
+  const [notes, setNotes] = useState<string[]>([]);
   const { mutate, reset, isPending, error } = useChangeZone();
 
   function choose(chosen: string | null): void {
     reset();
     setZone(chosen);
+  }
+
+  function showNotesOrClose(changed: Device): void {
+    const shifted = describeShiftedRuns(changed);
+    if (shifted.length > 0) setNotes(shifted);
+    else onClose();
+  }
+
+  if (notes.length > 0) {
+    return (
+      <BottomSheet visible title={t('settings.timeZone')} onClose={onClose}>
+        <AppText>{t('settings.zoneChanged', { zone })}</AppText>
+        {notes.map((note) => (
+          <Notice key={note} tone="caution" message={note} />
+        ))}
+        <Button label={t('common.done')} onPress={onClose} />
+      </BottomSheet>
+    );
   }
 
   return (
@@ -44,7 +66,7 @@ export function MattressDetailsZoneSheet({
           <Button
             label={t('common.save')}
             busy={isPending}
-            onPress={() => mutate(zone, { onSuccess: onClose })}
+            onPress={() => mutate(zone, { onSuccess: showNotesOrClose })}
           />
           <Button
             label={t('settings.zoneChooseAnother')}
