@@ -25,7 +25,15 @@ i18n.on('languageChanged', (language) => {
 });
 
 void i18n.init({
-  resources: { en: { translation: en }, ja: { translation: ja } },
+  // Getters, so that the start loads only the language in use.
+  resources: {
+    get en() {
+      return { translation: en };
+    },
+    get ja() {
+      return { translation: ja };
+    },
+  },
   lng: phoneLocale(),
   fallbackLng: 'en',
   initAsync: false,
@@ -33,8 +41,12 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+export function toLocale(language: string): Locale {
+  return language === 'ja' ? 'ja' : 'en';
+}
+
 export function readLocale(): Locale {
-  return i18n.language === 'ja' ? 'ja' : 'en';
+  return toLocale(i18n.language);
 }
 
 export function setLanguage(locale: Locale): void {

@@ -27,20 +27,20 @@ export function Startup({ children }: { children: ReactNode }): ReactElement {
   const [hasResumed, setHasResumed] = useState(false);
   const problem = useAuth((auth) => auth.problem);
   const language = usePreferences((preferences) => preferences.language);
-  useAppFonts();
+  const isReady = useAppFonts() && hasResumed;
 
   useEffect(() => void resumeSignIn().then(() => setHasResumed(true)), []);
   useLayoutEffect(() => setLanguage(language ?? phoneLocale()), [language]);
   useEffect(() => {
-    if (hasResumed) SplashScreen.hide();
-  }, [hasResumed]);
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
 
   return (
     <KeyboardProvider>
       <ThemeProvider value={useNavigationTheme()}>
         <StatusBar style="auto" />
         {problem && <StartProblemScreen problem={problem} />}
-        {hasResumed && !problem && <SignedInProvider>{children}</SignedInProvider>}
+        {isReady && !problem && <SignedInProvider>{children}</SignedInProvider>}
         <ToastHost />
       </ThemeProvider>
     </KeyboardProvider>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { Palette } from './palette';
-import { usePalette } from './usePalette';
+import { usePalette } from './PaletteProvider';
 
 /** Gives a hook for styles that need colours. Each scheme's sheet is built once, on first use. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(

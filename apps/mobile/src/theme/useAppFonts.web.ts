@@ -1,3 +1,4 @@
+import Feather from '@expo/vector-icons/Feather';
 import { FontDisplay, loadAsync } from 'expo-font';
 import { useEffect } from 'react';
 
@@ -6,9 +7,11 @@ import { HEADING_FAMILY } from './typeScale';
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- how Metro names an asset
 const uri: string = require('../../assets/fonts/NotoSansJP-Bold.woff2');
 
-/** Fetches the font after the first paint. Until it arrives, or if it fails, the system's shows. */
-export function useAppFonts(): void {
+/** Nothing waits for the fonts: a browser draws with each one when it arrives. */
+export function useAppFonts(): boolean {
   useEffect(() => {
-    loadAsync(HEADING_FAMILY, { uri, display: FontDisplay.SWAP }).catch(() => undefined);
+    const heading = { uri, display: FontDisplay.SWAP };
+    loadAsync({ ...Feather.font, [HEADING_FAMILY]: heading }).catch(() => undefined);
   }, []);
+  return true;
 }

@@ -1,6 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { TONES, usePalette, type Tone } from '@/theme';
 
@@ -15,10 +14,6 @@ interface IIconProps {
 /** Hidden from screen readers: the control or the text beside it carries the meaning. */
 export function Icon({ name, size = 20, tone = 'ink' }: IIconProps): ReactElement {
   const color = usePalette()[TONES[tone]];
-  // The box holds the icon's place while its font loads.
-  return (
-    <View aria-hidden style={{ width: size, height: size }}>
-      <Feather name={name} size={size} color={color} />
-    </View>
-  );
+  const box = { width: size, height: size, flexShrink: 0 };
+  return <Feather aria-hidden name={name} size={size} color={color} style={box} />;
 }
