@@ -33,8 +33,8 @@ export interface NightReader {
   overview(): Promise<NightsOverview | undefined>;
   /** The nights that have a session or a rating, oldest first. Both dates are included. */
   range(from?: LocalDate, to?: LocalDate): Promise<RatedNight[]>;
-  /** The ledger's entries, newest first. It reads no sessions, so it is quick for any span. */
-  entries(from?: LocalDate, to?: LocalDate): Promise<Entries>;
+  /** The ledger's entries, newest first. It reads no sessions, so it is quick for ten years. */
+  entries(): Promise<Entries>;
   /** The last nights before `date` that have a session, newest first. */
   before(date: LocalDate, nightCount: number): Promise<Night<SessionSummary>[]>;
   /** Leaves out a session whose epochs were never saved, or that has grown since. */
@@ -128,14 +128,11 @@ export function createNightReader(
       }));
     },
 
-    async entries(from = FIRST_DATE, to = LAST_DATE) {
+    async entries() {
       // One text crosses to JavaScript far faster than a row for each night.
       const [stored] = await connection.getAllAsync<{ list: string | null }>(
-        `SELECT group_concat(entry ORDER BY night_of DESC) AS list FROM nights
-         WHERE account_id = ? AND night_of BETWEEN ? AND ?`,
+        'SELECT group_concat(entry ORDER BY night_of DESC) AS list FROM nights WHERE account_id = ?',
         accountId,
-        from,
-        to,
       );
       const edited = new Map<LocalDate, PackedEntry>();
       for (const sessions of await selectEdited()) {

@@ -154,6 +154,21 @@ test('another phone’s wish shows on Home, follows this phone’s nights, and c
   await wishIs(/^Tea45 \/ 90/);
 });
 
+test('the records list the newest five wishes, and the earlier ones on request', async () => {
+  const { token } = await signInWith(standardNights('03', '04', '05', '06', '07', '08'));
+  for (const day of [3, 4, 5, 6, 7, 8]) {
+    const wish = { name: `Wish ${day}`, points: 45, from: `2027-01-0${day}` };
+    await standIn.call(token, 'PUT', `/savings/wishes/wish${day}`, wish);
+  }
+  await press(/^Sleep savings/);
+  await press(/^Goal and records/);
+  await screen.findByRole('button', { name: /^Wish 8/ });
+  expect(screen.getByText('Wish 4')).toBeVisible();
+  expect(screen.queryByText('Wish 3')).toBeNull();
+  await press('Show earlier');
+  await screen.findByText('Wish 3');
+});
+
 test('offline and never opened, it names naps, corrections and provisional points', async () => {
   await standIn.setNow('2027-01-11T21:00:00+09:00');
   const member = await standIn.addSleeper();

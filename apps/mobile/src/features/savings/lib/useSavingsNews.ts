@@ -1,6 +1,6 @@
 import type { LocalDate } from '@smart-mattress/domain';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 
 import { useIsForeground } from '@/hooks/useIsForeground';
 import { usePreferences, type SavingsSeen } from '@/store/preferences';
@@ -19,7 +19,9 @@ export function useSavingsNews(savings: Savings | undefined, lastNight: LocalDat
   if (isLooking && savings && !beforeVisit) {
     setBeforeVisit(seen ?? seenBeforeFirstVisit(savings, lastNight));
   }
-  if (!isLooking && beforeVisit) setBeforeVisit(null);
+  // The screen that opens over this one need not wait for the marks to be cleared.
+  const wasLooking = useDeferredValue(isLooking);
+  if (!isLooking && !wasLooking && beforeVisit) setBeforeVisit(null);
 
   useEffect(() => {
     if (!isLooking || !savings) return;

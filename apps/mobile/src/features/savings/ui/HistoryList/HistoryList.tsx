@@ -6,13 +6,14 @@ import { ListPage } from '@/ui/ListPage';
 
 import { historyRows, type HistoryRow } from '../../lib/historyRows';
 import { useMarkedAway } from '../../lib/useMarkedAway';
-import { useSavingsClock } from '../../lib/useSavingsClock';
+import type { SavingsClock } from '../../lib/useSavingsClock';
 import { EmptyNightsLine } from '../EmptyNightsLine';
 import { EntryLine } from '../EntryLine';
 import { HistoryMonth } from '../HistoryMonth';
 
 interface IHistoryListProps {
   tally: Tally;
+  clock: SavingsClock;
   newNights: readonly LocalDate[];
   /** Scrolls with the list, above it. */
   children: ReactElement;
@@ -24,9 +25,14 @@ const SCROLL_EVENT_MS = 30;
 const keyOf = (row: HistoryRow): string => row.key;
 const kindOf = (row: HistoryRow): string => row.kind;
 
-export function HistoryList({ tally, newNights, children }: IHistoryListProps): ReactElement {
+export function HistoryList({
+  tally,
+  clock,
+  newNights,
+  children,
+}: IHistoryListProps): ReactElement {
   const markedAway = useMarkedAway();
-  const { overNight, today } = useSavingsClock();
+  const { overNight, today } = clock;
   const refreshAll = useRefreshAll();
   // The rows begin below the first screenful, and measuring them would hold it up.
   const hasOpened = useDeferredValue(true, false);

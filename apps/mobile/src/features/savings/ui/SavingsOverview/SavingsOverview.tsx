@@ -8,7 +8,7 @@ import { SectionHeader } from '@/ui/SectionHeader';
 
 import type { SavingsNews } from '../../lib/savingsNews';
 import type { Savings } from '../../lib/useSavings';
-import { useSavingsClock } from '../../lib/useSavingsClock';
+import type { SavingsClock } from '../../lib/useSavingsClock';
 import { AlbumPreview } from '../AlbumPreview';
 import { BalanceSummary } from '../BalanceSummary';
 import { CurrentSky } from '../CurrentSky';
@@ -20,14 +20,15 @@ import { styles } from './SavingsOverview.styles';
 
 interface ISavingsOverviewProps {
   savings: Savings;
+  clock: SavingsClock;
   news: SavingsNews;
 }
 
 /** All that stands above the history. */
-export function SavingsOverview({ savings, news }: ISavingsOverviewProps): ReactElement {
+export function SavingsOverview({ savings, clock, news }: ISavingsOverviewProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { today, lastNight, heardUpTo, refreshedAt } = useSavingsClock();
+  const { today, lastNight, heardUpTo, refreshedAt } = clock;
   const { tally, wishes, recent } = savings;
   const month = currentSkyMonth(tally, lastNight);
   const refreshed =
@@ -56,9 +57,9 @@ export function SavingsOverview({ savings, news }: ISavingsOverviewProps): React
           newNights={news.nights}
         />
       </View>
-      <WishCard tally={tally} wishes={wishes} celebrated={news.reachedWish} />
-      {recent.length > 0 && <StampCard recent={recent} lastNight={lastNight} />}
+      <WishCard tally={tally} clock={clock} wishes={wishes} celebrated={news.reachedWish} />
       <Deferred>
+        {recent.length > 0 && <StampCard recent={recent} lastNight={lastNight} />}
         <RecordsLink tally={tally} heardUpTo={heardUpTo} />
         <AlbumPreview tally={tally} currentMonth={month} />
         {tally.entries.length > 0 && (

@@ -9,11 +9,12 @@ import { SavingsPlaceholder } from '../SavingsPlaceholder';
 
 export function SavingsScreen(): ReactElement {
   const savings = useSavings();
-  const news = useSavingsNews(savings, useSavingsClock().lastNight);
+  const clock = useSavingsClock();
+  const news = useSavingsNews(savings, clock.lastNight);
   if (!savings) return <SavingsPlaceholder />;
   return (
-    <HistoryList tally={savings.tally} newNights={news.nights}>
-      <SavingsOverview savings={savings} news={news} />
+    <HistoryList tally={savings.tally} clock={clock} newNights={news.nights}>
+      <SavingsOverview savings={savings} clock={clock} news={news} />
     </HistoryList>
   );
 }

@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK, daysBetween } from '@smart-mattress/domain';
+import { DAYS_PER_WEEK, daysBetween, findCurrentWish } from '@smart-mattress/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -9,8 +9,8 @@ import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 
-import { useCurrentWish } from '../../lib/useCurrentWish';
 import { usePointsText } from '../../lib/usePointsText';
+import { useSavings } from '../../lib/useSavings';
 import { WishProgress } from '../WishProgress';
 import { styles } from './SavingsSummary.styles';
 
@@ -19,7 +19,7 @@ export function SavingsSummary(): ReactElement | null {
   const { t } = useTranslation();
   const pointsText = usePointsText();
   const index = useNightIndex().data;
-  const wish = useCurrentWish();
+  const wish = findCurrentWish(useSavings()?.wishes ?? []);
   if (!index || (index.balance === 0 && !wish)) return null;
   const { balance, newestNight } = index;
   const isOld =

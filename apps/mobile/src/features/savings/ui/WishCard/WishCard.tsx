@@ -6,23 +6,24 @@ import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { ListRow } from '@/ui/ListRow';
 
-import { useSavingsClock } from '../../lib/useSavingsClock';
+import type { SavingsClock } from '../../lib/useSavingsClock';
 import { WishEditor } from '../WishEditor';
 import { WishProgress } from '../WishProgress';
 import { WishCelebration } from './-Celebration';
 
 interface IWishCardProps {
   tally: Tally;
+  clock: SavingsClock;
   wishes: readonly FilledWish[];
   /** Reached since the last visit. */
   celebrated: FilledWish | undefined;
 }
 
 /** The wish being saved for, or the way to make one. */
-export function WishCard({ tally, wishes, celebrated }: IWishCardProps): ReactElement {
+export function WishCard({ tally, clock, wishes, celebrated }: IWishCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { today, tonight } = useSavingsClock();
+  const { today, tonight } = clock;
   const [edited, setEdited] = useState<FilledWish | 'new' | null>(null);
   const wish = findCurrentWish(wishes);
 
