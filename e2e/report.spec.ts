@@ -85,6 +85,7 @@ test('a finger drags a handle past the reading, and the night is scored anew', a
   const { x, y, width } = (await main
     .getByRole('img', { name: /^Stages/ })
     .locator('svg')
+    .first()
     .boundingBox())!;
   await drag(page, { x: x + 7, y: y + 60 }, (width - 14) / 9, 4);
   await shows(/From 23:00Until 07:00.*Score70 → 95Points20 → 45/);

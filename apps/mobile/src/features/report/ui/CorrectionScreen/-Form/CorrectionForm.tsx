@@ -11,7 +11,7 @@ import { Card } from '@/ui/Card';
 import { Page } from '@/ui/Page';
 
 import { closeScreen } from '../../../lib/routes';
-import { dragTrim, trimToCorrection, type Trim } from '../../../lib/trim';
+import { trimToCorrection, type Trim } from '../../../lib/trim';
 import { useCorrectionActions } from '../../../lib/useCorrectionActions';
 import { CorrectionGraph } from '../-Graph';
 import { CorrectionNotMe } from '../-NotMe';
@@ -57,13 +57,7 @@ export function CorrectionForm({ session, night }: ICorrectionFormProps): ReactE
         {t('report.correction.question')}
       </AppText>
       <Card>
-        <CorrectionGraph
-          session={session}
-          trim={trim}
-          onDrag={(share) =>
-            setChosen((before) => dragTrim(recording, before ?? { from, to }, share))
-          }
-        />
+        <CorrectionGraph session={session} trim={trim} onChange={setChosen} />
         <View style={styles.times}>
           <CorrectionTime session={session} trim={trim} end="from" onChange={setChosen} />
           <CorrectionTime session={session} trim={trim} end="to" onChange={setChosen} />

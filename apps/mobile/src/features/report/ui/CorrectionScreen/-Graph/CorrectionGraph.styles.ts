@@ -7,4 +7,5 @@ export const TOUCH_MARGIN = SPACE.roomy;
 
 export const styles = StyleSheet.create({
   reach: { marginHorizontal: -TOUCH_MARGIN, paddingHorizontal: TOUCH_MARGIN },
+  frame: { marginLeft: TOUCH_MARGIN },
 });

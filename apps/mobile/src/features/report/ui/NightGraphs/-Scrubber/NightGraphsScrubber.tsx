@@ -73,7 +73,7 @@ export function NightGraphsScrubber({
             </View>
           </>
         )}
-        <TouchLayer onPoint={pointAt} followsDrag />
+        <TouchLayer onPoint={pointAt} onDrag={pointAt} />
       </View>
       <View style={styles.steps}>
         <IconButton
