@@ -41,7 +41,8 @@ export function WeekRow({ label, role, days, selected, onPress }: IWeekRowProps)
           role={role}
           isSelected={selected.includes(index)}
           isOnOneLine={fits}
-          onPress={() => onPress(index)}
+          index={index}
+          onPress={onPress}
         />
       ))}
     </View>

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@smart-mattress/domain';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import { linkedDate } from '@/features/common/lib/nightLinks';
 
@@ -18,6 +18,16 @@ interface ReportSelection extends Selection {
   select(change: Partial<Pick<Selection, 'view' | 'date'>>): void;
 }
 
+/** A hook of its own, so that the compiler keeps `select` the same from night to night. */
+function useLinkedNight(): LocalDate | undefined {
+  return linkedDate(useLocalSearchParams().night);
+}
+
+function selectionOf(chosen: Selection | null, linkedNight: LocalDate | undefined): Selection {
+  if (chosen && chosen.linkedNight === linkedNight) return chosen;
+  return { view: 'night', date: linkedNight, linkedNight };
+}
+
 /**
  * The tab and night that the report shows. They are local state, because a change of route would
  * render the whole navigator. Going to another screen of the drawer resets them, but a screen
@@ -25,20 +35,19 @@ interface ReportSelection extends Selection {
  */
 export function useReportSelection(): ReportSelection {
   const navigation = useNavigation();
-  const linkedNight = linkedDate(useLocalSearchParams().night);
+  const linkedNight = useLinkedNight();
   const [chosen, setChosen] = useState<Selection | null>(null);
   useEffect(
     () =>
       navigation.addListener('blur', () => {
         const { routes, index } = navigation.getState()!;
-        if (routes[index]?.name !== 'report') setChosen(null);
+        // A transition, so that the next screen does not wait for this one to be drawn again.
+        if (routes[index]?.name !== 'report') startTransition(() => setChosen(null));
       }),
     [navigation],
   );
 
-  const selection: Selection =
-    chosen && chosen.linkedNight === linkedNight
-      ? chosen
-      : { view: 'night', date: linkedNight, linkedNight };
-  return { ...selection, select: (change) => setChosen({ ...selection, ...change }) };
+  const select: ReportSelection['select'] = (change) =>
+    setChosen((before) => ({ ...selectionOf(before, linkedNight), ...change }));
+  return { ...selectionOf(chosen, linkedNight), select };
 }

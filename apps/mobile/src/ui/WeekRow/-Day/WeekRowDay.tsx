@@ -12,15 +12,16 @@ interface IWeekRowDayProps extends IWeekDay {
   role: 'tab' | 'checkbox';
   isSelected: boolean;
   isOnOneLine: boolean;
-  onPress: () => void;
+  index: number;
+  onPress: (index: number) => void;
 }
 
 /** The cell keeps its width, so its text may grow only this much. */
 const MAX_FONT_SCALE = { heading: 1.2, text: 1.4 };
 
 export function WeekRowDay(props: IWeekRowDayProps): ReactElement {
-  const { role, label, heading, text, note, tone, disabled, isSelected, isOnOneLine, onPress } =
-    props;
+  const { label, heading, text, note, tone, disabled } = props;
+  const { role, isSelected, isOnOneLine, index, onPress } = props;
   const styles = useStyles();
   const palette = usePalette();
   const wash = tone && palette[WASHES[tone]];
@@ -32,7 +33,7 @@ export function WeekRowDay(props: IWeekRowDayProps): ReactElement {
       aria-selected={role === 'tab' ? isSelected : undefined}
       aria-checked={role === 'tab' ? undefined : isSelected}
       disabled={disabled}
-      onPress={onPress}
+      onPress={() => onPress(index)}
       style={[styles.day, isOnOneLine ? styles.ofSeven : styles.ofFour]}
     >
       <View

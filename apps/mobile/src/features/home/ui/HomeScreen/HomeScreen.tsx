@@ -14,6 +14,7 @@ import { useLastNight } from '@/hooks/useLastNight';
 import { useMattress } from '@/hooks/useMattress';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { AppText } from '@/ui/AppText';
+import { Deferred } from '@/ui/Deferred';
 import { Page } from '@/ui/Page';
 
 import { chooseFocus } from '../../lib/chooseFocus';
@@ -85,8 +86,10 @@ export function HomeScreen(): ReactElement {
           {checkIn}
         </>
       )}
-      <SavingsSummary />
-      <Shortcuts />
+      <Deferred>
+        <SavingsSummary />
+        <Shortcuts />
+      </Deferred>
     </Page>
   );
 }

@@ -86,13 +86,8 @@ export function NightHeadline({ night, onOpenSavings }: INightHeadlineProps): Re
       ) : (
         ring
       )}
-      {scored && (
-        <ScoreSheet
-          session={scored}
-          band={band}
-          isOpen={isExplaining}
-          onClose={() => setIsExplaining(false)}
-        />
+      {scored && isExplaining && (
+        <ScoreSheet session={scored} band={band} onClose={() => setIsExplaining(false)} />
       )}
     </View>
   );

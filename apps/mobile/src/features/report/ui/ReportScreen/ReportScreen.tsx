@@ -7,6 +7,7 @@ import { Awaiting } from '@/features/common/ui/Awaiting';
 import { useNightIndex } from '@/hooks/useNightIndex';
 import { useRefreshAll } from '@/hooks/useRefreshAll';
 import { ChipTabs } from '@/ui/ChipTabs';
+import { Deferred } from '@/ui/Deferred';
 import { EmptyState } from '@/ui/EmptyState';
 import { Page, type IPageScroll } from '@/ui/Page';
 
@@ -77,7 +78,9 @@ export function ReportScreen({ isReadOnly = false }: IReportScreenProps): ReactE
             onOpen={isReadOnly ? showNight : openNightOverTrend}
           />
         )}
-        <ExportButton />
+        <Deferred>
+          <ExportButton />
+        </Deferred>
       </>
     );
   }

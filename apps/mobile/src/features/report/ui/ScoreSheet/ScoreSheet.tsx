@@ -16,11 +16,10 @@ interface IScoreSheetProps {
   session: SleepTotals & { score: number };
   /** Null for a nap, which gets no word. */
   band: Band | null;
-  isOpen: boolean;
   onClose: () => void;
 }
 
-export function ScoreSheet({ session, band, isOpen, onClose }: IScoreSheetProps): ReactElement {
+export function ScoreSheet({ session, band, onClose }: IScoreSheetProps): ReactElement {
   const format = useFormat();
   const { t } = useTranslation();
   const { score, asleepMin, missingMin, inBedMin } = session;
@@ -42,7 +41,7 @@ export function ScoreSheet({ session, band, isOpen, onClose }: IScoreSheetProps)
   }
 
   return (
-    <BottomSheet visible={isOpen} title={t('report.score.title', { score })} onClose={onClose}>
+    <BottomSheet visible title={t('report.score.title', { score })} onClose={onClose}>
       <AppText variant="sentenceStrong">{mainLoss()}</AppText>
       <AppText>{t(band === 'short' ? 'report.score.aboutShort' : 'report.score.about')}</AppText>
       <Divider />

@@ -6,6 +6,7 @@ import { Awaiting } from '@/features/common/ui/Awaiting';
 import { useNights } from '@/hooks/useNights';
 import { useSleepGoal } from '@/hooks/useSleepGoal';
 import { AppText } from '@/ui/AppText';
+import { Deferred } from '@/ui/Deferred';
 import { EmptyState } from '@/ui/EmptyState';
 import { Stepper } from '@/ui/Stepper';
 
@@ -94,7 +95,9 @@ export function TrendView({ kind, date, range, onStep, onOpen }: ITrendViewProps
           />
         </Fold>
       )}
-      <TrendViewNights slots={slots} onOpen={onOpen} />
+      <Deferred>
+        <TrendViewNights slots={slots} onOpen={onOpen} />
+      </Deferred>
     </>
   );
 }

@@ -31,22 +31,29 @@ export function SwipeToDelete({
   const { t } = useTranslation();
   const [translateX] = useState(() => new Animated.Value(0));
   const [isOpen, setIsOpen] = useState(false);
+  const [isMoving, setIsMoving] = useState(false);
   const restingX = isOpen ? -BUTTON_WIDTH : 0;
+
+  function markMoving(moving: boolean): void {
+    setIsMoving(moving);
+    onSwiping(moving);
+  }
 
   function settle(open: boolean): void {
     setIsOpen(open);
+    setIsMoving(true);
     Animated.timing(translateX, {
       toValue: open ? -BUTTON_WIDTH : 0,
       duration: FADE_MS,
       useNativeDriver: false,
-    }).start(() => onSwiping(false));
+    }).start(() => markMoving(false));
   }
 
   const swipe = Gesture.Pan()
     .withTestId('swipe-to-delete')
     .runOnJS(true)
     .activeOffsetX(isOpen ? [-DRAG_START, DRAG_START] : -DRAG_START)
-    .onStart(() => onSwiping(true))
+    .onStart(() => markMoving(true))
     .onUpdate(({ translationX }) => translateX.setValue(Math.min(0, restingX + translationX)))
     .onEnd(({ translationX }, wasReleased) => {
       if (wasReleased && translationX <= -DELETE_DISTANCE) onDelete();
@@ -55,12 +62,14 @@ export function SwipeToDelete({
 
   return (
     <View style={styles.ground}>
-      <Tappable aria-hidden={!isOpen} disabled={!isOpen} onPress={onDelete} style={styles.button}>
-        <Icon name="trash-2" tone="problem" />
-        <AppText variant="noteStrong" tone="problem">
-          {t('common.delete')}
-        </AppText>
-      </Tappable>
+      {(isOpen || isMoving) && (
+        <Tappable aria-hidden={!isOpen} disabled={!isOpen} onPress={onDelete} style={styles.button}>
+          <Icon name="trash-2" tone="problem" />
+          <AppText variant="noteStrong" tone="problem">
+            {t('common.delete')}
+          </AppText>
+        </Tappable>
+      )}
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={{ transform: [{ translateX }] }}>
           {children}

@@ -1,30 +1,13 @@
-import { Drawer, type DrawerHeaderProps } from 'expo-router/drawer';
+import { Drawer } from 'expo-router/drawer';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
-import { TopBar } from '@/features/common/ui/TopBar';
-import { AlarmCard } from '@/features/control/ui/AlarmCard';
-import { NotificationOffer } from '@/features/notifications/ui/NotificationOffer';
 import { usePalette } from '@/theme';
 
 import { DRAWER_ITEMS } from '../../lib/drawerItems';
+import { MainDrawerHeader } from './-Header';
 import { MainDrawerMenu } from './-Menu';
 import { styles } from './MainDrawer.styles';
-
-function header({ navigation, options, route }: DrawerHeaderProps): ReactElement {
-  const isInMenu = DRAWER_ITEMS.some((item) => item.route === route.name);
-  return (
-    <TopBar
-      title={options.title ?? ''}
-      kind={isInMenu ? 'menu' : 'back'}
-      onPress={isInMenu ? navigation.openDrawer : navigation.goBack}
-    >
-      {/* On whichever screen the app was left the night before. */}
-      <AlarmCard />
-      {['index', 'schedules'].includes(route.name) && <NotificationOffer />}
-    </TopBar>
-  );
-}
 
 export function MainDrawer(): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +17,7 @@ export function MainDrawer(): ReactElement {
       backBehavior="history"
       drawerContent={(props) => <MainDrawerMenu {...props} />}
       screenOptions={{
-        header,
+        header: (props) => <MainDrawerHeader {...props} />,
         drawerType: 'front',
         drawerStyle: styles.drawer,
         overlayColor: veil,

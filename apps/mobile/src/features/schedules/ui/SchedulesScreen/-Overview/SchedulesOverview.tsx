@@ -11,6 +11,7 @@ import { useTranslation } from '@/copy';
 import { RunHistory } from '@/features/history/ui/RunHistory';
 import { MattressTimeNote } from '@/features/common/ui/MattressTimeNote';
 import { AppText } from '@/ui/AppText';
+import { Deferred } from '@/ui/Deferred';
 import { EmptyState } from '@/ui/EmptyState';
 import { SectionHeader } from '@/ui/SectionHeader';
 
@@ -101,8 +102,10 @@ export function SchedulesOverview(props: ISchedulesOverviewProps): ReactElement 
           </Fragment>
         );
       })}
-      <AwayCard plan={wanted} now={now} />
-      <RunHistory />
+      <Deferred>
+        <AwayCard plan={wanted} now={now} />
+        <RunHistory />
+      </Deferred>
     </>
   );
 }
