@@ -10,6 +10,8 @@ export const common = {
   retry: 'Try again',
   save: 'Save',
   undo: 'Undo',
+  unsaved: 'This isn’t saved yet.',
+  discard: 'Close without saving',
   showPassword: 'Show the password',
   hidePassword: 'Hide the password',
   decrease: '{{label}}: lower',

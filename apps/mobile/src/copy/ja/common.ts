@@ -13,6 +13,8 @@ export const common: Translated<typeof english> = {
   retry: 'もう一度試す',
   save: '保存',
   undo: '元に戻す',
+  unsaved: 'まだ保存されていません。',
+  discard: '保存せずに閉じる',
   showPassword: 'パスワードを表示',
   hidePassword: 'パスワードを隠す',
   decrease: '{{label}}を下げる',

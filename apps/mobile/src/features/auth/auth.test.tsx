@@ -203,8 +203,11 @@ test('Settings renames, rezones and unlinks the mattress, warning when it is off
   await launchSignedIn(member);
   await openScreen('Settings');
   await press(/^Name/);
-  await type('Name', '  寝室 <b> ');
+  await type('Name', '  寝室\t<b> ');
   await press('Save');
+  await waitFor(async () =>
+    expect((await standIn.call(member.token, 'GET', '/device')).body.name).toBe('寝室 <b>'),
+  );
   await screen.findByText('寝室 <b>');
 
   await press(/^Time zone/);

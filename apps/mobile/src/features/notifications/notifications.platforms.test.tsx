@@ -1,8 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { Linking, Platform } from 'react-native';
 
-import { addAlarm } from '@/features/schedules/testing/screens';
+import { addAlarm, pick, pressAdd } from '@/features/schedules/testing/screens';
 import { signOut, useAuth } from '@/store/auth';
 import {
   killApp,
@@ -12,6 +13,7 @@ import {
   press,
   setAppState,
   standIn,
+  type,
   wire,
 } from '@/testing/app';
 import { system, tapNotification } from '@/testing/native/notifications';
@@ -182,7 +184,7 @@ test('when denied they stay off, and Settings says how to allow them', async () 
   expect(screen.queryByText('Open the phone’s settings')).toBeNull();
 });
 
-test('a new report notifies, a tap opens it, and signing out wipes the push token', async () => {
+test('a new report notifies, a tap opens it from anywhere, and signing out wipes the push token', async () => {
   const { serial } = await openSettings(MONDAYS);
   const { accountId, queries } = useAuth.getState().signedIn!;
   const storedToken = async () =>
@@ -201,8 +203,33 @@ test('a new report notifies, a tap opens it, and signing out wipes the push toke
   await waitFor(() =>
     expect(system.shown).toMatchObject([{ content: { title: 'Your sleep report is ready' } }]),
   );
-  act(() => tapNotification(system.shown[0]));
-  await waitFor(() => expect(screen).toHavePathnameWithParams('/report?night=2027-01-10'));
+  const [ready] = system.shown;
+  const tap = () => act(() => tapNotification(ready));
+  async function untilOnlyTheReportShows() {
+    await waitFor(() => expect(screen).toHavePathnameWithParams('/report?night=2027-01-10'));
+    expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+    expect(router.canDismiss()).toBe(false);
+  }
+
+  await press(/^Name/);
+  await type('Name', 'Attic');
+  tap();
+  await screen.findByText('This isn’t saved yet.');
+  expect(screen).toHavePathname('/settings');
+  await press('Close without saving');
+  await untilOnlyTheReportShows();
+
+  await press(/adds up/);
+  await screen.findByRole('button', { name: 'Close' });
+  tap();
+  await untilOnlyTheReportShows();
+
+  await openScreen('Schedules');
+  await pressAdd();
+  await pick('05:15');
+  tap();
+  await press('Discard');
+  await untilOnlyTheReportShows();
 
   await act(signOut);
   expect(await storedToken()).toBeNull();

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { shareAsync } from 'expo-sharing';
 import { AccessibilityInfo, DeviceEventEmitter, Platform } from 'react-native';
 
-import { pick, pressAdd } from '@/features/schedules/testing/screens';
+import { pick, row } from '@/features/schedules/testing/screens';
 import { launchSignedIn, openScreen, press, setConnected, standIn, wire } from '@/testing/app';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -18,26 +18,33 @@ function goBack() {
   else act(() => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
+async function expectBackToCloseSheet() {
+  await waitFor(() => expect(countSheets()).toBe(1));
+  goBack();
+  await waitFor(() => expect(countSheets()).toBe(0));
+}
+
 async function expectBackToClose(...openers: RegExp[]) {
   for (const name of openers) {
     await press(name);
-    await waitFor(() => expect(countSheets()).toBe(1));
-    goBack();
-    await waitFor(() => expect(countSheets()).toBe(0));
+    await expectBackToCloseSheet();
   }
 }
 
-async function launchWithNights() {
+async function launchWithNights(now?: string) {
   const member = await standIn.addSleeper();
   const alarm = { type: 'alarm', time: '06:30', days: [2], level: 1, enabled: true };
   await standIn.call(member.token, 'POST', '/schedules', alarm);
+  if (now) await standIn.setNow(now);
   await standIn.addNights(member.serial, 4);
   await launchSignedIn(member);
 }
 
 if (isAndroid) {
   test('Back closes each sheet and saves nothing, and asks before it drops an edit', async () => {
-    await launchWithNights();
+    // Just after getting up, when the check-in opens as a sheet.
+    await launchWithNights('2027-01-12T08:00+09:00');
+    await expectBackToCloseSheet();
     await expectBackToClose(/^Change once/, /^Warm the bed$/);
     await openScreen('Sleep savings');
     await expectBackToClose(/^Each score point/, /^Make a wish/, /^Up on time/);
@@ -56,8 +63,9 @@ if (isAndroid) {
 
     await openScreen('Schedules');
     await expectBackToClose(/^Away from home/, /^Wed 13\sJan/);
-    await pressAdd();
+    fireEvent.press(await row('06:30'));
     await pick('05:15');
+    await expectBackToClose(/^Change only/);
     goBack();
     await screen.findByRole('button', { name: 'Discard' });
     goBack();
@@ -66,6 +74,13 @@ if (isAndroid) {
     await press('Discard');
     await waitFor(() => expect(screen).toHavePathname('/schedules'));
     expect(wire.callsTo(/^(PUT|PATCH|DELETE|POST \/(?!auth\/login))/)).toEqual([]);
+
+    wire.on('PUT /schedules/*', 'hang');
+    await press('06:30 alarm', 'switch');
+    await row('06:30', 'Waiting');
+    await openScreen('Settings');
+    await expectBackToClose(/^Sign out$/);
+    expect(screen).toHavePathname('/settings');
   });
 } else {
   test('a drag on the trim handles cannot be taken for a swipe back', async () => {

@@ -1,4 +1,11 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Modal, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,8 +15,12 @@ import { SPACE } from '@/theme';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { KeyboardAvoidingView } from '../Keyboard';
+import { Notice } from '../Notice';
 import { useStyles } from './BottomSheet.styles';
-import { countOpenSheet } from './openSheets';
+import { addOpenSheet } from './openSheets';
+
+/** The title does not scroll, so above a keyboard it must leave room for a field. */
+const MAX_TITLE_GROWTH = 1.4;
 
 interface IBottomSheetProps {
   visible: boolean;
@@ -18,6 +29,8 @@ interface IBottomSheetProps {
   onClose: () => void;
   /** Holds it open while a call that cannot be taken back is under way. */
   busy?: boolean;
+  /** Makes it ask before it closes. */
+  hasUnsavedText?: boolean;
   children: ReactNode;
 }
 
@@ -26,13 +39,23 @@ export function BottomSheet({
   title,
   onClose,
   busy = false,
+  hasUnsavedText = false,
   children,
 }: IBottomSheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
-  const close = busy ? () => undefined : onClose;
-  useEffect(() => (visible ? countOpenSheet() : undefined), [visible]);
+  const scroll = useRef<ScrollView>(null);
+  const [isAsking, setIsAsking] = useState(false);
+
+  function close(): void {
+    if (busy) return;
+    if (!hasUnsavedText) return onClose();
+    setIsAsking(true);
+    scroll.current?.scrollTo({ y: 0 });
+  }
+  const closeFromOutside = useEffectEvent(close);
+  useEffect(() => (visible ? addOpenSheet(() => closeFromOutside()) : undefined), [visible]);
   return (
     <Modal
       visible={visible}
@@ -50,7 +73,12 @@ export function BottomSheet({
         <Pressable aria-hidden tabIndex={-1} onPress={close} style={styles.outside} />
         <View onAccessibilityEscape={close} style={styles.sheet}>
           <View style={styles.header}>
-            <AppText variant="figure" heading={2} style={styles.title}>
+            <AppText
+              variant="figure"
+              heading={2}
+              maxFontSizeMultiplier={MAX_TITLE_GROWTH}
+              style={styles.title}
+            >
               {title}
             </AppText>
             <IconButton
@@ -62,10 +90,18 @@ export function BottomSheet({
             />
           </View>
           <ScrollView
+            ref={scroll}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.wide }]}
           >
+            {isAsking && hasUnsavedText && (
+              <Notice
+                tone="caution"
+                message={t('common.unsaved')}
+                action={{ label: t('common.discard'), onPress: onClose }}
+              />
+            )}
             {children}
           </ScrollView>
         </View>

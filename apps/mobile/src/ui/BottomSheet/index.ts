@@ -1,2 +1,2 @@
 export { BottomSheet } from './BottomSheet';
-export { isAnySheetOpen } from './openSheets';
+export { closeSheets, isAnySheetOpen } from './openSheets';

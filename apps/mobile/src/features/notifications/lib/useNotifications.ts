@@ -1,9 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useLocale } from '@/copy';
-import { showRingingScreen } from '@/features/control/lib/ringingScreenStore';
 import { usePlans } from '@/features/schedules/lib/usePlans';
 import { useHistory } from '@/hooks/useHistory';
 import { useIsForeground } from '@/hooks/useIsForeground';
@@ -16,9 +14,10 @@ import { refresh } from '@/store/refresh';
 import { announceReport } from './announceReport';
 import { findDueAlarms } from './findDueAlarms';
 import { offerAtFirstAlarm } from './offerAtFirstAlarm';
+import { openPath } from './openPath';
 import { PERMISSION_KEY } from './permissionKey';
 import { createLocalPushGateway } from './pushGateway';
-import { ALARM_PATH, cancelAlarms, scheduleAlarms } from './scheduleAlarms';
+import { cancelAlarms, scheduleAlarms } from './scheduleAlarms';
 import { useIsNotifying } from './useNotificationChoice';
 import { useUnsentReminder } from './useUnsentReminder';
 
@@ -50,12 +49,6 @@ function useReportNotifications(): void {
   });
 
   useEffect(() => (isOn ? gateway.onReceive(announceReport) : undefined), [gateway, isOn]);
-}
-
-/** An alarm's Stop goes over whatever is open, so that no unsaved edit is lost. */
-function openPath(path: string): void {
-  if (path === ALARM_PATH) showRingingScreen();
-  else router.navigate(path as Href);
 }
 
 /** Runs while a member has a mattress. */

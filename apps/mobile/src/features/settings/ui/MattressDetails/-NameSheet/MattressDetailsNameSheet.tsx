@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from '@smart-mattress/domain';
+import { MAX_NAME_LENGTH, normalizeName } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -24,22 +24,31 @@ export function MattressDetailsNameSheet({
 }: IMattressDetailsNameSheetProps): ReactElement {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const { control, handleSubmit } = useForm({ defaultValues: { name: current } });
+  const { control, handleSubmit, formState } = useForm({ defaultValues: { name: current } });
   const { mutate, isPending, error } = useSaveEdit(deviceEdits);
   const submit = handleSubmit(({ name }) =>
-    mutate({ name: name.trim(), linkId }, { onSuccess: onClose }),
+    mutate({ name: normalizeName(name), linkId }, { onSuccess: onClose }),
   );
 
+  function validateName(typed: string): true | string {
+    const { length } = [...normalizeName(typed)];
+    const fits = length > 0 && length <= MAX_NAME_LENGTH;
+    return fits || t('settings.nameInvalid', { max: MAX_NAME_LENGTH });
+  }
+
   return (
-    <BottomSheet visible title={t('settings.mattress')} busy={isPending} onClose={onClose}>
+    <BottomSheet
+      visible
+      title={t('settings.mattress')}
+      busy={isPending}
+      hasUnsavedText={formState.isDirty}
+      onClose={onClose}
+    >
       <FormField
         control={control}
         name="name"
         label={t('settings.name')}
-        validate={(typed) =>
-          (typed.trim() !== '' && typed.trim().length <= MAX_NAME_LENGTH) ||
-          t('settings.nameInvalid', { max: MAX_NAME_LENGTH })
-        }
+        validate={validateName}
         enterKeyHint="done"
         onSubmitEditing={() => void submit()}
       />
