@@ -4,6 +4,7 @@ import { walk } from '../support/walk';
 
 walk('from Sign in to the empty screens', async ({ page, standIn, check, checkScreen }) => {
   const member = await standIn.addMember({ membershipActive: false });
+  const owned = await standIn.addSleeper();
   await page.goto('/app/');
   await page.getByRole('button', { name: /^(Sign in|ログイン)$/ }).click();
   await expect(page.getByRole('alert')).toHaveCount(2);
@@ -14,7 +15,10 @@ walk('from Sign in to the empty screens', async ({ page, standIn, check, checkSc
   await check('membership');
   await standIn.updateMember(member.email, { membershipActive: true });
   await recheck.click();
-  await expect(page.getByRole('textbox')).toHaveCount(2);
+  await page.getByRole('textbox', { name: /Serial|シリアル/ }).fill(owned.serial);
+  await page.getByRole('textbox', { name: /code|コード/ }).fill('123456');
+  await page.getByRole('button', { name: /^(Link|連携する)$/ }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
   await check('link');
 
   await standIn.call(member.token, 'POST', '/devices/claim', await standIn.addMattress());

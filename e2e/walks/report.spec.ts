@@ -44,7 +44,11 @@ walk('the report, and a lapsed member’s saved ones', async (steps) => {
 
   await standIn.updateMember(member.email, { membershipActive: false });
   await page.goto('/app/');
-  await page.getByRole('button', { name: /reports|保存済みのレポート/ }).click();
+  const savedReports = page.getByRole('button', { name: /reports|保存済みのレポート/ });
+  await expect(savedReports).toBeVisible();
+  await check('membership with a mattress');
+  await checkSheet('sign-out', /^(Sign out|ログアウト)$/);
+  await savedReports.click();
   await expect(page.getByRole('tab').first()).toBeVisible();
   await check('lapsed');
 });

@@ -6,7 +6,7 @@ export const auth = {
   emailInvalid: 'Please enter your email, such as name@example.com.',
   passwordMissing: 'Please enter your password.',
   expired: 'Please sign in again. Any unsent changes are kept and will be sent then.',
-  joinNote: 'The app is for members of the mattress plan. You can join on the maker’s website.',
+  joinNote: 'Not a member yet? You can join on the maker’s website.',
   signOut: 'Sign out',
   signOutTitle: 'Sign out?',
   signOutAnyway: 'Sign out anyway',

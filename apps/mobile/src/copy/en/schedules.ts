@@ -156,7 +156,6 @@ export const schedules = {
   },
   day: { nothing: 'Nothing to come on this day', move: 'Move', skip: 'Skip' },
   zone: {
-    weeklyNote: 'A weekly one whose time has already passed there today waits for its next day.',
     past: 'In that time zone, the next {{name}} would already be past. Please move or skip it first.',
     clash:
       'In that time zone, another schedule would clash with the {{name}}. Please change one of them first.',
@@ -198,9 +197,9 @@ export const schedules = {
     nameExample: { alarm: 'Early shift', heater: 'Bedtime' },
     level: { alarm: 'Strength', heater: 'Heat' },
     window: {
-      title: 'Wake window',
+      title: 'Wake window, in minutes',
       off: 'Off',
-      minutes: '{{minutes}} min',
+      minutes: '{{minutes}}',
       help: 'With a window, it can ring a little early if you are stirring.',
       on: 'It can ring from {{from}} if you are stirring, and rings at {{time}} at the latest.',
     },

@@ -9,8 +9,9 @@ export const settings = {
   zoneNoMatch: 'No zone matches. The country or a large city nearby may find it.',
   zoneMore: 'These are the first {{shown}} of {{all}} zones. Typing narrows the list.',
   zoneCurrent: 'Current',
-  zoneChangeNote:
-    'Alarms and heater timers keep their times, and will run by the clock of {{zone}}. A weekly one waits for its next day if its time has passed there, and runs again if it is still to come.',
+  zoneChangeNote: 'Alarms and heater timers keep their times, and will run by this zone’s clock.',
+  zoneWeeklyNote:
+    'If a weekly one’s time has passed there today, it waits for its next day. If it is still to come, it runs today, even a second time.',
   zoneChanged: 'The time zone is now {{zone}}.',
   zoneShift: {
     passedOver: 'The {{name}} of {{date}} is already past in this zone, and won’t run.',

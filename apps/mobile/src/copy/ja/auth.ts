@@ -9,8 +9,7 @@ export const auth: Translated<typeof english> = {
   emailInvalid: 'メールアドレスを入力してください（例：name@example.com）。',
   passwordMissing: 'パスワードを入力してください。',
   expired: 'もう一度ログインしてください。未送信の変更は、ログイン後に送信します。',
-  joinNote:
-    'このアプリは会員プランにご加入の方専用です。ご加入はメーカーのウェブサイトで承っています。',
+  joinNote: '会員プランへのご加入は、メーカーのウェブサイトで承っています。',
   signOut: 'ログアウト',
   signOutTitle: 'ログアウトしますか',
   signOutAnyway: 'このままログアウト',
@@ -30,8 +29,7 @@ export const auth: Translated<typeof english> = {
   },
   membership: {
     title: '会員プランへのご加入が必要です',
-    message:
-      'アプリのご利用には、有効な会員プランが必要です。メーカーのウェブサイトでご加入・更新のうえ、再確認してください。',
+    message: 'メーカーのウェブサイトで会員プランにご加入・更新のうえ、再確認してください。',
     recheck: '再確認する',
     stillInactive: '{{email}} の会員プランは、まだ有効になっていません。',
     unsent:

@@ -153,7 +153,6 @@ export const schedules: Translated<typeof english> = {
   },
   day: { nothing: 'この日の予約はありません', move: '変更', skip: 'スキップ' },
   zone: {
-    weeklyNote: '毎週の予約で、現地ですでに時刻を過ぎているものは、次の曜日から動作します。',
     past: 'そのタイムゾーンでは、次の{{name}}の時刻がすでに過ぎています。先に時刻を変えるか、スキップしてください。',
     clash:
       'そのタイムゾーンでは、{{name}}とほかの予約が重なります。先にどちらかを変更してください。',

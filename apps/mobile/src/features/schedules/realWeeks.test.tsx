@@ -118,7 +118,7 @@ test('a rota takes a tap a day, says when it runs out, and grows from the calend
   for (const day of ['Wed 13 Jan', 'Fri 15 Jan']) await press(day, 'checkbox');
   await press(/^Name, strength and more/);
   fireEvent.changeText(screen.getByLabelText('Name'), ' Early shift ');
-  await press('20 min', 'radio');
+  await press('20', 'radio');
   await press('Save');
   await row('04:45', 'Synced.*Early shift · 2 dates, until 15 Jan · Medium · 20 min window');
   await shown('Your dated alarms run out after Fri 15 Jan.');

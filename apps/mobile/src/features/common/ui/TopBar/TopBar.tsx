@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTranslation } from '@/copy';
@@ -14,6 +14,9 @@ const BUTTONS = {
   back: { icon: 'arrow-left', label: 'common.back' },
 } as const;
 
+/** With large text or a phone on its side, what is under the title scrolls and leaves the page room. */
+const MOST_OF_SCREEN = 0.5;
+
 interface ITopBarProps {
   title: string;
   kind: keyof typeof BUTTONS;
@@ -27,6 +30,7 @@ export function TopBar({ title, kind, onPress, children }: ITopBarProps): ReactE
   const styles = useStyles();
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
 
   return (
     <View role="banner" style={[styles.bar, { paddingTop: top }]}>
@@ -37,8 +41,10 @@ export function TopBar({ title, kind, onPress, children }: ITopBarProps): ReactE
             {title}
           </AppText>
         </View>
-        {children}
-        <TopBarBanners />
+        <ScrollView style={{ maxHeight: height * MOST_OF_SCREEN }}>
+          {children}
+          <TopBarBanners />
+        </ScrollView>
       </View>
     </View>
   );

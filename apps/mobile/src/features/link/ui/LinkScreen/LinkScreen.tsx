@@ -23,7 +23,9 @@ export function LinkScreen(): ReactElement {
     defaultValues: { serial: '', pairingCode: '' },
   });
   const { mutate, isPending, error } = useClaim();
-  const submit = handleSubmit((typed) => mutate(typed));
+  const submit = handleSubmit((typed) => {
+    if (!isPending) mutate(typed);
+  });
 
   return (
     <Page headerless centered>

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '@/theme';
 
 export const styles = StyleSheet.create({
-  frame: { flexGrow: 0, marginHorizontal: SPACE.gutter, marginBottom: SPACE.snug },
+  card: { marginHorizontal: SPACE.gutter, marginBottom: SPACE.snug },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.snug },
   button: { flexGrow: 1 },
 });

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useTranslation } from '@/copy';
 import { usePreferences } from '@/store/preferences';
@@ -12,9 +12,6 @@ import { showToast } from '@/ui/Toast';
 import { useChooseNotification, useIsOffering } from '../../lib/useNotificationChoice';
 import { styles } from './NotificationOffer.styles';
 
-/** It stands above the page, so with large text or a phone on its side it scrolls by itself. */
-const MOST_OF_SCREEN = 0.45;
-
 function decline(): void {
   usePreferences.setState({ alarmOffer: 'answered' });
 }
@@ -25,7 +22,6 @@ export function NotificationOffer(): ReactElement | null {
   const choose = useChooseNotification();
   const isOffering = useIsOffering();
   const isFocused = useIsFocused();
-  const { height } = useWindowDimensions();
   if (!isOffering || !isFocused) return null;
 
   async function accept(): Promise<void> {
@@ -36,24 +32,22 @@ export function NotificationOffer(): ReactElement | null {
   }
 
   return (
-    <ScrollView style={[styles.frame, { maxHeight: height * MOST_OF_SCREEN }]}>
-      <Card variant="wash">
-        <AppText variant="sentenceStrong">{t('notifications.offer.title')}</AppText>
-        <AppText variant="note">{t('notifications.offer.body')}</AppText>
-        <View style={styles.buttons}>
-          <Button
-            label={t('notifications.offer.decline')}
-            variant="quiet"
-            onPress={decline}
-            style={styles.button}
-          />
-          <Button
-            label={t('notifications.offer.accept')}
-            onPress={() => void accept()}
-            style={styles.button}
-          />
-        </View>
-      </Card>
-    </ScrollView>
+    <Card variant="wash" style={styles.card}>
+      <AppText variant="sentenceStrong">{t('notifications.offer.title')}</AppText>
+      <AppText variant="note">{t('notifications.offer.body')}</AppText>
+      <View style={styles.buttons}>
+        <Button
+          label={t('notifications.offer.decline')}
+          variant="quiet"
+          onPress={decline}
+          style={styles.button}
+        />
+        <Button
+          label={t('notifications.offer.accept')}
+          onPress={() => void accept()}
+          style={styles.button}
+        />
+      </View>
+    </Card>
   );
 }

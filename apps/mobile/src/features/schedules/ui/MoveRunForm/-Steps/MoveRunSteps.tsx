@@ -15,6 +15,9 @@ export function MoveRunSteps({ onStep }: { onStep: (minutes: number) => void }):
     <View style={styles.groups}>
       {(['earlier', 'later'] as const).map((direction) => (
         <View key={direction} style={styles.group}>
+          <AppText aria-hidden variant="axis" tone="soft" centered>
+            {t(`schedules.once.${direction}`)}
+          </AppText>
           <View style={styles.steps}>
             {STEPS_MIN[direction].map((step) => (
               <Button
@@ -27,9 +30,6 @@ export function MoveRunSteps({ onStep }: { onStep: (minutes: number) => void }):
               />
             ))}
           </View>
-          <AppText aria-hidden variant="axis" tone="soft" centered>
-            {t(`schedules.once.${direction}`)}
-          </AppText>
         </View>
       ))}
     </View>

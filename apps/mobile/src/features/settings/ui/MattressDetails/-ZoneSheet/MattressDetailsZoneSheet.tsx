@@ -58,9 +58,10 @@ export function MattressDetailsZoneSheet({
         <MattressDetailsZoneList current={current} onChoose={choose} />
       ) : (
         <>
-          <AppText>{t('settings.zoneChangeNote', { zone })}</AppText>
+          <AppText variant="sentenceStrong">{zone}</AppText>
+          <AppText>{t('settings.zoneChangeNote')}</AppText>
           <AppText variant="note" tone="soft">
-            {t('schedules.zone.weeklyNote')}
+            {t('settings.zoneWeeklyNote')}
           </AppText>
           {error && <Notice tone="problem" message={errorText(error)} />}
           <Button
