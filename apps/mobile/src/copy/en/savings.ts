@@ -127,7 +127,7 @@ export const savings = {
     more: '{{points}} more than the month before',
     fewer: '{{points}} fewer than the month before',
     same: 'The same points as the month before',
-    milestones: 'Milestone reached: {{points}}',
+    milestones: 'Passed {{points}} points',
     wish: 'Wish reached: {{name}}',
   },
   wish: {
@@ -156,8 +156,6 @@ export const savings = {
     longName: 'A name can have up to {{max}} characters. This one has {{length}}.',
     invalidPoints: 'Please enter a whole number from 1 to {{max}}, in digits.',
     full: 'Up to {{max}} wishes are kept. Deleting one in Goal and records makes room.',
-    unsaved: 'This isn’t saved yet. Close without saving?',
-    discard: 'Close without saving',
     delete: 'Delete this wish',
     deleted: 'Wish deleted',
   },

@@ -160,8 +160,6 @@ export const savings: Translated<typeof english> = {
     longName: '名前は{{max}}文字までです。現在は{{length}}文字です。',
     invalidPoints: '1から{{max}}までの整数を、数字で入力してください。',
     full: 'ごほうびは{{max}}件まで保存できます。「目標と記録」でどれかを削除すると追加できます。',
-    unsaved: 'まだ保存されていません。保存せずに閉じますか。',
-    discard: '保存せずに閉じる',
     delete: 'このごほうびを削除',
     deleted: 'ごほうびを削除しました',
   },

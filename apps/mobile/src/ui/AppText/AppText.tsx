@@ -18,7 +18,7 @@ interface IAppTextProps extends TextProps {
 const MAX_FONT_SCALE: Partial<Record<TextVariant, number>> = {
   clock: 1,
   display: 1.4,
-  headline: 1.7,
+  headline: 1.5,
 };
 
 export function AppText({

@@ -12,6 +12,11 @@ export const useStyles = themedStyles((palette) => ({
   caution: { backgroundColor: palette.cautionWash },
   problem: { backgroundColor: palette.problemWash },
   words: { flex: 1, gap: SPACE.hair },
-  action: { alignSelf: 'flex-start', justifyContent: 'center', marginBottom: -SPACE.snug },
+  action: {
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    justifyContent: 'center',
+    marginBottom: -SPACE.snug,
+  },
   actionLabel: { textDecorationLine: 'underline' },
 }));

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useFormat, useTranslation } from '@/copy';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useSaveEdit } from '@/hooks/useOutbox';
+import { useIsLargeText } from '@/theme';
 import { Chip } from '@/ui/Chip';
 import { showToast } from '@/ui/Toast';
 
@@ -20,6 +21,7 @@ interface IEmptyNightsLineProps extends CardEnds {
 export function EmptyNightsLine({ nights, today, ...ends }: IEmptyNightsLineProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const isLargeText = useIsLargeText();
   const errorText = useErrorText();
   const { mutate } = useSaveEdit(awayMarks);
   const { from, to, away, isCorrected } = nights;
@@ -38,7 +40,7 @@ export function EmptyNightsLine({ nights, today, ...ends }: IEmptyNightsLineProp
           aria-label={t('common.labelled', { label, value: dates })}
           selected={away === 'marked'}
           onPress={() => mutate({ from, to, isAway: away === null }, { onError })}
-          style={styles.choice}
+          style={isLargeText ? styles.ownLine : styles.choice}
         />
       )}
     </HistoryLine>

@@ -23,7 +23,7 @@ export function GoalEditor({ month, goal, suggested, onClose }: IGoalEditorProps
   const { t } = useTranslation();
   const format = useFormat();
   const errorText = useErrorText();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     defaultValues: { typed: String(goal ?? suggested ?? '') },
   });
   const { mutate, isPending, error } = useSaveEdit(accountEdits);
@@ -37,7 +37,12 @@ export function GoalEditor({ month, goal, suggested, onClose }: IGoalEditorProps
   });
 
   return (
-    <BottomSheet visible title={t('savings.goal.title')} onClose={onClose}>
+    <BottomSheet
+      visible
+      title={t('savings.goal.title')}
+      hasUnsavedText={formState.isDirty}
+      onClose={onClose}
+    >
       <FormField
         control={control}
         name="typed"

@@ -4,6 +4,7 @@ import { CORNER, SPACE, themedStyles } from '@/theme';
 export const useStyles = themedStyles((palette) => ({
   line: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACE.block,
     paddingHorizontal: SPACE.roomy,

@@ -48,7 +48,6 @@ export function WishEditor({ wish, wishes, tally, onClose }: IWishEditorProps): 
   const [id] = useState(() => stored?.id ?? randomUUID());
   const [pickCount, setPickCount] = useState(0);
   const [takesHeadStart, setTakesHeadStart] = useState(false);
-  const [isLeaving, setIsLeaving] = useState(false);
 
   const previous = wishes.at(-1);
   const headStart = !stored && previous ? findHeadStart(previous, tally) : null;
@@ -80,15 +79,9 @@ export function WishEditor({ wish, wishes, tally, onClose }: IWishEditorProps): 
     <BottomSheet
       visible
       title={t(stored ? 'savings.wish.change' : 'savings.wish.make')}
-      onClose={isChanged && !isLeaving ? () => setIsLeaving(true) : onClose}
+      hasUnsavedText={isChanged}
+      onClose={onClose}
     >
-      {isLeaving && (
-        <Notice
-          tone="caution"
-          message={t('savings.wish.unsaved')}
-          action={{ label: t('savings.wish.discard'), onPress: onClose }}
-        />
-      )}
       {isFull && <Notice tone="caution" message={t('savings.wish.full', { max: MAX_WISHES })} />}
       <FormField
         control={control}
