@@ -111,6 +111,9 @@ Date.now = () => realNow() + phone.clockAheadMs;
 // The preset's is a jest.fn, which would record a call for every component that React renders.
 performance.now = realNow;
 
+// React records a stack for each element that it creates, and Jest makes each 100 frames deep.
+Error.stackTraceLimit = 15;
+
 configure({ asyncUtilTimeout: Number(process.env.WAIT_MS ?? 20_000) });
 
 // The server's answers arrive when they arrive, not inside an act() that a test could wrap.
