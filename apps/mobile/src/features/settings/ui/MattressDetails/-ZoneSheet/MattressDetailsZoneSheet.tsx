@@ -40,7 +40,7 @@ export function MattressDetailsZoneSheet({
     else onClose();
   }
 
-  if (notes.length > 0) {
+  if (zone !== null && notes.length > 0) {
     return (
       <BottomSheet visible title={t('settings.timeZone')} onClose={onClose}>
         <AppText>{t('settings.zoneChanged', { zone })}</AppText>
