@@ -156,6 +156,8 @@ function findFaults(night: Measured, earlier: Measured[], said: Map<string, any>
     dropsSlowStart: hasSleep && night.onset >= 45 && !said.has('slow'),
     addsTimeInBed: liesAwake && ADDS_TIME_IN_BED.some((advice) => said.has(advice)),
     assumesTimeOfDay: worksShifts && TIME_OF_DAY.test(text),
+    callsRisingSteady:
+      said.has('keepRisingSteadily') && !claims.steadyRising({ n: 7, time: 0, nap: 0 }),
     callsPoorSleepGood: said.has('keepGoing') && (night.score < 70 || night.efficiency < 85),
   }).flatMap(([fault, isFound]) => (isFound ? `${night.date} ${fault}: ${text}` : []));
 }
@@ -206,6 +208,7 @@ const anyOddDay = fc
 it('has a true use for every topic and every kind of advice', () => {
   const broken = dayOf(`a10 ${'d10 l32 a3 '.repeat(11)}`);
   const oddDays = [
+    dayOf('a10 d50 a220 l200'),
     dayOf('a10 d110 l352 a33', 5),
     dayOf(`a5 ${'d9 l33 a1 '.repeat(11)}`),
     dayOf('a10 d100 l280 a10'),

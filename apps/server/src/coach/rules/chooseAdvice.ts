@@ -1,4 +1,4 @@
-import { HEALTHY_RANGES } from '@smart-mattress/domain';
+import { DAYS_PER_WEEK, HEALTHY_RANGES } from '@smart-mattress/domain';
 
 import type { Facts } from './facts';
 import { layAwake, type Problem } from './findings';
@@ -9,6 +9,7 @@ export type Advice =
   | 'sleptElsewhere'
   | 'riseSteadily'
   | 'riseSteadilyOnShifts'
+  | 'keepRisingSteadily'
   | 'whenAwake'
   | 'windDown'
   | 'trimStart'
@@ -25,7 +26,8 @@ export const SEVERE_EFFICIENCY = 60;
 /** In a spell of lying awake, a steady rising time is suggested once in this many nights. */
 const REMINDER_NIGHTS = 3;
 
-function riseSteadily({ keepsShiftHours }: Facts): Advice {
+function riseSteadily({ keepsShiftHours, usual }: Facts): Advice {
+  if (usual && usual.steadyRisings >= DAYS_PER_WEEK) return 'keepRisingSteadily';
   return keepsShiftHours ? 'riseSteadilyOnShifts' : 'riseSteadily';
 }
 

@@ -12,6 +12,8 @@ import {
 import { feelingOf, type Facts } from './facts';
 
 export const PRAISE_SCORE = 80;
+/** A start this slow is told even when it is not the main problem, and is never good news. */
+export const VERY_SLOW_ONSET_MIN = 45;
 /** The weight of good news that just stands out. */
 export const NOTABLE = 1;
 /** The weight of good news that is told only when nothing stands out. */
@@ -105,7 +107,9 @@ const GOOD_NEWS = {
     return usual && beyond('time', facts.session.deepMin - usual.deepMin, 15);
   },
   quicker: ({ onsetMin, usual }) =>
-    onsetMin && usual?.onsetMin ? beyond('time', usual.onsetMin - onsetMin, 10) : null,
+    onsetMin && onsetMin < VERY_SLOW_ONSET_MIN && usual?.onsetMin
+      ? beyond('time', usual.onsetMin - onsetMin, 10)
+      : null,
   fewerWakings(facts) {
     const usual = usualAmounts(facts);
     // A few long wakings are no better than many short ones.
@@ -116,8 +120,9 @@ const GOOD_NEWS = {
     usual && when(score >= usual.score && (weekChange ?? 0) >= 4, { n: weekChange! }, PLAIN),
   steadyRising: ({ usual }) =>
     usual && when(usual.steadyRisings >= 3, { n: usual.steadyRisings }, PLAIN),
-  steadyBedtime({ night, usual, keepsShiftHours }) {
-    const isWorthKeeping = !keepsShiftHours && !isShortSleep(night);
+  steadyBedtime({ night, usual, keepsShiftHours, liesAwake }) {
+    // Someone who lies awake is advised to go to bed when sleepy, and not by the clock.
+    const isWorthKeeping = !keepsShiftHours && !liesAwake && !isShortSleep(night);
     return when(isWorthKeeping && Math.abs(usual?.shifts.bedtime ?? Infinity) <= 15, {}, PLAIN);
   },
   quick: ({ onsetMin }) =>

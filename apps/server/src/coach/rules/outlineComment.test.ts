@@ -30,6 +30,17 @@ it('suggests a steady rising time after every night that was mostly lost to lyin
   }
 });
 
+it('does not tell someone who already rises steadily to begin', () => {
+  const advice = (count: number) => outlineComment(historyOf(repeat(WAKEFUL, count))).advice;
+  expect([advice(3), advice(12)]).toEqual(['riseSteadily', 'keepRisingSteadily']);
+});
+
+it('praises neither a start that was still very slow, nor the bedtime of someone who lies awake', () => {
+  const slow = (minutes: number) => dayOf(`a${minutes} d50 l250 a${170 - minutes}`);
+  const texts = commentsOn([...repeat(slow(80), 12), slow(50)]).map(({ text }) => text);
+  expect(texts.join()).not.toMatch(/less than usual|faster|usual bedtime|went to bed close/);
+});
+
 it('advises more time for a short sleep, unless the sleeper has been lying awake', () => {
   const short = dayOf('a5 d80 l220 a5');
   const adviceAfter = (days: Day[]) => outlineComment(historyOf([...days, short])).advice;

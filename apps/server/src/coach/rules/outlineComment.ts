@@ -3,7 +3,7 @@ import { HEALTHY_RANGES, isFullNight, SHORT_SLEEP_MIN } from '@smart-mattress/do
 
 import { chooseAdvice, SEVERE_EFFICIENCY, type Advice } from './chooseAdvice';
 import { factsOf, feelingOf, type Facts, type RatedNight } from './facts';
-import { findGoodNews, findProblems, NOTABLE, PRAISE_SCORE } from './findings';
+import { findGoodNews, findProblems, NOTABLE, PRAISE_SCORE, VERY_SLOW_ONSET_MIN } from './findings';
 import type { Figures, Finding, GoodNews, Problem } from './findings';
 import { suggestsDoctor } from './suggestsDoctor';
 
@@ -27,8 +27,6 @@ export interface Outline extends Pick<Facts, 'turn' | 'liesAwake' | 'keepsShiftH
   suggestsDoctor: boolean;
 }
 
-/** A slower start than this is told even when it is not the main problem. */
-const VERY_SLOW_ONSET_MIN = 45;
 /** A run of like ratings is remarked on once in this many days. */
 const RATING_REMINDER_DAYS = 5;
 

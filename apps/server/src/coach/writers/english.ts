@@ -155,11 +155,17 @@ export const english: Phrasebook = {
       'Within each run of similar days, getting up at the same time gives your body clock something to hold on to.',
       'It may help to lie down only once you feel sleepy, and keep as steady a rising time as your hours allow.',
     ],
+    keepRisingSteadily: [
+      'Your steady rising time is well worth keeping, however you slept. Sleep can take a few weeks to follow it.',
+      'You already keep a steady rising time. Lying down only once you feel sleepy is a good next step.',
+      'A steady rising time is one of the best things for sleep, and you are already keeping one.',
+      'It is not easy to keep a steady rising time on little sleep, and it is worth going on with.',
+    ],
     whenAwake: [
       'When you cannot get back to sleep, it can help to sit somewhere dim and return once you feel drowsy.',
       'If you wake, leaving the clock and the phone alone makes it easier to settle again.',
       'A dark, quiet and slightly cool room makes it easier to stay asleep.',
-      'There is no need to make up for it: an ordinary, active day helps sleepiness build by itself.',
+      'There is no need to make up for lost sleep: an ordinary, active day helps sleepiness build by itself.',
       'If you have alcohol or a large drink near bedtime, having less may mean less waking.',
       'If thoughts keep you awake, writing them down well before bed can help you put them aside.',
       'Some daylight soon after getting up helps your body clock keep time.',
@@ -196,7 +202,7 @@ export const english: Phrasebook = {
     makeTimeOnShifts: [
       'When your hours leave little room for sleep, a short nap can help you through.',
       'It may help to set aside your next sleep in advance, as you would an appointment.',
-      'Letting those around you know your sleeping hours can help protect them.',
+      'Letting those around you know your sleeping hours can help keep those hours quiet.',
     ],
     evenOut: [
       'A long lie-in can be a sign of too little sleep on other days, so a little more on those may help.',
@@ -219,9 +225,9 @@ export const english: Phrasebook = {
     keepGoing: [
       'Whatever you did before bed seems worth keeping.',
       'That is a good start to the day.',
-      'It may be worth noting what the day before was like.',
+      'It may be worth noting what the day before was like, in case something in it helped.',
       'Sleep like this is a good one to build on.',
-      'Your routine seems to be suiting you.',
+      'May the next sleep be as restful.',
     ],
   },
   doctor: [
