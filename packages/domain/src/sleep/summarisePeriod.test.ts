@@ -30,6 +30,7 @@ test.each([
   ['lyingAwake', '00:00 a60 l245 a160', undefined],
   ['shortWeeknights', '01:00 l330', '00:00 l480'],
   ['short', '01:00 l330', undefined],
+  ['short', '01:00 a10 l260 a45', undefined],
   ['underGoal', '00:00 l380', undefined],
   ['lateWeekends', '00:00 l430', '01:30 l430'],
   ['slowStarts', '00:00 a40 l440', undefined],
@@ -37,6 +38,10 @@ test.each([
   ['steady', '00:00 l430', undefined],
 ])('%s is the pattern of %s, with weekends of %s', (pattern, work, weekend) => {
   expect(week(work, weekend)?.pattern).toBe(pattern);
+});
+
+test('night shifts that fall on a weekend are no weekend shift', () => {
+  expect(week('00:00 l430', '09:00 l430')?.freeDayShiftMin).toBeNull();
 });
 
 test('a holiday counts with the weekend', () => {

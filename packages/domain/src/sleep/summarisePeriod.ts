@@ -39,7 +39,12 @@ interface PeriodFigures {
   /** Sleep lacking to the goal over all the nights. Long nights make up for short ones. */
   shortfallMin: number;
   nightsAtGoal: number;
-  /** How much later the middle of sleep lies before a weekend day or a holiday. Null if unknown. */
+  /** Efficiency was low, and time awake cost more sleep than too little time in bed did. */
+  isLyingAwake: boolean;
+  /**
+   * How much later the middle of sleep lies before a weekend day or a holiday. Null if that is
+   * unknown, and in the summary also when the hours change, since a rota is what moves them.
+   */
   freeDayShiftMin: number | null;
   /** Of the risings, those within `STEADY_RISING_MIN` of the typical time. */
   risings: { steady: number; all: number };
@@ -89,7 +94,7 @@ function findPattern(figures: PeriodFigures, isCatchingUp: boolean): SleepPatter
   const hoursVary = risings.all > 0 && averages.bedtime === null && !isLate;
   if (averages.nights < MIN_PATTERN_NIGHTS) return 'fewNights';
   if (hoursVary || Math.abs(shift) > LONGEST_LIE_IN_MIN) return 'changingHours';
-  if (placeInRange('efficiency', averages.efficiency) === 'below') return 'lyingAwake';
+  if (figures.isLyingAwake) return 'lyingAwake';
   if (isCatchingUp) return isLate ? 'shortThenLate' : 'shortWeeknights';
   if (isShortSleep(averages)) return 'short';
   if (shortfallMin >= WELL_UNDER_GOAL_MIN * averages.nights) return 'underGoal';
@@ -117,15 +122,20 @@ export function summarisePeriod(nights: readonly Night[], goalMin: number): Peri
     averages,
     shortfallMin: Math.max(0, underGoalMin),
     nightsAtGoal: full.filter(({ asleepMin }) => asleepMin >= goalMin).length,
+    isLyingAwake:
+      placeInRange('efficiency', averages.efficiency) === 'below' &&
+      averages.awakeMin >= goalMin - averages.inBedMin,
     freeDayShiftMin: hasBothKinds ? clockDifference(freeMiddle, workMiddle) : null,
     risings: { steady: risingTimes.filter(isSteady).length, all: risingTimes.length },
   };
   const byLength = [...full].sort(
     (a, b) => a.asleepMin + a.missingMin - (b.asleepMin + b.missingMin),
   );
+  const pattern = findPattern(figures, catchesUp(work, free, goalMin));
   return {
     ...figures,
-    pattern: findPattern(figures, catchesUp(work, free, goalMin)),
+    ...(pattern === 'changingHours' && { freeDayShiftMin: null }),
+    pattern,
     band: bandOf(Math.round(averages.score), byLength[Math.ceil(full.length / 2) - 1]!),
   };
 }

@@ -18,6 +18,8 @@ export const report = {
   stripCell: '{{date}}, {{weekday}}: {{value}}',
   stripScore: '{{score}} out of 100, {{band}}',
   stripShort: 'Short',
+  // Holds the cell's own words in their order, for voice control.
+  stripShortScore: '{{score}}, short sleep',
   lastNight: 'Last night',
   latest: 'Latest',
   dated: '{{date}} {{time}}',
@@ -202,9 +204,9 @@ export const report = {
     },
     slept: {
       met: 'You slept {{average}} on average, which meets your goal.',
-      short_one: 'You slept {{average}}, {{shortfall}} short of your goal.',
-      short_other:
-        'You slept {{average}} on average. Over {{count}} nights, that is {{shortfall}} short of your goal.',
+      shortOnce: 'You slept {{average}}, {{shortfall}} short of your goal.',
+      short:
+        'You slept {{average}} on average. Over {{nights}} nights, that is {{shortfall}} short of your goal.',
       partMissed:
         'On average {{average}} of sleep was recorded. The sensor missed some time, so it may have been more.',
       notLonger:
@@ -235,8 +237,8 @@ export const report = {
       'Score trend, from a low of {{low}} to a high of {{high}}. Each night is listed below.',
     ratings: 'On waking you felt {{mean}} out of {{most}} on average.',
     ratingSummary: 'Ratings on waking, from {{low}} to {{high}}. Each night is listed below.',
-    averages_one: 'Figures of the one night',
-    averages_other: 'Averages of {{count}} nights',
+    oneNight: 'Figures of the one night',
+    averages: 'Averages of {{nights}} nights',
     was: { week: 'The week before: {{value}}', month: 'The month before: {{value}}' },
     list: 'Nights',
   },

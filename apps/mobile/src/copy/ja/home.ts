@@ -18,7 +18,7 @@ export const home: Translated<typeof english> = {
     by: '{{time}}までに横になると、目標の{{goal}}に届きそうです。',
     asUsual: 'いつもの時刻に休めば、目標の{{goal}}に届きそうです。',
     now: '今から休むと、{{duration}}ほど眠れそうです。',
-    whenSleepy: '眠くなってから横になり、起きる時刻はそろえるのがおすすめです。',
+    whenSleepy: '眠くなってから横になり、毎日同じ時刻に起きるのがおすすめです。',
     whenSleepyOnShifts: '眠くなってから横になるのがおすすめです。',
   },
   turnIn: {

@@ -13,7 +13,7 @@ export const report: Translated<typeof english> = {
     veryGood: 'とても良い',
     good: '良い',
     fair: 'まずまず',
-    low: '眠りが浅め',
+    low: '乱れ気味',
     short: '睡眠が短め',
   },
   pickNight: '日付',
@@ -21,6 +21,7 @@ export const report: Translated<typeof english> = {
   stripCell: '{{date}}（{{weekday}}）：{{value}}',
   stripScore: '{{score}}点、{{band}}',
   stripShort: '短め',
+  stripShortScore: '{{score}}、短めの睡眠',
   lastNight: '昨夜',
   latest: '最新',
   dated: '{{date}} {{time}}',
@@ -190,7 +191,7 @@ export const report: Translated<typeof english> = {
   },
   trend: {
     patterns: {
-      fewNights: '記録が少なめです',
+      fewNights: '傾向を見るには\n記録が少なめです',
       changingHours: '眠る時間帯が\n日によって違います',
       lyingAwake: '目覚めている時間が\n長めでした',
       shortThenLate: '平日は短め、\n休日は遅めです',
@@ -205,16 +206,16 @@ export const report: Translated<typeof english> = {
     },
     slept: {
       met: '睡眠時間は平均{{average}}で、目標に届いています。',
-      short_one: '睡眠時間は{{average}}で、目標より{{shortfall}}短めでした。',
-      short_other:
-        '睡眠時間は平均{{average}}でした。{{count}}日分の合計では、目標より{{shortfall}}短めです。',
+      shortOnce: '睡眠時間は{{average}}で、目標より{{shortfall}}短めでした。',
+      short:
+        '睡眠時間は平均{{average}}でした。{{nights}}日分の合計では、目標より{{shortfall}}短めです。',
       partMissed:
         '記録された睡眠は平均{{average}}です。計測できなかった時間があるため、実際はもっと長いかもしれません。',
       notLonger:
         '長くベッドにいて取り戻す必要はありません。目覚めている時間が増えるだけのことが多いためです。',
-      goal: '目標（{{all}}日中{{met}}日達成）',
+      goal: '目標（{{all}}日のうち{{met}}日達成）',
       summary:
-        '毎日の睡眠時間のグラフ。{{all}}日中{{met}}日、目標に届きました。毎日の値は下の一覧にあります。',
+        '毎日の睡眠時間のグラフ。{{all}}日のうち{{met}}日、目標に届きました。毎日の値は下の一覧にあります。',
     },
     hours: {
       later: '土日祝は、睡眠の真ん中の時刻が平日より{{duration}}遅くなりました。',
@@ -222,7 +223,7 @@ export const report: Translated<typeof english> = {
       same: '土日祝も、睡眠の真ん中の時刻は平日とほぼ同じでした。',
       bedtime: '就寝は{{time}}ごろでした。',
       bedtimeVaries: '就寝時刻は、日によって違いました。',
-      rising: '{{all}}日中{{steady}}日は、{{time}}の前後{{margin}}に起きました。',
+      rising: '{{all}}日のうち{{steady}}日は、{{time}}の前後{{margin}}以内に起きました。',
       risingVaries: '起床時刻には、ばらつきがありました。',
       workDays: '平日の前夜',
       freeDays: '土日祝の前夜',
@@ -237,8 +238,8 @@ export const report: Translated<typeof english> = {
     scoreSummary: 'スコアの推移。最低{{low}}点、最高{{high}}点。毎日の値は下の一覧にあります。',
     ratings: '目覚めの気分は、{{most}}段階で平均{{mean}}でした。',
     ratingSummary: '目覚めの気分の推移。最低{{low}}、最高{{high}}。毎日の値は下の一覧にあります。',
-    averages_one: '{{count}}日分の記録',
-    averages_other: '{{count}}日分の平均',
+    oneNight: '1日分の記録',
+    averages: '{{nights}}日分の平均',
     was: { week: '前週 {{value}}', month: '前月 {{value}}' },
     list: '毎日の記録',
   },

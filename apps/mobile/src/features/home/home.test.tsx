@@ -51,7 +51,8 @@ test('Home gives no bedtime to someone who lies awake, and says when they are aw
   await standIn.setNow('2027-01-11T21:00+09:00');
   await launchSignedIn(member);
   await screen.findByText(/when you feel sleepy\. A steady rising time/);
-  expect(screen.queryByText(/In bed by|goal/)).toBeNull();
+  await screen.findByText(/^Coach: .*(steady rising time|up at the same time)/);
+  expect(screen.queryByText(/In bed by|goal|awake/)).toBeNull();
 
   const away = { from: '2027-01-11', to: '2027-01-15' };
   await standIn.call(member.token, 'PATCH', '/device', { away });

@@ -30,7 +30,10 @@ export function NightStrip({ nights, selected, first, onSelect }: INightStripPro
     const unscored = other ? words.kind(other) : t('report.noData');
     const value = format.list(
       band && score !== null
-        ? t('report.stripScore', { score, band: t(`report.bands.${band}`) })
+        ? t(band === 'short' ? 'report.stripShortScore' : 'report.stripScore', {
+            score,
+            band: t(`report.bands.${band}`),
+          })
         : unscored,
       isCorrected && t('report.correction.mark'),
     );

@@ -1,4 +1,3 @@
-import { placeInRange } from '@smart-mattress/domain';
 import type { LocalDate, Night, PeriodSummary } from '@smart-mattress/domain';
 import type { ReactElement } from 'react';
 import { Path } from 'react-native-svg';
@@ -41,7 +40,12 @@ export function SleptTrend({ slots, summary, goalMin, onOpen }: ISleptTrendProps
     if (averages.asleepMin >= goalMin) return t('report.trend.slept.met', { average });
     if (shortfallMin === 0) return t('report.trend.slept.partMissed', { average });
     const shortfall = format.duration(shortfallMin);
-    return t('report.trend.slept.short', { average, shortfall, count: averages.nights });
+    const { nights } = averages;
+    return t(`report.trend.slept.${nights === 1 ? 'shortOnce' : 'short'}`, {
+      average,
+      shortfall,
+      nights,
+    });
   }
 
   return (
@@ -99,7 +103,7 @@ export function SleptTrend({ slots, summary, goalMin, onOpen }: ISleptTrendProps
         ]}
       />
       {/* The shortfall must not send someone who lies awake to bed for longer. */}
-      {shortfallMin > 0 && placeInRange('efficiency', averages.efficiency) === 'below' && (
+      {shortfallMin > 0 && summary.isLyingAwake && (
         <AppText variant="note">{t('report.trend.slept.notLonger')}</AppText>
       )}
       {isMember && <SleepGoalRow goalMin={goalMin} />}

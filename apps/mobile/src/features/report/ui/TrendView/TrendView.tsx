@@ -85,7 +85,13 @@ export function TrendView({ kind, date, range, onStep, onOpen }: ITrendViewProps
       )}
       <RatingTrend slots={slots} onOpen={onOpen} />
       {summary && (
-        <Fold title={t('report.trend.averages', { count: summary.averages.nights })}>
+        <Fold
+          title={
+            summary.averages.nights === 1
+              ? t('report.trend.oneNight')
+              : t('report.trend.averages', { nights: summary.averages.nights })
+          }
+        >
           <FigureRows
             names={AVERAGES}
             figures={summary.averages}
