@@ -13,6 +13,8 @@ interface Start {
   /** The true time. */
   when: number;
   ownTime: number;
+  /** The set time, if it is an alarm. */
+  alarmAt: number | null;
   hasEnded: boolean;
   /** The disk has not taken it yet. */
   isUnsaved: boolean;
@@ -63,7 +65,12 @@ export function createObserver(clocks: Clocks) {
     assert(lateBy >= -window * MINUTE_MS, `${name} rang before its window`);
     assert(lateBy <= HALF_HOUR_MS || run.cause === 'lateArrival', `${name} rang too late`);
     assert(lateBy <= MINUTE_MS || run.cause !== null, `${name} rang late for no reason`);
-    const earlier = starts.get(name);
+    // An undone delete is the same alarm under a new id.
+    const earlier =
+      starts.get(name) ??
+      [...starts.values()].findLast(
+        ({ alarmAt, ownTime }) => alarmAt === run.at && ownTime >= run.at - window * MINUTE_MS,
+      );
     assert(!earlier || earlier.isForgotten || earlier.isVoid, `${name} rang twice`);
     if (earlier) beyondControl[earlier.isVoid ? 'rangAgainMisled' : 'rangAgainUnsaved']++;
     else counts.rang++;
@@ -155,6 +162,7 @@ export function createObserver(clocks: Clocks) {
       starts.set(nameOf(activity), {
         when: clocks.now,
         ownTime: controller.now(),
+        alarmAt: activity.kind === 'rang' ? activity.at : null,
         hasEnded: false,
         isUnsaved,
         isForgotten: false,

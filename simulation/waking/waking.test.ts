@@ -88,7 +88,19 @@ async function run(seed: number, { ask, token }: Awaited<ReturnType<typeof openS
       saved.delete(id);
       return ask(token, 'DELETE', `/schedules/${id}`);
     }
-    const fields = anySchedule(dice, dateOf(seed));
+    await save(id, anySchedule(dice, dateOf(seed)));
+  }
+
+  async function deleteAndUndo(id: string) {
+    const fields = saved.get(id);
+    saved.delete(id);
+    await ask(token, 'DELETE', `/schedules/${id}`);
+    await bedroom.sync();
+    await save(undefined, fields);
+    await bedroom.sync();
+  }
+
+  async function save(id: string | undefined, fields: object) {
     const schedule = id
       ? await ask(token, 'PUT', `/schedules/${id}`, fields)
       : await ask(token, 'POST', '/schedules', { ...fields, id: `${seed}.${++ids}` });
@@ -132,6 +144,8 @@ async function run(seed: number, { ask, token }: Awaited<ReturnType<typeof openS
     } else if (dice.below(1000) < 8) {
       await edit(dice.chance(70) ? dice.pick([...saved.keys()]) : undefined);
       await bedroom.sync();
+    } else if (saved.size > 0 && dice.below(1000) < 4) {
+      await deleteAndUndo(dice.pick([...saved.keys()])!);
     } else if (dice.chance(clocks.serverError === 0 ? 2 : 8)) await bedroom.sync();
     await breakSomething(dice, bedroom);
   }
