@@ -1,11 +1,11 @@
 import type { Device, HistoryRun } from '@smart-mattress/contract';
-import type { SchedulePlan } from '@smart-mattress/domain';
+import type { RunDoneEarly } from '@smart-mattress/domain';
 
 /** Alarms that rang before their set time, and warm-ups that were ended before theirs. */
 export function listRunsDoneEarly(
   history: readonly HistoryRun[],
   alarm: Device['alarm'],
-): SchedulePlan['doneEarly'] {
+): RunDoneEarly[] {
   // A warm-up that was cancelled resumes if it is switched on again.
   const ended = history.filter(
     ({ endedAt, outcome }) => endedAt !== null && outcome !== 'cancelled',

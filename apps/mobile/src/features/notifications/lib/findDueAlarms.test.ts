@@ -41,3 +41,11 @@ test('an early ring keeps its notification until it is answered, and a snooze mo
   expect(notifiedAt({ wanted, mattress: snoozed })).toEqual(['06:24']);
   expect(notifiedAt({ wanted, history: [{ ...run, outcome: 'gotUp' }] })).toEqual([]);
 });
+
+test('an early ring that was answered gets no notification after an undone delete', () => {
+  const plan = planOf('06:30');
+  const wanted = { ...plan, schedules: [{ ...plan.schedules[0], wakeWindowMin: 20 }] };
+  const run = { scheduleId: 'deleted', type: 'alarm', at: at('06:30'), cause: 'stirring' };
+  const history = [{ ...run, startedAt: at('06:14'), outcome: 'stopped' }];
+  expect(notifiedAt({ wanted, history })).toEqual([]);
+});

@@ -1,7 +1,8 @@
 import type { HistoryRun } from '@smart-mattress/contract';
-import { runsAhead, SECOND_MS } from '@smart-mattress/domain';
+import { isDoneEarly, runsAhead, SECOND_MS } from '@smart-mattress/domain';
 import type { Instant, Occurrence, SchedulePlan } from '@smart-mattress/domain';
 
+import { listRunsDoneEarly } from '@/features/history/lib/listRunsDoneEarly';
 import type { Plans } from '@/features/schedules/lib/plansOf';
 
 /** Under the 24 days that a browser's timer can wait. */
@@ -37,11 +38,9 @@ export function findDueAlarms(
     ({ type, outcome }) => type === 'alarm' && (outcome === 'stopped' || outcome === 'gotUp'),
   );
   const snoozed = alarm && alarm.triesFrom === snoozedUntil ? [alarm] : [];
-  const isAnswered = (run: Occurrence): boolean =>
-    [...ended, ...snoozed].some(
-      ({ scheduleId, at, cause }) =>
-        cause === 'stirring' && scheduleId === run.scheduleId && Date.parse(at) === run.at,
-    );
+  const endedEarly = ended.filter(({ cause }) => cause === 'stirring');
+  const answered = listRunsDoneEarly(endedEarly, snoozed[0] ?? null);
+  const isAnswered = (run: Occurrence): boolean => answered.some((done) => isDoneEarly(run, done));
   const alarmsOf = (plan: SchedulePlan): Map<Instant, Occurrence> =>
     new Map(
       runsAhead(plan, from, DAYS_AHEAD)
