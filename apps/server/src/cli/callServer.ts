@@ -1,4 +1,4 @@
-import type { ErrorBody } from '@smart-mattress/contract';
+import { errorBody } from '@smart-mattress/contract';
 
 /** One JSON call, as the maker's website or a phone would make it. A refusal throws its message. */
 export async function callServer<T>(
@@ -17,12 +17,10 @@ export async function callServer<T>(
   }).catch((cause: unknown) => {
     throw new Error(`Cannot reach ${new URL(url).origin}`, { cause });
   });
-  const text = await response.text();
-  if (!response.ok) {
-    const isOurs = response.headers.get('content-type')?.includes('json');
-    throw new Error(
-      isOurs ? (JSON.parse(text) as ErrorBody).message : `${url} answered ${response.status}`,
-    );
-  }
-  return text && JSON.parse(text);
+  const json: unknown = await response.json().catch(() => undefined);
+  if (response.ok && (json !== undefined || response.status === 204)) return json as T;
+  const refusal = errorBody.safeParse(json).data;
+  throw new Error(
+    refusal?.message ?? `${url} answered ${response.status}, and not as a mattress server`,
+  );
 }

@@ -18,12 +18,16 @@ export function saveIdentity(folder: string, identity: MattressCredentials): Mat
   return identity;
 }
 
-export function register(
+export async function register(
   serverUrl: string,
   adminToken: string,
   serial = `SM${randomBytes(5).toString('hex')}`,
 ): Promise<MattressCredentials> {
-  return callServer('POST', `${serverUrl}/admin/mattresses`, adminToken, { serial });
+  const answer = await callServer('POST', `${serverUrl}/admin/mattresses`, adminToken, { serial });
+  // It is saved for good, so another service's answer must not pass for one.
+  const credentials = mattressCredentials.safeParse(answer).data;
+  if (!credentials) throw new Error(`${serverUrl} is not a mattress server`);
+  return credentials;
 }
 
 /** Each mattress has a sleeper of its own, who sleeps the same way on every run. */
