@@ -2,6 +2,7 @@ import { standardNight } from '../testing/nights';
 import type { StandIn } from '../testing/standIn';
 import { openScreen, signIn } from './support/app';
 import { expect, test } from './support/fixtures';
+import { standInForNotifications } from './support/notifications';
 import { restartAt } from './support/restart';
 
 async function commentsOf(standIn: StandIn, token: string) {
@@ -42,14 +43,7 @@ test('a new report raises a browser notification once that is turned on', async 
   page,
   standIn,
 }) => {
-  // A headless browser has nowhere to show one.
-  await page.addInitScript(`
-    window.raised = [];
-    window.Notification = class {
-      static permission = 'default';
-      static requestPermission = async () => (this.permission = 'granted');
-      constructor(title) { raised.push(title); }
-    }`);
+  await standInForNotifications(page);
   const member = await standIn.addSleeper();
   await signIn(page, member);
   await openScreen(page, 'Settings');

@@ -23,11 +23,13 @@ test('acceptance check 4: control acknowledged', async ({ page, standIn }) => {
 test('acceptance check 5: control timeout', async ({ page, standIn }) => {
   const member = await standIn.addSleeper();
   await standIn.setAck(member.serial, 'never');
+  await page.clock.install();
   await signIn(page, member);
   await openScreen(page, 'Control');
   const heater = page.getByRole('switch', { name: 'Heater' });
   await heater.click();
   await expect(page.getByRole('progressbar', SPINNER)).toBeVisible();
+  await page.clock.fastForward(10_000);
   await expect(page.getByText('The mattress didn’t respond')).toBeVisible();
   await expect(heater).not.toBeChecked();
   await expect(page.getByText('Off', { exact: true })).toBeVisible();

@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { CHROMIUM_LAUNCH } from './support/chromium';
+import { CHROMIUM_LAUNCH, CHROMIUM_LAUNCH_FOR_TESTS } from './support/chromium';
 
 export default defineConfig({
   testDir: '.',
@@ -19,6 +19,7 @@ export default defineConfig({
     locale: 'en-US',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: CHROMIUM_LAUNCH,
+    // The headless shell finds no bold for the system's Japanese font, which pictures would show.
+    launchOptions: process.env.SCREENSHOT_DIR ? CHROMIUM_LAUNCH : CHROMIUM_LAUNCH_FOR_TESTS,
   },
 });

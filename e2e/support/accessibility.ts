@@ -25,7 +25,7 @@ function findFaultsInPage(tapSize) {
     .filter((text) => text.getBoundingClientRect().right > innerWidth + 0.5)
     .map((text) => `off screen: ${text.textContent}`);
   return (window as any).axe
-    .run()
+    .run({ resultTypes: ['violations'] })
     .then(({ violations }) => [
       ...violations.flatMap(({ id, nodes }) =>
         nodes.map(({ html }) => `${id}: ${html.slice(0, 160)}`),

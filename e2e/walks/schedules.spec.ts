@@ -1,5 +1,6 @@
 import { signIn } from '../support/app';
 import { expect } from '../support/fixtures';
+import { standInForNotifications } from '../support/notifications';
 import { walk } from '../support/walk';
 
 walk('Schedules and the editor', async (steps) => {
@@ -17,6 +18,7 @@ walk('Schedules and the editor', async (steps) => {
   await standIn.setNow('2027-01-11T22:41:00+09:00');
   await add('06:30', { id: 'work', days: [1, 2, 3, 4, 5], ...named('Work', '仕事') });
   await add('23:00', { type: 'heater', days: [0, 1, 2, 3, 4] });
+  await standInForNotifications(page);
   await signIn(page, member);
   await checkSheet('just this once', /^(Change once|1回だけ変更)/);
   await checkSheet('warm by', /^(Change tonight|今夜だけ変更)/);
@@ -51,5 +53,6 @@ walk('Schedules and the editor', async (steps) => {
   await expect(
     page.getByText(/hasn’t reached the mattress|マットレスに反映されていません/),
   ).toBeVisible();
-  await check('mattress offline');
+  await expect(button(/^(Notify me|通知する)$/)).toBeVisible();
+  await check('mattress offline, with the offer of notifications');
 });
