@@ -4,8 +4,11 @@ import { QUEUE_NAMES, type EditRefusal, type QueueName } from '@/storage/outbox'
 
 import { useSignedIn } from './useSignedIn';
 
+const NAMED_FIELDS = ['away', 'locale'] as const;
+
 interface RefusedEdit {
-  queue: QueueName;
+  /** Its queue, or the field where a queue holds two kinds of change. */
+  subject: QueueName | (typeof NAMED_FIELDS)[number];
   refusal: EditRefusal;
   dismiss: () => void;
 }
@@ -21,7 +24,7 @@ export function useRefusedEdit(): RefusedEdit | undefined {
       if (!refusal || (queue === 'scheduleEdits' && refusal.code !== 'no_mattress')) return [];
       const dismiss = (): void =>
         void outbox.update(queue, (edits) => edits.filter((other) => other !== edit));
-      return { queue, refusal, dismiss };
+      return { subject: NAMED_FIELDS.find((field) => field in edit) ?? queue, refusal, dismiss };
     }),
   )[0];
 }

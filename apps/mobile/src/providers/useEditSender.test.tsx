@@ -66,7 +66,10 @@ test('a failing edit is shown, holds up no alarm, and is reported if it is refus
   wire.on('PATCH /device', 'serverFault');
   await rename('Attic');
   await screen.findAllByText(NOT_SENT);
+
   await openScreen('Schedules');
+  await press(/Away from home/);
+  await press('Save');
   await press(/06:30/, 'switch');
   await serverHas(member.token, '/schedules', { schedules: [{ enabled: false }] });
 
@@ -77,7 +80,10 @@ test('a failing edit is shown, holds up no alarm, and is reported if it is refus
   launchApp();
   await screen.findByText('It was for a mattress that is no longer linked.');
   expect((await standIn.call(member.token, 'GET', '/device')).body.name).not.toBe('Attic');
-  await press('Close');
+  for (const title of [/new name wasn’t saved/, /away dates wasn’t saved/]) {
+    await screen.findByText(title);
+    await press('Close');
+  }
   await waitFor(() => expect(screen.queryByText(/wasn’t saved/)).toBeNull());
 });
 

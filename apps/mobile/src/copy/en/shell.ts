@@ -9,8 +9,10 @@ export const shell = {
     'Your changes are saved here but not sent yet. They are sent when the app is open and online.',
   refused: {
     scheduleEdits: 'A change to a schedule wasn’t saved',
-    deviceEdits: 'A change to your away dates or the mattress’s name wasn’t saved',
-    accountEdits: 'A change to your goal or language wasn’t saved',
+    deviceEdits: 'The mattress’s new name wasn’t saved',
+    away: 'A change to your away dates wasn’t saved',
+    accountEdits: 'A change to your goal wasn’t saved',
+    locale: 'Your language wasn’t saved to your account',
     checkIns: 'Your morning rating wasn’t saved',
     corrections: 'Your correction of a night wasn’t saved',
     wishEdits: 'A change to a wish wasn’t saved',

@@ -3,7 +3,7 @@ import type { Translated } from '../translated';
 
 export const auth: Translated<typeof english> = {
   title: 'ログイン',
-  welcome: '会員アカウントでログインしてください。',
+  welcome: '会員アカウントでご利用ください。',
   email: 'メールアドレス',
   password: 'パスワード',
   emailInvalid: 'メールアドレスを入力してください（例：name@example.com）。',

@@ -12,8 +12,10 @@ export const shell: Translated<typeof english> = {
     '変更は保存済みですが、まだ送信されていません。アプリの使用中に接続が戻ると、自動で送信します。',
   refused: {
     scheduleEdits: '予約の変更を保存できませんでした',
-    deviceEdits: '不在期間またはマットレスの名前を保存できませんでした',
-    accountEdits: '目標または言語の変更を保存できませんでした',
+    deviceEdits: 'マットレスの名前を保存できませんでした',
+    away: '不在期間の変更を保存できませんでした',
+    accountEdits: '目標の変更を保存できませんでした',
+    locale: '言語の設定をアカウントに保存できませんでした',
     checkIns: '目覚めの気分を保存できませんでした',
     corrections: '睡眠の記録の修正を保存できませんでした',
     wishEdits: 'ごほうびの変更を保存できませんでした',

@@ -91,7 +91,7 @@ test('a wrong password is refused in the phone’s language, and a chosen one is
   const member = await standIn.addSleeper({ locale: 'ja' });
   phone.language = 'ja';
   launchApp();
-  await screen.findByText('会員アカウントでログインしてください。');
+  await screen.findByText('会員アカウントでご利用ください。');
   await submitSignIn({ ...member, password: 'not it' });
   await screen.findByText(/メールアドレス.*パスワード/);
   await press('English', 'radio');

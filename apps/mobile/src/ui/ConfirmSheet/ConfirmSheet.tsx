@@ -7,7 +7,6 @@ import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 
 interface IConfirmSheetProps {
-  visible: boolean;
   title: string;
   message: string;
   confirmLabel: string;
@@ -20,7 +19,6 @@ interface IConfirmSheetProps {
 
 /** Asks before something that cannot be undone. */
 export function ConfirmSheet({
-  visible,
   title,
   message,
   confirmLabel,
@@ -32,7 +30,7 @@ export function ConfirmSheet({
 }: IConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <BottomSheet visible={visible} title={title} busy={busy} onClose={onCancel}>
+    <BottomSheet visible title={title} busy={busy} onClose={onCancel}>
       <AppText>{message}</AppText>
       <Button label={confirmLabel} variant="danger" busy={busy} onPress={onConfirm} />
       <Button

@@ -41,14 +41,15 @@ export function SignOutButton(): ReactElement {
   return (
     <>
       <Button label={t('auth.signOut')} variant="quiet" onPress={() => setIsLeaving(true)} />
-      <ConfirmSheet
-        visible={isLeaving && warning !== ''}
-        title={t('auth.signOutTitle')}
-        message={warning}
-        confirmLabel={t('auth.signOutAnyway')}
-        onConfirm={leave}
-        onCancel={() => setIsLeaving(false)}
-      />
+      {isLeaving && warning !== '' && (
+        <ConfirmSheet
+          title={t('auth.signOutTitle')}
+          message={warning}
+          confirmLabel={t('auth.signOutAnyway')}
+          onConfirm={leave}
+          onCancel={() => setIsLeaving(false)}
+        />
+      )}
     </>
   );
 }

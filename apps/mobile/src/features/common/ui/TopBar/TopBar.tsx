@@ -41,7 +41,12 @@ export function TopBar({ title, kind, onPress, children }: ITopBarProps): ReactE
             {title}
           </AppText>
         </View>
-        <ScrollView style={{ maxHeight: height * MOST_OF_SCREEN }}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          scrollsToTop={false}
+          keyboardShouldPersistTaps="handled"
+          style={{ maxHeight: height * MOST_OF_SCREEN }}
+        >
           {children}
           <TopBarBanners />
         </ScrollView>

@@ -37,15 +37,16 @@ export function UnlinkButton({ device, label }: IUnlinkButtonProps): ReactElemen
   return (
     <>
       <Button label={label} variant="danger" onPress={ask} />
-      <ConfirmSheet
-        visible={isAsking}
-        title={t('link.unlinkTitle')}
-        message={t('link.unlinkNote') + warning}
-        confirmLabel={t('link.unlinkConfirm')}
-        busy={isPending}
-        onConfirm={unlink}
-        onCancel={() => setIsAsking(false)}
-      />
+      {isAsking && (
+        <ConfirmSheet
+          title={t('link.unlinkTitle')}
+          message={t('link.unlinkNote') + warning}
+          confirmLabel={t('link.unlinkConfirm')}
+          busy={isPending}
+          onConfirm={unlink}
+          onCancel={() => setIsAsking(false)}
+        />
+      )}
     </>
   );
 }

@@ -20,25 +20,25 @@ export function TopBarBanners(): ReactElement {
   const isOnline = reachability === 'online';
   return (
     <>
-      {(!isOnline || hasFailedRead || sending === 'failing') && (
-        <Notice
-          tone="caution"
-          icon={isOnline ? undefined : 'wifi-off'}
-          title={t(isOnline ? 'shell.partlyFailing' : `shell.${reachability}`)}
-          message={t(sending === 'done' ? 'shell.showingSaved' : 'shell.editsQueued')}
-          style={styles.banner}
-        />
-      )}
       {refused && (
         <Notice
           tone="problem"
-          title={t(`shell.refused.${refused.queue}`)}
+          title={t(`shell.refused.${refused.subject}`)}
           message={
             refused.refusal.code === 'no_mattress'
               ? t('shell.refused.earlierMattress')
               : t(`errors.${refused.refusal.code}`, { defaultValue: refused.refusal.message })
           }
           action={{ label: t('common.close'), onPress: refused.dismiss }}
+          style={styles.banner}
+        />
+      )}
+      {(!isOnline || hasFailedRead || sending === 'failing') && (
+        <Notice
+          tone="caution"
+          icon={isOnline ? undefined : 'wifi-off'}
+          title={t(isOnline ? 'shell.partlyFailing' : `shell.${reachability}`)}
+          message={t(sending === 'done' ? 'shell.showingSaved' : 'shell.editsQueued')}
           style={styles.banner}
         />
       )}

@@ -1,6 +1,5 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
 
 import { useTranslation } from '@/copy';
 import { MattressTimeNote } from '@/features/common/ui/MattressTimeNote';
@@ -16,9 +15,6 @@ import { useCommand } from '../../../lib/useCommand';
 import { useIsRingingScreenShown } from '../../../lib/useIsRingingScreenShown';
 import { styles } from './AlarmCardBody.styles';
 
-/** It stands above the page, so with large text or a phone on its side it scrolls by itself. */
-const MOST_OF_SCREEN = 0.6;
-
 interface IAlarmCardBodyProps {
   state: AlarmState;
   inPage: boolean;
@@ -31,29 +27,24 @@ export function AlarmCardBody({ state, inPage }: IAlarmCardBodyProps): ReactElem
   const statusOf = useAlarmStatus();
   const isCovered = useIsRingingScreenShown();
   const isFocused = useIsFocused();
-  const { height } = useWindowDimensions();
   if (isCovered || !isFocused) return null;
 
   return (
-    <ScrollView
-      style={[styles.frame, !inPage && styles.inHeader, { maxHeight: height * MOST_OF_SCREEN }]}
-    >
-      <Card variant="wash">
-        <AppText variant="figure" role="status" aria-live="polite">
-          {statusOf(state)}
-        </AppText>
-        {online ? (
-          <Button
-            label={t('control.alarm.stop')}
-            variant="outline"
-            busy={isPending}
-            onPress={() => send({})}
-          />
-        ) : (
-          <AppText variant="note">{t('control.alarm.offline')}</AppText>
-        )}
-        <MattressTimeNote />
-      </Card>
-    </ScrollView>
+    <Card variant="wash" style={!inPage && styles.inHeader}>
+      <AppText variant="figure" role="status" aria-live="polite">
+        {statusOf(state)}
+      </AppText>
+      {online ? (
+        <Button
+          label={t('control.alarm.stop')}
+          variant="outline"
+          busy={isPending}
+          onPress={() => send({})}
+        />
+      ) : (
+        <AppText variant="note">{t('control.alarm.offline')}</AppText>
+      )}
+      <MattressTimeNote />
+    </Card>
   );
 }

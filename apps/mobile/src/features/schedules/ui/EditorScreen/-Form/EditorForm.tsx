@@ -175,15 +175,16 @@ export function EditorForm({ id, date, items, plan, now }: IEditorFormProps): Re
           />
         </BottomSheet>
       )}
-      <ConfirmSheet
-        visible={guard.isAsking}
-        title={t('schedules.editor.leaveTitle')}
-        message={t('schedules.editor.leaveMessage')}
-        confirmLabel={t('schedules.refusal.discard')}
-        cancelLabel={t('schedules.editor.stay')}
-        onConfirm={guard.leave}
-        onCancel={guard.stay}
-      />
+      {guard.isAsking && (
+        <ConfirmSheet
+          title={t('schedules.editor.leaveTitle')}
+          message={t('schedules.editor.leaveMessage')}
+          confirmLabel={t('schedules.refusal.discard')}
+          cancelLabel={t('schedules.editor.stay')}
+          onConfirm={guard.leave}
+          onCancel={guard.stay}
+        />
+      )}
     </Page>
   );
 }
