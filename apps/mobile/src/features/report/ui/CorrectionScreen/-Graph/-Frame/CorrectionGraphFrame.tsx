@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 
@@ -37,6 +37,8 @@ export function CorrectionGraphFrame(props: ICorrectionGraphFrameProps): ReactEl
   const palette = usePalette();
   const words = useReportWords();
   const [dragged, setDragged] = useState<Trim | null>(null);
+  // The gestures read this copy, so that they need not be set up again at each move.
+  const latest = useRef<Trim | null>(null);
   const { recording } = session;
   const { from, to } = dragged ?? trim;
   const plot = width - 2 * INSET;
@@ -47,17 +49,17 @@ export function CorrectionGraphFrame(props: ICorrectionGraphFrameProps): ReactEl
     { x: right, width: plot - right },
   ];
 
-  const trimAt = (x: number): Trim =>
-    dragTrim(recording, { from, to }, (x - TOUCH_MARGIN - INSET) / plot);
-
-  function drag(x: number): void {
-    const next = trimAt(x);
-    if (next.from !== from || next.to !== to) setDragged(next);
+  function drag(x: number): Trim {
+    const before = latest.current ?? trim;
+    const next = dragTrim(recording, before, (x - TOUCH_MARGIN - INSET) / plot);
+    if (next.from !== before.from || next.to !== before.to) setDragged(next);
+    return (latest.current = next);
   }
 
   function drop(x: number): void {
+    onChange(drag(x));
+    latest.current = null;
     setDragged(null);
-    onChange(trimAt(x));
   }
 
   return (
