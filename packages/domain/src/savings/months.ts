@@ -1,4 +1,4 @@
-import { shiftDate, daysBetween, type LocalDate } from '../time';
+import { listDates, daysBetween, type LocalDate } from '../time';
 
 /** `YYYY-MM`. A night belongs to the month of its evening. */
 export type SavingsMonth = string;
@@ -18,5 +18,5 @@ export function shiftMonth(month: SavingsMonth, by: number): SavingsMonth {
 export function nightsOfMonth(month: SavingsMonth): LocalDate[] {
   const first = `${month}-01`;
   const length = daysBetween(first, `${shiftMonth(month, 1)}-01`);
-  return Array.from({ length }, (_, day) => shiftDate(first, day));
+  return listDates(first, length);
 }

@@ -14,6 +14,10 @@ export function shiftDate(date: LocalDate, days: number): LocalDate {
   return toIso(Date.parse(date) + days * DAY_MS).slice(0, 10);
 }
 
+export function listDates(first: LocalDate, length: number): LocalDate[] {
+  return Array.from({ length }, (_, day) => shiftDate(first, day));
+}
+
 export function daysBetween(from: LocalDate, to: LocalDate): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }

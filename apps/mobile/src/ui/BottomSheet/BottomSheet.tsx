@@ -23,7 +23,6 @@ import { addOpenSheet } from './openSheets';
 const MAX_TITLE_GROWTH = 1.4;
 
 interface IBottomSheetProps {
-  visible: boolean;
   title: string;
   /** The close button, a tap outside, Android's back button and the escape gesture all call it. */
   onClose: () => void;
@@ -34,8 +33,8 @@ interface IBottomSheetProps {
   children: ReactNode;
 }
 
+/** Open for as long as it is mounted. */
 export function BottomSheet({
-  visible,
   title,
   onClose,
   busy = false,
@@ -55,10 +54,10 @@ export function BottomSheet({
     scroll.current?.scrollTo({ y: 0 });
   }
   const closeFromOutside = useEffectEvent(close);
-  useEffect(() => (visible ? addOpenSheet(() => closeFromOutside()) : undefined), [visible]);
+  useEffect(() => addOpenSheet(() => closeFromOutside()), []);
   return (
     <Modal
-      visible={visible}
+      visible
       aria-label={title}
       transparent
       statusBarTranslucent

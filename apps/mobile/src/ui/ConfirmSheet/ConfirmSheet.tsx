@@ -30,7 +30,7 @@ export function ConfirmSheet({
 }: IConfirmSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <BottomSheet visible title={title} busy={busy} onClose={onCancel}>
+    <BottomSheet title={title} busy={busy} onClose={onCancel}>
       <AppText>{message}</AppText>
       <Button label={confirmLabel} variant="danger" busy={busy} onPress={onConfirm} />
       <Button

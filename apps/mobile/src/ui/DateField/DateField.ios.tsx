@@ -28,17 +28,19 @@ export function DateField(props: IDateFieldProps): ReactElement {
   return (
     <>
       <DateFace field={props} onPress={() => setDraft(props.value)} />
-      <BottomSheet visible={draft !== null} title={props.label} onClose={() => setDraft(null)}>
-        <DateTimePicker
-          {...datePickerProps({ ...props, value, onChange: setDraft })}
-          accessibilityLabel={props.label}
-          display="inline"
-          locale={PICKER_LOCALES[locale]}
-          accentColor={palette.accent}
-          style={{ alignSelf: 'center' }}
-        />
-        <Button label={t('common.done')} onPress={confirm} />
-      </BottomSheet>
+      {draft !== null && (
+        <BottomSheet title={props.label} onClose={() => setDraft(null)}>
+          <DateTimePicker
+            {...datePickerProps({ ...props, value, onChange: setDraft })}
+            accessibilityLabel={props.label}
+            display="inline"
+            locale={PICKER_LOCALES[locale]}
+            accentColor={palette.accent}
+            style={{ alignSelf: 'center' }}
+          />
+          <Button label={t('common.done')} onPress={confirm} />
+        </BottomSheet>
+      )}
     </>
   );
 }

@@ -1,4 +1,5 @@
 import {
+  listDates,
   shiftDate,
   DAYS_PER_WEEK,
   daysBetween,
@@ -27,7 +28,7 @@ export function periodOf(kind: PeriodKind, date: LocalDate, lastDate: LocalDate)
 }
 
 export function datesOf({ from, to }: Period): LocalDate[] {
-  return Array.from({ length: daysBetween(from, to) + 1 }, (_, day) => shiftDate(from, day));
+  return listDates(from, daysBetween(from, to) + 1);
 }
 
 export function clampDate(date: LocalDate, { from, to }: Period): LocalDate {

@@ -10,9 +10,3 @@ export function openNightOverTrend(night: LocalDate): void {
 export function openCorrection({ nightOf, id }: SessionSummary): void {
   router.navigate({ pathname: '/correct', params: { night: nightOf, session: id } });
 }
-
-/** A screen that was opened by a link has nothing to go back to. */
-export function closeScreen(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}

@@ -1,6 +1,7 @@
 import {
   DAYS_PER_WEEK,
   isActive,
+  listDates,
   listedDatesOf,
   listOccurrences,
   repeatOf,
@@ -19,10 +20,6 @@ export interface CalendarDay {
   movedAway: Occurrence[];
   isHoliday: boolean;
   isAway: boolean;
-}
-
-export function listDates(first: LocalDate, length: number): LocalDate[] {
-  return Array.from({ length }, (_, day) => shiftDate(first, day));
 }
 
 export function mondayOf(date: LocalDate): LocalDate {

@@ -13,8 +13,3 @@ export function openNewOneOff(date: LocalDate): void {
 export function openScheduleList(): void {
   router.navigate('/schedules');
 }
-
-export function closeEditor(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/schedules');
-}

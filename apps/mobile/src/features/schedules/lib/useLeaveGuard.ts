@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
 import { useRef, useState } from 'react';
 
-import { closeEditor } from './routes';
+import { closeScreen } from '@/features/common/lib/closeScreen';
 
 interface LeaveGuard {
   /** The sleeper tried to leave with changes unsaved. */
@@ -32,7 +32,7 @@ export function useLeaveGuard(hasChanges: boolean): LeaveGuard {
       if (blockedAction) navigation.dispatch(blockedAction);
       // `router.back()` would wait for another render first.
       else if (navigation.canGoBack()) navigation.goBack();
-      else closeEditor();
+      else closeScreen();
     },
   };
 }

@@ -16,7 +16,7 @@ interface ICheckInSheetProps extends IQuestionProps {
 export function CheckInSheet({ answer, onAnswer, onClose }: ICheckInSheetProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <BottomSheet visible title={t('checkIn.title')} onClose={onClose}>
+    <BottomSheet title={t('checkIn.title')} onClose={onClose}>
       {BEST_FIRST.map((rating) => (
         <Button
           key={rating}

@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { closeScreen } from '@/features/common/lib/closeScreen';
 import { linkedDate } from '@/features/common/lib/nightLinks';
 import { Awaiting } from '@/features/common/ui/Awaiting';
 import { TopBar } from '@/features/common/ui/TopBar';
@@ -9,7 +10,6 @@ import { useNightWeek } from '@/hooks/useNights';
 import { EmptyState } from '@/ui/EmptyState';
 import { Page } from '@/ui/Page';
 
-import { closeScreen } from '../../lib/routes';
 import { nightOn } from '../../lib/slotsOf';
 import { MissingGraphs } from '../MissingGraphs';
 import { CorrectionForm } from './-Form';

@@ -24,8 +24,7 @@ interface INightFiguresProps {
 export function NightFigures({ night, usual }: INightFiguresProps): ReactElement {
   const words = useReportWords();
   const { t } = useTranslation();
-  // `name` is kept after closing, so that the sheet keeps its text while it fades out.
-  const [sheet, setSheet] = useState<{ name: RangedFigure; isOpen: boolean } | null>(null);
+  const [explained, setExplained] = useState<RangedFigure | null>(null);
   const figures = nightFiguresOf(night);
   const hasOtherSleep = night.asleepMin > night.main.asleepMin;
   return (
@@ -39,7 +38,7 @@ export function NightFigures({ night, usual }: INightFiguresProps): ReactElement
           )}
           value={figures[name]}
           usual={usual && usual[name]}
-          onPress={() => setSheet({ name, isOpen: true })}
+          onPress={() => setExplained(name)}
         />
       ))}
       <Divider />
@@ -57,12 +56,12 @@ export function NightFigures({ night, usual }: INightFiguresProps): ReactElement
           </View>
         ))}
       </View>
-      {sheet && (
+      {explained && (
         <NightFiguresSheet
-          {...sheet}
+          name={explained}
           night={night}
           usual={usual}
-          onClose={() => setSheet({ ...sheet, isOpen: false })}
+          onClose={() => setExplained(null)}
         />
       )}
     </Card>

@@ -3,12 +3,12 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { closeScreen } from '@/features/common/lib/closeScreen';
 import { linkedDate } from '@/features/common/lib/nightLinks';
 import { TopBar } from '@/features/common/ui/TopBar';
 import { Page } from '@/ui/Page';
 
 import { clampDate } from '../../lib/periods';
-import { closeScreen } from '../../lib/routes';
 import { useReportRange } from '../../lib/useReportRange';
 import { NightView } from '../NightView';
 

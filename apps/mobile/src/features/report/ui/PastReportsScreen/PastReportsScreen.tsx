@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { closeScreen } from '@/features/common/lib/closeScreen';
 import { TopBar } from '@/features/common/ui/TopBar';
 
-import { closeScreen } from '../../lib/routes';
 import { ReportScreen } from '../ReportScreen';
 
 export function PastReportsScreen(): ReactElement {

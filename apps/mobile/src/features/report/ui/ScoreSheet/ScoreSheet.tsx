@@ -41,7 +41,7 @@ export function ScoreSheet({ session, band, onClose }: IScoreSheetProps): ReactE
   }
 
   return (
-    <BottomSheet visible title={t('report.score.title', { score })} onClose={onClose}>
+    <BottomSheet title={t('report.score.title', { score })} onClose={onClose}>
       <AppText variant="sentenceStrong">{mainLoss()}</AppText>
       <AppText>{t(band === 'short' ? 'report.score.aboutShort' : 'report.score.about')}</AppText>
       <Divider />

@@ -38,34 +38,36 @@ export function SleepGoalRow({ goalMin }: { goalMin: number }): ReactElement {
     <View style={styles.footer}>
       <Divider />
       <ListRow title={label} value={format.duration(goalMin)} valueTone="ink" onPress={open} />
-      <BottomSheet visible={isOpen} title={label} onClose={close}>
-        <AppText>{t('report.goal.about', { range: words.range('asleepMin') })}</AppText>
-        <View style={styles.stepper}>
-          <IconButton
-            outlined
-            icon="minus"
-            label={t('common.decrease', { label })}
-            disabled={chosenMin <= SLEEP_GOAL.min}
-            onPress={() => setChosenMin(Math.max(SLEEP_GOAL.min, chosenMin - SLEEP_GOAL.step))}
+      {isOpen && (
+        <BottomSheet title={label} onClose={close}>
+          <AppText>{t('report.goal.about', { range: words.range('asleepMin') })}</AppText>
+          <View style={styles.stepper}>
+            <IconButton
+              outlined
+              icon="minus"
+              label={t('common.decrease', { label })}
+              disabled={chosenMin <= SLEEP_GOAL.min}
+              onPress={() => setChosenMin(Math.max(SLEEP_GOAL.min, chosenMin - SLEEP_GOAL.step))}
+            />
+            <AppText variant="headline" centered aria-live="polite" style={styles.value}>
+              {format.duration(chosenMin)}
+            </AppText>
+            <IconButton
+              outlined
+              icon="plus"
+              label={t('common.increase', { label })}
+              disabled={chosenMin >= SLEEP_GOAL.max}
+              onPress={() => setChosenMin(Math.min(SLEEP_GOAL.max, chosenMin + SLEEP_GOAL.step))}
+            />
+          </View>
+          {error && <Notice tone="problem" message={errorText(error)} />}
+          <Button
+            label={t('common.save')}
+            busy={isPending}
+            onPress={() => mutate({ sleepGoalMin: chosenMin }, { onSuccess: close })}
           />
-          <AppText variant="headline" centered aria-live="polite" style={styles.value}>
-            {format.duration(chosenMin)}
-          </AppText>
-          <IconButton
-            outlined
-            icon="plus"
-            label={t('common.increase', { label })}
-            disabled={chosenMin >= SLEEP_GOAL.max}
-            onPress={() => setChosenMin(Math.min(SLEEP_GOAL.max, chosenMin + SLEEP_GOAL.step))}
-          />
-        </View>
-        {error && <Notice tone="problem" message={errorText(error)} />}
-        <Button
-          label={t('common.save')}
-          busy={isPending}
-          onPress={() => mutate({ sleepGoalMin: chosenMin }, { onSuccess: close })}
-        />
-      </BottomSheet>
+        </BottomSheet>
+      )}
     </View>
   );
 }

@@ -37,7 +37,7 @@ export function EarningRule({ example, recent }: IEarningRuleProps): ReactElemen
         <Icon name="info" size={18} tone="soft" />
       </Tappable>
       {isOpen && (
-        <BottomSheet visible title={t('savings.rule.title')} onClose={() => setIsOpen(false)}>
+        <BottomSheet title={t('savings.rule.title')} onClose={() => setIsOpen(false)}>
           <AppText>{t('savings.rule.text', { threshold })}</AppText>
           {example && (
             <Card variant="wash">

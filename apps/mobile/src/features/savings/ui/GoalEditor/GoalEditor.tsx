@@ -38,7 +38,6 @@ export function GoalEditor({ month, goal, suggested, onClose }: IGoalEditorProps
 
   return (
     <BottomSheet
-      visible
       title={t('savings.goal.title')}
       hasUnsavedText={formState.isDirty}
       onClose={onClose}

@@ -76,14 +76,14 @@ export function RecordTiles({ tally, clock }: IRecordTilesProps): ReactElement {
         )}
       </StatGrid>
       {sheet === 'streak' && (
-        <BottomSheet visible title={t('savings.streak.title')} onClose={close}>
+        <BottomSheet title={t('savings.streak.title')} onClose={close}>
           <AppText>{t('savings.streak.help')}</AppText>
           <AppText>{t('savings.streak.helpPauses')}</AppText>
           <AppText>{t('savings.streak.helpAway')}</AppText>
         </BottomSheet>
       )}
       {sheet === 'milestones' && (
-        <BottomSheet visible title={t('savings.milestones.title')} onClose={close}>
+        <BottomSheet title={t('savings.milestones.title')} onClose={close}>
           <View>
             {milestones.map(({ points, nightOf }) => (
               <ListRow

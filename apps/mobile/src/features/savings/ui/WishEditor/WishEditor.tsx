@@ -77,7 +77,6 @@ export function WishEditor({ wish, wishes, tally, onClose }: IWishEditorProps): 
 
   return (
     <BottomSheet
-      visible
       title={t(stored ? 'savings.wish.change' : 'savings.wish.make')}
       hasUnsavedText={isChanged}
       onClose={onClose}

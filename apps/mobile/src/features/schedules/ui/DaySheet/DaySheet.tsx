@@ -89,7 +89,7 @@ export function DaySheet({ date, plan, now, onClose }: IDaySheetProps): ReactEle
 
   // One sheet holds both steps, since iOS cannot present a second while the first is closing.
   return (
-    <BottomSheet visible title={format.dateWithWeekday(date)} onClose={onClose}>
+    <BottomSheet title={format.dateWithWeekday(date)} onClose={onClose}>
       {moving ? (
         <MoveRunForm runKey={moving} plan={plan} now={now} onDone={onClose} />
       ) : (

@@ -2,12 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { closeScreen } from '@/features/common/lib/closeScreen';
 import { linkedDate } from '@/features/common/lib/nightLinks';
 import { TopBar } from '@/features/common/ui/TopBar';
 import { AlarmCard } from '@/features/control/ui/AlarmCard';
 import { Page } from '@/ui/Page';
 
-import { closeEditor } from '../../lib/routes';
 import { usePlans } from '../../lib/usePlans';
 import { SchedulesPlaceholder } from '../SchedulesPlaceholder';
 import { EditorForm } from './-Form';
@@ -21,7 +21,7 @@ export function EditorScreen(): ReactElement {
       <TopBar
         title={t(id ? 'schedules.editor.editTitle' : 'schedules.editor.addTitle')}
         kind="back"
-        onPress={closeEditor}
+        onPress={closeScreen}
       >
         <AlarmCard />
       </TopBar>

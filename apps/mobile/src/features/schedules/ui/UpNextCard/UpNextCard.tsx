@@ -94,7 +94,7 @@ export function UpNextCard({ isLead = false, alarmNote }: IUpNextCardProps): Rea
       item && repeatOf(item) !== 'once' ? 'schedules.once.everyTime' : 'schedules.list.edit',
     );
     return (
-      <BottomSheet visible title={t('schedules.once.title')} onClose={close}>
+      <BottomSheet title={t('schedules.once.title')} onClose={close}>
         <MoveRunForm
           runKey={run}
           plan={wanted}

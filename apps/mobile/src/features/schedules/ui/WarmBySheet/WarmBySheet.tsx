@@ -52,7 +52,7 @@ export function WarmBySheet({ plan, now, tonight, onClose }: IWarmBySheetProps):
   const replaces = moved !== null && moved.at > now && moved.at !== at && !moved.skip;
 
   return (
-    <BottomSheet visible title={t('schedules.editor.time.heater')} onClose={onClose}>
+    <BottomSheet title={t('schedules.editor.time.heater')} onClose={onClose}>
       <ChipTabs
         kind="choice"
         label={t('schedules.editor.time.heater')}

@@ -4,13 +4,13 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/copy';
+import { closeScreen } from '@/features/common/lib/closeScreen';
 import type { RatedNight, SessionWithEpochs } from '@/storage/nightReader';
 import { AppText } from '@/ui/AppText';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Page } from '@/ui/Page';
 
-import { closeScreen } from '../../../lib/routes';
 import { trimToCorrection, type Trim } from '../../../lib/trim';
 import { useCorrectionActions } from '../../../lib/useCorrectionActions';
 import { CorrectionGraph } from '../-Graph';

@@ -2,9 +2,9 @@ import type { SessionSummary } from '@smart-mattress/contract';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
+import { closeScreen } from '@/features/common/lib/closeScreen';
 import { Button } from '@/ui/Button';
 
-import { closeScreen } from '../../../lib/routes';
 import { useCorrectionActions } from '../../../lib/useCorrectionActions';
 
 export function CorrectionNotMe({ session }: { session: SessionSummary }): ReactElement {

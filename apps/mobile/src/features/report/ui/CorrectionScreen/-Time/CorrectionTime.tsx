@@ -48,25 +48,23 @@ export function CorrectionTime({
         onPress={() => setSheet({ isOpen: true, time, isRefused: false })}
         style={styles.button}
       />
-      <BottomSheet
-        visible={sheet.isOpen}
-        title={t(`report.correction.${end}Title`)}
-        onClose={close}
-      >
-        <TimeField
-          label={t(`report.correction.${end}Title`)}
-          value={sheet.time}
-          onChange={(picked) => setSheet({ isOpen: true, time: picked, isRefused: false })}
-        />
-        <Notice
-          tone={sheet.isRefused ? 'problem' : 'info'}
-          message={t(
-            'report.correction.limits',
-            clockSpan(whole, ...limitsOfEnd(recording, trim, end)),
-          )}
-        />
-        <Button label={t('common.done')} onPress={confirm} />
-      </BottomSheet>
+      {sheet.isOpen && (
+        <BottomSheet title={t(`report.correction.${end}Title`)} onClose={close}>
+          <TimeField
+            label={t(`report.correction.${end}Title`)}
+            value={sheet.time}
+            onChange={(picked) => setSheet({ isOpen: true, time: picked, isRefused: false })}
+          />
+          <Notice
+            tone={sheet.isRefused ? 'problem' : 'info'}
+            message={t(
+              'report.correction.limits',
+              clockSpan(whole, ...limitsOfEnd(recording, trim, end)),
+            )}
+          />
+          <Button label={t('common.done')} onPress={confirm} />
+        </BottomSheet>
+      )}
     </View>
   );
 }

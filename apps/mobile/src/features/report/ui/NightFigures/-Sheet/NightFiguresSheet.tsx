@@ -16,7 +16,6 @@ interface INightFiguresSheetProps {
   name: RangedFigure;
   night: FullNight;
   usual: NightAverages | null;
-  isOpen: boolean;
   onClose: () => void;
 }
 
@@ -24,7 +23,6 @@ export function NightFiguresSheet({
   name,
   night,
   usual,
-  isOpen,
   onClose,
 }: INightFiguresSheetProps): ReactElement {
   const words = useReportWords();
@@ -47,7 +45,7 @@ export function NightFiguresSheet({
   }
 
   return (
-    <BottomSheet visible={isOpen} title={t(`report.figures.${name}`)} onClose={onClose}>
+    <BottomSheet title={t(`report.figures.${name}`)} onClose={onClose}>
       <AppText variant="sentenceStrong">{verdict()}</AppText>
       <AppText>{t(`report.explain.${name}`)}</AppText>
       {usual?.[name] !== null && (

@@ -41,7 +41,7 @@ export function StampSheet({ recent, alarms, lastNight, onClose }: IStampSheetPr
   }
 
   return (
-    <BottomSheet visible title={t('savings.stamps.title')} onClose={onClose}>
+    <BottomSheet title={t('savings.stamps.title')} onClose={onClose}>
       <AppText>{t('savings.stamps.help', { minutes: STEADY_RISING_MIN })}</AppText>
       <SectionHeader title={t('savings.stamps.fourWeeks')} note={countStamps(days)} />
       <StampGrid days={days} />

@@ -68,7 +68,7 @@ export function AwayEditor({ plan, now, current, onClose }: IAwayEditorProps): R
   );
 
   return (
-    <BottomSheet visible title={t('schedules.away.title')} onClose={onClose}>
+    <BottomSheet title={t('schedules.away.title')} onClose={onClose}>
       <AppText tone="soft">{t('schedules.away.rule')}</AppText>
       <View style={styles.dates}>
         <View style={styles.date}>

@@ -158,11 +158,7 @@ export function EditorForm({ id, date, items, plan, now }: IEditorFormProps): Re
         />
       )}
       {isMovingOnce && nextRun && (
-        <BottomSheet
-          visible
-          title={t('schedules.once.title')}
-          onClose={() => setIsMovingOnce(false)}
-        >
+        <BottomSheet title={t('schedules.once.title')} onClose={() => setIsMovingOnce(false)}>
           <MoveRunForm
             runKey={nextRun}
             plan={wanted}

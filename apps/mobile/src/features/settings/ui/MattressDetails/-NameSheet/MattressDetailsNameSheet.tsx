@@ -38,7 +38,6 @@ export function MattressDetailsNameSheet({
 
   return (
     <BottomSheet
-      visible
       title={t('settings.mattress')}
       busy={isPending}
       hasUnsavedText={formState.isDirty}

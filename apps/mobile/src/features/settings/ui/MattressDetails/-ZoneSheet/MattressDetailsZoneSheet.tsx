@@ -42,7 +42,7 @@ export function MattressDetailsZoneSheet({
 
   if (zone !== null && notes.length > 0) {
     return (
-      <BottomSheet visible title={t('settings.timeZone')} onClose={onClose}>
+      <BottomSheet title={t('settings.timeZone')} onClose={onClose}>
         <AppText>{t('settings.zoneChanged', { zone })}</AppText>
         {notes.map((note) => (
           <Notice key={note} tone="caution" message={note} />
@@ -53,7 +53,7 @@ export function MattressDetailsZoneSheet({
   }
 
   return (
-    <BottomSheet visible title={t('settings.timeZone')} busy={isPending} onClose={onClose}>
+    <BottomSheet title={t('settings.timeZone')} busy={isPending} onClose={onClose}>
       {zone === null ? (
         <MattressDetailsZoneList current={current} onChoose={choose} />
       ) : (
