@@ -20,6 +20,12 @@ export async function countWriteTransactions() {
   return Number(rows[0].next);
 }
 
+/** The cluster's processes, but for the one that answers this. */
+export async function listPostgresPids(): Promise<number[]> {
+  const others = 'select pid from pg_stat_activity where pid <> pg_backend_pid()';
+  return (await runOnPostgres(others)).rows.map(({ pid }) => pid);
+}
+
 /** An empty database: a schema of its own under TEST_DATABASE_URL, or else `fallback`. */
 export async function createTestDatabase(fallback = ':memory:') {
   if (!POSTGRES_URL) return { database: fallback, drop: async () => {} };
