@@ -4,7 +4,6 @@ import compress from '@fastify/compress';
 import { SECOND_MS } from '@smart-mattress/domain';
 import fastify, { LogController, type FastifyError, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import type { Logger } from 'pino';
 import type { z } from 'zod';
 
@@ -24,6 +23,7 @@ import { addRoutes, type Handlers } from './http/addRoutes';
 import { MAX_BODY_KB, refuseConnection, sendError } from './http/errors';
 import { describeRoutes } from './http/openapi';
 import { servePreview } from './http/preview';
+import { listSecurityHeaders } from './http/securityHeaders';
 import { serializerFor } from './http/serializerFor';
 import { notificationHandlers } from './notifications/routes';
 import { savingsHandlers } from './savings/routes';
@@ -65,13 +65,8 @@ const HANDLERS: Handlers = {
 const COMPRESS_FROM_BYTES = 32 * 1024;
 const SHUTDOWN_GRACE_MS = 3 * SECOND_MS;
 
-// Built once: @fastify/helmet builds it again for each request.
-const setSecurityHeaders = helmet({
-  contentSecurityPolicy: {
-    useDefaults: false,
-    directives: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
-  },
-});
+/** A route may set its own instead. */
+const DEFAULT_HEADERS = Object.entries({ ...listSecurityHeaders(), 'cache-control': 'no-store' });
 
 function setUpJson(app: FastifyInstance): void {
   app.setValidatorCompiler(validatorCompiler);
@@ -112,7 +107,8 @@ export async function buildApp(context: Context, options: AppOptions): Promise<F
     setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
   });
   app.addHook('onSend', (_, reply, payload, done) => {
-    if (!reply.hasHeader('cache-control')) reply.header('cache-control', 'no-store');
+    for (const [name, value] of DEFAULT_HEADERS)
+      if (!reply.hasHeader(name)) reply.header(name, value);
     // Otherwise the shutdown would wait for the answered polls' connections to time out.
     if (context.wakeups.isClosing) reply.header('connection', 'close');
     done(null, payload);
@@ -128,9 +124,6 @@ export async function buildApp(context: Context, options: AppOptions): Promise<F
       },
     );
   }
-  app.addHook('onRequest', (request, reply, done) =>
-    setSecurityHeaders(request.raw, reply.raw, () => done()),
-  );
   await app.register(compress, {
     threshold: COMPRESS_FROM_BYTES,
     encodings: ['br', 'gzip'],

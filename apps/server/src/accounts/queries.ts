@@ -1,6 +1,6 @@
 import type { Instant } from '@smart-mattress/domain';
-import { sql } from 'kysely';
 
+import { prepare, type Slots } from '../db/prepare';
 import type { AccountRow, Db, Schema, Trx } from '../db/schema';
 
 export function findAccountByEmail(db: Db, email: string): Promise<AccountRow | undefined> {
@@ -85,10 +85,16 @@ export async function insertToken(trx: Trx, row: Schema['tokens'], max: number):
 
 export type TokenHolder = Pick<AccountRow, 'id' | 'membershipActive'> & { lastUsedAt: Instant };
 
+const TOKEN_HOLDER = prepare((db, slot: Slots<{ hash: string }>) =>
+  db
+    .selectFrom('tokens')
+    .innerJoin('accounts', 'accounts.id', 'tokens.accountId')
+    .select(['id', 'membershipActive', 'lastUsedAt'])
+    .where('hash', '=', slot('hash')),
+);
+
 export async function findAccountByToken(db: Db, hash: string): Promise<TokenHolder | undefined> {
-  const { rows } = await sql<TokenHolder>`select id, "membershipActive", "lastUsedAt"
-    from tokens join accounts on id = "accountId" where hash = ${hash}`.execute(db);
-  return rows[0];
+  return (await TOKEN_HOLDER.read(db, { hash }))[0];
 }
 
 export async function markTokenUsed(trx: Trx, hash: string, lastUsedAt: Instant): Promise<void> {

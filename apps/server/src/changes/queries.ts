@@ -1,16 +1,22 @@
 import type { Topic } from '@smart-mattress/contract';
 import type { Instant } from '@smart-mattress/domain';
-import { sql } from 'kysely';
 
-import { enqueue } from '../db/enqueue';
+import { prepare, type Slots } from '../db/prepare';
 import type { Db, Trx } from '../db/schema';
 
+const RAISE_VERSION = prepare((db, slot: Slots<{ ownerId: string; topic: Topic }>) =>
+  db
+    .insertInto('topics')
+    .values({ ownerId: slot('ownerId'), topic: slot('topic'), version: 1 })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['ownerId', 'topic'])
+        .doUpdateSet((eb) => ({ version: eb('topics.version', '+', 1) })),
+    ),
+);
+
 export function raiseVersion(trx: Trx, ownerId: string, topic: Topic): Promise<void> {
-  return enqueue(
-    trx,
-    sql`insert into topics ("ownerId", topic, version) values (${ownerId}, ${topic}, 1)
-      on conflict ("ownerId", topic) do update set version = topics.version + 1`,
-  );
+  return RAISE_VERSION.enqueue(trx, { ownerId, topic });
 }
 
 interface VersionRow {
@@ -20,13 +26,16 @@ interface VersionRow {
   lastSeenAt: Instant | null;
 }
 
-/** Each row also has the membership and the last heartbeat, which spares a poll two queries. */
-export function listVersions(db: Db, ownerId: string): Promise<VersionRow[]> {
-  return db
+const VERSIONS = prepare((db, slot: Slots<{ ownerId: string }>) =>
+  db
     .selectFrom('accounts')
     .leftJoin('topics', 'topics.ownerId', 'accounts.id')
     .leftJoin('mattresses', 'mattresses.ownerId', 'accounts.id')
     .select(['topic', 'version', 'membershipActive', 'lastSeenAt'])
-    .where('accounts.id', '=', ownerId)
-    .execute();
+    .where('accounts.id', '=', slot('ownerId')),
+);
+
+/** Each row also has the membership and the last heartbeat, which spares a poll two queries. */
+export function listVersions(db: Db, ownerId: string): Promise<VersionRow[]> {
+  return VERSIONS.read(db, { ownerId });
 }

@@ -11,10 +11,11 @@ import type { PollResult, WaitLimit } from '../db/wakeups';
 import { storeEvents } from '../history/storeEvents';
 import { EMPTY_REPORT, isLinked, lostPlanOf, type PlanReport } from '../mattresses/mattress';
 import { followsLostLinkChange, parsePlanVersion } from '../mattresses/planVersion';
-import { findMattress, lockMattress, updateMattress } from '../mattresses/queries';
+import { lockMattress, updateMattress } from '../mattresses/queries';
 import { insertOfflineSpell } from '../mattresses/timelineQueries';
 import { recordAllRuns } from '../schedules/askedRuns';
 import { planOf } from './plan';
+import { readSyncSource } from './queries';
 import { isControllerAhead, recoverFromController } from './recovery';
 
 type Reported = Pick<MattressRow, 'firmware' | 'seq' | 'state' | 'report'>;
@@ -125,12 +126,11 @@ async function readAnswer(
   request: SyncRequest,
   now: Instant,
 ): Promise<PollResult<Answer>> {
-  const mattress = (await findMattress(db, 'id', before.id))!;
+  const source = await readSyncSource(db, before.id, now);
+  const { mattress, mayHaveCommands } = source;
   const { pairingCode, uploadCount } = mattress;
-  const [plan, commands] = await Promise.all([
-    planOf(db, mattress, now),
-    isLinked(mattress) ? listUndelivered(db, mattress.linkId, now) : [],
-  ]);
+  const plan = planOf(source, now);
+  const commands = mayHaveCommands ? await listUndelivered(db, mattress.linkId!, now) : [];
   const heldVersion = request.held?.version;
   const hasNewPlan = plan.version !== heldVersion && !lostPlanOf(mattress);
   // The database may have gone back during this call, in a failover. The next call mends it.

@@ -1,24 +1,27 @@
-import { CompiledQuery } from 'kysely';
-import type { DatabaseConnection, Driver, QueryResult, TransactionSettings } from 'kysely';
-import type pg from 'pg';
+import { CompiledQuery, SelectQueryNode } from 'kysely';
+import type { DatabaseConnection, Driver, TransactionSettings } from 'kysely';
+import pg from 'pg';
 
-import { isEnqueued } from './enqueue';
 import type { PostgresClients } from './PostgresClients';
+import type { EarlyResult, PreparedQuery } from './prepare';
 
-const MAX_PREPARED_STATEMENTS = 500;
+const MAX_NAMED_STATEMENTS = 500;
 /** A statement with more has a list of values, so its text will hardly come again. */
-const MAX_PREPARED_PARAMETERS = 50;
+const MAX_NAMED_PARAMETERS = 50;
 /** PostgreSQL's code for a prepared statement whose table a newer server has since migrated. */
 const STALE_STATEMENT = '0A000';
 
-const statementNames = new Map<string, string>();
+const namedStatements = new Map<string, pg.QueryConfig>();
 
 /** PostgreSQL parses and plans a statement that has a name only once on each connection. */
-function nameOf({ sql, parameters }: CompiledQuery): string | undefined {
-  if (parameters.length === 0 || parameters.length > MAX_PREPARED_PARAMETERS) return undefined;
-  if (!statementNames.has(sql) && statementNames.size < MAX_PREPARED_STATEMENTS)
-    statementNames.set(sql, `s${statementNames.size}`);
-  return statementNames.get(sql);
+function statementOf({ sql, parameters, isPrepared }: PreparedQuery): pg.QueryConfig | string {
+  const { size } = namedStatements;
+  const mayComeAgain = parameters.length > 0 && parameters.length <= MAX_NAMED_PARAMETERS;
+  if (!namedStatements.has(sql) && (isPrepared || (mayComeAgain && size < MAX_NAMED_STATEMENTS))) {
+    // Inherited, since `pg` copies a config's own fields at each query, and slowly.
+    namedStatements.set(sql, Object.create({ name: `s${size}`, text: sql }));
+  }
+  return namedStatements.get(sql) ?? sql;
 }
 
 /**
@@ -27,16 +30,21 @@ function nameOf({ sql, parameters }: CompiledQuery): string | undefined {
  */
 class PipelinedConnection implements DatabaseConnection {
   #borrowed: pg.PoolClient | undefined;
+  #begun: Promise<unknown> | undefined;
   /** After it PostgreSQL refuses the rest of the transaction, with errors that do not say why. */
   #firstError: Error | undefined;
 
   constructor(private readonly clients: PostgresClients) {}
 
-  async executeQuery<Row>(query: CompiledQuery): Promise<QueryResult<Row>> {
+  async executeQuery<Row>(query: PreparedQuery<Row>): Promise<EarlyResult<Row>> {
+    // Behind a BEGIN that failed, a write would be committed on its own.
+    if (!SelectQueryNode.is(query.query)) await this.#begun;
     const result = this.#send(this.#borrowed ?? (await this.clients.shared()), query);
-    if (isEnqueued(query)) {
-      result.catch(() => {});
-      return { rows: [] };
+    if (query.isPrepared) {
+      // Kysely holds a transaction's next statement back until this returns.
+      const rowsToCome = result.then(({ rows }) => rows);
+      rowsToCome.catch(() => {});
+      return { rows: [], rowsToCome };
     }
     const { rows, rowCount } = await result;
     return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
@@ -48,12 +56,13 @@ class PipelinedConnection implements DatabaseConnection {
 
   async begin({ isolationLevel = 'read committed' }: TransactionSettings): Promise<void> {
     const client = (this.#borrowed = await this.clients.borrow());
-    this.#send(client, CompiledQuery.raw(`begin isolation level ${isolationLevel}`)).catch(() =>
-      client.connection.stream.destroy(),
-    );
+    this.#begun = this.#send(client, CompiledQuery.raw(`begin isolation level ${isolationLevel}`));
+    this.#begun.catch(() => {});
   }
 
   async end(command: 'COMMIT' | 'ROLLBACK'): Promise<void> {
+    // PostgreSQL knows nothing of a statement that `pg` failed to send, and would commit the rest.
+    if (command === 'COMMIT' && this.#firstError) throw this.#firstError;
     const result = await this.#send(this.#borrowed!, CompiledQuery.raw(command));
     if (result.command !== command) throw this.#firstError;
   }
@@ -69,15 +78,22 @@ class PipelinedConnection implements DatabaseConnection {
       stream.cork();
       setImmediate(() => stream.uncork());
     }
-    const config = { name: nameOf(query), text: query.sql, values: query.parameters as unknown[] };
+    // `pg` takes a config here as it takes a text, but its types do not say so.
+    const statement = statementOf(query) as string;
     return new Promise((resolve, reject) => {
-      client.query(config, (error: NodeJS.ErrnoException | null, result) => {
-        if (!error) return resolve(result);
-        // Either fault will be on the other connections too, so they are not tried one by one.
-        if (error.message === 'Query read timeout' || error.code === STALE_STATEMENT)
-          this.clients.dropAll();
-        reject((this.#firstError ??= error));
-      });
+      client.query(
+        statement,
+        query.parameters as unknown[],
+        (error: NodeJS.ErrnoException, result) => {
+          if (!error) return resolve(result);
+          // Either fault will be on the other connections too, so they are not tried one by one.
+          if (error.message === 'Query read timeout' || error.code === STALE_STATEMENT)
+            this.clients.dropAll();
+          // When it cannot send a value, `pg` closes the statement but goes on taking it for prepared.
+          else if (!(error instanceof pg.DatabaseError)) stream.destroy();
+          reject((this.#firstError ??= error));
+        },
+      );
     });
   }
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 
 import { SECOND_MS } from '@smart-mattress/domain';
 import { Kysely, PostgresAdapter, PostgresDialect, sql } from 'kysely';
@@ -13,11 +13,13 @@ import type { Schema, Trx } from './schema';
 import type { Wakeups } from './wakeups';
 
 const CHANNEL = 'smart_mattress';
+/** Each NOTIFY interrupts every listening process, so wake-ups that follow one closely are gathered. */
+const NOTIFY_PAUSE_MS = 5;
 /**
  * Socket errors; the classes for connection, rollback, resources, shutdown and I/O; then read-only,
- * the idle and lock time-outs, and a stale prepared statement.
+ * the idle and lock time-outs, and a prepared statement that is stale or whose parsing timed out.
  */
-const OUTAGE_CODE = /^(E(?!RR_)[A-Z_]+$|08|40|53|57|58|25006|25P03|55P03|0A000)/;
+const OUTAGE_CODE = /^(E(?!RR_)[A-Z_]+$|08|40|53|57|58|25006|25P03|55P03|0A000|26000)/;
 /** `pg` gives these no code. */
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout ex|Query read timeout|Client (has encountered|was closed))/;
@@ -82,6 +84,7 @@ export async function openPostgres(url: string, wakeups: Wakeups): Promise<Engin
         for (const key of keys) unsentKeys.add(key);
         break;
       }
+      await sleep(NOTIFY_PAUSE_MS);
     } while (unsentKeys.size > 0);
     sending = undefined;
   }

@@ -63,6 +63,12 @@ export async function openStore(database: string): Promise<Store> {
 
   async function write<T>(work: (trx: Trx) => Promise<T>): Promise<T> {
     const { statements, keysToWake }: Pending = { statements: new Map(), keysToWake: new Set() };
+    function wakePolls(): void {
+      for (const key of keysToWake) {
+        wakeups.wake(key);
+        engine.broadcast(key);
+      }
+    }
     const result = await engine
       .transact(async (trx) => {
         pending.set(trx, { statements, keysToWake });
@@ -71,13 +77,14 @@ export async function openStore(database: string): Promise<Store> {
         return value;
       })
       .catch((error: Error) => {
-        if (engine.isOutage(error)) writeCheck.noteFailure();
+        if (engine.isOutage(error)) {
+          writeCheck.noteFailure();
+          // Perhaps only the commit's answer was lost. The caller's next try would then wake nobody.
+          wakePolls();
+        }
         throw error;
       });
-    for (const key of keysToWake) {
-      wakeups.wake(key);
-      engine.broadcast(key);
-    }
+    wakePolls();
     return result;
   }
 

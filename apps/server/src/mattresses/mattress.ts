@@ -14,6 +14,14 @@ export interface PlanReport {
   refused: RefusedItem[];
 }
 
+const parsedReports = new WeakMap<object, PlanReport>();
+
+/** Parsed once for each row that is read, since a report can run to thousands of dates. */
+export function reportOf(mattress: Readonly<Pick<MattressRow, 'report'>>): PlanReport {
+  if (!parsedReports.has(mattress)) parsedReports.set(mattress, JSON.parse(mattress.report));
+  return parsedReports.get(mattress)!;
+}
+
 export const EMPTY_REPORT = JSON.stringify({ held: null, refused: [] } satisfies PlanReport);
 
 const AT_REST = deviceState.parse({
@@ -23,16 +31,22 @@ const AT_REST = deviceState.parse({
   heaterLevel: 1,
 });
 
-export function isLinked(mattress: MattressRow): mattress is LinkedMattress {
+type OfLink = Pick<MattressRow, 'linkId'>;
+type Linked<Row> = Row & Pick<LinkColumns, keyof Row & keyof LinkColumns>;
+
+export function isLinked<Row extends OfLink>(mattress: Row): mattress is Linked<Row> {
   return mattress.linkId !== null;
 }
 
-export function noMattressError(): ApiError {
+function noMattressError(): ApiError {
   return new ApiError('no_mattress', 'The mattress is not linked to this account');
 }
 
 /** With `linkId`, the mattress must still be on that link. */
-export function requireLinked(mattress: MattressRow | undefined, linkId?: string): LinkedMattress {
+export function requireLinked<Row extends OfLink>(
+  mattress: Row | undefined,
+  linkId?: string,
+): Linked<Row> {
   if (mattress && isLinked(mattress) && (linkId ?? mattress.linkId) === mattress.linkId)
     return mattress;
   throw noMattressError();
@@ -66,5 +80,5 @@ export function ownerlessColumns(): Pick<
 
 /** The plan that an unlinked mattress still runs, because a restore has lost its link. */
 export function lostPlanOf(mattress: MattressRow): HeldPlan | null {
-  return isLinked(mattress) ? null : (JSON.parse(mattress.report) as PlanReport).held;
+  return isLinked(mattress) ? null : reportOf(mattress).held;
 }

@@ -2,23 +2,46 @@ import { DEFAULT_TIME_ZONE } from '@smart-mattress/domain';
 import type { AwayRange, Instant, LocalDate } from '@smart-mattress/domain';
 import { sql, type RawBuilder } from 'kysely';
 
+import { prepare, type Prepared, type Slots } from '../db/prepare';
 import type { Db, LinkRow, MattressRow, Trx } from '../db/schema';
 import type { LinkedMattress } from './mattress';
 
 type Key = 'id' | 'serial' | 'ownerId' | 'secretHash';
 
-export function findMattress(db: Db, by: Key, value: string): Promise<MattressRow | undefined> {
-  return db.selectFrom('mattresses').selectAll().where(by, '=', value).executeTakeFirst();
+function prepareForEachKey(
+  isLocking: boolean,
+): Record<Key, Prepared<{ value: string }, MattressRow>> {
+  const by = (key: Key): Prepared<{ value: string }, MattressRow> =>
+    prepare((db, slot: Slots<{ value: string }>) => {
+      const mattress = db.selectFrom('mattresses').selectAll().where(key, '=', slot('value'));
+      return isLocking ? mattress.forUpdate() : mattress;
+    });
+  return {
+    id: by('id'),
+    serial: by('serial'),
+    ownerId: by('ownerId'),
+    secretHash: by('secretHash'),
+  };
+}
+
+const FIND_MATTRESS = prepareForEachKey(false);
+const LOCK_MATTRESS = prepareForEachKey(true);
+
+export async function findMattress(
+  db: Db,
+  by: Key,
+  value: string,
+): Promise<MattressRow | undefined> {
+  return (await FIND_MATTRESS[by].read(db, { value }))[0];
 }
 
 /** Makes every other change to this mattress, its schedules and its commands wait for `trx`. */
-export function lockMattress(trx: Trx, by: Key, value: string): Promise<MattressRow | undefined> {
-  return trx
-    .selectFrom('mattresses')
-    .selectAll()
-    .where(by, '=', value)
-    .forUpdate()
-    .executeTakeFirst();
+export async function lockMattress(
+  trx: Trx,
+  by: Key,
+  value: string,
+): Promise<MattressRow | undefined> {
+  return (await LOCK_MATTRESS[by].read(trx, { value }))[0];
 }
 
 /** False when the serial or the secret is taken. */

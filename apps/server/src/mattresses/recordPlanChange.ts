@@ -18,12 +18,12 @@ export type PlanChange =
 /** Keeps the change for support's timeline, and tells the phones and the controller of it. */
 export function recordPlanChange(
   trx: Trx,
-  { id, ownerId, linkId }: LinkedMattress,
+  { id, ownerId, linkId }: Pick<LinkedMattress, 'id' | 'ownerId' | 'linkId'>,
   change: PlanChange,
   at: Instant,
-  seq?: number,
+  seq: number | null = null,
 ): Promise<void> {
   announce(trx, ownerId, ['schedules']);
   wakeOnCommit(trx, id);
-  return insertPlanChange(trx, { linkId, at: Math.floor(at), change: JSON.stringify(change) }, seq);
+  return insertPlanChange(trx, { linkId, at: Math.floor(at), change: JSON.stringify(change), seq });
 }

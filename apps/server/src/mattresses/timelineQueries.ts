@@ -1,35 +1,27 @@
 import type { Instant } from '@smart-mattress/domain';
 import { sql } from 'kysely';
 
-import { enqueue } from '../db/enqueue';
+import { prepare, type Slots } from '../db/prepare';
 import type { Db, OfflineSpellRow, PlanChangeRow, Trx } from '../db/schema';
 import type { PlanOrigin } from './planVersion';
 
 type ChangeKey = PlanOrigin['lastChange'];
 
-/** Without a `seq`, it takes the link's next. The mattress is locked. */
-export function insertPlanChange(
-  trx: Trx,
-  { linkId, at, change }: Omit<PlanChangeRow, 'seq'>,
-  seq: number | null = null,
-): Promise<void> {
-  return enqueue(
-    trx,
-    sql`insert into "planChanges" ("linkId", at, change, seq) values (${linkId}, ${at}, ${change},
-      coalesce(${seq}, (select max(seq) + 1 from "planChanges" where "linkId" = ${linkId}), 1))`,
-  );
-}
+type NewChange = Omit<PlanChangeRow, 'seq'> & { seq: number | null };
 
-export async function readLastPlanChange(db: Db, linkId: string | null): Promise<ChangeKey> {
-  const last = await db
-    .selectFrom('planChanges')
-    .select(['seq', 'at'])
-    .where('linkId', '=', linkId)
-    .orderBy('seq', 'desc')
-    .orderBy('at', 'desc')
-    .limit(1)
-    .executeTakeFirst();
-  return last ?? { seq: 0, at: 0 };
+const INSERT_PLAN_CHANGE = prepare((db, slot: Slots<NewChange>) =>
+  db.insertInto('planChanges').values({
+    linkId: slot('linkId'),
+    at: slot('at'),
+    change: slot('change'),
+    seq: sql`coalesce(${slot('seq')},
+      (select max(seq) + 1 from "planChanges" where "linkId" = ${slot('linkId')}), 1)`,
+  }),
+);
+
+/** With a `seq` of null, it takes the link's next. The mattress is locked. */
+export function insertPlanChange(trx: Trx, change: NewChange): Promise<void> {
+  return INSERT_PLAN_CHANGE.enqueue(trx, change);
 }
 
 export async function hasPlanChange(

@@ -3,10 +3,10 @@ import type { AwayRange, Calendar } from '@smart-mattress/domain';
 
 import { calendarAt, calendarBetween } from '../calendar/calendar';
 import type { Trx } from '../db/schema';
-import { awayOf, type LinkedMattress, type PlanReport } from '../mattresses/mattress';
+import { awayOf, reportOf } from '../mattresses/mattress';
 import { updateMattress } from '../mattresses/queries';
 import { deleteAskedRunsAfter, deleteOldestRuns, insertAskedRuns } from './askedRunQueries';
-import { listSchedules, type SavedSchedule } from './queries';
+import { listSchedules, type PlanColumns, type SavedSchedule } from './queries';
 
 export const MAX_HISTORY_DAYS = 400;
 /** How far back the cached calendar is sure to reach. */
@@ -17,12 +17,12 @@ const CACHED_CALENDAR_MS = 28 * DAY_MS;
  * ones were, neither these schedules, the settings nor the held plan have changed.
  */
 export function listUnrecordedRuns(
-  mattress: LinkedMattress,
+  mattress: PlanColumns,
   saved: SavedSchedule[],
   from: Instant,
   to: Instant,
 ): AskedRun[] {
-  const { held, refused }: PlanReport = JSON.parse(mattress.report);
+  const { held, refused } = reportOf(mattress);
   return saved.flatMap(({ item, updatedAt }) => {
     const askedAt = item.activeFrom ? Date.parse(item.activeFrom) : updatedAt;
     const start = Math.max(from, askedAt + 1, (mattress.askedRunsUntil ?? 0) + 1);
@@ -44,7 +44,7 @@ export function listUnrecordedRuns(
 
 async function recordRuns(
   trx: Trx,
-  mattress: LinkedMattress,
+  mattress: PlanColumns,
   saved: SavedSchedule[],
   now: Instant,
 ): Promise<void> {
@@ -57,7 +57,7 @@ async function recordRuns(
 /** Writes down the past runs of the schedule `id`, before it is changed or deleted. */
 export async function recordRunsOf(
   trx: Trx,
-  mattress: LinkedMattress,
+  mattress: PlanColumns,
   all: SavedSchedule[],
   id: string,
   now: Instant,
@@ -67,11 +67,7 @@ export async function recordRunsOf(
 }
 
 /** Writes down all past runs, before the zone, the away range, the held plan or the link changes. */
-export async function recordAllRuns(
-  trx: Trx,
-  mattress: LinkedMattress,
-  now: Instant,
-): Promise<void> {
+export async function recordAllRuns(trx: Trx, mattress: PlanColumns, now: Instant): Promise<void> {
   // What a clock that was ahead wrote down has not happened yet.
   if ((mattress.askedRunsUntil ?? 0) > now) await deleteAskedRunsAfter(trx, mattress.linkId, now);
   await recordRuns(trx, mattress, await listSchedules(trx, mattress.ownerId), now);

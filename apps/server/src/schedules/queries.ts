@@ -1,9 +1,9 @@
 import type { PlannedSchedule } from '@smart-mattress/contract';
 import type { Instant } from '@smart-mattress/domain';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 
-import { enqueue } from '../db/enqueue';
-import type { Db, LinkColumns, ScheduleRow, Trx } from '../db/schema';
+import { prepare, type Slots } from '../db/prepare';
+import type { Db, LinkColumns, MattressRow, Schema, ScheduleRow, Trx } from '../db/schema';
 import type { LinkedMattress } from '../mattresses/mattress';
 
 export interface SavedSchedule {
@@ -21,57 +21,132 @@ function compare(a: string, b: string): number {
   return Number(a > b) - Number(a < b);
 }
 
-type StoredSchedule = Pick<ScheduleRow, 'item' | 'updatedAt'>;
-
-/** Alarms first, each type by time. */
-function toSortedSchedules(rows: StoredSchedule[]): SavedSchedule[] {
-  return rows
-    .map(({ item, updatedAt }): SavedSchedule => ({ item: JSON.parse(item), updatedAt }))
-    .sort(
-      ({ item: a }, { item: b }) =>
-        compare(a.type, b.type) || compare(a.time, b.time) || compare(a.id, b.id),
-    );
+/** One value, so that it can stand beside a mattress's columns without repeating them. */
+function schedulesAsJson(ownerId: RawBuilder<unknown>): RawBuilder<string | null> {
+  return sql`(select string_agg('{"item":' || item || ',"updatedAt":' || "updatedAt" || '}', ',')
+    from schedules where schedules."ownerId" = ${ownerId})`;
 }
 
-export async function listSchedules(db: Db, ownerId: string): Promise<SavedSchedule[]> {
-  return toSortedSchedules(
-    await db
-      .selectFrom('schedules')
-      .select(['item', 'updatedAt'])
-      .where('ownerId', '=', ownerId)
-      .execute(),
+export const SCHEDULES_OF_MATTRESS = schedulesAsJson(sql.ref('mattresses.ownerId')).as('schedules');
+
+/** Alarms first, each type by time. */
+export function parseSchedules(json: string | null): SavedSchedule[] {
+  return (JSON.parse(`[${json ?? ''}]`) as SavedSchedule[]).sort(
+    ({ item: a }, { item: b }) =>
+      compare(a.type, b.type) || compare(a.time, b.time) || compare(a.id, b.id),
   );
 }
 
-/** What a schedule's sync state is worked out from. */
-export type SyncColumns = Pick<
-  LinkedMattress,
-  'id' | 'timeZone' | 'awayFrom' | 'awayTo' | 'report'
->;
+type OfOwner = Pick<LinkColumns, 'ownerId'>;
+
+const SCHEDULES = prepare((db, slot: Slots<OfOwner>) =>
+  db.selectNoFrom(schedulesAsJson(slot('ownerId')).as('schedules')),
+);
+
+export async function listSchedules(db: Db, ownerId: string): Promise<SavedSchedule[]> {
+  return parseSchedules((await SCHEDULES.read(db, { ownerId }))[0]!.schedules);
+}
+
+const PLAN_COLUMNS = [
+  'id',
+  'ownerId',
+  'linkId',
+  'timeZone',
+  'awayFrom',
+  'awayTo',
+  'report',
+  'askedRunsUntil',
+  'isRestored',
+] as const;
+
+/** What reading and saving a schedule need of its mattress. */
+export type PlanColumns = Pick<LinkedMattress, (typeof PLAN_COLUMNS)[number]>;
+
+interface SchedulesWithMattress {
+  mattress: Pick<MattressRow, keyof PlanColumns> | undefined;
+  all: SavedSchedule[];
+}
+
+const MATTRESS_WITH_SCHEDULES = prepare((db, slot: Slots<OfOwner>) =>
+  db
+    .selectFrom('mattresses')
+    .select(PLAN_COLUMNS)
+    .select(SCHEDULES_OF_MATTRESS)
+    .where('ownerId', '=', slot('ownerId')),
+);
 
 /** One statement, since this is the read that phones make most. */
 export async function readSchedulesWithMattress(
   db: Db,
   ownerId: string,
-): Promise<{ mattress: SyncColumns | undefined; all: SavedSchedule[] }> {
-  const { rows } = await sql<SyncColumns & StoredSchedule>`
-    select mattresses.id, "timeZone", "awayFrom", "awayTo", report, item, "updatedAt"
-    from mattresses left join schedules using ("ownerId") where "ownerId" = ${ownerId}`.execute(db);
-  return { mattress: rows[0], all: toSortedSchedules(rows.filter(({ item }) => item !== null)) };
+): Promise<SchedulesWithMattress> {
+  const [mattress] = await MATTRESS_WITH_SCHEDULES.read(db, { ownerId });
+  return { mattress, all: parseSchedules(mattress?.schedules ?? null) };
 }
 
-export async function upsertSchedule(
+type Edit = Schema['scheduleEdits'];
+type MaybeEdit = Omit<Edit, 'editId'> & { editId: string | null };
+
+const LOCK_PLAN = prepare((db, slot: Slots<OfOwner>) =>
+  db
+    .selectFrom('mattresses')
+    .select(PLAN_COLUMNS)
+    .where('ownerId', '=', slot('ownerId'))
+    .forUpdate(),
+);
+
+const SCHEDULES_WITH_EDIT = prepare((db, slot: Slots<MaybeEdit>) =>
+  db.selectNoFrom([
+    schedulesAsJson(slot('ownerId')).as('schedules'),
+    db
+      .selectFrom('scheduleEdits')
+      .select('editId')
+      .where('ownerId', '=', slot('ownerId'))
+      .where('scheduleId', '=', slot('scheduleId'))
+      .where('editId', '=', slot('editId').$notNull())
+      .as('appliedId'),
+  ]),
+);
+
+/** Locks the mattress as `lockMattress` does, and tells whether the edit has been applied before. */
+export async function lockSchedules(
+  trx: Trx,
+  edit: MaybeEdit,
+): Promise<SchedulesWithMattress & { isRepeat: boolean }> {
+  // Two statements: one that waited for the lock would not see what its holder had saved.
+  const [[mattress], [row]] = await Promise.all([
+    LOCK_PLAN.read(trx, edit),
+    SCHEDULES_WITH_EDIT.read(trx, edit),
+  ]);
+  return { mattress, all: parseSchedules(row!.schedules), isRepeat: row!.appliedId !== null };
+}
+
+const UPSERT_SCHEDULE = prepare((db, slot: Slots<ScheduleRow>) =>
+  db
+    .insertInto('schedules')
+    .values({
+      ownerId: slot('ownerId'),
+      id: slot('id'),
+      type: slot('type'),
+      item: slot('item'),
+      updatedAt: slot('updatedAt'),
+    })
+    .onConflict((conflict) =>
+      conflict.columns(['ownerId', 'id']).doUpdateSet(({ ref }) => ({
+        type: ref('excluded.type'),
+        item: ref('excluded.item'),
+        updatedAt: ref('excluded.updatedAt'),
+      })),
+    ),
+);
+
+export function upsertSchedule(
   trx: Trx,
   ownerId: string,
   { item, updatedAt }: SavedSchedule,
 ): Promise<void> {
-  await enqueue(
-    trx,
-    sql`insert into schedules ("ownerId", id, type, item, "updatedAt")
-      values (${ownerId}, ${item.id}, ${item.type}, ${JSON.stringify(item)}, ${updatedAt})
-      on conflict ("ownerId", id) do update
-      set type = excluded.type, item = excluded.item, "updatedAt" = excluded."updatedAt"`,
-  );
+  const { id, type } = item;
+  return UPSERT_SCHEDULE.enqueue(trx, { ownerId, id, type, item: JSON.stringify(item), updatedAt });
 }
 
 export async function undeleteId(trx: Trx, ownerId: string, id: string): Promise<void> {
@@ -120,18 +195,13 @@ export async function deleteAllSchedules(trx: Trx, link: Link): Promise<void> {
     await deleteForGood(trx, link, item.id);
 }
 
-/** False when this edit has been applied before. */
-export async function insertEditId(
-  trx: Trx,
-  ownerId: string,
-  scheduleId: string,
-  editId: string,
-): Promise<boolean> {
-  const inserted = await trx
+const INSERT_EDIT = prepare((db, slot: Slots<Edit>) =>
+  db
     .insertInto('scheduleEdits')
-    .values({ ownerId, scheduleId, editId })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning('editId')
-    .execute();
-  return inserted.length > 0;
+    .values({ ownerId: slot('ownerId'), scheduleId: slot('scheduleId'), editId: slot('editId') })
+    .onConflict((conflict) => conflict.doNothing()),
+);
+
+export async function insertEditId(trx: Trx, edit: MaybeEdit): Promise<void> {
+  if (edit.editId !== null) await INSERT_EDIT.enqueue(trx, edit as Edit);
 }

@@ -26,26 +26,21 @@ import { ApiError, invalidField } from '../ApiError';
 import { calendarAt, calendarBetween } from '../calendar/calendar';
 import type { Context } from '../context';
 import type { Trx } from '../db/schema';
-import {
-  awayOf,
-  noMattressError,
-  requireLinked,
-  type LinkedMattress,
-  type PlanReport,
-} from '../mattresses/mattress';
-import { findMattress, lockMattress } from '../mattresses/queries';
+import { awayOf, reportOf, requireLinked } from '../mattresses/mattress';
+import { findMattress } from '../mattresses/queries';
 import { recordPlanChange } from '../mattresses/recordPlanChange';
 import { recordRunsOf } from './askedRuns';
 import {
   isDeleted,
   itemsOf,
   listSchedules,
+  lockSchedules,
   insertEditId,
   deleteForGood,
   upsertSchedule,
   readSchedulesWithMattress,
   type SavedSchedule,
-  type SyncColumns,
+  type PlanColumns,
 } from './queries';
 import { toRefusalError } from './refusalErrors';
 
@@ -53,14 +48,13 @@ const MAX_UPCOMING_DAYS = 400;
 
 function toSchedule(
   { item, updatedAt }: SavedSchedule,
-  mattress: SyncColumns,
+  mattress: PlanColumns,
   now: Instant,
-  report: PlanReport = JSON.parse(mattress.report),
 ): Schedule {
   const { id: deviceId, timeZone } = mattress;
   const { utcOffsets } = calendarAt(timeZone, now);
   const settings = { timeZone, utcOffsets, away: awayOf(mattress) };
-  const { syncState, syncError } = syncStateOf(item, settings, report, now);
+  const { syncState, syncError } = syncStateOf(item, settings, reportOf(mattress), now);
   // Not a spread: on Node 20, adding fields after one is the slowest step of a read.
   return Object.assign({}, item, {
     enabled: isActive(item, utcOffsets, now),
@@ -83,7 +77,7 @@ function checkFieldsAgree({ type, days, dates, wakeWindowMin }: IdentifiedSchedu
 /** The caller holds the mattress's lock, so `all` cannot change under the check. */
 async function save(
   trx: Trx,
-  mattress: LinkedMattress,
+  mattress: PlanColumns,
   all: SavedSchedule[],
   edit: IdentifiedSchedule & { editedAt?: string; revision?: number },
   now: Instant,
@@ -109,7 +103,7 @@ async function save(
 
 async function remove(
   trx: Trx,
-  mattress: LinkedMattress,
+  mattress: PlanColumns,
   all: SavedSchedule[],
   id: string,
   now: Instant,
@@ -129,13 +123,12 @@ async function refuseIfDeleted(trx: Trx, ownerId: string, id: string): Promise<v
 }
 
 export async function getSchedules(context: Context, ownerId: string): Promise<ScheduleList> {
-  const { mattress, all } = await readSchedulesWithMattress(context.db, ownerId);
-  if (!mattress) throw noMattressError();
+  const { mattress: row, all } = await readSchedulesWithMattress(context.db, ownerId);
+  const mattress = requireLinked(row);
   const now = context.now();
-  const report: PlanReport = JSON.parse(mattress.report);
-  const { held } = report;
+  const { held } = reportOf(mattress);
   return {
-    schedules: all.map((saved) => toSchedule(saved, mattress, now, report)),
+    schedules: all.map((saved) => toSchedule(saved, mattress, now)),
     held: held?.schedules ?? [],
     heldSettings: held && {
       timeZone: held.timeZone,
@@ -151,17 +144,17 @@ export function createSchedule(
   { id = randomUUID(), linkId, editId, ...fields }: z.output<typeof scheduleCreate>,
 ): Promise<{ saved: Schedule; isNew: boolean }> {
   return write(async (trx) => {
-    const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId), linkId);
-    const all = await listSchedules(trx, ownerId);
-    const stored = all.find(({ item }) => item.id === id);
     // Noted apart from a PUT's, since the phone may send the same edit again as a change.
-    const addId = editId && `add ${editId}`;
+    const edit = { ownerId, scheduleId: id, editId: editId ? `add ${editId}` : null };
+    const { mattress: locked, all, isRepeat } = await lockSchedules(trx, edit);
+    const mattress = requireLinked(locked, linkId);
+    const stored = all.find(({ item }) => item.id === id);
     // Not a repeat: a late copy of an earlier try made the schedule, and it has been changed since.
     const isChanged = stored !== undefined && stored.item.revision > 1;
-    if (isChanged && addId && (await insertEditId(trx, ownerId, id, addId))) throw staleEdit();
+    if (isChanged && editId && !isRepeat) throw staleEdit();
     if (stored) return { saved: toSchedule(stored, mattress, now()), isNew: false };
     await refuseIfDeleted(trx, ownerId, id);
-    if (addId) await insertEditId(trx, ownerId, id, addId);
+    await insertEditId(trx, edit);
     const { utcOffsets } = calendarAt(mattress.timeZone, now());
     const displaced = findDisplaced(fields, itemsOf(all), utcOffsets, now());
     const others = all.filter(({ item }) => item !== displaced);
@@ -178,21 +171,18 @@ export function updateSchedule(
   { linkId, revision, editId, ...fields }: z.output<typeof scheduleUpdate>,
 ): Promise<Schedule> {
   return write(async (trx) => {
-    // They run in this order, but take one round trip to PostgreSQL.
-    const [locked, all, isNewEdit] = await Promise.all([
-      lockMattress(trx, 'ownerId', ownerId),
-      listSchedules(trx, ownerId),
-      !editId || insertEditId(trx, ownerId, id, editId),
-    ]);
+    const edit = { ownerId, scheduleId: id, editId: editId ?? null };
+    const { mattress: locked, all, isRepeat } = await lockSchedules(trx, edit);
     const mattress = requireLinked(locked, linkId);
     const stored = all.find(({ item }) => item.id === id);
     if (!stored) await refuseIfDeleted(trx, ownerId, id);
-    else if (!isNewEdit) return toSchedule(stored, mattress, now());
+    else if (isRepeat) return toSchedule(stored, mattress, now());
     // After a restore, the phone may have seen a revision that the mattress has yet to bring back.
     const isAhead = mattress.isRestored && revision && revision > (stored?.item.revision ?? 0);
     const base = isAhead ? { ...BLANK_SCHEDULE, id, ...stored?.item, revision } : stored?.item;
     if (!base) throw new ApiError('not_found', 'No such schedule');
     if (revision !== undefined && revision !== base.revision) throw staleEdit();
+    await insertEditId(trx, edit);
     // An alarm that becomes a heater timer cannot keep its wake window.
     const kept = fields.type === 'heater' ? { ...base, wakeWindowMin: 0 as const } : base;
     return save(trx, mattress, all, { ...kept, ...fields }, now());
@@ -205,8 +195,8 @@ export function deleteSchedule(
   id: string,
 ): Promise<void> {
   return write(async (trx) => {
-    const mattress = requireLinked(await lockMattress(trx, 'ownerId', ownerId));
-    await remove(trx, mattress, await listSchedules(trx, ownerId), id, now());
+    const { mattress, all } = await lockSchedules(trx, { ownerId, scheduleId: id, editId: null });
+    await remove(trx, requireLinked(mattress), all, id, now());
   });
 }
 
