@@ -1,6 +1,6 @@
 import holidayJp from '@holiday-jp/holiday_jp';
 import { toIso, toWallTime } from '@smart-mattress/domain';
-import type { Instant, LocalDate, UtcOffset } from '@smart-mattress/domain';
+import type { AwayRange, Calendar, Instant, LocalDate, UtcOffset } from '@smart-mattress/domain';
 import { LRUCache } from 'lru-cache';
 
 import { offsetsBetween } from './zones';
@@ -40,6 +40,11 @@ export function calendarAt(timeZone: string, now: Instant): ZoneCalendar {
     months.set(key, calendar);
   }
   return calendar;
+}
+
+/** Not a spread: on Node 20, adding a field beside one is slow, and each save does it. */
+export function withAway({ utcOffsets, holidays }: ZoneCalendar, away: AwayRange | null): Calendar {
+  return { utcOffsets, holidays, away };
 }
 
 export function todayIn(timeZone: string, now: Instant): LocalDate {

@@ -51,6 +51,8 @@ export function openSqlite(path: string): Engine {
   file.pragma('journal_mode = WAL');
   // WAL mode alone does not sync each commit.
   file.pragma('synchronous = FULL');
+  // In pages. Each checkpoint takes two more syncs, and copies the busy pages again.
+  file.pragma('wal_autocheckpoint = 4000');
   // Savepoints keep their undo pages in a temporary store.
   file.pragma('temp_store = MEMORY');
   const stock = new SqliteDialect({ database: file });

@@ -1,7 +1,7 @@
 import { DAY_MS, listAskedRuns, type AskedRun, type Instant } from '@smart-mattress/domain';
 import type { AwayRange, Calendar } from '@smart-mattress/domain';
 
-import { calendarAt, calendarBetween } from '../calendar/calendar';
+import { calendarAt, calendarBetween, withAway } from '../calendar/calendar';
 import type { Trx } from '../db/schema';
 import { awayOf, reportOf } from '../mattresses/mattress';
 import { updateMattress } from '../mattresses/queries';
@@ -26,12 +26,13 @@ export function listUnrecordedRuns(
   return saved.flatMap(({ item, updatedAt }) => {
     const askedAt = item.activeFrom ? Date.parse(item.activeFrom) : updatedAt;
     const start = Math.max(from, askedAt + 1, (mattress.askedRunsUntil ?? 0) + 1);
-    const calendarOf = (timeZone: string, away: AwayRange | null): Calendar => ({
-      ...(to - start < CACHED_CALENDAR_MS
-        ? calendarAt(timeZone, to)
-        : calendarBetween(timeZone, start - 2 * DAY_MS, to + 2 * DAY_MS)),
-      away,
-    });
+    const calendarOf = (timeZone: string, away: AwayRange | null): Calendar =>
+      withAway(
+        to - start < CACHED_CALENDAR_MS
+          ? calendarAt(timeZone, to)
+          : calendarBetween(timeZone, start - 2 * DAY_MS, to + 2 * DAY_MS),
+        away,
+      );
     return listAskedRuns(
       { schedules: [item], calendar: calendarOf(mattress.timeZone, awayOf(mattress)) },
       held && { schedules: held.schedules, calendar: calendarOf(held.timeZone, held.away) },

@@ -23,7 +23,7 @@ import type { IdentifiedSchedule, Instant } from '@smart-mattress/domain';
 import type { z } from 'zod';
 
 import { ApiError, invalidField } from '../ApiError';
-import { calendarAt, calendarBetween } from '../calendar/calendar';
+import { calendarAt, calendarBetween, withAway } from '../calendar/calendar';
 import type { Context } from '../context';
 import type { Trx } from '../db/schema';
 import { awayOf, reportOf, requireLinked } from '../mattresses/mattress';
@@ -83,7 +83,7 @@ async function save(
   now: Instant,
 ): Promise<Schedule> {
   checkFieldsAgree(edit);
-  const calendar = { away: awayOf(mattress), ...calendarAt(mattress.timeZone, now) };
+  const calendar = withAway(calendarAt(mattress.timeZone, now), awayOf(mattress));
   const draft = { id: edit.id, ...toStoredFields(edit, calendar.utcOffsets, now) };
   const refusal = findRefusal(draft, itemsOf(all), calendar.utcOffsets, now);
   if (refusal) throw toRefusalError(refusal, draft.type);
@@ -214,7 +214,7 @@ export async function getUpcoming(
   const calendar = calendarBetween(mattress.timeZone, from - 2 * DAY_MS, to + 2 * DAY_MS);
   const all = listOccurrences(
     itemsOf(await listSchedules(db, ownerId)),
-    { ...calendar, away: awayOf(mattress) },
+    withAway(calendar, awayOf(mattress)),
     from,
     to,
   );

@@ -7,7 +7,7 @@ import { BLANK_SCHEDULE, repeatOf, type ScheduleFields } from './schedule';
 const FIELD_NAMES = Object.keys(BLANK_SCHEDULE) as (keyof ScheduleFields)[];
 
 export function sortedUnique<Value>(values: readonly Value[]): Value[] {
-  return [...new Set(values)].sort();
+  return [...(values.length > 1 ? new Set(values) : values)].sort();
 }
 
 /** Only what the sleeper sets, with its lists sorted and free of repeats. */

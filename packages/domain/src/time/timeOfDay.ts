@@ -1,3 +1,4 @@
+import { twoDigits } from './dates';
 import { MINUTES_PER_DAY } from './units';
 
 /** A wall-clock time, `HH:mm`. */
@@ -12,7 +13,5 @@ export function toMinutes(time: TimeOfDay): number {
 /** Wraps around midnight in both directions. */
 export function toTimeOfDay(minutes: number): TimeOfDay {
   const wrapped = ((minutes % MINUTES_PER_DAY) + MINUTES_PER_DAY) % MINUTES_PER_DAY;
-  return [Math.floor(wrapped / 60), wrapped % 60]
-    .map((part) => String(part).padStart(2, '0'))
-    .join(':');
+  return `${twoDigits(Math.floor(wrapped / 60))}:${twoDigits(wrapped % 60)}`;
 }

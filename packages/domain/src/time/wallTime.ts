@@ -1,5 +1,5 @@
-import { toIso, type Instant, type LocalDate } from './dates';
-import { toMinutes, type TimeOfDay } from './timeOfDay';
+import { toUtcDate, type Instant, type LocalDate } from './dates';
+import { toMinutes, toTimeOfDay, type TimeOfDay } from './timeOfDay';
 import { MINUTE_MS } from './units';
 
 export interface UtcOffset {
@@ -26,8 +26,8 @@ export function offsetAt(offsets: UtcOffsets, instant: Instant): number {
 }
 
 export function toWallTime(offsets: UtcOffsets, instant: Instant): WallTime {
-  const shifted = toIso(instant + offsetAt(offsets, instant) * MINUTE_MS);
-  return { date: shifted.slice(0, 10), time: shifted.slice(11, 16) };
+  const shifted = instant + offsetAt(offsets, instant) * MINUTE_MS;
+  return { date: toUtcDate(shifted), time: toTimeOfDay(Math.floor(shifted / MINUTE_MS)) };
 }
 
 /** A skipped wall time gives the first instant after the gap; a repeated one, its first pass. */
