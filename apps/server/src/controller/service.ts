@@ -1,22 +1,19 @@
-import type { SyncAnswer, SyncRequest, Topic } from '@smart-mattress/contract';
+import type { SyncRequest, Topic } from '@smart-mattress/contract';
 import { isOnline, SECOND_MS, toIso, type Instant } from '@smart-mattress/domain';
 
 import { checkZone } from '../calendar/zones';
 import { announce } from '../changes/announce';
-import { listUndelivered, storeAcks } from '../commands/service';
+import { storeAcks } from '../commands/service';
 import type { Context } from '../context';
-import type { Db, MattressRow } from '../db/schema';
+import type { MattressRow } from '../db/schema';
 import { wakeOnCommit } from '../db/store';
-import type { PollResult, WaitLimit } from '../db/wakeups';
 import { storeEvents } from '../history/storeEvents';
 import { EMPTY_REPORT, isLinked, lostPlanOf, type PlanReport } from '../mattresses/mattress';
 import { followsLostLinkChange, parsePlanVersion } from '../mattresses/planVersion';
 import { lockMattress, updateMattress } from '../mattresses/queries';
 import { insertOfflineSpell } from '../mattresses/timelineQueries';
 import { recordAllRuns } from '../schedules/askedRuns';
-import { planOf } from './plan';
-import { readSyncSource } from './queries';
-import { isControllerAhead, recoverFromController } from './recovery';
+import { recoverFromController } from './recovery';
 
 type Reported = Pick<MattressRow, 'firmware' | 'seq' | 'state' | 'report'>;
 
@@ -27,7 +24,11 @@ function inUtc(instant: string | null): string | null {
 }
 
 /** Firmware may use its time as `seq`, so a stored one that is in the future came from a wrong clock. */
-function isOvertaken({ seq }: SyncRequest, stored: MattressRow, now: Instant): boolean {
+export function isOvertaken(
+  { seq }: Pick<SyncRequest, 'seq'>,
+  stored: MattressRow,
+  now: Instant,
+): boolean {
   if (seq === undefined || seq >= stored.seq) return false;
   const latest = now + CLOCK_SLACK_MS;
   return stored.seq <= latest || seq > latest;
@@ -117,54 +118,12 @@ async function storeReport(
   });
 }
 
-type Answer = Omit<SyncAnswer, 'serverTime'>;
-
-/** `before` is the mattress as it was when the call came. */
-async function readAnswer(
-  db: Db,
-  before: MattressRow,
-  request: SyncRequest,
-  now: Instant,
-): Promise<PollResult<Answer>> {
-  const source = await readSyncSource(db, before.id, now);
-  const { mattress, mayHaveCommands } = source;
-  const { pairingCode, uploadCount } = mattress;
-  const plan = planOf(source, now);
-  const commands = mayHaveCommands ? await listUndelivered(db, mattress.linkId!, now) : [];
-  const heldVersion = request.held?.version;
-  const hasNewPlan = plan.version !== heldVersion && !lostPlanOf(mattress);
-  // The database may have gone back during this call, in a failover. The next call mends it.
-  const isAhead = hasNewPlan && (await isControllerAhead(db, mattress, heldVersion));
-  // An earlier call was stored while this one waited as a heartbeat, so it must be made again.
-  const isOverwritten =
-    mattress.seq < (request.seq ?? 0) &&
-    (mattress.state !== before.state || mattress.report !== before.report);
-  return {
-    answer: {
-      pairingCode,
-      commands: isAhead ? [] : commands,
-      plan: hasNewPlan && !isAhead ? plan : null,
-      overtakenBy: isOvertaken(request, mattress, now) ? mattress.seq : undefined,
-      uploadCount,
-    },
-    isNews:
-      hasNewPlan || isOverwritten || commands.length > 0 || pairingCode !== before.pairingCode,
-  };
-}
-
-export async function sync(
+/** Stores what the call reports. `before` is the mattress as it was when the call came. */
+export async function storeCall(
   context: Context,
   before: MattressRow,
   request: SyncRequest,
-  waitLimit: WaitLimit,
-): Promise<SyncAnswer> {
-  const { db, wakeups, now } = context;
+): Promise<void> {
   if (request.held) checkZone(request.held.timeZone, 'held.timeZone');
   if (!storeIfHeartbeat(context, before, request)) await storeReport(context, before.id, request);
-  let latest: Promise<PollResult<Answer>> | undefined;
-  // The controller calls again at once, so a wait that runs out needs no further reading.
-  const answer = await wakeups.waitForNews(before.id, waitLimit, (isLast) =>
-    isLast && latest ? latest : (latest = readAnswer(db, before, request, now())),
-  );
-  return { serverTime: toIso(now()), ...answer };
 }
