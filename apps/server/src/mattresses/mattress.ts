@@ -14,12 +14,12 @@ export interface PlanReport {
   refused: RefusedItem[];
 }
 
-const parsedReports = new WeakMap<object, PlanReport>();
+let lastParsed: { row: object; report: PlanReport } | undefined;
 
-/** Parsed once for each row that is read, since a report can run to thousands of dates. */
-export function reportOf(mattress: Readonly<Pick<MattressRow, 'report'>>): PlanReport {
-  if (!parsedReports.has(mattress)) parsedReports.set(mattress, JSON.parse(mattress.report));
-  return parsedReports.get(mattress)!;
+/** Several steps of a request ask for it, and it can run to thousands of dates, so the last is kept. */
+export function reportOf(row: Readonly<Pick<MattressRow, 'report'>>): PlanReport {
+  if (lastParsed?.row !== row) lastParsed = { row, report: JSON.parse(row.report) };
+  return lastParsed.report;
 }
 
 export const EMPTY_REPORT = JSON.stringify({ held: null, refused: [] } satisfies PlanReport);
