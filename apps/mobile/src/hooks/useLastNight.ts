@@ -10,7 +10,7 @@ import type { RatedNight } from '@/storage/nightReader';
 import { useDevice } from './useDevice';
 import { useNightIndex } from './useNightIndex';
 import { useNow } from './useNow';
-import { useSavingsTerms } from './useSavingsTerms';
+import { useAwayRanges } from './useAwayRanges';
 
 interface LastNightResult extends LastNight<RatedNight> {
   /** `latest` was slept while away, and may be someone else's. Say nothing of how "you" slept. */
@@ -23,7 +23,7 @@ interface LastNightResult extends LastNight<RatedNight> {
 export function useLastNight(): LastNightResult | undefined {
   const index = useNightIndex().data;
   const device = useDevice().data;
-  const away = useSavingsTerms().data?.away ?? [];
+  const away = useAwayRanges();
   const now = useNow();
   if (!index) return undefined;
   const offsets = device?.utcOffsets ?? index.sessions.at(-1)?.utcOffsets ?? [];

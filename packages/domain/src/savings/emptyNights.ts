@@ -1,6 +1,5 @@
 import type { AwayRange } from '../schedule';
-import { nightOf, noonAfter } from '../sleep';
-import { daysBetween, shiftDate, type Instant, type LocalDate, type UtcOffsets } from '../time';
+import { daysBetween, shiftDate, type LocalDate } from '../time';
 import { awayRangeOn } from './earnings';
 import type { Tally } from './tally';
 
@@ -40,10 +39,4 @@ export function listEmptyNights(
     away: awayOn(from),
     isCorrected: corrected.includes(from),
   }));
-}
-
-/** The newest night that is over even if nobody slept. */
-export function overNightAt(now: Instant, offsets: UtcOffsets): LocalDate {
-  const night = nightOf(now, offsets);
-  return now >= noonAfter(night, offsets) ? night : shiftDate(night, -1);
 }

@@ -5,7 +5,7 @@ import { TOKYO } from '../testing/fixtures';
 import { calendars, day, tallyFrom, tallyOfEntries } from '../testing/ledgers';
 import { aSession, nightsOf } from '../testing/sessions';
 import { earningOf, findProvisionalNight } from './earnings';
-import { overNightAt } from './emptyNights';
+import { overNightAt } from '../sleep';
 import { monthProgress } from './monthProgress';
 
 /** On the morning after the last letter. */

@@ -13,11 +13,6 @@ export function efficiencyOf(totals: SleepTotals): number {
   return totals.asleepMin && (100 * totals.asleepMin) / (totals.inBedMin - totals.missingMin);
 }
 
-/** Percent of the sleep that was deep. */
-export function deepPercentOf({ deepMin, asleepMin }: SleepTotals): number {
-  return asleepMin && (100 * deepMin) / asleepMin;
-}
-
 type KnownFigure =
   | 'inBedMin'
   | 'asleepMin'
@@ -25,7 +20,6 @@ type KnownFigure =
   | 'efficiency'
   | 'cycles'
   | 'deepMin'
-  | 'deepPercent'
   | 'lightMin'
   | 'awakeMin'
   | 'awakenings';
@@ -45,7 +39,6 @@ export function sessionFiguresOf(session: SleepSession): Figures {
     deepMin,
     awakenings,
     efficiency: efficiencyOf(session),
-    deepPercent: deepPercentOf(session),
     lightMin: asleepMin - deepMin,
     awakeMin: awakeMinOf(session),
     onsetMin: isOnsetKnown(session) ? session.onsetMin : null,

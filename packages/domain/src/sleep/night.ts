@@ -92,7 +92,7 @@ function sessionClosesAt({ outOfBedAt, utcOffsets }: SleepSession): Instant {
 }
 
 /** Once a sleep has closed, or else at noon the next day. `offsets` are the mattress's. */
-export function nightOverAt(night: Night, offsets: UtcOffsets): Instant {
+function nightOverAt(night: Night, offsets: UtcOffsets): Instant {
   return Math.min(noonAfter(night.nightOf, offsets), ...night.sleeps.map(sessionClosesAt));
 }
 

@@ -43,3 +43,9 @@ export function closesAt(outOfBedAt: Instant, offsets: UtcOffsets): Instant {
   const { time } = toWallTime(offsets, outOfBedAt);
   return time >= MORNING_STARTS_AT && time < NOON ? outOfBedAt : outOfBedAt + JOIN_GAP_MS;
 }
+
+/** The newest night that is over even if nobody slept. */
+export function overNightAt(now: Instant, offsets: UtcOffsets): LocalDate {
+  const night = nightOf(now, offsets);
+  return now >= noonAfter(night, offsets) ? night : shiftDate(night, -1);
+}

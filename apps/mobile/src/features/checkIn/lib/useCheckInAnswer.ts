@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useTranslation } from '@/copy';
+import { useErrorText } from '@/hooks/useErrorText';
 import { useMattress } from '@/hooks/useMattress';
 import { useSaveEdit } from '@/hooks/useOutbox';
 import { usePreferences } from '@/store/preferences';
@@ -19,7 +19,7 @@ interface Answer extends CheckInOffer {
 
 /** The answer that has just been given, and how to give one. */
 export function useCheckInAnswer(): [Answer | null, (answer: Answer) => void] {
-  const { t } = useTranslation();
+  const errorText = useErrorText();
   const { ownerId } = useMattress();
   const { mutate } = useSaveEdit(checkInEdits);
   const [given, setGiven] = useState<Answer | null>(null);
@@ -39,7 +39,7 @@ export function useCheckInAnswer(): [Answer | null, (answer: Answer) => void] {
         checkInDates: { ...checkInDates, [ownerId]: date },
       }));
     }
-    const onError = (): void => showToast({ message: t('errors.notStored') });
+    const onError = (error: Error): void => showToast({ message: errorText(error) });
     if (rating === null) markDone();
     else mutate({ date, rating, ifUnrated: true }, { onSuccess: markDone, onError });
   }

@@ -3,7 +3,7 @@ import type { LocalDate } from '@smart-mattress/domain';
 import { useDevice } from '@/hooks/useDevice';
 import { useNightDoubt, type NightDoubt } from '@/hooks/useNightDoubt';
 import { useNow } from '@/hooks/useNow';
-import { useSavingsTerms } from '@/hooks/useSavingsTerms';
+import { useAwayRanges } from '@/hooks/useAwayRanges';
 
 import { explainEmptyNight } from './explainEmptyNight';
 
@@ -11,7 +11,7 @@ export function useEmptyNightReason(
   date: LocalDate,
 ): ReturnType<typeof explainEmptyNight> | NightDoubt {
   const mattress = useDevice().data ?? null;
-  const away = useSavingsTerms().data?.away ?? [];
+  const away = useAwayRanges();
   const doubt = useNightDoubt(date);
   const reason = explainEmptyNight(date, mattress, away, useNow());
   return reason === 'away' ? reason : (doubt ?? reason);

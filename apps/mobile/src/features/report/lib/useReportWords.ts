@@ -3,7 +3,6 @@ import {
   HEALTHY_RANGES,
   isByDay,
   morningAfter,
-  RATINGS,
   sessionKindOf,
   toWallTime,
 } from '@smart-mattress/domain';
@@ -32,8 +31,6 @@ interface ReportWords {
   /** With the year, unless it is that of the morning after `lastNight`. */
   dates(from: LocalDate, to: LocalDate, lastNight: LocalDate): string;
   points(points: number | null, isProvisional?: boolean): string;
-  /** 4 · Rested */
-  rating(rating: number): string;
 }
 
 function isOvernightSleep(session: SessionSummary): boolean {
@@ -81,8 +78,6 @@ export function useReportWords(): ReportWords {
       if (isProvisional) return t('report.pointsForNow', { count });
       return count === 0 ? t('report.noPoints') : t('report.pointsSaved', { count });
     },
-    rating: (rating) =>
-      t('checkIn.option', { rating, feeling: t(`checkIn.ratings.${RATINGS[rating - 1]!}`) }),
   };
   return words;
 }

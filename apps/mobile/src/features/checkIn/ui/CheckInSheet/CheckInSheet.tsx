@@ -5,6 +5,7 @@ import { useTranslation } from '@/copy';
 import { BottomSheet } from '@/ui/BottomSheet';
 import { Button } from '@/ui/Button';
 
+import { useRatingLabel } from '../../lib/useRatingLabel';
 import type { IQuestionProps } from '../CheckIn/CheckIn.typings';
 
 const BEST_FIRST = [...RATINGS].reverse();
@@ -15,12 +16,13 @@ interface ICheckInSheetProps extends IQuestionProps {
 
 export function CheckInSheet({ answer, onAnswer, onClose }: ICheckInSheetProps): ReactElement {
   const { t } = useTranslation();
+  const labelOf = useRatingLabel();
   return (
     <BottomSheet title={t('checkIn.title')} onClose={onClose}>
       {BEST_FIRST.map((rating) => (
         <Button
           key={rating}
-          label={t('checkIn.option', { rating, feeling: t(`checkIn.ratings.${rating}`) })}
+          label={labelOf(rating)}
           variant={rating === answer ? 'primary' : 'outline'}
           icon={rating === answer ? 'check' : undefined}
           onPress={() => onAnswer(rating)}

@@ -6,6 +6,7 @@ import { useTranslation } from '@/copy';
 import { AppText } from '@/ui/AppText';
 import { Tappable } from '@/ui/Tappable';
 
+import { useRatingLabel } from '../../lib/useRatingLabel';
 import { useStyles } from './RatingChoice.styles';
 
 interface IRatingChoiceProps {
@@ -16,6 +17,7 @@ interface IRatingChoiceProps {
 /** The five ratings in one row. They touch, since gaps would not leave 48 each on a small phone. */
 export function RatingChoice({ value, onChange }: IRatingChoiceProps): ReactElement {
   const { t } = useTranslation();
+  const labelOf = useRatingLabel();
   const styles = useStyles();
   return (
     <View style={styles.scale}>
@@ -25,7 +27,7 @@ export function RatingChoice({ value, onChange }: IRatingChoiceProps): ReactElem
             key={rating}
             role="radio"
             aria-checked={rating === value}
-            aria-label={t('checkIn.option', { rating, feeling: t(`checkIn.ratings.${rating}`) })}
+            aria-label={labelOf(rating)}
             onPress={() => onChange(rating)}
             style={[styles.cell, index > 0 && styles.divided, rating === value && styles.selected]}
           >

@@ -8,7 +8,7 @@ import { ListRow } from '@/ui/ListRow';
 import { useReportWords } from '../../lib/useReportWords';
 
 interface IFigureRowsProps {
-  names: readonly Exclude<keyof Figures, 'missingMin' | 'deepPercent'>[];
+  names: readonly Exclude<keyof Figures, 'missingMin'>[];
   figures: Figures;
   isAverage?: boolean;
   /** Averages to show under each name. */

@@ -3,14 +3,13 @@ import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 import { checkInEdits } from '@/features/checkIn/lib/checkInEdits';
+import { useRatingLabel } from '@/features/checkIn/lib/useRatingLabel';
 import { RatingChoice } from '@/features/checkIn/ui/RatingChoice';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useSaveEdit } from '@/hooks/useOutbox';
 import { Card } from '@/ui/Card';
 import { Notice } from '@/ui/Notice';
 import { SectionHeader } from '@/ui/SectionHeader';
-
-import { useReportWords } from '../../lib/useReportWords';
 
 interface IMorningRatingProps {
   night: LocalDate;
@@ -24,7 +23,7 @@ export function MorningRating({
   isReadOnly,
 }: IMorningRatingProps): ReactElement | null {
   const { t } = useTranslation();
-  const words = useReportWords();
+  const labelOf = useRatingLabel();
   const errorText = useErrorText();
   const { mutate, error } = useSaveEdit(checkInEdits);
   if (isReadOnly && rating === null) return null;
@@ -32,7 +31,7 @@ export function MorningRating({
     <Card>
       <SectionHeader
         title={t(rating === null ? 'checkIn.title' : 'report.rating')}
-        note={rating === null ? undefined : words.rating(rating)}
+        note={rating === null ? undefined : labelOf(rating)}
         inCard
       />
       {!isReadOnly && (

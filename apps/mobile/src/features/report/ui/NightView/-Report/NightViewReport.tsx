@@ -6,7 +6,7 @@ import { CoachCard } from '@/features/coach/ui/CoachCard';
 import { commentLink } from '@/features/common/lib/nightLinks';
 import type { NightWeek } from '@/hooks/useNights';
 import { useEdits } from '@/hooks/useOutbox';
-import { useSavingsTerms } from '@/hooks/useSavingsTerms';
+import { useAwayRanges } from '@/hooks/useAwayRanges';
 import { phoneTimeZone } from '@/platform/phoneTimeZone';
 import { correctionEdits } from '@/store/correctionEdits';
 import { AppText } from '@/ui/AppText';
@@ -38,7 +38,7 @@ export function NightViewReport({ night, week, onLeave }: INightViewReportProps)
   const { t } = useTranslation();
   const [chosenId, setChosenId] = useState<string>();
   const { nightOf, sessions, main, scored } = night;
-  const away = useSavingsTerms().data?.away ?? [];
+  const away = useAwayRanges();
   const unconfirmed = onLeave ? listUnconfirmed(night, away) : [];
   const isUnsent = useEdits(correctionEdits).some(
     (edit) => edit.nightOf === nightOf && !edit.refusal,

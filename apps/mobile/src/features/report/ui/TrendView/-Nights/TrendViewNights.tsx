@@ -2,7 +2,7 @@ import { listUnconfirmed, type LocalDate } from '@smart-mattress/domain';
 import { Fragment, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
-import { useSavingsTerms } from '@/hooks/useSavingsTerms';
+import { useAwayRanges } from '@/hooks/useAwayRanges';
 import type { RatedNight } from '@/storage/nightReader';
 import { Card } from '@/ui/Card';
 import { Divider } from '@/ui/Divider';
@@ -18,7 +18,7 @@ interface ITrendViewNightsProps {
 /** The charts' nights as rows, newest first, since a night in a month's chart is too narrow to tap. */
 export function TrendViewNights({ slots, onOpen }: ITrendViewNightsProps): ReactElement | null {
   const { t } = useTranslation();
-  const away = useSavingsTerms().data?.away ?? [];
+  const away = useAwayRanges();
   const nights = slots.filter(({ sessions, rating }) => sessions.length > 0 || rating).reverse();
   if (nights.length === 0) return null;
   return (
