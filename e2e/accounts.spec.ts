@@ -42,7 +42,10 @@ test('acceptance check 3: serial owned elsewhere', async ({ page, standIn }) => 
   expect((await standIn.call(member.token, 'GET', '/device')).body.code).toBe('no_mattress');
 });
 
-test('a deep link waits behind Sign-in, and opens once signed in', async ({ page, standIn }) => {
+test('a link opens Sign in when signed out, and its screen when signed in', async ({
+  page,
+  standIn,
+}) => {
   await page.goto('/app/settings');
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   const member = await standIn.addSleeper();

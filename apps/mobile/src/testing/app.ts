@@ -14,7 +14,7 @@ import { bridge, endProcess, hasOpenNativeCalls, whileAlive } from './native/app
 import { storedValues } from './native/asyncStorage';
 import { textFiles } from './native/fileSystem';
 import { deliverDueNotifications, resetNotifications } from './native/notifications';
-import { phone, resetPhone } from './native/phone';
+import { phone, resetPhone, setAppState } from './native/phone';
 import { files, rollBackOpenTransactions } from './native/sqlite';
 import { definedTasks, expoBackgroundTask, registeredTasks, runTask } from './native/tasks';
 import { standIn, startRemoteStandIn } from './remoteStandIn';
@@ -107,6 +107,12 @@ export async function passTime(ms: number) {
   phone.clockAheadMs += ms;
   deliverDueNotifications();
   act(() => jest.advanceTimersByTime(ms));
+}
+
+/** The app reads everything again, the time included, without waiting out its long poll. */
+export function returnToApp() {
+  act(() => setAppState('background'));
+  act(() => setAppState('active'));
 }
 
 export async function press(name: string | RegExp, role = 'button') {

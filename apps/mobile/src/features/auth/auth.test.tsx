@@ -13,6 +13,7 @@ import {
   openScreen,
   passTime,
   press,
+  returnToApp,
   standIn,
   phone,
   setAppState,
@@ -30,11 +31,6 @@ async function link(serial: string, code: string) {
   await type('Serial number', serial);
   await type('Pairing code', code);
   await press('Link');
-}
-
-function returnToApp() {
-  act(() => setAppState('background'));
-  act(() => setAppState('active'));
 }
 
 function storedNights() {

@@ -4,7 +4,7 @@ import {
   launchSignedIn,
   passTime,
   press,
-  setAppState,
+  returnToApp,
   setConnected,
   standIn,
   wire,
@@ -15,12 +15,6 @@ async function openControl() {
   await launchSignedIn(member);
   await press('Control');
   return member;
-}
-
-/** The app reads everything again, the time included, without waiting out its long poll. */
-function returnToApp() {
-  act(() => setAppState('background'));
-  act(() => setAppState('active'));
 }
 
 const heater = () => screen.getByRole('switch', { name: 'Heater' });
