@@ -6,7 +6,7 @@ import { readNightFile } from '@smart-mattress/mattress';
 
 import { nightFromTotals, standardNight } from '../testing/nights';
 import type { StandIn } from '../testing/standIn';
-import { openScreen, signIn } from './support/app';
+import { openScreen, signIn, tapGraphUntil } from './support/app';
 import { expect, test } from './support/fixtures';
 
 type Night = ReturnType<typeof standardNight>;
@@ -189,8 +189,7 @@ test('trends keep a gap for a missing night, compare periods, and fetch no epoch
   );
   expect(label!.y + label!.height).toBeLessThan(topLevel!.y);
   const { x, y } = (await trend.getByText('Wed').boundingBox())!;
-  await page.touchscreen.tap(x + 10, y - 60);
-  await expect(ring(90)).toBeVisible();
+  await tapGraphUntil(ring(90), () => page.touchscreen.tap(x + 10, y - 60));
 
   await page.goBack();
   await tab('Month').click();

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { nightFromTotals, standardNight } from '../testing/nights';
-import { openScreen, signIn } from './support/app';
+import { openScreen, signIn, tapGraphUntil } from './support/app';
 import { expect, test } from './support/fixtures';
 
 const TITLE = 'Sleep savings';
@@ -75,8 +75,10 @@ test('a tap on a star opens its night, and Back returns to that sky', async ({ p
   await page.getByRole('button', { name: 'Nov', exact: true }).click();
   const november = page.getByTestId('sky-2026-11').getByRole('img').first();
   await expect(november).toBeInViewport({ ratio: 0.95 });
-  const { x, y, width } = (await november.locator('circle').nth(16).boundingBox())!;
-  await page.touchscreen.tap(x + width / 2 + 3, y + width / 2 - 3);
+  await tapGraphUntil(page.getByRole('heading', { name: 'Sleep report' }), async () => {
+    const { x, y, width } = (await november.locator('circle').nth(16).boundingBox())!;
+    await page.touchscreen.tap(x + width / 2 + 3, y + width / 2 - 3);
+  });
   await expect(page).toHaveURL(/\/report\?night=2026-11-17$/);
   await page.goBack();
   await expect(november).toBeInViewport({ ratio: 0.95 });

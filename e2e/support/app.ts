@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 interface Member {
   email: string;
@@ -36,4 +36,15 @@ export async function openScreen(page: Page, name: string) {
   await page.getByRole('link', { name, exact: true }).click();
   await expect(page.getByRole('heading', { name, exact: true, level: 1 })).toBeVisible();
   await expect(page.getByRole('navigation', { includeHidden: true })).not.toBeInViewport();
+}
+
+/**
+ * Repeats `tap` until `result` shows. A graph takes no touch of over half a second for a tap, and
+ * a busy machine can make one that long.
+ */
+export async function tapGraphUntil(result: Locator, tap: () => Promise<void>) {
+  await expect(async () => {
+    if (!(await result.isVisible())) await tap();
+    await expect(result).toBeVisible({ timeout: 5000 });
+  }).toPass({ timeout: 30_000 });
 }

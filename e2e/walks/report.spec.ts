@@ -1,5 +1,5 @@
 import { nightFromTotals } from '../../testing/nights';
-import { signIn } from '../support/app';
+import { signIn, tapGraphUntil } from '../support/app';
 import { expect } from '../support/fixtures';
 import { walk } from '../support/walk';
 
@@ -20,12 +20,8 @@ walk('the report, and a lapsed member’s saved ones', async (steps) => {
   await checkSheet('figure', /^Asleep while in bed|^眠っていた割合/);
 
   await page.getByRole('button', { name: correct }).click();
-  await page
-    .getByRole('main')
-    .getByRole('img')
-    .first()
-    .tap({ position: { x: 60, y: 60 } });
-  await expect(page.getByText('→').first()).toBeVisible();
+  const graph = page.getByRole('main').getByRole('img').first();
+  await tapGraphUntil(page.getByText('→').first(), () => graph.tap({ position: { x: 60, y: 60 } }));
   await check('correction');
   await checkSheet('correction time', /^From|から$/);
   await page.getByRole('button', { name: /^Save|^保存/ }).click();
