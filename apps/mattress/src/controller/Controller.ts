@@ -167,7 +167,8 @@ export class Controller {
     };
     // The old plan runs up to now first, so that nothing is missed between the two plans.
     memory = advance(applyClockStep(memory, step, now), moment);
-    if (answer.plan) memory = adoptPlan(memory, answer.plan, this.behaviour, now);
+    const begun = [...this.memory.alarms, ...this.memory.timers];
+    if (answer.plan) memory = adoptPlan(memory, answer.plan, this.behaviour, begun, now);
     for (const command of answer.commands) {
       memory = receiveCommand(memory, toControllerTime(command, serverLead), this.behaviour, now);
     }

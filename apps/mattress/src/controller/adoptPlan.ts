@@ -3,7 +3,7 @@ import type { Instant } from '@smart-mattress/domain';
 
 import type { Behaviour } from './behaviour';
 import { followPlanChange } from './followPlanChange';
-import { OWNER_DEFAULTS, type Memory } from './memory';
+import { OWNER_DEFAULTS, type Memory, type Run } from './memory';
 import { closeRecording } from './sensor';
 
 function forgetOwner(memory: Memory): Memory {
@@ -19,6 +19,7 @@ export function adoptPlan(
   current: Memory,
   plan: Plan,
   { refuse }: Behaviour,
+  begun: readonly Run[],
   now: Instant,
 ): Memory {
   const memory = current.plan?.linkId === plan.linkId ? current : forgetOwner(current);
@@ -34,5 +35,5 @@ export function adoptPlan(
     if (kept) schedules.push(kept);
   }
   const adopted = { ...memory, plan: { ...plan, schedules }, refused, hasSlept: false };
-  return followPlanChange(adopted, memory.plan, now);
+  return followPlanChange(adopted, memory.plan, begun, now);
 }

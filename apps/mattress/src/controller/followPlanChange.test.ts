@@ -75,6 +75,14 @@ describe('a change that was made during a power cut, with the old 06:30 still du
   });
 });
 
+it('does not call missed an alarm that began in the very instant of the answer', () => {
+  const bench = new Bench(jan('11 05:00')).hold([alarm('06:30')]);
+  bench.powerCutUntil(jan('11 06:40')).hold([]);
+  expect(bench.runTo(jan('11 07:00')).events).toMatchObject([
+    { kind: 'rang', ending: 'cancelled' },
+  ]);
+});
+
 describe('an alarm that was asked for after its time', () => {
   it('rings tomorrow, also after a delete and an undo', () => {
     const bench = new Bench(jan('11 04:58:05')).hold([savedAt('04:58', '11 04:58:05')]);

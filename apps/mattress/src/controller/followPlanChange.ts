@@ -23,10 +23,9 @@ function hasAlarmAt(plan: Plan | null, at: Instant): boolean {
 }
 
 /** Runs that the old plan was about to start late, as at a boot, and that the new plan lacks. */
-function listDroppedLateStarts({ plan, alarms, timers }: Memory, now: Instant): Run[] {
-  return [...alarms, ...timers].filter(
-    ({ type, at, startedAt, cause }) =>
-      startedAt === now &&
+function listDroppedLateStarts({ plan }: Memory, starting: readonly Run[]): Run[] {
+  return starting.filter(
+    ({ type, at, cause }) =>
       (cause === 'power' || cause === 'clock') &&
       !listPlanned(plan, at - 1, at).some((run) => run.type === type && run.at === at),
   );
@@ -136,9 +135,20 @@ function ringLateArrivals(
   return memory;
 }
 
-/** Brings what is running in line with a plan that has just replaced `previous`. */
-export function followPlanChange(before: Memory, previous: Plan | null, now: Instant): Memory {
-  const dropped = listDroppedLateStarts(before, now);
+/**
+ * Brings what is running in line with a plan that has just replaced `previous`. `begun` is what was
+ * under way before this step. Anything else has yet to make a sound or heat.
+ */
+export function followPlanChange(
+  before: Memory,
+  previous: Plan | null,
+  begun: readonly Run[],
+  now: Instant,
+): Memory {
+  const starting = [...before.alarms, ...before.timers].filter(
+    (run) => !begun.some((other) => isSameRun(other, run)),
+  );
+  const dropped = listDroppedLateStarts(before, starting);
   const rungUntil = Math.min(now, ...dropped.map(({ at }) => at - 1));
   const memory = markWithdrawnAlarms(dropped.reduce(markMissed, before), previous);
   return ringLateArrivals(followTimers(memory, now), previous, rungUntil, now);
