@@ -14,15 +14,12 @@ export interface PlanReport {
   refused: RefusedItem[];
 }
 
-let lastParsed: { row: object; report: PlanReport } | undefined;
-
-/** Several steps of a request ask for it, and it can run to thousands of dates, so the last is kept. */
-export function reportOf(row: Readonly<Pick<MattressRow, 'report'>>): PlanReport {
-  if (lastParsed?.row !== row) lastParsed = { row, report: JSON.parse(row.report) };
-  return lastParsed.report;
+export function reportOf({ report }: Pick<MattressRow, 'report'>): PlanReport {
+  return JSON.parse(report);
 }
 
-export const EMPTY_REPORT = JSON.stringify({ held: null, refused: [] } satisfies PlanReport);
+export const NOTHING_REPORTED: PlanReport = { held: null, refused: [] };
+export const EMPTY_REPORT = JSON.stringify(NOTHING_REPORTED);
 
 const AT_REST = deviceState.parse({
   motionProgram: 'none',

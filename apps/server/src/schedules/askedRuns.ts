@@ -1,9 +1,9 @@
 import { DAY_MS, listAskedRuns, type AskedRun, type Instant } from '@smart-mattress/domain';
-import type { AwayRange, Calendar } from '@smart-mattress/domain';
+import type { AwayRange, Calendar, Delivered } from '@smart-mattress/domain';
 
 import { calendarAt, calendarBetween, withAway } from '../calendar/calendar';
 import type { Trx } from '../db/schema';
-import { awayOf, reportOf } from '../mattresses/mattress';
+import { awayOf, reportOf, type PlanReport } from '../mattresses/mattress';
 import { updateMattress } from '../mattresses/queries';
 import { deleteAskedRunsAfter, deleteOldestRuns, insertAskedRuns } from './askedRunQueries';
 import { listSchedules, type PlanColumns, type SavedSchedule } from './queries';
@@ -22,7 +22,7 @@ export function listUnrecordedRuns(
   from: Instant,
   to: Instant,
 ): AskedRun[] {
-  const { held, refused } = reportOf(mattress);
+  let report: PlanReport | undefined;
   return saved.flatMap(({ item, updatedAt }) => {
     const askedAt = item.activeFrom ? Date.parse(item.activeFrom) : updatedAt;
     const start = Math.max(from, askedAt + 1, (mattress.askedRunsUntil ?? 0) + 1);
@@ -33,13 +33,17 @@ export function listUnrecordedRuns(
           : calendarBetween(timeZone, start - 2 * DAY_MS, to + 2 * DAY_MS),
         away,
       );
-    return listAskedRuns(
-      { schedules: [item], calendar: calendarOf(mattress.timeZone, awayOf(mattress)) },
-      held && { schedules: held.schedules, calendar: calendarOf(held.timeZone, held.away) },
-      refused.filter(({ revision }) => revision === item.revision).map(({ id }) => id),
-      start,
-      to,
-    );
+    const readDelivered = (): Delivered => {
+      const { held, refused } = (report ??= reportOf(mattress));
+      return {
+        held: held && { schedules: held.schedules, calendar: calendarOf(held.timeZone, held.away) },
+        refusedIds: refused
+          .filter(({ revision }) => revision === item.revision)
+          .map(({ id }) => id),
+      };
+    };
+    const asked = { schedules: [item], calendar: calendarOf(mattress.timeZone, awayOf(mattress)) };
+    return listAskedRuns(asked, readDelivered, start, to);
   });
 }
 

@@ -26,7 +26,8 @@ import { ApiError, invalidField } from '../ApiError';
 import { calendarAt, calendarBetween, withAway } from '../calendar/calendar';
 import type { Context } from '../context';
 import type { Trx } from '../db/schema';
-import { awayOf, reportOf, requireLinked } from '../mattresses/mattress';
+import { awayOf, NOTHING_REPORTED, reportOf, requireLinked } from '../mattresses/mattress';
+import type { PlanReport } from '../mattresses/mattress';
 import { findMattress } from '../mattresses/queries';
 import { recordPlanChange } from '../mattresses/recordPlanChange';
 import { recordRunsOf } from './askedRuns';
@@ -50,11 +51,12 @@ function toSchedule(
   { item, updatedAt }: SavedSchedule,
   mattress: PlanColumns,
   now: Instant,
+  report: PlanReport = reportOf(mattress),
 ): Schedule {
   const { id: deviceId, timeZone } = mattress;
   const { utcOffsets } = calendarAt(timeZone, now);
   const settings = { timeZone, utcOffsets, away: awayOf(mattress) };
-  const { syncState, syncError } = syncStateOf(item, settings, reportOf(mattress), now);
+  const { syncState, syncError } = syncStateOf(item, settings, report, now);
   // Not a spread: on Node 20, adding fields after one is the slowest step of a read.
   return Object.assign({}, item, {
     enabled: isActive(item, utcOffsets, now),
@@ -98,7 +100,8 @@ async function save(
   await recordRunsOf(trx, mattress, all, draft.id, editedAt);
   await upsertSchedule(trx, mattress.ownerId, saved);
   await recordPlanChange(trx, mattress, { kind: 'scheduleSaved', schedule: saved.item }, now);
-  return toSchedule(saved, mattress, now);
+  // No controller has been given this revision yet.
+  return toSchedule(saved, mattress, now, NOTHING_REPORTED);
 }
 
 async function remove(
@@ -126,9 +129,10 @@ export async function getSchedules(context: Context, ownerId: string): Promise<S
   const { mattress: row, all } = await readSchedulesWithMattress(context.db, ownerId);
   const mattress = requireLinked(row);
   const now = context.now();
-  const { held } = reportOf(mattress);
+  const report = reportOf(mattress);
+  const { held } = report;
   return {
-    schedules: all.map((saved) => toSchedule(saved, mattress, now)),
+    schedules: all.map((saved) => toSchedule(saved, mattress, now, report)),
     held: held?.schedules ?? [],
     heldSettings: held && {
       timeZone: held.timeZone,

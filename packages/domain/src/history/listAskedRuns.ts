@@ -7,23 +7,29 @@ export interface AskedRun extends Pick<Occurrence, 'scheduleId' | 'type' | 'labe
   delivery: Delivery;
 }
 
+/** The plan that the mattress held, and the schedules that it had refused. */
+export interface Delivered {
+  held: SchedulePlan | null;
+  refusedIds: readonly string[];
+}
+
 function listRuns({ schedules, calendar }: SchedulePlan, from: Instant, to: Instant): Occurrence[] {
   return listOccurrences(schedules, calendar, from, to).filter(({ skip }) => skip === null);
 }
 
 /**
- * The runs of `asked` with a set time in [from, to), during which the mattress held `held`. A run
- * counts as held under any id, so a delete that was undone makes no difference.
+ * The runs of `asked` with a set time in [from, to). A run counts as held under any id, so a delete
+ * that was undone makes no difference. `readDelivered` is called only if there are runs.
  */
 export function listAskedRuns(
   asked: SchedulePlan,
-  held: SchedulePlan | null,
-  refusedIds: readonly string[],
+  readDelivered: () => Delivered,
   from: Instant,
   to: Instant,
 ): AskedRun[] {
   const runs = from < to ? listRuns(asked, from, to) : [];
   if (runs.length === 0) return [];
+  const { held, refusedIds } = readDelivered();
   const heldRuns = new Set(held ? listRuns(held, from, to).map(({ type, at }) => type + at) : []);
   return runs.map(({ scheduleId, type, label, at }) => {
     const failure = refusedIds.includes(scheduleId) ? 'refused' : 'notReceived';
