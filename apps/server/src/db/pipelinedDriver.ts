@@ -2,7 +2,6 @@ import { CompiledQuery, SelectQueryNode } from 'kysely';
 import type { DatabaseConnection, Driver, TransactionSettings } from 'kysely';
 import pg from 'pg';
 
-import { mergeInserts, tableOf } from './mergeInserts';
 import type { PostgresClients } from './PostgresClients';
 import type { EarlyResult, PreparedQuery } from './prepare';
 
@@ -15,10 +14,10 @@ const STALE_STATEMENT = '0A000';
 const namedStatements = new Map<string, pg.QueryConfig>();
 
 /** PostgreSQL parses and plans a statement that has a name only once on each connection. */
-function statementOf({ sql, parameters, use }: PreparedQuery): pg.QueryConfig | string {
+function statementOf({ sql, parameters, isPrepared }: PreparedQuery): pg.QueryConfig | string {
   const { size } = namedStatements;
   const mayComeAgain = parameters.length > 0 && parameters.length <= MAX_NAMED_PARAMETERS;
-  if (!namedStatements.has(sql) && (use || (mayComeAgain && size < MAX_NAMED_STATEMENTS))) {
+  if (!namedStatements.has(sql) && (isPrepared || (mayComeAgain && size < MAX_NAMED_STATEMENTS))) {
     // Inherited, since `pg` copies a config's own fields at each query, and slowly.
     namedStatements.set(sql, Object.create({ name: `s${size}`, text: sql }));
   }
@@ -32,7 +31,6 @@ function statementOf({ sql, parameters, use }: PreparedQuery): pg.QueryConfig | 
 class PipelinedConnection implements DatabaseConnection {
   #borrowed: pg.PoolClient | undefined;
   #begun: Promise<unknown> | undefined;
-  readonly #heldInserts: PreparedQuery[] = [];
   /** After it PostgreSQL refuses the rest of the transaction, with errors that do not say why. */
   #firstError: Error | undefined;
 
@@ -41,14 +39,8 @@ class PipelinedConnection implements DatabaseConnection {
   async executeQuery<Row>(query: PreparedQuery<Row>): Promise<EarlyResult<Row>> {
     // Behind a BEGIN that failed, a write would be committed on its own.
     if (!SelectQueryNode.is(query.query)) await this.#begun;
-    if (query.use === 'enqueue') {
-      if (this.#heldInserts.some((held) => tableOf(held) === tableOf(query))) this.#sendInserts();
-      this.#heldInserts.push(query);
-      return { rows: [] };
-    }
-    this.#sendInserts();
     const result = this.#send(this.#borrowed ?? (await this.clients.shared()), query);
-    if (query.use === 'read') {
+    if (query.isPrepared) {
       // Kysely holds a transaction's next statement back until this returns.
       const rowsToCome = result.then(({ rows }) => rows);
       rowsToCome.catch(() => {});
@@ -69,11 +61,8 @@ class PipelinedConnection implements DatabaseConnection {
   }
 
   async end(command: 'COMMIT' | 'ROLLBACK'): Promise<void> {
-    if (command === 'COMMIT') {
-      this.#sendInserts();
-      // PostgreSQL knows nothing of a statement that `pg` failed to send, and would commit the rest.
-      if (this.#firstError) throw this.#firstError;
-    }
+    // PostgreSQL knows nothing of a statement that `pg` failed to send, and would commit the rest.
+    if (command === 'COMMIT' && this.#firstError) throw this.#firstError;
     const result = await this.#send(this.#borrowed!, CompiledQuery.raw(command));
     if (result.command !== command) throw this.#firstError;
   }
@@ -81,11 +70,6 @@ class PipelinedConnection implements DatabaseConnection {
   release(): void {
     const isInTransaction = this.#borrowed?.getTransactionStatus() !== 'I';
     this.#borrowed?.release(isInTransaction || this.#borrowed.connection.stream.destroyed);
-  }
-
-  #sendInserts(): void {
-    if (this.#heldInserts.length === 0) return;
-    this.#send(this.#borrowed!, mergeInserts(this.#heldInserts.splice(0))).catch(() => {});
   }
 
   #send(client: pg.Client, query: CompiledQuery): Promise<pg.QueryResult> {

@@ -9,16 +9,13 @@ export type Slots<Values> = <Name extends keyof Values>(name: Name) => RawBuilde
 export interface Prepared<Values, Row> {
   /** On PostgreSQL, reads that are started together run in order and take one round trip. */
   read(db: Db, values: Values): Promise<Row[]>;
-  /**
-   * For an insert. On PostgreSQL it takes no round trip: if it fails, a later read or the commit
-   * throws. It may run at once with inserts into other tables, so it must not read those.
-   */
+  /** On PostgreSQL it takes no round trip: if it fails, a later read or the commit throws. */
   enqueue(trx: Trx, values: Values): Promise<void>;
 }
 
 /** A driver may answer such a query before the database has, and give the rows as a promise. */
 export interface PreparedQuery<Row = unknown> extends CompiledQuery<Row> {
-  use?: 'read' | 'enqueue';
+  isPrepared?: true;
 }
 
 export interface EarlyResult<Row> extends QueryResult<Row> {
@@ -44,7 +41,7 @@ export function prepare<Values, Row>(
   const compiled: Record<string, CompiledQuery<Row>> = {};
   const slot: Slots<Values> = (name) => sql.val(new Slot<Values>(name)).$castTo();
 
-  function send(db: Db, values: Values, use: PreparedQuery['use']): Promise<EarlyResult<Row>> {
+  function send(db: Db, values: Values): Promise<EarlyResult<Row>> {
     const template = (compiled[dialectOf(db)] ??= build(db, slot).compile());
     const query: PreparedQuery<Row> = {
       sql: template.sql,
@@ -53,14 +50,13 @@ export function prepare<Values, Row>(
       parameters: template.parameters.map((value) =>
         value instanceof Slot ? values[value.name as keyof Values] : value,
       ),
-      use,
+      isPrepared: true,
     };
     return db.executeQuery(query);
   }
 
   return {
-    read: (db, values) =>
-      send(db, values, 'read').then(({ rows, rowsToCome }) => rowsToCome ?? rows),
-    enqueue: async (trx, values) => void (await send(trx, values, 'enqueue')),
+    read: (db, values) => send(db, values).then(({ rows, rowsToCome }) => rowsToCome ?? rows),
+    enqueue: async (trx, values) => void (await send(trx, values)),
   };
 }
