@@ -1,7 +1,7 @@
 import { existsSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 
 import { sql } from 'kysely';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { callerOf } from '../testing/client';
 import { createTestDatabase, dumpOf, inspect, POSTGRES_URL } from '../testing/database';
@@ -11,7 +11,7 @@ import { scratchFolder } from '../testing/scratch';
 import { startTestServer } from '../testing/server';
 import { backUp } from './backup';
 import { moveToPostgres } from './moveToPostgres';
-import { openStore } from './store';
+import { openStore, wakeOnCommit } from './store';
 
 const scratch = scratchFolder();
 
@@ -80,6 +80,21 @@ describe('writes made at once', () => {
       await store.db.selectFrom('failedAttempts').select('key').orderBy('key').execute(),
     ).toEqual([{ key: 'first' }, { key: 'last' }]);
   });
+});
+
+it('wakes polls after a write that may have been committed, but not after a refusal', async () => {
+  const store = await openStore(await emptyDatabase('wakes.db'));
+  onTestFinished(store.close);
+  const wake = vi.spyOn(store.wakeups, 'wake');
+  const outage = POSTGRES_URL ? 'ECONNRESET' : 'SQLITE_IOERR';
+  for (const code of ['refused', outage]) {
+    const writing = store.write(async (trx) => {
+      wakeOnCommit(trx, code);
+      throw Object.assign(new Error('failed'), { code });
+    });
+    await expect(writing).rejects.toThrow('failed');
+  }
+  expect(wake.mock.calls).toEqual([[outage]]);
 });
 
 describe('a backup of a live database', () => {
