@@ -99,6 +99,8 @@ describe('after a restore, under the same link', () => {
       '409 stale_edit',
       '404 not_found',
     ]);
+    // The next revision would not fit in the controller's report.
+    expect(await put('a', '05:00', 2 ** 31 - 1)).toBe('409 stale_edit');
     await sync();
     expect(await timesOf(phone)).toEqual(['a 07:00', 'b 10:00', 'c 13:00']);
     expect(await put('a', '05:00', 9)).toBe('409 stale_edit');

@@ -46,6 +46,8 @@ import {
 import { toRefusalError } from './refusalErrors';
 
 const MAX_UPCOMING_DAYS = 400;
+/** A revision must fit 32 bits, or the controller's every call is refused. This leaves room to grow. */
+const MAX_TAKEN_REVISION = 2 ** 30;
 
 function toSchedule(
   { item, updatedAt }: SavedSchedule,
@@ -182,7 +184,8 @@ export function updateSchedule(
     if (!stored) await refuseIfDeleted(trx, ownerId, id);
     else if (isRepeat) return toSchedule(stored, mattress, now());
     // After a restore, the phone may have seen a revision that the mattress has yet to bring back.
-    const isAhead = mattress.isRestored && revision && revision > (stored?.item.revision ?? 0);
+    const mayBeLost = mattress.isRestored && revision && revision <= MAX_TAKEN_REVISION;
+    const isAhead = mayBeLost && revision > (stored?.item.revision ?? 0);
     const base = isAhead ? { ...BLANK_SCHEDULE, id, ...stored?.item, revision } : stored?.item;
     if (!base) throw new ApiError('not_found', 'No such schedule');
     if (revision !== undefined && revision !== base.revision) throw staleEdit();
