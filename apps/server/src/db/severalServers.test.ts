@@ -88,6 +88,29 @@ describe.runIf(POSTGRES_URL)('servers on one PostgreSQL', () => {
     }
   });
 
+  it('apply racing copies of an edit once, and only one of two rival edits', async () => {
+    const servers = await startServers(2);
+    const { member } = await servers[0].addSleeper();
+    await member.ok('POST', '/schedules', alarm('06:00', { id: 'a' }));
+    const race = async (...edits: object[]) => {
+      const calls = edits.map((edit, index) =>
+        callerOf(servers[index].url, member.token).call(
+          'PUT',
+          '/schedules/a',
+          alarm('07:00', edit),
+        ),
+      );
+      return (await Promise.all(calls)).map(outcomeOf).sort();
+    };
+    for (let revision = 1; revision < 21; revision += 2) {
+      const copy = { editId: `copy-${revision}` };
+      expect(await race(copy, copy)).toEqual(['200', '200']);
+      const rival = { revision: revision + 1 };
+      expect(await race(rival, rival)).toEqual(['200', '409 stale_edit']);
+    }
+    expect((await member.read('/schedules')).schedules).toMatchObject([{ revision: 21 }]);
+  });
+
   it('keep the schedule limit and the attempt limit between them', async () => {
     const servers = await startServers(3);
     const { member } = await servers[0].addSleeper();
