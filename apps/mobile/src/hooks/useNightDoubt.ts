@@ -17,7 +17,7 @@ export function useNightDoubt(date: LocalDate): NightDoubt | null {
   const index = useQuery(nightIndexQuery(nights));
   const canAsk = ['online', 'slow'].includes(useReachability());
   // Until then the change feed was not running, so any earlier answer may be out of date.
-  const followedSince = useNetwork(({ reconnectedAt }) => Math.max(openedAt, reconnectedAt));
+  const followedSince = useNetwork(({ reconnectedAt }) => reconnectedAt || openedAt);
   if (!sync.isEnabled || date < (index.data?.newestNight ?? date)) return null;
   if (!canAsk || sync.errorUpdatedAt > sync.dataUpdatedAt) return 'cannotCheck';
   const isReading = sync.isFetching || index.isFetching || sync.dataUpdatedAt < followedSince;

@@ -95,7 +95,7 @@ export async function signIn(body: LoginRequest): Promise<void> {
   await storeResult(signedIn, ACCOUNT_KEY, account);
   await storeResult(signedIn, DEVICE_KEY, device);
   await saveCredentials(credentials);
-  useNetwork.setState({ lastOutcome: 'answered', failing: {} });
+  useNetwork.setState({ lastOutcome: 'answered', failing: {}, reconnectedAt: 0 });
   useAuth.setState({ signedIn, hasExpired: false });
 }
 

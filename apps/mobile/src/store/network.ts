@@ -12,7 +12,7 @@ interface Network {
   isPhoneConnected: boolean;
   /** Counts changes of network and returns to the front. A call from before one may hang unnoticed. */
   reconnections: number;
-  /** When the last one was, on the phone's clock. */
+  /** When the last one of this sign-in was, on the phone's clock; 0 before any. */
   reconnectedAt: number;
   /** Whether each task's last try failed. */
   failing: Partial<Record<RepeatedTask, boolean>>;

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@smart-mattress/domain';
 import { screen } from '@testing-library/react-native';
 
 import {
@@ -9,6 +10,7 @@ import {
   standIn,
   wire,
 } from '@/testing/app';
+import { phone } from '@/testing/native/phone';
 
 import { nightFromTotals, standardNight } from '../../../../../testing/nights';
 
@@ -105,6 +107,16 @@ describe('on a morning when the phone has not read last night', () => {
 
     release('pass');
     await screen.findByRole('tab', { name: /^11\sJan.*95/ });
+  });
+
+  test('the check ends though the phone’s clock was set back meanwhile', async () => {
+    await sleepAfterLooking(() => setAppState('background'));
+    phone.clockAheadMs -= 3 * DAY_MS;
+    const release = wire.hold('GET /sessions/changes');
+    await setAppState('active');
+    await screen.findByRole('heading', { name: 'Checking for last night' });
+    release('pass');
+    await screen.findByRole('heading', { name: NO_DATA });
   });
 
   test('Home says that it cannot check, and "no data" only once it has', async () => {
