@@ -46,7 +46,7 @@ export function SwipeToDelete({
       toValue: open ? -BUTTON_WIDTH : 0,
       duration: FADE_MS,
       useNativeDriver: false,
-    }).start(() => markMoving(false));
+    }).start(({ finished }) => finished && markMoving(false));
   }
 
   const swipe = Gesture.Pan()
