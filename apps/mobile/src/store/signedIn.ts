@@ -47,7 +47,7 @@ function writableUntil(lifetime: AbortSignal, database: Database): Database {
   };
 }
 
-async function restoreQueries(answers: AnswerCache, nights: NightCache): Promise<QueryClient> {
+async function restoreQueries(answers: AnswerCache): Promise<QueryClient> {
   const queries = new QueryClient({
     defaultOptions: {
       queries: {
@@ -61,10 +61,7 @@ async function restoreQueries(answers: AnswerCache, nights: NightCache): Promise
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
-  await Promise.all([
-    answers.restoreQueries(queries),
-    queries.prefetchQuery(nightIndexQuery(nights)),
-  ]);
+  await answers.restoreQueries(queries);
   queries.getQueryCache().subscribe((event) => {
     if (event.type !== 'updated' || event.action.type !== 'success') return;
     // Losing this write costs only a refetch.
@@ -82,9 +79,12 @@ export async function openSignedIn(
   const lifetime = new AbortController();
   const cache = writableUntil(lifetime.signal, databases.cache);
   const answers = createAnswerCache(cache, accountId);
-  const outbox = await loadOutbox(writableUntil(lifetime.signal, databases.outbox), accountId);
+  const [outbox, queries] = await Promise.all([
+    loadOutbox(writableUntil(lifetime.signal, databases.outbox), accountId),
+    restoreQueries(answers),
+  ]);
   const nights = createNightCache(cache, accountId, () => readUnsentNightEdits(outbox));
-  const queries = await restoreQueries(answers, nights);
+  await queries.prefetchQuery(nightIndexQuery(nights));
   outbox.queues.subscribe(({ corrections, checkIns }, before) => {
     const isSame = corrections === before.corrections && checkIns === before.checkIns;
     if (!isSame) void refreshCachedNights(queries);

@@ -1,5 +1,4 @@
 import Feather from '@expo/vector-icons/Feather';
-import { FontDisplay, loadAsync } from 'expo-font';
 import { useEffect } from 'react';
 
 import { HEADING_FAMILY } from './typeScale';
@@ -10,8 +9,8 @@ const uri: string = require('../../assets/fonts/NotoSansJP-Bold.woff2');
 /** Nothing waits for the fonts: a browser draws with each one when it arrives. */
 export function useAppFonts(): boolean {
   useEffect(() => {
-    const heading = { uri, display: FontDisplay.SWAP };
-    loadAsync({ ...Feather.font, [HEADING_FAMILY]: heading }).catch(() => undefined);
+    Feather.loadFont().catch(() => undefined);
+    document.fonts.add(new FontFace(HEADING_FAMILY, `url("${uri}")`, { display: 'swap' }));
   }, []);
   return true;
 }

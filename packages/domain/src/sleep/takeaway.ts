@@ -41,9 +41,9 @@ export function takeawayOf(stages: string): Takeaway {
     return { kind: 'slowStart', start: 0, end: onset };
   }
 
-  const deep = [...stages].flatMap((code, epoch) => (code === 'd' ? epoch : []));
+  const deep = [...stages.matchAll(/d/g)];
   if (deep.length === 0) return { kind: 'noDeep', ...whole };
-  const mostDeepBy = deep[Math.ceil(deep.length * MOST_OF_DEEP) - 1]! + 1;
+  const mostDeepBy = deep[Math.ceil(deep.length * MOST_OF_DEEP) - 1]!.index + 1;
   if (mostDeepBy <= (onset + lastSleep) / 2) {
     return { kind: 'earlyDeep', start: onset, end: mostDeepBy };
   }

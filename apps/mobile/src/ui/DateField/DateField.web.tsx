@@ -1,6 +1,7 @@
 import { useRef, type CSSProperties, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Deferred } from '../Deferred';
 import { DateFace } from './-DateFace';
 import type { IDateFieldProps } from './DateField.typings';
 
@@ -19,26 +20,29 @@ export function DateField(props: IDateFieldProps): ReactElement {
   const { value, min, max, onChange } = props;
   const input = useRef<HTMLInputElement>(null);
 
-  // The input gets the date only now, since the browser is slow to redraw it.
+  // The input gets the date only now, since the browser is slow to draw it.
   function open(): void {
-    input.current!.value = value;
-    input.current!.showPicker();
+    if (!input.current) return;
+    input.current.value = value;
+    input.current.showPicker();
   }
 
   return (
     <View>
       <DateFace field={props} onPress={open} />
-      <input
-        ref={input}
-        type="date"
-        aria-hidden
-        tabIndex={-1}
-        required
-        min={min}
-        max={max}
-        onChange={({ target }) => target.validity.valid && onChange(target.value)}
-        style={UNSEEN}
-      />
+      <Deferred>
+        <input
+          ref={input}
+          type="date"
+          aria-hidden
+          tabIndex={-1}
+          required
+          min={min}
+          max={max}
+          onChange={({ target }) => target.validity.valid && onChange(target.value)}
+          style={UNSEEN}
+        />
+      </Deferred>
     </View>
   );
 }

@@ -14,8 +14,7 @@ interface ITouchLayerProps {
 /** Moving this far sideways starts a drag. Moving this far up or down first scrolls the page. */
 const DRAG_THRESHOLD = 8;
 
-/** Lies over a graph, as the last child of the view that holds it. */
-export function TouchLayer({ onPoint, onDrag }: ITouchLayerProps): ReactElement {
+function TouchLayerGestures({ onPoint, onDrag }: ITouchLayerProps): ReactElement {
   const point = ({ x, y }: { x: number; y: number }): void => onPoint(x, y);
   const follow = ({ x }: { x: number }): void => onDrag?.(x);
   const tap = Gesture.Tap().runOnJS(true).maxDistance(DRAG_THRESHOLD).onStart(point);
@@ -27,10 +26,17 @@ export function TouchLayer({ onPoint, onDrag }: ITouchLayerProps): ReactElement 
     .onUpdate(follow)
     .onEnd(point);
   return (
+    <GestureDetector gesture={onDrag ? Gesture.Race(drag, tap) : tap} touchAction="pan-y">
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
+    </GestureDetector>
+  );
+}
+
+/** Lies over a graph, as the last child of the view that holds it. The graph is drawn first. */
+export function TouchLayer(props: ITouchLayerProps): ReactElement {
+  return (
     <Deferred>
-      <GestureDetector gesture={onDrag ? Gesture.Race(drag, tap) : tap} touchAction="pan-y">
-        <View collapsable={false} style={StyleSheet.absoluteFill} />
-      </GestureDetector>
+      <TouchLayerGestures {...props} />
     </Deferred>
   );
 }

@@ -1,4 +1,4 @@
-import { isCorrected, isFullNight, listUnconfirmed, usualBefore } from '@smart-mattress/domain';
+import { isCorrected, listUnconfirmed } from '@smart-mattress/domain';
 import { useState, type ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
@@ -16,15 +16,12 @@ import { Deferred } from '@/ui/Deferred';
 import { openCorrection } from '../../../lib/routes';
 import { CorrectionNotice } from '../../CorrectionNotice';
 import { MissingGraphs } from '../../MissingGraphs';
-import { MorningRating } from '../../MorningRating';
-import { NightFigures } from '../../NightFigures';
 import { NightGraphs } from '../../NightGraphs';
 import { NightHeadline } from '../../NightHeadline';
 import { NightParts } from '../../NightParts';
 import { OwnerQuestion } from '../../OwnerQuestion';
-import { SessionDetails } from '../../SessionDetails';
 import { SessionRemark } from '../../SessionRemark';
-import { SessionTotals } from '../../SessionTotals';
+import { NightViewFigures } from '../-Figures';
 
 interface INightViewReportProps {
   /** It has at least one session. */
@@ -46,8 +43,6 @@ export function NightViewReport({ night, week, onLeave }: INightViewReportProps)
 
   const session = sessions.find(({ id }) => id === chosenId) ?? main ?? scored ?? sessions[0]!;
   const packed = week.packed.find(({ id }) => id === session.id);
-  const fullNight = isFullNight(night) && session.id === main?.id ? night : null;
-  const usual = fullNight && usualBefore([...week.earlier, ...week.nights], nightOf);
   const correct = onLeave && ((): void => openCorrection(session));
 
   return (
@@ -77,15 +72,13 @@ export function NightViewReport({ night, week, onLeave }: INightViewReportProps)
         {onLeave && unconfirmed.length === 0 && !isUnsent && (
           <CoachCard night={nightOf} onPress={() => onLeave(commentLink(nightOf))} />
         )}
-        {fullNight ? (
-          <NightFigures night={fullNight} usual={usual} />
-        ) : (
-          <SessionTotals session={session} />
-        )}
-        {(main !== null || night.rating !== null) && (
-          <MorningRating night={nightOf} rating={night.rating} isReadOnly={!onLeave} />
-        )}
-        <SessionDetails session={session} stages={packed?.stages} usual={usual} />
+        <NightViewFigures
+          night={night}
+          week={week}
+          session={session}
+          stages={packed?.stages}
+          isReadOnly={!onLeave}
+        />
         {correct && !session.correction?.excluded && (
           <Button
             variant="outline"
