@@ -36,7 +36,7 @@ export function useServerChanges(): void {
   const signedIn = useSignedIn();
   const isLapsed = useAccount().data?.membershipActive === false;
   const isForeground = useIsForeground();
-  const reconnections = useNetwork((network) => network.reconnections);
+  const reconnectedAt = useNetwork((network) => network.reconnectedAt);
   useHealthCheck(isForeground);
 
   useEffect(() => {
@@ -53,5 +53,5 @@ export function useServerChanges(): void {
     const following = new AbortController();
     void followChanges(signedIn, following.signal);
     return () => following.abort();
-  }, [signedIn, isForeground, isLapsed, reconnections]);
+  }, [signedIn, isForeground, isLapsed, reconnectedAt]);
 }

@@ -11,7 +11,7 @@ import { EDIT_KINDS } from './editKinds';
 export function useEditSender(): void {
   const signedIn = useSignedIn();
   const isMember = useIsMember();
-  const reconnections = useNetwork((network) => network.reconnections);
+  const reconnectedAt = useNetwork((network) => network.reconnectedAt);
   useEffect(() => {
     if (!isMember) return;
     const sending = new AbortController();
@@ -19,5 +19,5 @@ export function useEditSender(): void {
       void keepSendingEdits(signedIn, kind, sending.signal);
     }
     return () => sending.abort();
-  }, [signedIn, isMember, reconnections]);
+  }, [signedIn, isMember, reconnectedAt]);
 }

@@ -10,9 +10,10 @@ interface Network {
   lastOutcome: CallOutcome;
   /** What the system says. It can be wrong, so it only explains a call that failed. */
   isPhoneConnected: boolean;
-  /** Counts changes of network and returns to the front. A call from before one may hang unnoticed. */
-  reconnections: number;
-  /** When the last one of this sign-in was, on the phone's clock; 0 before any. */
+  /**
+   * The last change of network or return to the front, on the phone's clock; 0 before any. A call from
+   * before it may hang unnoticed.
+   */
   reconnectedAt: number;
   /** Whether each task's last try failed. */
   failing: Partial<Record<RepeatedTask, boolean>>;
@@ -21,7 +22,6 @@ interface Network {
 export const useNetwork = create<Network>(() => ({
   lastOutcome: 'answered',
   isPhoneConnected: true,
-  reconnections: 0,
   reconnectedAt: 0,
   failing: {},
 }));

@@ -6,10 +6,7 @@ import { serverUrl } from '@/api/serverUrl';
 import { useNetwork } from './network';
 
 function noteReconnection(): void {
-  useNetwork.setState(({ reconnections }) => ({
-    reconnections: reconnections + 1,
-    reconnectedAt: Date.now(),
-  }));
+  useNetwork.setState({ reconnectedAt: Date.now() });
 }
 
 /** Tells `useNetwork` what the system knows. Returns the way to stop. */
