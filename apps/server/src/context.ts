@@ -8,6 +8,8 @@ import type { Heartbeats } from './mattresses/Heartbeats';
 export interface Context extends Store {
   /** The only clock that rules read. Long polls wait on real timers. */
   now(): Instant;
+  /** When this process opened the database. */
+  startedAt: Instant;
   heartbeats: Heartbeats;
   makerPages: MakerPages;
 }

@@ -60,6 +60,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const context: Context = {
     ...store,
     now,
+    startedAt: now(),
     heartbeats: new Heartbeats(store.write),
     makerPages: { join, passwordReset, help },
   };

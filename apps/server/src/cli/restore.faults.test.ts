@@ -30,7 +30,6 @@ async function backUp(database: string) {
   execFileSync('pg_dump', ['-Fc', '-n', schema, '-f', file, POSTGRES_URL]);
   return () => {
     execFileSync('pg_restore', ['--clean', '-1', '-d', POSTGRES_URL, file]);
-    execFileSync('psql', ['-c', `update ${schema}.mattresses set "isRestored" = 1`, POSTGRES_URL]);
     return database;
   };
 }

@@ -9,7 +9,7 @@ import { inspect } from '../testing/database';
 import { parked } from '../testing/polls';
 import { alarm, night } from '../testing/samples';
 import { scratchFolder } from '../testing/scratch';
-import { startTestServer } from '../testing/server';
+import { START, startTestServer } from '../testing/server';
 
 const scratch = scratchFolder();
 const NIGHT = night('2027-01-11T23:00:00+09:00');
@@ -30,9 +30,9 @@ async function setUp(firstAlarm = {}) {
 
   async function restore() {
     await mattress.catchUp();
-    const server = await startTestServer({ database: copy });
+    const nextDay = Date.parse(START) + DAY_MS;
+    const server = await startTestServer({ database: copy, now: () => nextDay });
     onTestFinished(server.close);
-    server.clock.advance(DAY_MS);
     const controller = callerOf(server.url, mattress.token);
     const report = { firmware: '1.0.0', state: AT_REST, held: mattress.held };
     const sync = () => controller.ok('POST', '/controller/sync', report);
@@ -46,6 +46,14 @@ async function setUp(firstAlarm = {}) {
   }
   return { live, member, mattress, restore };
 }
+
+it('after any start, a night that names no plan waits only until its mattress has called', async () => {
+  const { phone, sync, upload } = await (await setUp()).restore();
+  expect(outcomeOf(await upload())).toBe('409 not_linked');
+  await sync();
+  expect((await upload()).body.outcome).toBe('stored');
+  expect((await phone.read('/points')).balance).toBe(45);
+});
 
 describe('after a restore, under the same link', () => {
   it('the held additions, edits, deletions, zone and away range stand', async () => {

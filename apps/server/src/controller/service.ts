@@ -76,7 +76,7 @@ function storeIfHeartbeat(
   stored: MattressRow,
   request: SyncRequest,
 ): boolean {
-  if (request.acks.length > 0 || request.events.length > 0 || stored.isRestored) return false;
+  if (request.acks.length > 0 || request.events.length > 0) return false;
   if (followsLostLinkChange(parsePlanVersion(request.held?.version), stored)) return false;
   const reported = reportedBy(request, stored, now());
   if (listChangedTopics(stored, reported, now()).length > 0) return false;
@@ -95,14 +95,7 @@ async function storeReport(
     const stored = await recoverFromController(trx, locked, request, now);
     const reported = reportedBy(request, stored, now);
     const { firmware, seq, state, report } = reported;
-    await updateMattress(trx, mattressId, {
-      firmware,
-      seq,
-      state,
-      report,
-      lastSeenAt: now,
-      isRestored: 0,
-    });
+    await updateMattress(trx, mattressId, { firmware, seq, state, report, lastSeenAt: now });
     if (!isLinked(stored)) return;
 
     const since = Math.max(stored.lastSeenAt ?? 0, stored.linkedAt);

@@ -35,7 +35,6 @@ export function registerMattress(
       recordingCount: 0,
       uploadCount: 0,
       linkCount: 0,
-      isRestored: 0,
     });
     if (!isNew)
       throw new ApiError('already_registered', 'This serial or secret is already registered');

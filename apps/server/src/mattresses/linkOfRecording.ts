@@ -3,6 +3,7 @@ import type { Instant } from '@smart-mattress/domain';
 import { ApiError } from '../ApiError';
 import type { Db, LinkRow, MattressRow } from '../db/schema';
 import { lostPlanOf } from './mattress';
+import { mayBeRestored } from './mayBeRestored';
 import { followsLostLinkChange, parsePlanVersion } from './planVersion';
 import { listLinks } from './queries';
 
@@ -30,11 +31,12 @@ export async function findLinkOfRecording(
   mattress: MattressRow,
   inBedAt: Instant,
   planVersion: string | undefined,
+  serverStartedAt: Instant,
 ): Promise<LinkRow | undefined> {
   const plan = parsePlanVersion(planVersion);
   const isOfLostLink = planVersion
     ? followsLostLinkChange(plan, mattress)
-    : mattress.isRestored && inBedAt > (mattress.lastSeenAt ?? 0);
+    : mayBeRestored(mattress, serverStartedAt) && inBedAt > (mattress.lastSeenAt ?? 0);
   if (mattress.linkCount === 0 || isOfLostLink || lostPlanOf(mattress))
     throw new ApiError('not_linked', 'The owner of this recording is not known yet');
 

@@ -199,6 +199,7 @@ describe('the ledger', () => {
         server.clock.set('2026-11-30T00:00:00Z');
         const { member, mattress } = await server.addSleeper();
         server.clock.set(START);
+        await mattress.catchUp();
         for (const upload of uploads.slice(0, onTime)) await mattress.upload(upload);
         await member.ok('PATCH', '/device', { timeZone: 'America/Los_Angeles' });
         await member.ok('DELETE', '/device');

@@ -56,7 +56,7 @@ const PLAN_COLUMNS = [
   'awayTo',
   'report',
   'askedRunsUntil',
-  'isRestored',
+  'lastSeenAt',
 ] as const;
 
 /** What reading and saving a schedule need of its mattress. */

@@ -28,6 +28,7 @@ import type { Context } from '../context';
 import type { Trx } from '../db/schema';
 import { awayOf, NOTHING_REPORTED, reportOf, requireLinked } from '../mattresses/mattress';
 import type { PlanReport } from '../mattresses/mattress';
+import { mayBeRestored } from '../mattresses/mayBeRestored';
 import { findMattress } from '../mattresses/queries';
 import { recordPlanChange } from '../mattresses/recordPlanChange';
 import { recordRunsOf } from './askedRuns';
@@ -171,7 +172,7 @@ export function createSchedule(
 }
 
 export function updateSchedule(
-  { write, now }: Context,
+  { write, now, startedAt }: Context,
   ownerId: string,
   id: string,
   { linkId, revision, editId, ...fields }: z.output<typeof scheduleUpdate>,
@@ -184,7 +185,8 @@ export function updateSchedule(
     if (!stored) await refuseIfDeleted(trx, ownerId, id);
     else if (isRepeat) return toSchedule(stored, mattress, now());
     // After a restore, the phone may have seen a revision that the mattress has yet to bring back.
-    const mayBeLost = mattress.isRestored && revision && revision <= MAX_TAKEN_REVISION;
+    const mayBeLost =
+      mayBeRestored(mattress, startedAt) && revision && revision <= MAX_TAKEN_REVISION;
     const isAhead = mayBeLost && revision > (stored?.item.revision ?? 0);
     const base = isAhead ? { ...BLANK_SCHEDULE, id, ...stored?.item, revision } : stored?.item;
     if (!base) throw new ApiError('not_found', 'No such schedule');

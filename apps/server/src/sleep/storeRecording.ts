@@ -44,7 +44,7 @@ async function checkQuota(
 
 /** Stores the recording and all that follows from it, in one transaction. */
 export async function storeRecording(
-  { write, now }: Context,
+  { write, now, startedAt }: Context,
   mattressId: string,
   { stages, movement, simulated, ...upload }: RecordingUpload & { simulated: boolean },
 ): Promise<RecordingReceipt> {
@@ -58,7 +58,7 @@ export async function storeRecording(
   }
   return write(async (trx) => {
     const mattress = (await lockMattress(trx, 'id', mattressId))!;
-    const link = await findLinkOfRecording(trx, mattress, inBedAt, upload.planVersion);
+    const link = await findLinkOfRecording(trx, mattress, inBedAt, upload.planVersion, startedAt);
     if (!link) return { outcome: 'ownerless', uploadCount: mattress.uploadCount };
 
     const { ownerId } = link;

@@ -8,6 +8,7 @@ import { addScheduleFields } from './addScheduleFields';
 import { createCoachTables } from './createCoachTables';
 import { createCoreTables } from './createCoreTables';
 import { createSavingsTables } from './createSavingsTables';
+import { dropRestoreMark } from './dropRestoreMark';
 import { makeTopicsRows } from './makeTopicsRows';
 
 /** Applied in this order. A released migration is never edited or renamed: add another. */
@@ -21,4 +22,5 @@ export const MIGRATIONS: Record<string, (db: Kysely<unknown>) => Promise<void>> 
   commentOutlines: addCommentOutlines,
   savings: createSavingsTables,
   operations: addOperationsTables,
+  noRestoreMark: dropRestoreMark,
 };

@@ -34,8 +34,6 @@ export type MattressRow = { [Column in keyof LinkColumns]: LinkColumns[Column] |
   uploadCount: number;
   /** How many links it has had, also erased and lost ones. */
   linkCount: number;
-  /** The row comes from a backup, and the controller has not reported since. */
-  isRestored: Flag;
 };
 
 export interface LinkRow {
