@@ -37,11 +37,22 @@ export const useAuth = create<Auth>(() => ({
   hasExpired: false,
 }));
 
-/** Closing aborts the other calls, so several 401s end the sign-in once. */
+/** Leaves only the unsent edits, which nothing else could give back. */
+async function wipeSleepData({ cache }: Databases): Promise<void> {
+  await wipeCache(cache, null);
+  forgetSignInPreferences();
+  deleteSharedFiles();
+}
+
+/**
+ * Closing aborts the other calls, so several 401s end the sign-in once. The phone may have been
+ * lost, or the account closed, so the nights go too.
+ */
 function expireSignIn(): void {
-  useAuth.getState().signedIn?.close();
+  const { databases, signedIn } = useAuth.getState();
+  signedIn?.close();
   useAuth.setState({ signedIn: null, hasExpired: true });
-  void forgetCredentials();
+  void Promise.allSettled([forgetCredentials(), wipeSleepData(databases!)]);
 }
 
 function refillCache(): void {
@@ -108,10 +119,5 @@ export async function signOut(): Promise<void> {
   useAuth.setState({ signedIn: null, hasExpired: false });
   // Offline, the token is forgotten here and later expires on the server.
   client('POST /auth/logout', {}).catch(() => undefined);
-  await Promise.all([
-    wipeCache(databases.cache, null),
-    wipeOutbox(databases.outbox, signedIn.accountId),
-  ]);
-  forgetSignInPreferences();
-  deleteSharedFiles();
+  await Promise.all([wipeSleepData(databases), wipeOutbox(databases.outbox, signedIn.accountId)]);
 }

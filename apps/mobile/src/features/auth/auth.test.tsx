@@ -145,9 +145,11 @@ test('a lapse shuts the drawer on return, and still lets the member stop the ala
   );
 });
 
-test('a 503 never signs out, and a 401 leads to Sign-in', async () => {
+test('a 503 never signs out, and a 401 leads to Sign-in and leaves no night', async () => {
   const member = await standIn.addSleeper();
+  await standIn.upload(member.serial, standardNight());
   await launchSignedIn(member);
+  await waitFor(() => expect(storedNights()).toBe(1));
   wire.fate = () => 503;
   returnToApp();
   await screen.findByText('The server can’t be reached');
@@ -157,6 +159,7 @@ test('a 503 never signs out, and a 401 leads to Sign-in', async () => {
   await standIn.updateMember(member.email, { password: 'a new long password' });
   await screen.findByText(/Please sign in again/);
   expect(await AsyncStorage.getItem('credentials')).toBeNull();
+  await waitFor(() => expect(storedNights()).toBe(0));
 });
 
 test('a change feed that fails shows the banner, though other routes answer', async () => {
