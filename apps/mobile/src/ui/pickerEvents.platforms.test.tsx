@@ -3,13 +3,16 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { closeSheets, isAnySheetOpen } from './BottomSheet';
 import { DateField } from './DateField';
 import { TimeField } from './TimeField';
 
 const mockOpenDialog = jest.fn();
+const mockDismissDialog = jest.fn(async () => true);
 jest.unmock('@react-native-community/datetimepicker');
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker', () => ({
   open: (options) => mockOpenDialog(options),
+  dismiss: () => mockDismissDialog(),
 }));
 jest.mock('@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker', () => ({
   open: (options) => mockOpenDialog(options),
@@ -56,6 +59,15 @@ test('a time comes from the native event, and a dismissed dialog changes nothing
     expect(mockOpenDialog.mock.lastCall).toMatchObject([{ is24Hour: true, timeZoneName: 'GMT' }]);
   } else turnPicker(-390 * 60_000);
   expect(onChange.mock.calls).toEqual([['00:00']]);
+  expect(isAnySheetOpen()).toBe(false);
+});
+
+test('what must not be covered waits until Android’s dialog is dismissed', async () => {
+  renderField(TimeField, { value: '06:30' });
+  mockOpenDialog.mockReturnValue(new Promise(() => {}));
+  if (isAndroid) await press(/^When/);
+  await new Promise(closeSheets);
+  expect(mockDismissDialog).toHaveBeenCalledTimes(Number(isAndroid));
 });
 
 test('a date comes from the native event once it is confirmed', async () => {

@@ -224,6 +224,11 @@ test('a new report notifies, a tap opens it from anywhere, and signing out wipes
   tap();
   await untilOnlyTheReportShows();
 
+  await press('Open the menu');
+  await screen.findByRole('link', { name: 'Settings' });
+  tap();
+  await waitFor(() => expect(screen.queryByRole('link', { name: 'Settings' })).toBeNull());
+
   await openScreen('Schedules');
   await pressAdd();
   await pick('05:15');

@@ -1,2 +1,2 @@
 export { BottomSheet } from './BottomSheet';
-export { closeSheets, isAnySheetOpen } from './openSheets';
+export { addOpenSheet, closeSheets, isAnySheetOpen } from './openSheets';

@@ -1,10 +1,10 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 
 import { useTranslation } from '@/copy';
 
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { openAndroidPicker } from '../openAndroidPicker';
 import { Tappable } from '../Tappable';
 import { useStyles } from './TimeField.styles';
 import type { ITimeFieldProps } from './TimeField.typings';
@@ -18,7 +18,7 @@ export function TimeField(props: ITimeFieldProps): ReactElement {
   return (
     <Tappable
       aria-label={t('common.labelled', { label, value })}
-      onPress={() => DateTimePickerAndroid.open({ ...timePickerProps(props), is24Hour: true })}
+      onPress={() => openAndroidPicker({ ...timePickerProps(props), is24Hour: true })}
       style={[styles.row, styles.box]}
     >
       <AppText variant="display">{value}</AppText>
