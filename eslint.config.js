@@ -176,6 +176,17 @@ export default defineConfig(
     },
   },
   {
+    files: ['apps/server/src/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['numUpdatedRows', 'numDeletedRows', 'numInsertedOrUpdatedRows', 'numAffectedRows'].map(
+          (property) => ({ property, message: 'On PostgreSQL it is not known. Use `returning`.' }),
+        ),
+      ],
+    },
+  },
+  {
     files: [`${MOBILE}/{app,src}/**`, 'packages/*/src/**'],
     ignores: TESTS,
     rules: {

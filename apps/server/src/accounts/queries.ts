@@ -94,7 +94,7 @@ const TOKEN_HOLDER = prepare((db, slot: Slots<{ hash: string }>) =>
 );
 
 export async function findAccountByToken(db: Db, hash: string): Promise<TokenHolder | undefined> {
-  return (await TOKEN_HOLDER.read(db, { hash }))[0];
+  return (await TOKEN_HOLDER.run(db, { hash }))[0];
 }
 
 export async function markTokenUsed(trx: Trx, hash: string, lastUsedAt: Instant): Promise<void> {

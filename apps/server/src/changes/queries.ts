@@ -15,8 +15,8 @@ const RAISE_VERSION = prepare((db, slot: Slots<{ ownerId: string; topic: Topic }
     ),
 );
 
-export function raiseVersion(trx: Trx, ownerId: string, topic: Topic): Promise<void> {
-  return RAISE_VERSION.enqueue(trx, { ownerId, topic });
+export async function raiseVersion(trx: Trx, ownerId: string, topic: Topic): Promise<void> {
+  await RAISE_VERSION.run(trx, { ownerId, topic });
 }
 
 interface VersionRow {
@@ -37,5 +37,5 @@ const VERSIONS = prepare((db, slot: Slots<{ ownerId: string }>) =>
 
 /** Each row also has the membership and the last heartbeat, which spares a poll two queries. */
 export function listVersions(db: Db, ownerId: string): Promise<VersionRow[]> {
-  return VERSIONS.read(db, { ownerId });
+  return VERSIONS.run(db, { ownerId });
 }

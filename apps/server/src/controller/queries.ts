@@ -41,7 +41,7 @@ const SYNC_SOURCE = prepare((db, slot: Slots<{ id: string; now: Instant }>) =>
 
 /** One statement, since each mattress has it read for every heartbeat. */
 export async function readSyncSource(db: Db, id: string, now: Instant): Promise<SyncSource> {
-  const row = (await SYNC_SOURCE.read(db, { id, now }))[0]!;
+  const row = (await SYNC_SOURCE.run(db, { id, now }))[0]!;
   return {
     mattress: row,
     saved: parseSchedules(row.schedules),

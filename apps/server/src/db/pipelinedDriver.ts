@@ -1,4 +1,5 @@
-import { CompiledQuery, SelectQueryNode } from 'kysely';
+import { CompiledQuery, DeleteQueryNode, InsertQueryNode } from 'kysely';
+import { SelectQueryNode, UpdateQueryNode } from 'kysely';
 import type { DatabaseConnection, Driver, TransactionSettings } from 'kysely';
 import pg from 'pg';
 
@@ -8,6 +9,8 @@ import type { EarlyResult, PreparedQuery } from './prepare';
 const MAX_NAMED_STATEMENTS = 500;
 /** A statement with more has a list of values, so its text will hardly come again. */
 const MAX_NAMED_PARAMETERS = 50;
+/** A long copy must not pile up in memory, and a statement's time-out counts from its sending. */
+const MAX_UNANSWERED_WRITES = 10;
 /** PostgreSQL's code for a prepared statement whose table a newer server has since migrated. */
 const STALE_STATEMENT = '0A000';
 
@@ -24,6 +27,12 @@ function statementOf({ sql, parameters, isPrepared }: PreparedQuery): pg.QueryCo
   return namedStatements.get(sql) ?? sql;
 }
 
+function givesNoRows({ query }: CompiledQuery): boolean {
+  const isWrite =
+    InsertQueryNode.is(query) || UpdateQueryNode.is(query) || DeleteQueryNode.is(query);
+  return isWrite && !query.returning;
+}
+
 /**
  * Sends a statement without waiting for the answer to the one before. Round trips, and the system
  * calls that they take, are most of what a request costs on PostgreSQL.
@@ -33,21 +42,22 @@ class PipelinedConnection implements DatabaseConnection {
   #begun: Promise<unknown> | undefined;
   /** After it PostgreSQL refuses the rest of the transaction, with errors that do not say why. */
   #firstError: Error | undefined;
+  #writes = 0;
 
   constructor(private readonly clients: PostgresClients) {}
 
   async executeQuery<Row>(query: PreparedQuery<Row>): Promise<EarlyResult<Row>> {
     // Behind a BEGIN that failed, a write would be committed on its own.
     if (!SelectQueryNode.is(query.query)) await this.#begun;
-    const result = this.#send(this.#borrowed ?? (await this.clients.shared()), query);
-    if (query.isPrepared) {
-      // Kysely holds a transaction's next statement back until this returns.
-      const rowsToCome = result.then(({ rows }) => rows);
-      rowsToCome.catch(() => {});
-      return { rows: [], rowsToCome };
-    }
-    const { rows, rowCount } = await result;
-    return { rows, numAffectedRows: BigInt(rowCount ?? 0) };
+    const rowsToCome = this.#send(this.#borrowed ?? (await this.clients.shared()), query).then(
+      ({ rows }) => rows,
+    );
+    rowsToCome.catch(() => {});
+    // If it fails, a later read or the commit throws.
+    if (this.#borrowed && givesNoRows(query) && ++this.#writes % MAX_UNANSWERED_WRITES !== 0)
+      return { rows: [] };
+    // Kysely holds a transaction's next statement back until this returns.
+    return query.isPrepared ? { rows: [], rowsToCome } : { rows: await rowsToCome };
   }
 
   streamQuery(): never {

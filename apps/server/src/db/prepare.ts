@@ -1,16 +1,14 @@
 import { sql } from 'kysely';
 import type { Compilable, CompiledQuery, QueryResult, RawBuilder } from 'kysely';
 
-import type { Db, Trx } from './schema';
+import type { Db } from './schema';
 
 /** Stands in a statement for the value of this name, which each run supplies. */
 export type Slots<Values> = <Name extends keyof Values>(name: Name) => RawBuilder<Values[Name]>;
 
 export interface Prepared<Values, Row> {
-  /** On PostgreSQL, reads that are started together run in order and take one round trip. */
-  read(db: Db, values: Values): Promise<Row[]>;
-  /** On PostgreSQL it takes no round trip: if it fails, a later read or the commit throws. */
-  enqueue(trx: Trx, values: Values): Promise<void>;
+  /** On PostgreSQL, statements that are started together run in order and take one round trip. */
+  run(db: Db, values: Values): Promise<Row[]>;
 }
 
 /** A driver may answer such a query before the database has, and give the rows as a promise. */
@@ -41,7 +39,7 @@ export function prepare<Values, Row>(
   const compiled: Record<string, CompiledQuery<Row>> = {};
   const slot: Slots<Values> = (name) => sql.val(new Slot<Values>(name)).$castTo();
 
-  function send(db: Db, values: Values): Promise<EarlyResult<Row>> {
+  async function run(db: Db, values: Values): Promise<Row[]> {
     const template = (compiled[dialectOf(db)] ??= build(db, slot).compile());
     const query: PreparedQuery<Row> = {
       sql: template.sql,
@@ -52,11 +50,9 @@ export function prepare<Values, Row>(
       ),
       isPrepared: true,
     };
-    return db.executeQuery(query);
+    const { rows, rowsToCome }: EarlyResult<Row> = await db.executeQuery(query);
+    return rowsToCome ?? rows;
   }
 
-  return {
-    read: (db, values) => send(db, values).then(({ rows, rowsToCome }) => rowsToCome ?? rows),
-    enqueue: async (trx, values) => void (await send(trx, values)),
-  };
+  return { run };
 }

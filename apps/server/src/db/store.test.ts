@@ -82,6 +82,19 @@ describe('writes made at once', () => {
   });
 });
 
+it.each([2, 10, 25])('undoes a write whose statement number %i is refused', async (refused) => {
+  const store = await openStore(await emptyDatabase(`refused-${refused}.db`));
+  onTestFinished(store.close);
+  const writing = store.write(async (trx) => {
+    for (let number = 1; number <= 25; number++) {
+      const row = { key: `${number === refused ? 1 : number}`, count: 1, expiresAt: 0 };
+      await trx.insertInto('failedAttempts').values(row).execute();
+    }
+  });
+  await expect(writing).rejects.toThrow(/unique/i);
+  expect(await store.db.selectFrom('failedAttempts').select('key').execute()).toEqual([]);
+});
+
 it('wakes polls after a write that may have been committed, but not after a refusal', async () => {
   const store = await openStore(await emptyDatabase('wakes.db'));
   onTestFinished(store.close);

@@ -10,6 +10,7 @@ export interface Store extends Pick<Engine, 'readSnapshot' | 'isOutage' | 'close
   wakeups: Wakeups;
   /**
    * One durable transaction, undone if `work` throws. Await nothing but queries in it.
+   * A write that returns no rows may fail as late as the commit, and gives no count of rows.
    * Take locks in this order: failed attempts, mattress, account.
    */
   write<T>(work: (trx: Trx) => Promise<T>): Promise<T>;

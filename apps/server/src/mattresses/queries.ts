@@ -32,7 +32,7 @@ export async function findMattress(
   by: Key,
   value: string,
 ): Promise<MattressRow | undefined> {
-  return (await FIND_MATTRESS[by].read(db, { value }))[0];
+  return (await FIND_MATTRESS[by].run(db, { value }))[0];
 }
 
 /** Makes every other change to this mattress, its schedules and its commands wait for `trx`. */
@@ -41,7 +41,7 @@ export async function lockMattress(
   by: Key,
   value: string,
 ): Promise<MattressRow | undefined> {
-  return (await LOCK_MATTRESS[by].read(trx, { value }))[0];
+  return (await LOCK_MATTRESS[by].run(trx, { value }))[0];
 }
 
 /** False when the serial or the secret is taken. */

@@ -20,21 +20,19 @@ const INSERT_PLAN_CHANGE = prepare((db, slot: Slots<NewChange>) =>
 );
 
 /** With a `seq` of null, it takes the link's next. The mattress is locked. */
-export function insertPlanChange(trx: Trx, change: NewChange): Promise<void> {
-  return INSERT_PLAN_CHANGE.enqueue(trx, change);
+export async function insertPlanChange(trx: Trx, change: NewChange): Promise<void> {
+  await INSERT_PLAN_CHANGE.run(trx, change);
 }
 
-export async function hasPlanChange(
-  db: Db,
-  linkId: string,
-  { seq, at }: ChangeKey,
-): Promise<boolean> {
-  const row = await db
+const PLAN_CHANGE = prepare((db, slot: Slots<ChangeKey & { linkId: string }>) =>
+  db
     .selectFrom('planChanges')
     .select('seq')
-    .where((eb) => eb.and({ linkId, seq, at }))
-    .executeTakeFirst();
-  return row !== undefined;
+    .where((eb) => eb.and({ linkId: slot('linkId'), seq: slot('seq'), at: slot('at') })),
+);
+
+export async function hasPlanChange(db: Db, linkId: string, key: ChangeKey): Promise<boolean> {
+  return (await PLAN_CHANGE.run(db, { linkId, ...key })).length > 0;
 }
 
 /** Oldest first. */

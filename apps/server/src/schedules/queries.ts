@@ -44,7 +44,7 @@ const SCHEDULES = prepare((db, slot: Slots<OfOwner>) =>
 );
 
 export async function listSchedules(db: Db, ownerId: string): Promise<SavedSchedule[]> {
-  return parseSchedules((await SCHEDULES.read(db, { ownerId }))[0]!.schedules);
+  return parseSchedules((await SCHEDULES.run(db, { ownerId }))[0]!.schedules);
 }
 
 const PLAN_COLUMNS = [
@@ -80,7 +80,7 @@ export async function readSchedulesWithMattress(
   db: Db,
   ownerId: string,
 ): Promise<SchedulesWithMattress> {
-  const [mattress] = await MATTRESS_WITH_SCHEDULES.read(db, { ownerId });
+  const [mattress] = await MATTRESS_WITH_SCHEDULES.run(db, { ownerId });
   return { mattress, all: parseSchedules(mattress?.schedules ?? null) };
 }
 
@@ -115,8 +115,8 @@ export async function lockSchedules(
 ): Promise<SchedulesWithMattress & { isRepeat: boolean }> {
   // Two statements: one that waited for the lock would not see what its holder had saved.
   const [[mattress], [row]] = await Promise.all([
-    LOCK_PLAN.read(trx, edit),
-    SCHEDULES_WITH_EDIT.read(trx, edit),
+    LOCK_PLAN.run(trx, edit),
+    SCHEDULES_WITH_EDIT.run(trx, edit),
   ]);
   return { mattress, all: parseSchedules(row!.schedules), isRepeat: row!.appliedId !== null };
 }
@@ -140,13 +140,13 @@ const UPSERT_SCHEDULE = prepare((db, slot: Slots<ScheduleRow>) =>
     ),
 );
 
-export function upsertSchedule(
+export async function upsertSchedule(
   trx: Trx,
   ownerId: string,
   { item, updatedAt }: SavedSchedule,
 ): Promise<void> {
   const { id, type } = item;
-  return UPSERT_SCHEDULE.enqueue(trx, { ownerId, id, type, item: JSON.stringify(item), updatedAt });
+  await UPSERT_SCHEDULE.run(trx, { ownerId, id, type, item: JSON.stringify(item), updatedAt });
 }
 
 export async function undeleteId(trx: Trx, ownerId: string, id: string): Promise<void> {
@@ -203,5 +203,5 @@ const INSERT_EDIT = prepare((db, slot: Slots<Edit>) =>
 );
 
 export async function insertEditId(trx: Trx, edit: MaybeEdit): Promise<void> {
-  if (edit.editId !== null) await INSERT_EDIT.enqueue(trx, edit as Edit);
+  if (edit.editId !== null) await INSERT_EDIT.run(trx, edit as Edit);
 }
