@@ -33,3 +33,14 @@ export async function storeResult<T>(
   void queries.invalidateQueries({ queryKey });
   await saving;
 }
+
+/** As `storeResult`, for a write that gives only part of an answer. With none cached, it is read whole. */
+export async function storeChange<T>(
+  signedIn: SignedIn,
+  queryKey: QueryKey,
+  change: (answer: T) => T,
+): Promise<void> {
+  if (signedIn.queries.getQueryData(queryKey) !== undefined)
+    return storeResult<T>(signedIn, queryKey, (answer) => change(answer!));
+  void refresh(signedIn.queries, queryKey);
+}

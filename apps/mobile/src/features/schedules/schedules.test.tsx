@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 
 import { i18n } from '@/copy';
+import { useAuth } from '@/store/auth';
 import {
   killApp,
   launchApp,
@@ -15,6 +16,7 @@ import {
   wire,
 } from '@/testing/app';
 
+import { readPlans } from './lib/readPlans';
 import {
   addAlarm,
   breakWrites,
@@ -257,6 +259,29 @@ test('two edits outlive an expired token, and each is sent once', async () => {
   await row('06:30', 'Synced');
   await row('08:00', 'Synced');
   expect(wire.calls.filter((call) => isWrite(call) && !expired.has(call.token))).toHaveLength(2);
+});
+
+test('an edit that is sent before the list has been read does not pass for the list', async () => {
+  await openSchedules();
+  await addAlarm('06:30');
+  await row('06:30', 'Synced');
+  breakWrites('hang');
+  await addAlarm('08:00');
+  await row('08:00');
+  await standIn.updateMember(member.email, { password: 'another long night' });
+  await shown(/^Please sign in again/);
+  wire.mend();
+  const answerReads = wire.hold('GET /schedules');
+  await submitSignIn({ ...member, password: 'another long night' });
+  await waitFor(() =>
+    expect(useAuth.getState().signedIn!.outbox.read('scheduleEdits')).toEqual([]),
+  );
+  expect(readPlans(useAuth.getState().signedIn!)).toBeNull();
+  answerReads('pass');
+  wire.mend();
+  await openScreen('Schedules');
+  await row('06:30', 'Synced');
+  await row('08:00', 'Synced');
 });
 
 test('an edit queued at sign-out is neither shown to nor sent as the next account', async () => {

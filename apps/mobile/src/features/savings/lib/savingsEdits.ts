@@ -3,7 +3,7 @@ import { markAway, sortWishes, type AwayMark, type Wish } from '@smart-mattress/
 
 import type { QueuedEdit } from '@/storage/outbox';
 import { SAVINGS_TERMS_KEY } from '@/store/queryKeys';
-import { storeResult } from '@/store/refresh';
+import { storeChange } from '@/store/refresh';
 import type { EditKind } from '@/store/sendEdits';
 
 interface WishEdit extends QueuedEdit {
@@ -26,7 +26,7 @@ export const wishEdits: EditKind<WishEdit> = {
     const saved =
       wish && (await signedIn.client('PUT /savings/wishes/:id', { ...call, body: wish }));
     if (!wish) await signedIn.client('DELETE /savings/wishes/:id', call);
-    await storeResult<SavingsTerms>(signedIn, SAVINGS_TERMS_KEY, (terms = NO_TERMS) => ({
+    await storeChange<SavingsTerms>(signedIn, SAVINGS_TERMS_KEY, (terms) => ({
       ...terms,
       wishes: replaceWish(terms.wishes, id, saved),
     }));
@@ -38,7 +38,7 @@ export const awayMarks: EditKind<AwayMark & QueuedEdit> = {
   queue: 'awayMarks',
   async send(signedIn, body, signal) {
     await signedIn.client('PATCH /savings/away', { body, signal });
-    await storeResult<SavingsTerms>(signedIn, SAVINGS_TERMS_KEY, (terms = NO_TERMS) => ({
+    await storeChange<SavingsTerms>(signedIn, SAVINGS_TERMS_KEY, (terms) => ({
       ...terms,
       markedAway: markAway(terms.markedAway, body),
     }));

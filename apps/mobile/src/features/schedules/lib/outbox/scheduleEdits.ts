@@ -3,12 +3,10 @@ import { isSameFields } from '@smart-mattress/domain';
 
 import { hasCode } from '@/api/ApiError';
 import type { Client } from '@/api/client';
-import { storeResult } from '@/store/refresh';
+import { storeChange } from '@/store/refresh';
 import type { EditKind } from '@/store/sendEdits';
 
 import { ownRevisionsOf, rebasedOn, UNSAVED, type ScheduleEdit } from './edits';
-
-const EMPTY_LIST: ScheduleList = { schedules: [], held: [], heldSettings: null };
 
 /** Keyed by link, so that an earlier mattress's list is never shown for a later one. */
 export function scheduleListKey(linkId: string): readonly string[] {
@@ -46,7 +44,7 @@ export const scheduleEdits: EditKind<ScheduleEdit> = {
   async send(signedIn, edit, signal) {
     const { scheduleId, linkId, fields, base } = edit;
     const storeInList = (schedule: Schedule | null): Promise<void> =>
-      storeResult<ScheduleList>(signedIn, scheduleListKey(linkId), (list = EMPTY_LIST) =>
+      storeChange<ScheduleList>(signedIn, scheduleListKey(linkId), (list) =>
         withResult(list, scheduleId, schedule),
       );
     const result = await request(signedIn.client, edit, signal).catch(async (error: unknown) => {
