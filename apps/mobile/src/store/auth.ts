@@ -52,7 +52,10 @@ function expireSignIn(): void {
   const { databases, signedIn } = useAuth.getState();
   signedIn?.close();
   useAuth.setState({ signedIn: null, hasExpired: true });
-  void Promise.allSettled([forgetCredentials(), wipeSleepData(databases!)]);
+  // In this order, so that a wipe that is cut short is made again at the next start's 401.
+  wipeSleepData(databases!)
+    .then(forgetCredentials)
+    .catch(() => undefined);
 }
 
 function refillCache(): void {

@@ -158,8 +158,8 @@ test('a 503 never signs out, and a 401 leads to Sign-in and leaves no night', as
   wire.mend();
   await standIn.updateMember(member.email, { password: 'a new long password' });
   await screen.findByText(/Please sign in again/);
-  expect(await AsyncStorage.getItem('credentials')).toBeNull();
-  await waitFor(() => expect(storedNights()).toBe(0));
+  await waitFor(async () => expect(await AsyncStorage.getItem('credentials')).toBeNull());
+  expect(storedNights()).toBe(0);
 });
 
 test('a change feed that fails shows the banner, though other routes answer', async () => {
