@@ -5,9 +5,13 @@ import {
 
 import { addOpenSheet } from './BottomSheet';
 
+let noteClosed = (): void => {};
+
 /** The dialog counts as a sheet while it is open, so a tapped notification closes it too. */
 export function openAndroidPicker(props: AndroidNativeProps): void {
-  const noteClosed = addOpenSheet(() => {
+  // A double tap opens one dialog, and the second call never gets an answer.
+  noteClosed();
+  noteClosed = addOpenSheet(() => {
     DateTimePickerAndroid.dismiss(props.mode).then(noteClosed, noteClosed);
   });
   DateTimePickerAndroid.open({
@@ -16,7 +20,7 @@ export function openAndroidPicker(props: AndroidNativeProps): void {
       props.onValueChange?.(event, picked);
       noteClosed();
     },
-    onDismiss: noteClosed,
-    onError: noteClosed,
+    onDismiss: () => noteClosed(),
+    onError: () => noteClosed(),
   });
 }

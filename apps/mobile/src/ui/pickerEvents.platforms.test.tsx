@@ -70,6 +70,18 @@ test('what must not be covered waits until Android’s dialog is dismissed', asy
   expect(mockDismissDialog).toHaveBeenCalledTimes(Number(isAndroid));
 });
 
+test('a double tap leaves nothing open once the dialog has closed', async () => {
+  renderField(TimeField, { value: '06:30' });
+  if (!isAndroid) return expect(isAnySheetOpen()).toBe(false);
+  let answer;
+  mockOpenDialog.mockReturnValue(new Promise(() => {}));
+  mockOpenDialog.mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+  await press(/^When/);
+  await press(/^When/);
+  await act(async () => answer({ action: 'dismissedAction' }));
+  expect(isAnySheetOpen()).toBe(false);
+});
+
 test('a date comes from the native event once it is confirmed', async () => {
   const onChange = renderField(DateField, { value: '2027-01-30', max: '2027-02-10' });
   if (isAndroid) {
