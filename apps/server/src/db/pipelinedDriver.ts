@@ -9,8 +9,6 @@ import type { EarlyResult, PreparedQuery } from './prepare';
 const MAX_NAMED_STATEMENTS = 500;
 /** A statement with more has a list of values, so its text will hardly come again. */
 const MAX_NAMED_PARAMETERS = 50;
-/** A long copy must not pile up in memory, and a statement's time-out counts from its sending. */
-const MAX_UNANSWERED_WRITES = 10;
 /** PostgreSQL's code for a prepared statement whose table a newer server has since migrated. */
 const STALE_STATEMENT = '0A000';
 
@@ -27,10 +25,11 @@ function statementOf({ sql, parameters, isPrepared }: PreparedQuery): pg.QueryCo
   return namedStatements.get(sql) ?? sql;
 }
 
-function givesNoRows({ query }: CompiledQuery): boolean {
+/** Not so a long list of rows: a copy's would pile up in memory, and share one time-out. */
+function needsNoAnswer({ query, parameters }: CompiledQuery): boolean {
   const isWrite =
     InsertQueryNode.is(query) || UpdateQueryNode.is(query) || DeleteQueryNode.is(query);
-  return isWrite && !query.returning;
+  return isWrite && !query.returning && parameters.length <= MAX_NAMED_PARAMETERS;
 }
 
 /**
@@ -42,7 +41,6 @@ class PipelinedConnection implements DatabaseConnection {
   #begun: Promise<unknown> | undefined;
   /** After it PostgreSQL refuses the rest of the transaction, with errors that do not say why. */
   #firstError: Error | undefined;
-  #writes = 0;
 
   constructor(private readonly clients: PostgresClients) {}
 
@@ -54,8 +52,7 @@ class PipelinedConnection implements DatabaseConnection {
     );
     rowsToCome.catch(() => {});
     // If it fails, a later read or the commit throws.
-    if (this.#borrowed && givesNoRows(query) && ++this.#writes % MAX_UNANSWERED_WRITES !== 0)
-      return { rows: [] };
+    if (this.#borrowed && needsNoAnswer(query)) return { rows: [] };
     // Kysely holds a transaction's next statement back until this returns.
     return query.isPrepared ? { rows: [], rowsToCome } : { rows: await rowsToCome };
   }
