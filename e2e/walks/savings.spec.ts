@@ -18,6 +18,9 @@ walk(
       points: 300,
       from: '2026-12-01',
     });
+    // Enough of them for the records to fold the earliest away.
+    for (const from of ['2026-11-03', '2026-11-10', '2026-11-17', '2026-11-24'])
+      await call('PUT', `/savings/wishes/${from}`, { name: reached, points: 100, from });
     await call('PUT', '/savings/wishes/open', { name: open, points: 1000, from: '2026-12-22' });
     const { entries } = (await call('GET', '/points')).body;
     await call('PUT', `/sessions/${entries[2].sessionId}/correction`, { excluded: true });
