@@ -3,13 +3,12 @@ import {
   useDrawerStatus,
   type DrawerContentComponentProps,
 } from 'expo-router/drawer';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useTranslation } from '@/copy';
 import { useAccount } from '@/hooks/useAccount';
 import { AppText } from '@/ui/AppText';
-import { addOpenSheet } from '@/ui/BottomSheet';
 import { BrandMark } from '@/ui/BrandMark';
 import { Deferred } from '@/ui/Deferred';
 import { Icon } from '@/ui/Icon';
@@ -25,11 +24,6 @@ export function MainDrawerMenu({ state, navigation }: DrawerContentComponentProp
   const account = useAccount().data;
   const isOpen = useDrawerStatus() === 'open';
   const current = state.routes[state.index]?.name;
-  // Like a sheet, it would cover what a tapped notification opens.
-  useEffect(
-    () => (isOpen ? addOpenSheet(() => navigation.closeDrawer()) : undefined),
-    [isOpen, navigation],
-  );
 
   return (
     <Deferred>
