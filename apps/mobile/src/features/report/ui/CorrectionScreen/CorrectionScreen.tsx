@@ -10,7 +10,9 @@ import { useNightWeek } from '@/hooks/useNights';
 import { EmptyState } from '@/ui/EmptyState';
 import { Page } from '@/ui/Page';
 
+import { periodOf } from '../../lib/periods';
 import { nightOn } from '../../lib/slotsOf';
+import { useReportRange } from '../../lib/useReportRange';
 import { MissingGraphs } from '../MissingGraphs';
 import { CorrectionForm } from './-Form';
 import { CorrectionNotMe } from './-NotMe';
@@ -21,7 +23,10 @@ const NO_NIGHT = '1900-01-01';
 export function CorrectionScreen(): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
-  const query = useNightWeek(linkedDate(params.night) ?? NO_NIGHT);
+  const date = linkedDate(params.night) ?? NO_NIGHT;
+  const lastDate = useReportRange()?.to ?? date;
+  // The same week as the report's, which has been read already.
+  const query = useNightWeek(periodOf('week', date, lastDate).from);
   const week = query.data;
   const session = week?.sessions.find(({ id }) => id === params.session);
   const packed = week?.packed.find(({ id }) => id === params.session);
