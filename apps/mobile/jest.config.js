@@ -40,8 +40,8 @@ const project = (platform, files) => ({
 
 module.exports = {
   projects: [project('ios', '*.test.tsx'), project('android', '*.platforms.test.tsx')],
-  // The first test to reach a screen also compiles it, beside the other stages of `npm test`.
-  testTimeout: 180_000,
+  // Room for several of the long first waits that src/testing/setup.ts allows.
+  testTimeout: 400_000,
   // Every core, since half of a screen test is waiting, but not more than a laptop's memory holds.
   maxWorkers: Math.min(availableParallelism(), 6),
 };

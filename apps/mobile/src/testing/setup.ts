@@ -114,7 +114,8 @@ performance.now = realNow;
 // React records a stack for each element that it creates, and Jest makes each 100 frames deep.
 Error.stackTraceLimit = 15;
 
-configure({ asyncUtilTimeout: Number(process.env.WAIT_MS ?? 20_000) });
+// The first wait for a screen also compiles it, beside the other stages of `npm test`.
+configure({ asyncUtilTimeout: Number(process.env.WAIT_MS ?? 120_000) });
 
 // The server's answers arrive when they arrive, not inside an act() that a test could wrap.
 beforeEach(() => {
