@@ -25,7 +25,7 @@ function statementOf({ sql, parameters, isPrepared }: PreparedQuery): pg.QueryCo
   return namedStatements.get(sql) ?? sql;
 }
 
-/** Not so a long list of rows: a copy's would pile up in memory, and share one time-out. */
+/** A write of many rows is waited for, or a copy's would pile up in memory and share one time-out. */
 function needsNoAnswer({ query, parameters }: CompiledQuery): boolean {
   const isWrite =
     InsertQueryNode.is(query) || UpdateQueryNode.is(query) || DeleteQueryNode.is(query);
